@@ -1,0 +1,118 @@
+import * as z from 'zod';
+
+import {encodeFieldError} from './fieldError';
+import {
+  createCountSchema,
+  createRequiredTextSchema,
+  idSchema,
+  notesSchema,
+  sectionIdSchema,
+} from './fields';
+import {itemStateShape, type ItemRowNames} from './item';
+import {
+  countTextSchema,
+  MAX_WEIGHT_TENTHS,
+  weightTextSchema,
+} from './typedNumbers';
+
+export const WASTE_TYPES = [
+  'plastic',
+  'metal',
+  'paper',
+  'glass_nonhazard',
+  'textile',
+  'rubber',
+  'wood',
+  'fishing_gear',
+  'mixed',
+  'other',
+] as const;
+export type WasteType = (typeof WASTE_TYPES)[number];
+
+export const BAG_CONDITIONS = ['intact', 'torn', 'wet', 'overfilled'] as const;
+export type BagCondition = (typeof BAG_CONDITIONS)[number];
+
+export const BAG_STATUSES = [
+  'open',
+  'filled',
+  'handed_over',
+  'left_uncollected',
+] as const;
+export type BagStatus = (typeof BAG_STATUSES)[number];
+
+const weightRangeMessage = encodeFieldError({code: 'weightRange'});
+const weightTenthsSchema = z
+  .int()
+  .min(1, weightRangeMessage)
+  .max(MAX_WEIGHT_TENTHS, weightRangeMessage)
+  .nullable();
+const pieceCountSchema = createCountSchema(0, 10_000).nullable();
+
+export const bagInputSchema = z.object({
+  id: idSchema,
+  eventId: idSchema,
+  sectionId: sectionIdSchema,
+  label: createRequiredTextSchema(20),
+  wasteType: z.enum(WASTE_TYPES),
+  /** Tenths of a kilogram, so that sums are exact. */
+  weightTenths: weightTenthsSchema,
+  pieceCount: pieceCountSchema,
+  condition: z.enum(BAG_CONDITIONS),
+  notes: notesSchema,
+});
+export type BagInput = z.output<typeof bagInputSchema>;
+
+/** Takes the measurements as typed text and outputs a `BagInput`. */
+export const bagFormSchema = bagInputSchema.extend({
+  weightTenths: weightTextSchema.pipe(weightTenthsSchema),
+  pieceCount: countTextSchema.pipe(pieceCountSchema),
+});
+export type BagFormValues = z.input<typeof bagFormSchema>;
+
+export const bagSchema = bagInputSchema.extend({
+  status: z.enum(BAG_STATUSES),
+  ...itemStateShape,
+});
+export type Bag = z.output<typeof bagSchema>;
+
+export type BagRow = Bag & ItemRowNames;
+
+export function hasMeasurements(
+  bag: Pick<Bag, 'weightTenths' | 'pieceCount'>,
+): boolean {
+  return bag.weightTenths !== null && bag.pieceCount !== null;
+}
+
+export interface BagFilter {
+  search: string;
+  sectionId: string | null;
+  wasteType: WasteType | null;
+  /** `waiting` matches `open` and `filled`. */
+  status: BagStatus | 'waiting' | null;
+}
+
+export const EMPTY_BAG_FILTER: BagFilter = {
+  search: '',
+  sectionId: null,
+  wasteType: null,
+  status: null,
+};
+
+export interface BagList {
+  rows: BagRow[];
+  /** Number of matches, including left bags and those beyond the limit. */
+  matchCount: number;
+  /** Number of matches that are left uncollected. */
+  leftCount: number;
+  /** Sums over all matches, excluding bags left uncollected. */
+  weightTenths: number;
+  pieceCount: number;
+}
+
+export interface NewBagDefaults {
+  label: string;
+  /** The section of the newest bag, or else the only section, or else null. */
+  sectionId: string | null;
+  /** The type of the newest bag, or `mixed` for the first bag. */
+  wasteType: WasteType;
+}

@@ -1,0 +1,40 @@
+export type FormName =
+  | 'event'
+  | 'section'
+  | 'bag'
+  | 'hazard'
+  | 'itemNotes'
+  | 'handover'
+  | 'handoverCorrection'
+  | 'leftItems'
+  | 'inspection'
+  | 'issue';
+
+/** The unsaved values of one open form. */
+export interface Draft {
+  /** Identifies the form: its name, `new` or `edit`, and its target. */
+  key: string;
+  formName: FormName;
+  /** Saving this record through `formName` deletes the draft. */
+  recordId: string;
+  /** Deleting this event or section deletes the draft. */
+  eventId: string | null;
+  sectionId: string | null;
+  valuesJson: string;
+  /** The navigation state that shows the form after a restart. */
+  navigationStateJson: string;
+  /** Photo files that must outlive a restart. */
+  fileUris: string[];
+}
+
+/** `parentId` is the event or section that the new record belongs to. */
+export function getNewRecordDraftKey(
+  formName: FormName,
+  parentId: string,
+): string {
+  return `${formName}:new:${parentId}`;
+}
+
+export function getEditDraftKey(formName: FormName, recordId: string): string {
+  return `${formName}:edit:${recordId}`;
+}

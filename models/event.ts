@@ -1,0 +1,87 @@
+import * as z from 'zod';
+
+import {
+  calendarDateSchema,
+  createOptionalTextSchema,
+  createRequiredTextSchema,
+  idSchema,
+  notesSchema,
+  timestampSchema,
+} from './fields';
+
+export const EVENT_STATUSES = [
+  'planned',
+  'active',
+  'collection_done',
+  'closed',
+] as const;
+export type EventStatus = (typeof EVENT_STATUSES)[number];
+
+export const EVENT_TRANSITIONS = {
+  start: {from: 'planned', to: 'active'},
+  finish: {from: 'active', to: 'collection_done'},
+  resume: {from: 'collection_done', to: 'active'},
+  close: {from: 'collection_done', to: 'closed'},
+  reopen: {from: 'closed', to: 'collection_done'},
+} as const satisfies Record<string, {from: EventStatus; to: EventStatus}>;
+export type EventTransition = keyof typeof EVENT_TRANSITIONS;
+
+export function isEventEditable(status: EventStatus): boolean {
+  return status !== 'closed';
+}
+
+export function canAddItems(status: EventStatus): boolean {
+  return status === 'active';
+}
+
+export function canHandOver(status: EventStatus): boolean {
+  return status === 'active' || status === 'collection_done';
+}
+
+export const eventInputSchema = z.object({
+  id: idSchema,
+  name: createRequiredTextSchema(80),
+  date: calendarDateSchema,
+  place: createOptionalTextSchema(200),
+  notes: notesSchema,
+});
+export type EventInput = z.output<typeof eventInputSchema>;
+
+export const eventSchema = eventInputSchema.extend({
+  status: z.enum(EVENT_STATUSES),
+  createdAt: timestampSchema,
+  updatedAt: timestampSchema,
+});
+
+/** The specification's Event; `Event` is a global type. */
+export type CleanupEvent = z.output<typeof eventSchema>;
+
+export interface EventRow extends CleanupEvent {
+  sectionCount: number;
+  /** Excludes bags left uncollected. */
+  weightTenths: number;
+  openIssueCount: number;
+}
+
+export interface EventList {
+  rows: EventRow[];
+  /** Totals cover every match, including those beyond the limit. */
+  eventCount: number;
+  weightTenths: number;
+}
+
+/** Counts of the records that block Close. */
+export interface CloseBlockers {
+  bagCount: number;
+  hazardCount: number;
+  sectionCount: number;
+}
+
+export interface EventRecordCounts {
+  sectionCount: number;
+  bagCount: number;
+  hazardCount: number;
+  handoverCount: number;
+  inspectionCount: number;
+  photoCount: number;
+}

@@ -1,0 +1,23 @@
+/** A validation failure of one field. The screen translates it. */
+export type FieldError =
+  | {code: 'required'}
+  | {code: 'sectionRequired'}
+  | {code: 'tooLong'; maxLength: number}
+  | {code: 'duplicateLabel'}
+  | {code: 'weightFormat'}
+  | {code: 'weightRange'}
+  | {code: 'weightPrecision'; suggestedTenths: number}
+  | {code: 'countFormat'}
+  | {code: 'countRange'; min: number; max: number}
+  | {code: 'cleanWithSpots'}
+  | {code: 'invalid'};
+
+/** Serializes `error`, because zod and react-hook-form carry only strings. */
+export function encodeFieldError(error: FieldError): string {
+  return JSON.stringify(error);
+}
+
+/** Maps zod's built-in messages, which are not JSON, to `invalid`. */
+export function decodeFieldError(message: string): FieldError {
+  return message.startsWith('{') ? JSON.parse(message) : {code: 'invalid'};
+}

@@ -1,0 +1,61 @@
+import * as z from 'zod';
+
+import {
+  createCountSchema,
+  idSchema,
+  notesSchema,
+  sectionIdSchema,
+  timestampSchema,
+} from './fields';
+import {itemStateShape, type ItemRowNames} from './item';
+import {newPhotoSchema} from './photo';
+import {countTextSchema} from './typedNumbers';
+
+export const HAZARD_CATEGORIES = [
+  'glass',
+  'sharps',
+  'battery',
+  'chemical_container',
+  'other',
+] as const;
+export type HazardCategory = (typeof HAZARD_CATEGORIES)[number];
+
+export const HAZARD_STATUSES = [
+  'recorded',
+  'handed_over',
+  'left_uncollected',
+] as const;
+export type HazardStatus = (typeof HAZARD_STATUSES)[number];
+
+const hazardCountSchema = createCountSchema(1, 999);
+
+const hazardFieldsSchema = z.object({
+  id: idSchema,
+  eventId: idSchema,
+  sectionId: sectionIdSchema,
+  category: z.enum(HAZARD_CATEGORIES),
+  count: hazardCountSchema,
+  description: notesSchema,
+  secured: z.boolean(),
+  notes: notesSchema,
+});
+
+export const hazardInputSchema = hazardFieldsSchema.extend({
+  newPhotos: z.array(newPhotoSchema),
+});
+export type HazardInput = z.output<typeof hazardInputSchema>;
+
+/** Takes the count as typed text and outputs a `HazardInput`. */
+export const hazardFormSchema = hazardInputSchema.extend({
+  count: countTextSchema.transform(count => count ?? 0).pipe(hazardCountSchema),
+});
+export type HazardFormValues = z.input<typeof hazardFormSchema>;
+
+export const hazardSchema = hazardFieldsSchema.extend({
+  status: z.enum(HAZARD_STATUSES),
+  unsecuredResolvedAt: timestampSchema.nullable(),
+  ...itemStateShape,
+});
+export type HazardItem = z.output<typeof hazardSchema>;
+
+export type HazardRow = HazardItem & ItemRowNames;

@@ -1,0 +1,69 @@
+import * as z from 'zod';
+
+import {encodeFieldError} from './fieldError';
+import {
+  createRequiredTextSchema,
+  idSchema,
+  notesSchema,
+  sequenceNumberSchema,
+  timestampSchema,
+} from './fields';
+import {newPhotoSchema} from './photo';
+
+export const INSPECTION_RESULTS = ['clean', 'needs_recleaning'] as const;
+export type InspectionResult = (typeof INSPECTION_RESULTS)[number];
+
+export const SPOT_TYPES = [
+  'remaining_point',
+  'scattered_small',
+  'reclean_area',
+] as const;
+export type SpotType = (typeof SPOT_TYPES)[number];
+
+const spotFieldsSchema = z.object({
+  id: idSchema,
+  type: z.enum(SPOT_TYPES),
+  description: createRequiredTextSchema(200),
+});
+
+export const spotSchema = spotFieldsSchema.extend({
+  inspectionId: idSchema,
+  sectionId: idSchema,
+  resolved: z.boolean(),
+  resolvedAt: timestampSchema.nullable(),
+});
+export type RemainingSpot = z.output<typeof spotSchema>;
+
+const inspectionFieldsSchema = z.object({
+  id: idSchema,
+  sectionId: idSchema,
+  result: z.enum(INSPECTION_RESULTS),
+  notes: notesSchema,
+});
+
+export const inspectionInputSchema = inspectionFieldsSchema
+  .extend({
+    /** Null means the time of saving. */
+    inspectedAt: timestampSchema.nullable(),
+    newPhotos: z.array(newPhotoSchema),
+    spots: z.array(
+      spotFieldsSchema.extend({newPhotos: z.array(newPhotoSchema)}),
+    ),
+    /** Spots of earlier inspections of the same section. */
+    resolvedSpotIds: z.array(idSchema),
+  })
+  .refine(input => input.result !== 'clean' || input.spots.length === 0, {
+    path: ['result'],
+    message: encodeFieldError({code: 'cleanWithSpots'}),
+  });
+export type InspectionInput = z.output<typeof inspectionInputSchema>;
+
+export const inspectionSchema = inspectionFieldsSchema.extend({
+  inspectedAt: timestampSchema,
+  sequenceNumber: sequenceNumberSchema,
+});
+export type Inspection = z.output<typeof inspectionSchema>;
+
+export interface InspectionDetail extends Inspection {
+  spots: RemainingSpot[];
+}

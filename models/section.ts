@@ -1,0 +1,66 @@
+import * as z from 'zod';
+
+import {createRequiredTextSchema, idSchema, notesSchema} from './fields';
+import {newPhotoSchema} from './photo';
+import type {Timestamp} from './time';
+
+export const SECTION_STATUSES = [
+  'not_started',
+  'cleaning',
+  'cleaned',
+  'inspected_clean',
+  'needs_recleaning',
+] as const;
+export type SectionStatus = (typeof SECTION_STATUSES)[number];
+
+export const POLLUTION_LEVELS = [1, 2, 3, 4, 5] as const;
+export type PollutionLevel = (typeof POLLUTION_LEVELS)[number];
+
+export function canMarkCleaned(status: SectionStatus): boolean {
+  return status === 'not_started' || status === 'cleaning';
+}
+
+export function canInspect(status: SectionStatus): boolean {
+  return status === 'cleaned' || status === 'needs_recleaning';
+}
+
+const sectionFieldsSchema = z.object({
+  id: idSchema,
+  eventId: idSchema,
+  name: createRequiredTextSchema(60),
+  /** One-based index within the event, without gaps. */
+  sortOrder: z.int().min(1),
+  startCondition: notesSchema,
+  pollutionLevel: z.literal(POLLUTION_LEVELS).nullable(),
+  accessNotes: notesSchema,
+  hazardNotes: notesSchema,
+});
+
+export const sectionInputSchema = sectionFieldsSchema.extend({
+  newPhotos: z.array(newPhotoSchema),
+});
+export type SectionInput = z.output<typeof sectionInputSchema>;
+
+export const sectionSchema = sectionFieldsSchema.extend({
+  status: z.enum(SECTION_STATUSES),
+});
+export type Section = z.output<typeof sectionSchema>;
+
+export interface SectionRow extends Section {
+  /** `bagCount`, `weightTenths` and `pieceCount` exclude bags left uncollected. */
+  bagCount: number;
+  weightTenths: number;
+  pieceCount: number;
+  /** The first before photo, or else the first photo of the section itself. */
+  coverFileUri: string | null;
+  unresolvedSpotCount: number;
+  /** Null when the section has no inspection. */
+  lastInspectedAt: Timestamp | null;
+}
+
+/** `needs_recleaning` holds exactly when the latest inspection has that result. */
+export function isIncompletelyCleaned(section: SectionRow): boolean {
+  return (
+    section.status === 'needs_recleaning' || section.unresolvedSpotCount > 0
+  );
+}

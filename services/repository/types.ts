@@ -1,0 +1,187 @@
+import type {
+  BagFilter,
+  BagInput,
+  BagList,
+  BagRow,
+  NewBagDefaults,
+} from '../../models/bag';
+import type {Draft} from '../../models/draft';
+import type {
+  CleanupEvent,
+  CloseBlockers,
+  EventInput,
+  EventList,
+  EventRecordCounts,
+  EventTransition,
+} from '../../models/event';
+import type {EventRecords} from '../../models/eventRecords';
+import type {
+  HandoverChecklist,
+  HandoverCorrection,
+  HandoverDetail,
+  HandoverInput,
+  HandoverRow,
+  LeftItemsInput,
+  Recipient,
+} from '../../models/handover';
+import type {HazardInput, HazardRow} from '../../models/hazard';
+import type {InspectionDetail, InspectionInput} from '../../models/inspection';
+import type {Issue, IssueKey} from '../../models/issue';
+import type {ItemSelection, ItemType} from '../../models/item';
+import type {NewPhoto, Photo, PhotoDetail, PhotoKind} from '../../models/photo';
+import type {Section, SectionInput, SectionRow} from '../../models/section';
+import type {Settings} from '../../models/settings';
+import type {
+  EventOverview,
+  EventReport,
+  EventSummary,
+} from '../../models/summary';
+import type {ProgressListener} from '../types';
+
+interface EventMethods {
+  /** Newest first. `search` matches the name and the place. */
+  listEvents(search: string, limit: number): Promise<EventList>;
+  getEvent(eventId: string): Promise<CleanupEvent>;
+  getEventOverview(eventId: string): Promise<EventOverview>;
+  getEventSummary(eventId: string): Promise<EventSummary>;
+  getEventReport(eventId: string): Promise<EventReport>;
+  getCloseBlockers(eventId: string): Promise<CloseBlockers>;
+  countEventRecords(eventId: string): Promise<EventRecordCounts>;
+  saveEvent(input: EventInput): Promise<void>;
+  /** Also copies the sections' names, order, access notes and hazard notes. */
+  repeatEvent(sourceEventId: string, input: EventInput): Promise<void>;
+  changeEventStatus(
+    eventId: string,
+    transition: EventTransition,
+  ): Promise<void>;
+  deleteEvent(eventId: string): Promise<void>;
+}
+
+interface SectionMethods {
+  /** In order, without totals. */
+  listSections(eventId: string): Promise<Section[]>;
+  /** In order, with totals. */
+  listSectionRows(eventId: string): Promise<SectionRow[]>;
+  getSectionRow(sectionId: string): Promise<SectionRow>;
+  /** Renumbers the other sections around `input.sortOrder`. */
+  saveSection(input: SectionInput): Promise<void>;
+  moveSection(sectionId: string, sortOrder: number): Promise<void>;
+  markSectionCleaned(sectionId: string): Promise<void>;
+  /** Returns to `cleaning` if the section has items, else to `not_started`. */
+  unmarkSectionCleaned(sectionId: string): Promise<void>;
+  /** Counts the items that block deletion, including left ones. */
+  countSectionItems(
+    sectionId: string,
+  ): Promise<{bagCount: number; hazardCount: number; handedOverCount: number}>;
+  deleteSection(sectionId: string): Promise<void>;
+}
+
+interface ItemMethods {
+  /** Newest first. `filter.search` matches the label. */
+  listBags(eventId: string, filter: BagFilter, limit: number): Promise<BagList>;
+  /** The IDs of all matches that are not handed over. */
+  listMovableBagIds(eventId: string, filter: BagFilter): Promise<string[]>;
+  /** Bags without a weight or a piece count, oldest first. */
+  listUnmeasuredBagIds(eventId: string): Promise<string[]>;
+  getBag(bagId: string): Promise<BagRow>;
+  getNewBagDefaults(eventId: string): Promise<NewBagDefaults>;
+  saveBag(input: BagInput): Promise<void>;
+  deleteBag(bagId: string): Promise<void>;
+  /** Newest first. A null `sectionId` matches every section. */
+  listHazards(eventId: string, sectionId: string | null): Promise<HazardRow[]>;
+  getHazard(hazardId: string): Promise<HazardRow>;
+  saveHazard(input: HazardInput): Promise<void>;
+  deleteHazard(hazardId: string): Promise<void>;
+  /** The only edit that a handed-over item allows. */
+  saveItemNotes(
+    itemType: ItemType,
+    itemId: string,
+    notes: string | null,
+  ): Promise<void>;
+  moveItems(selection: ItemSelection, sectionId: string): Promise<void>;
+}
+
+interface HandoverMethods {
+  getHandoverChecklist(eventId: string): Promise<HandoverChecklist>;
+  /** Most recent first. */
+  listHandovers(eventId: string): Promise<HandoverRow[]>;
+  /** Items are oldest first. */
+  getHandoverDetail(handoverId: string): Promise<HandoverDetail>;
+  /** Distinct recipients across all events, most recent first. */
+  listRecentRecipients(limit: number): Promise<Recipient[]>;
+  confirmHandover(input: HandoverInput): Promise<void>;
+  correctHandover(correction: HandoverCorrection): Promise<void>;
+  /** Returns the undone values, which refill the handover form. */
+  undoHandover(handoverId: string): Promise<HandoverInput>;
+  markLeftUncollected(input: LeftItemsInput): Promise<void>;
+  unmarkLeftUncollected(itemType: ItemType, itemId: string): Promise<void>;
+}
+
+interface InspectionMethods {
+  /** Latest first. */
+  listInspections(sectionId: string): Promise<InspectionDetail[]>;
+  saveInspection(input: InspectionInput): Promise<void>;
+  deleteInspection(inspectionId: string): Promise<void>;
+  /** Open and resolved issues: unsecured items, left items, then spots. */
+  listIssues(eventId: string): Promise<Issue[]>;
+  getIssue(key: IssueKey): Promise<Issue>;
+  resolveIssue(key: IssueKey, note: string | null): Promise<void>;
+  reopenIssue(key: IssueKey): Promise<void>;
+}
+
+interface PhotoMethods {
+  /** The photos of every owner in the section, oldest first. */
+  listSectionPhotos(sectionId: string): Promise<Photo[]>;
+  /** Oldest first. */
+  listOwnerPhotos(ownerId: string): Promise<Photo[]>;
+  getPhoto(photoId: string): Promise<PhotoDetail>;
+  addSectionPhoto(sectionId: string, photo: NewPhoto): Promise<void>;
+  retagPhoto(photoId: string, kind: PhotoKind): Promise<void>;
+  deletePhoto(photoId: string): Promise<void>;
+  /**
+   * Queues the files for deletion, then copies them into the photo directory.
+   * They are retained until `releasePhotoFiles` or the next startup. Rejects,
+   * and leaves no copy, if a copy fails or a photo row has the same `fileUri`.
+   */
+  storePhotoFiles(
+    photoFiles: {sourcePath: string; fileUri: string}[],
+    onProgress?: ProgressListener,
+  ): Promise<void>;
+  /** Deletes those files that no photo row or draft refers to. Never rejects. */
+  releasePhotoFiles(fileUris: string[]): Promise<void>;
+}
+
+interface AppDataMethods {
+  getDraft(key: string): Promise<Draft | null>;
+  /** The most recently written draft. */
+  getLatestDraft(): Promise<Draft | null>;
+  saveDraft(draft: Draft): Promise<void>;
+  deleteDraft(key: string): Promise<void>;
+  getSettings(): Promise<Settings>;
+  updateSettings(changes: Partial<Settings>): Promise<void>;
+  /** In insertion order. */
+  listEventIds(): Promise<string[]>;
+  getEventRecords(eventId: string): Promise<EventRecords>;
+  /** Inserts all `events` or none. Their photo files must be stored first. */
+  insertEventRecords(events: EventRecords[]): Promise<void>;
+  close(): Promise<void>;
+}
+
+/**
+ * The only access to stored records.
+ *
+ * Each write validates its input, checks its rules and commits in one
+ * transaction, which also deletes the draft of the form that made the write.
+ * `save…` methods insert or update by `input.id`, and repeating a write with
+ * the same ID never creates a second record. A violated rule, or an ID that
+ * does not exist, rejects with `RuleError`.
+ */
+export interface Repository
+  extends
+    EventMethods,
+    SectionMethods,
+    ItemMethods,
+    HandoverMethods,
+    InspectionMethods,
+    PhotoMethods,
+    AppDataMethods {}

@@ -1,0 +1,79 @@
+import {
+  getCalendarDate,
+  getTimeOfDay,
+  type CalendarDate,
+  type Timestamp,
+} from '../models/time';
+import type {AppLocale} from './locale';
+
+export type Formatters = ReturnType<typeof createFormatters>;
+
+/**
+ * Dates and times are read as UTC and formatted in UTC, so that they show as
+ * recorded in every time zone.
+ */
+export function createFormatters({languageTag, uses24HourClock}: AppLocale) {
+  const integerFormat = new Intl.NumberFormat(languageTag);
+  const weightFormat = new Intl.NumberFormat(languageTag, {
+    minimumFractionDigits: 1,
+    maximumFractionDigits: 1,
+  });
+
+  function createDateFormatter(options: Intl.DateTimeFormatOptions) {
+    const dateFormat = new Intl.DateTimeFormat(languageTag, {
+      ...options,
+      timeZone: 'UTC',
+    });
+    return (date: CalendarDate) =>
+      dateFormat.format(new Date(`${date}T00:00:00Z`));
+  }
+
+  const timeFormat = new Intl.DateTimeFormat(languageTag, {
+    hour: uses24HourClock ? '2-digit' : 'numeric',
+    minute: '2-digit',
+    hourCycle: uses24HourClock ? 'h23' : 'h12',
+    timeZone: 'UTC',
+  });
+
+  const formatDate = createDateFormatter({
+    day: 'numeric',
+    month: 'short',
+    year: 'numeric',
+  });
+
+  function formatTime(timestamp: Timestamp): string {
+    return timeFormat.format(
+      new Date(`2000-01-01T${getTimeOfDay(timestamp)}:00Z`),
+    );
+  }
+
+  function formatWeightNumber(weightTenths: number): string {
+    return weightFormat.format(weightTenths / 10);
+  }
+
+  return {
+    /** `1,936` */
+    integer: (value: number) => integerFormat.format(value),
+    /** `187.4` */
+    weightNumber: formatWeightNumber,
+    /** `187.4 kg`, with a no-break space. */
+    weight: (weightTenths: number) =>
+      `${formatWeightNumber(weightTenths)}\u00a0kg`,
+    /** `17 Apr 2027` */
+    date: formatDate,
+    /** `Saturday, 17 April 2027` */
+    longDate: createDateFormatter({
+      weekday: 'long',
+      day: 'numeric',
+      month: 'long',
+      year: 'numeric',
+    }),
+    /** `Apr` */
+    month: createDateFormatter({month: 'short'}),
+    /** `14:05` */
+    time: formatTime,
+    /** `17 Apr 2027, 14:05` */
+    dateTime: (timestamp: Timestamp) =>
+      `${formatDate(getCalendarDate(timestamp))}, ${formatTime(timestamp)}`,
+  };
+}

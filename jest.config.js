@@ -1,0 +1,48 @@
+function matchTests(directories) {
+  return directories.map(name => `<rootDir>/test/${name}/**/*.test.{ts,tsx}`);
+}
+
+function createNodeProject(displayName, directories, setupFiles = []) {
+  return {
+    displayName,
+    testEnvironment: 'node',
+    testMatch: matchTests(directories),
+    setupFiles,
+    // The plural rules polyfill is published only as ES modules.
+    transformIgnorePatterns: ['/node_modules/(?!@formatjs/)'],
+  };
+}
+
+function createPlatformProject(platform, directories) {
+  // watchPlugins is not a valid option of a project.
+  const preset = {...require(`jest-expo/${platform}/jest-preset`)};
+  delete preset.watchPlugins;
+  return {
+    ...preset,
+    displayName: platform,
+    testMatch: matchTests(directories),
+    setupFiles: [
+      ...preset.setupFiles,
+      '<rootDir>/test/support/reactNativeSetup.ts',
+    ],
+    transformIgnorePatterns: preset.transformIgnorePatterns.map(pattern =>
+      pattern.replace('(?!(', '(?!(@formatjs|@shopify/flash-list|'),
+    ),
+  };
+}
+
+module.exports = {
+  testTimeout: 120_000,
+  projects: [
+    createNodeProject('node', [
+      'models',
+      'translation',
+      'repository',
+      'export',
+      'backup',
+      'services',
+    ]),
+    createPlatformProject('ios', ['acceptance', 'native']),
+    createPlatformProject('android', ['acceptance', 'native', 'screens']),
+  ],
+};

@@ -1,0 +1,36 @@
+/** Identifies one value in the manifest. */
+export interface FieldLocation {
+  /** For example `events[0].bags[2].weightTenths`. */
+  jsonPath: string;
+  /** The names of the enclosing event and record, where they have one. */
+  recordNames: string[];
+}
+
+/** Why a backup cannot be written or restored, with its message's values. */
+export type BackupFailure =
+  /** The file is truncated or is not a zip file. */
+  | {code: 'unreadableArchive'}
+  /** The entry list is readable, but an entry's data is not. */
+  | {code: 'extractionFailed'}
+  | {code: 'notBackup'}
+  | {code: 'multipleBackups'}
+  | {code: 'unreadableManifest'}
+  | {code: 'newerFormat'}
+  | {
+      code: 'invalidField' | 'brokenReference' | 'duplicateValue';
+      location: FieldLocation;
+    }
+  | {code: 'constraintViolation'}
+  | {code: 'unsafePath' | 'photoAbsent'; path: string}
+  | {code: 'tooManyEntries' | 'archiveTooLarge' | 'manifestTooLarge'}
+  | {code: 'notEnoughStorage'; requiredBytes: number};
+
+export class BackupError extends Error {
+  readonly failure: BackupFailure;
+
+  constructor(failure: BackupFailure) {
+    super(`Backup failure: ${JSON.stringify(failure)}`);
+    this.name = 'BackupError';
+    this.failure = failure;
+  }
+}

@@ -5,7 +5,7 @@ import type {CalendarDate} from '../../models/time';
  * symbols and surrogates. Letters of any script in the BMP remain.
  */
 const SEPARATOR_PATTERN =
-  /[^0-9A-Za-z\u00c0-\u1fff\u3040-\ud7ff]+|[\u061c\u1680\u180e]/;
+  /[^0-9A-Za-z\u00c0-\u061b\u061d-\u167f\u1681-\u1fff\u3040-\ud7ff]+/;
 
 /** At 3 UTF-8 bytes a character, a whole name stays below 255 bytes. */
 const MAX_SUBJECT_LENGTH = 60;

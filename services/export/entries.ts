@@ -1,0 +1,131 @@
+import type {HandoverRow} from '../../models/handover';
+import type {HazardItem} from '../../models/hazard';
+import type {Inspection} from '../../models/inspection';
+import type {SectionRow} from '../../models/section';
+import type {BagAmount} from '../../models/summary';
+import type {Localization} from '../../translation';
+import {getHazardTitle, joinDetails} from '../../translation/recordText';
+import type {ReportContext} from './reportContext';
+
+/** A labelled value. Renderers skip a field whose value is empty. */
+export interface Field {
+  label: string;
+  value: string | null;
+}
+
+/** One record in words, which the text report and the PDF both render. */
+export interface Entry {
+  title: string;
+  details: string;
+  fields: Field[];
+}
+
+/** `7.5 kg · 2 bags · 40 pieces` */
+export function formatAmount(
+  {t, format}: Localization,
+  amount: BagAmount,
+): string {
+  return joinDetails(
+    format.weight(amount.weightTenths),
+    t('count.bags', {count: amount.bagCount}),
+    t('count.pieces', {count: amount.pieceCount}),
+  );
+}
+
+export function describeHazard(
+  context: ReportContext,
+  hazard: HazardItem,
+): Entry {
+  const {t} = context;
+  const handover = context.getHandover(hazard);
+  return {
+    title: getHazardTitle(t, hazard),
+    details: joinDetails(
+      context.getSectionName(hazard),
+      t(hazard.secured ? 'common.secured' : 'common.notSecured'),
+      handover
+        ? t('report.handedOverTo', {name: handover.recipientName})
+        : t(`itemStatus.${hazard.status}`),
+    ),
+    fields: [
+      {label: t('report.column.description'), value: hazard.description},
+      {label: t('report.column.leftReason'), value: hazard.leftReason},
+      {label: t('report.resolved'), value: hazard.resolutionNote},
+      {label: t('common.notes'), value: hazard.notes},
+    ],
+  };
+}
+
+export function describeHandover(
+  context: ReportContext,
+  handover: HandoverRow,
+): Entry {
+  const {t, format} = context;
+  const labels = context.listBags(handover.id).map(bag => bag.label);
+  const hazardTitles = context
+    .listHazards(handover.id)
+    .map(hazard => getHazardTitle(t, hazard));
+  return {
+    title: joinDetails(handover.recipientName, handover.recipientRole),
+    details: joinDetails(
+      format.dateTime(handover.handedAt),
+      handover.bagCount > 0 && formatAmount(context, handover),
+    ),
+    fields: [
+      {label: t('report.hazards'), value: hazardTitles.join(', ')},
+      {label: t('report.bags'), value: labels.join(', ')},
+      {label: t('common.notes'), value: handover.notes},
+    ],
+  };
+}
+
+export function describeInspection(
+  {t, format, listSpots}: ReportContext,
+  inspection: Inspection,
+): Entry {
+  return {
+    title: t('report.labelled', {
+      label: t('report.inspection'),
+      value: t(`inspectionResult.${inspection.result}`),
+    }),
+    details: format.dateTime(inspection.inspectedAt),
+    fields: [
+      {label: t('common.notes'), value: inspection.notes},
+      ...listSpots(inspection.id).map(spot => ({
+        label: t(`spotType.${spot.type}`),
+        value: joinDetails(
+          spot.description,
+          t(spot.resolved ? 'report.resolved' : 'report.unresolved'),
+        ),
+      })),
+    ],
+  };
+}
+
+export function listStartFields(
+  {t}: Localization,
+  {pollutionLevel, startCondition}: SectionRow,
+): Field[] {
+  return [
+    {
+      label: t('report.pollutionLevel'),
+      value:
+        pollutionLevel &&
+        t('report.pollutionValue', {
+          name: t(`pollutionLevel.${pollutionLevel}`),
+          level: pollutionLevel,
+        }),
+    },
+    {label: t('report.startCondition'), value: startCondition},
+  ];
+}
+
+export function listAccessFields(
+  {t}: Localization,
+  section: SectionRow,
+): Field[] {
+  return [
+    {label: t('report.access'), value: section.accessNotes},
+    {label: t('report.hazardNotes'), value: section.hazardNotes},
+  ];
+}

@@ -1,0 +1,118 @@
+import type {Bag} from '../../../models/bag';
+import type {BagAmount} from '../../../models/summary';
+import type {ReportContext} from '../reportContext';
+import {html, type Markup} from './markup';
+
+interface Column {
+  header: string;
+  widthPercent: number;
+  isNumber?: boolean;
+  total?: string;
+  getCell(bag: Bag): string;
+}
+
+/**
+ * WebKit neither repeats a table header nor keeps a row on one page, so the
+ * table is a series of short tables, each with its header.
+ */
+const ROWS_PER_TABLE = 20;
+const MISSING_VALUE = '–';
+
+function listColumns(
+  context: ReportContext,
+  total: BagAmount,
+  hasStatusColumn: boolean,
+): Column[] {
+  const {t, format} = context;
+  const statusColumn: Column = {
+    header: t('common.status'),
+    widthPercent: 18,
+    getCell: bag => t(`itemStatus.${bag.status}`),
+  };
+  return [
+    {
+      header: t('report.column.label'),
+      widthPercent: 12,
+      total: t(hasStatusColumn ? 'report.collected' : 'report.total'),
+      getCell: bag => bag.label,
+    },
+    {
+      header: t('common.section'),
+      widthPercent: 22,
+      getCell: context.getSectionName,
+    },
+    {
+      header: t('report.column.wasteType'),
+      widthPercent: 15,
+      getCell: bag => t(`wasteType.${bag.wasteType}`),
+    },
+    {
+      header: t('report.column.condition'),
+      widthPercent: 11,
+      getCell: bag => t(`bagCondition.${bag.condition}`),
+    },
+    {
+      header: t('report.column.weight'),
+      widthPercent: 13,
+      isNumber: true,
+      total: format.weightNumber(total.weightTenths),
+      getCell: ({weightTenths}) =>
+        weightTenths === null
+          ? MISSING_VALUE
+          : format.weightNumber(weightTenths),
+    },
+    {
+      header: t('report.column.pieces'),
+      widthPercent: 9,
+      isNumber: true,
+      total: format.integer(total.pieceCount),
+      getCell: ({pieceCount}) =>
+        pieceCount === null ? MISSING_VALUE : format.integer(pieceCount),
+    },
+    ...(hasStatusColumn ? [statusColumn] : []),
+  ];
+}
+
+function renderCell(column: Column, text?: string): Markup {
+  return html`<td class="${column.isNumber && 'number'}">${text}</td>`;
+}
+
+/** Returns one block per `ROWS_PER_TABLE` bags. The last one ends with `total`. */
+export function renderBagTables(
+  context: ReportContext,
+  bags: Bag[],
+  {total, hasStatusColumn}: {total: BagAmount; hasStatusColumn: boolean},
+): Markup[] {
+  const columns = listColumns(context, total, hasStatusColumn);
+  const headerCells = columns.map(
+    ({header, widthPercent, isNumber}) =>
+      html`<th class="${isNumber && 'number'}" width="${widthPercent}%">
+        ${header}
+      </th>`,
+  );
+  const rows = bags.map(
+    bag =>
+      html`<tr>
+        ${columns.map(column => renderCell(column, column.getCell(bag)))}
+      </tr>`,
+  );
+  const totalRow = html`<tr class="total">
+    ${columns.map(column => renderCell(column, column.total))}
+  </tr>`;
+  const tableCount = Math.ceil(rows.length / ROWS_PER_TABLE);
+  return Array.from(
+    {length: tableCount},
+    (_, index) =>
+      html`<table>
+        <thead>
+          <tr>
+            ${headerCells}
+          </tr>
+        </thead>
+        <tbody>
+          ${rows.slice(index * ROWS_PER_TABLE, (index + 1) * ROWS_PER_TABLE)}
+          ${index === tableCount - 1 && totalRow}
+        </tbody>
+      </table>`,
+  );
+}

@@ -1,0 +1,131 @@
+import {joinDetails} from '../../../translation/recordText';
+import {listAccessFields} from '../entries';
+import {describeRemainingWaste} from '../remainingWaste';
+import type {ReportContext} from '../reportContext';
+import {
+  renderBlocks,
+  renderEntry,
+  renderFields,
+  renderKeyFigures,
+  renderPill,
+} from './blocks';
+import {html, type Content, type Markup} from './markup';
+
+function renderTotals(context: ReportContext): Markup {
+  const {t, format} = context;
+  const {event, totals, openIssueCount} = context.summary;
+  const {collected, handedOver, waiting, left, unweighedCount} = totals;
+  return html`${renderKeyFigures(context, collected, [
+      {
+        value: format.integer(openIssueCount),
+        unit: t('report.unit.openIssues', {count: openIssueCount}),
+        isWarning: openIssueCount > 0,
+      },
+    ])}
+    <div class="row spread split">
+      <p class="secondary">
+        ${joinDetails(
+          t('report.labelled', {
+            label: t('common.status'),
+            value: t(`eventStatus.${event.status}`),
+          }),
+          t('report.weightHandedOver', {
+            weight: format.weight(handedOver.weightTenths),
+          }),
+          t('report.weightWaiting', {
+            weight: format.weight(waiting.weightTenths),
+          }),
+        )}
+      </p>
+      <p>
+        ${left.bagCount > 0 && renderPill('warning', t('report.weightLeft', {weight: format.weight(left.weightTenths)}))}
+        ${unweighedCount > 0 && renderPill('neutral', t('count.unweighedBags', {count: unweighedCount}))}
+      </p>
+    </div>`;
+}
+
+function renderWasteTypeChart({t, format, summary}: ReportContext): Markup {
+  const maxWeightTenths = Math.max(
+    1,
+    ...summary.wasteTypes.map(row => row.weightTenths),
+  );
+  const rows = summary.wasteTypes.map(({wasteType, weightTenths, bagCount}) => {
+    const widthPercent = Math.ceil((100 * weightTenths) / maxWeightTenths);
+    return html`<div class="row chart-row">
+      <div class="chart-label">${t(`wasteType.${wasteType}`)}</div>
+      <div class="fill">
+        <div class="bar" style="width: ${widthPercent}%"></div>
+      </div>
+      <div class="chart-value">${format.weight(weightTenths)}</div>
+      <div class="chart-detail secondary">
+        ${t('count.bags', {count: bagCount})}
+      </div>
+    </div>`;
+  });
+  return html`<h2>${t('report.byWasteType')}</h2>
+    <div class="card">${rows.length > 0 ? rows : t('report.noBags')}</div>`;
+}
+
+function renderHazardCategories({t, format, summary}: ReportContext): Markup {
+  const heading = html`<h2>${t('report.hazards')}</h2>`;
+  if (summary.hazardCategories.length === 0) {
+    return html`${heading}
+      <div class="card">${t('report.noHazards')}</div>`;
+  }
+  const unsecuredCount = summary.openIssues.filter(
+    issue => issue.kind === 'unsecured_hazard',
+  ).length;
+  return html`${heading}
+    <div class="card warning">
+      ${summary.hazardCategories.map(
+        ({category, count}) =>
+          html`<p class="row spread category">
+            <span>${t(`hazardCategory.${category}`)}</span>
+            <strong>${format.integer(count)}</strong>
+          </p>`,
+      )}
+      ${unsecuredCount > 0 && html`<p class="footnote"><b>${t('report.unsecuredCount', {count: unsecuredCount})}</b></p>`}
+      <p class="footnote">${t('report.hazardsNotCounted')}</p>
+    </div>`;
+}
+
+/** The counts come first, so page one has them when the list runs past it. */
+function renderRemainingWaste(context: ReportContext): Content {
+  const {t, format} = context;
+  const {heading, sections, incompleteSections} =
+    describeRemainingWaste(context);
+  const sectionCounts = sections.map(
+    ({section, issueCount}) =>
+      `${section.name} (${format.integer(issueCount)})`,
+  );
+  return [
+    html`<div class="unbreakable">
+      <h2>${heading}</h2>
+      <p>
+        ${sections.length > 0 ? sectionCounts.join(', ') : t('report.nothingOnBeach')}
+      </p>
+      ${renderFields(context, [incompleteSections])}
+    </div>`,
+    sections.map(({section, entries}) => {
+      const sectionHeading = html`<div class="site">
+        <h3>${section.name}</h3>
+        ${renderFields(context, listAccessFields(context, section))}
+      </div>`;
+      const blocks = entries.map(entry => renderEntry(context, entry));
+      return html`<div class="site-entries">
+        ${renderBlocks(sectionHeading, blocks)}
+      </div>`;
+    }),
+  ];
+}
+
+export function renderFirstPage(context: ReportContext): Content {
+  return [
+    renderTotals(context),
+    html`<div class="row columns">
+      <div class="fill">${renderWasteTypeChart(context)}</div>
+      <div class="sidebar">${renderHazardCategories(context)}</div>
+    </div>`,
+    renderRemainingWaste(context),
+  ];
+}

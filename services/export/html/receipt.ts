@@ -1,0 +1,72 @@
+import type {HandoverRow} from '../../../models/handover';
+import {describeHazard} from '../entries';
+import type {ReportContext} from '../reportContext';
+import {renderBagTables} from './bagTable';
+import {
+  renderChapter,
+  renderEntry,
+  renderFields,
+  renderKeyFigures,
+} from './blocks';
+import {renderDocument} from './document';
+import {html, type Markup} from './markup';
+
+function renderSignatures({t}: ReportContext): Markup {
+  const parties = [
+    t('report.receipt.handedOverBy'),
+    t('report.receipt.receivedBy'),
+  ];
+  return html`<p>${t('report.receipt.statement')}</p>
+    <div class="row columns split">
+      ${parties.map(
+        party =>
+          html`<div class="card fill">
+            <strong>${party}</strong>
+            <p class="signature-line secondary">${t('common.name')}</p>
+            <p class="signature-line secondary">
+              ${t('report.receipt.signature')}
+            </p>
+          </div>`,
+      )}
+    </div>`;
+}
+
+export function renderReceipt(
+  context: ReportContext,
+  handover: HandoverRow,
+): string {
+  const {t, format} = context;
+  const {hazardPieceCount} = handover;
+  return renderDocument(context, t('report.receipt.title'), [
+    html`<h2>${t('report.handedOverTo', {name: handover.recipientName})}</h2>`,
+    renderFields(context, [
+      {label: t('report.column.role'), value: handover.recipientRole},
+      {
+        label: t('report.column.handedAt'),
+        value: format.dateTime(handover.handedAt),
+      },
+      {label: t('common.notes'), value: handover.notes},
+    ]),
+    renderKeyFigures(context, handover, [
+      {
+        value: format.integer(hazardPieceCount),
+        unit: t('report.unit.hazards', {count: hazardPieceCount}),
+        isWarning: hazardPieceCount > 0,
+      },
+    ]),
+    renderChapter(
+      t('report.bags'),
+      renderBagTables(context, context.listBags(handover.id), {
+        total: handover,
+        hasStatusColumn: false,
+      }),
+    ),
+    renderChapter(
+      t('report.hazards'),
+      context
+        .listHazards(handover.id)
+        .map(hazard => renderEntry(context, describeHazard(context, hazard))),
+    ),
+    renderChapter(t('report.receipt.signatures'), [renderSignatures(context)]),
+  ]);
+}

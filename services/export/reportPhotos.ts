@@ -1,0 +1,75 @@
+import type {Photo} from '../../models/photo';
+import {getPhotoPath} from '../photoFiles';
+import type {ProgressListener, Services} from '../types';
+import {groupBy} from './groupBy';
+
+type PhotoServices = Pick<Services, 'files' | 'imageResizer'>;
+
+export interface ReportPhoto extends Photo {
+  /** A downscaled JPEG, or null when the file is missing or unreadable. */
+  base64: string | null;
+}
+
+const MAX_PHOTO_COUNT = 60;
+/** 6 MB of JPEG data. */
+const MAX_TOTAL_BASE64_LENGTH = 8_000_000;
+/** About 230 dpi at the printed width of 88 mm. */
+const RESIZE_OPTIONS = {maxSide: 800, quality: 60};
+
+/**
+ * Orders `photos` so that any prefix is spread evenly over the sections. Each
+ * round takes a before and an after photo from every section, then a spot
+ * photo from every section. After photos go newest first, as the final state.
+ */
+function sortByPriority(photos: Photo[]): Photo[] {
+  return [...groupBy(photos, photo => photo.sectionId).values()]
+    .flatMap(sectionPhotos =>
+      [...groupBy(sectionPhotos, photo => photo.kind)].flatMap(
+        ([kind, group]) =>
+          (kind === 'after' ? group.reverse() : group).map((photo, round) => ({
+            photo,
+            rank: round * 2 + (kind === 'spot' ? 1 : 0),
+          })),
+      ),
+    )
+    .sort((a, b) => a.rank - b.rank)
+    .map(({photo}) => photo);
+}
+
+async function readDownscaledPhoto(
+  {files, imageResizer}: PhotoServices,
+  photo: Photo,
+): Promise<string | null> {
+  const resizedPath = await imageResizer
+    .resizeImage(getPhotoPath(files, photo.fileUri), RESIZE_OPTIONS)
+    .catch(() => null);
+  if (resizedPath === null) {
+    return null;
+  }
+  try {
+    return await files.readBase64(resizedPath);
+  } finally {
+    await files.deletePath(resizedPath);
+  }
+}
+
+/** Returns the photos that fit the limits, most important first. */
+export async function loadReportPhotos(
+  services: PhotoServices,
+  photos: Photo[],
+  onProgress: ProgressListener,
+): Promise<ReportPhoto[]> {
+  const candidates = sortByPriority(photos).slice(0, MAX_PHOTO_COUNT);
+  const reportPhotos: ReportPhoto[] = [];
+  let totalLength = 0;
+  for (const photo of candidates) {
+    const base64 = await readDownscaledPhoto(services, photo);
+    totalLength += base64?.length ?? 0;
+    if (totalLength > MAX_TOTAL_BASE64_LENGTH) {
+      break;
+    }
+    reportPhotos.push({...photo, base64});
+    onProgress(reportPhotos.length / candidates.length);
+  }
+  return reportPhotos;
+}

@@ -1,5 +1,6 @@
 import type {ComponentType} from 'react';
 
+import type {Appearance} from '../models/settings';
 import type {Timestamp} from '../models/time';
 
 export type SqlValue = string | number | null;
@@ -30,6 +31,8 @@ export interface FileSystem {
   createDirectory(path: string): Promise<void>;
   /** Returns the size in bytes, or null when the file does not exist. */
   getFileSize(path: string): Promise<number | null>;
+  /** Returns the available storage in bytes. */
+  getFreeSpace(): Promise<number>;
   /** Leaves no partial file after a failure. */
   copyFile(sourcePath: string, destinationPath: string): Promise<void>;
   /** Deletes a file or a directory tree. A missing path is not an error. */
@@ -178,4 +181,6 @@ export interface Services {
   /** Returns a random UUID. */
   generateId(): string;
   hideLaunchScreen(): void;
+  /** Makes system dialogs and the keyboard follow the appearance setting. */
+  setNativeAppearance(appearance: Appearance): void;
 }

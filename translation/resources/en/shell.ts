@@ -1,1 +1,4 @@
-export const shell = {};
+export const shell = {
+  disclaimerTitle: 'Before you start',
+  acceptDisclaimer: 'I understand',
+};

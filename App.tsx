@@ -1,0 +1,44 @@
+import {QueryClientProvider} from '@tanstack/react-query';
+import {useState} from 'react';
+import {GestureHandlerRootView} from 'react-native-gesture-handler';
+import {
+  initialWindowMetrics,
+  SafeAreaProvider,
+} from 'react-native-safe-area-context';
+
+import {AppFrame} from './components/AppFrame';
+import {StartupGate} from './components/startup/StartupGate';
+import type {Services} from './services/types';
+import {
+  LocalizationContext,
+  RepositoryContext,
+  ServicesContext,
+} from './state/contexts';
+import {createQueryClient} from './state/queries';
+import {useAppLocalization} from './state/useAppLocalization';
+import {useStartup} from './state/useStartup';
+
+export function App({services}: {services: Services}) {
+  const [queryClient] = useState(createQueryClient);
+  const localization = useAppLocalization(services.locale);
+  const {startup, retryStartup} = useStartup(services);
+  const repository =
+    startup.status === 'ready' ? startup.session.repository : null;
+  return (
+    <ServicesContext value={services}>
+      <RepositoryContext value={repository}>
+        <LocalizationContext value={localization}>
+          <QueryClientProvider client={queryClient}>
+            <GestureHandlerRootView>
+              <SafeAreaProvider initialMetrics={initialWindowMetrics}>
+                <AppFrame>
+                  <StartupGate startup={startup} onRetry={retryStartup} />
+                </AppFrame>
+              </SafeAreaProvider>
+            </GestureHandlerRootView>
+          </QueryClientProvider>
+        </LocalizationContext>
+      </RepositoryContext>
+    </ServicesContext>
+  );
+}

@@ -1,0 +1,115 @@
+import {getEditDraftKey, getNewRecordDraftKey} from '../../models/draft';
+import {eventInputSchema, type CleanupEvent} from '../../models/event';
+import {getCalendarDate} from '../../models/time';
+import {useLocalization, useServices} from '../../state/contexts';
+import {showToast} from '../../state/feedbackStore';
+import {useRepositoryQuery} from '../../state/queries';
+import {useRecordForm} from '../../state/useRecordForm';
+import {DateField} from '../forms/DateFields';
+import {FormScreen} from '../forms/FormScreen';
+import {TextField} from '../forms/TextField';
+import {Button} from '../generic/Button';
+import {Notice} from '../generic/Notice';
+import {QueryScreen} from '../generic/QueryView';
+import type {StackProps} from '../routes';
+
+interface EventFormProps extends StackProps<'EventForm'> {
+  title: string;
+  /** The event that is edited or repeated. */
+  sourceEvent: CleanupEvent | null;
+}
+
+function EventForm({title, sourceEvent, route, navigation}: EventFormProps) {
+  const {eventId, repeatedEventId} = route.params;
+  const {t} = useLocalization();
+  const {clock, generateId} = useServices();
+  const editedEvent = eventId ? sourceEvent : null;
+  const form = useRecordForm({
+    schema: eventInputSchema,
+    getDefaultValues: () => ({
+      id: editedEvent?.id ?? generateId(),
+      name: sourceEvent?.name ?? '',
+      date: editedEvent?.date ?? getCalendarDate(clock.getTimestamp()),
+      place: sourceEvent?.place ?? '',
+      notes: editedEvent?.notes ?? '',
+    }),
+    draft: {
+      formName: 'event',
+      key: eventId
+        ? getEditDraftKey('event', eventId)
+        : getNewRecordDraftKey('event', repeatedEventId ?? ''),
+      eventId: sourceEvent?.id ?? null,
+      sectionId: null,
+    },
+  });
+
+  function saveEvent() {
+    form.submitForm({
+      save: (repository, input) =>
+        repeatedEventId
+          ? repository.repeatEvent(repeatedEventId, input)
+          : repository.saveEvent(input),
+      onSaved: ({id, name}) => {
+        showToast({message: t('common.saved', {name})});
+        if (eventId) {
+          navigation.goBack();
+        } else {
+          navigation.reset({
+            index: 1,
+            routes: [{name: 'Events'}, {name: 'Event', params: {eventId: id}}],
+          });
+        }
+      },
+    });
+  }
+
+  return (
+    <FormScreen
+      title={title}
+      saveError={form.saveError}
+      buttons={<Button label={t('common.save')} onPress={saveEvent} />}>
+      {repeatedEventId ? (
+        <Notice tone="primary" icon="repeat" title={t('events.repeatHint')} />
+      ) : null}
+      <TextField
+        control={form.control}
+        name="name"
+        label={t('common.name')}
+        placeholder={t('events.namePlaceholder')}
+        autoFocus={!sourceEvent}
+        onNext={() => form.methods.setFocus('place')}
+      />
+      <DateField control={form.control} name="date" label={t('common.date')} />
+      <TextField
+        control={form.control}
+        name="place"
+        label={t('events.place')}
+        placeholder={t('events.placePlaceholder')}
+        onNext={() => form.methods.setFocus('notes')}
+      />
+      <TextField
+        control={form.control}
+        name="notes"
+        label={t('common.notes')}
+        kind="multiline"
+      />
+    </FormScreen>
+  );
+}
+
+export function EventFormScreen(props: StackProps<'EventForm'>) {
+  const {eventId, repeatedEventId} = props.route.params;
+  const {t} = useLocalization();
+  const sourceId = eventId ?? repeatedEventId;
+  const query = useRepositoryQuery(['eventForm', sourceId], async repository =>
+    sourceId ? repository.getEvent(sourceId) : null,
+  );
+  const title = t(eventId ? 'events.editTitle' : 'events.newTitle');
+  return (
+    <QueryScreen title={title} query={query} hasForm>
+      {sourceEvent => (
+        <EventForm {...props} title={title} sourceEvent={sourceEvent} />
+      )}
+    </QueryScreen>
+  );
+}

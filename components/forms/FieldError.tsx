@@ -1,0 +1,25 @@
+import {StyleSheet, View} from 'react-native';
+
+import {AppText} from '../generic/AppText';
+import {Icon} from '../generic/Icon';
+import {useAnnouncement} from '../generic/useAnnouncement';
+
+export function FieldError({message}: {message: string | null}) {
+  useAnnouncement(message);
+  if (!message) {
+    return null;
+  }
+  return (
+    <View style={styles.row}>
+      <Icon name="alert-circle" size={18} color="error" />
+      <AppText role="alert" variant="detail" color="error" style={styles.text}>
+        {message}
+      </AppText>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: {flexDirection: 'row', gap: 6, paddingTop: 6, paddingHorizontal: 2},
+  text: {flex: 1},
+});

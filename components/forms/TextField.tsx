@@ -1,0 +1,140 @@
+import {useRef, useState} from 'react';
+import type {FieldValues} from 'react-hook-form';
+import {
+  TextInput,
+  useWindowDimensions,
+  View,
+  type TextInputProps,
+} from 'react-native';
+
+import {createThemedStyles, useColors} from '../../stylesheets/theme';
+import {FONTS, textStyles} from '../../stylesheets/typography';
+import {AppText} from '../generic/AppText';
+import {FieldError} from './FieldError';
+import {useFieldStyles} from './fieldStyles';
+import {useField, type FieldProps} from './useField';
+
+const LABEL_TOP = 8;
+const LABEL_HEIGHT = textStyles.caption.lineHeight ?? 0;
+
+const INPUT_PROPS = {
+  line: {enterKeyHint: 'done'},
+  multiline: {multiline: true, textAlignVertical: 'top'},
+  decimal: {inputMode: 'decimal', selectTextOnFocus: true},
+  integer: {inputMode: 'numeric', selectTextOnFocus: true},
+} satisfies Record<string, TextInputProps>;
+
+interface TextFieldProps<Values extends FieldValues, Output>
+  extends
+    FieldProps<Values, Output, string | null>,
+    Pick<
+      TextInputProps,
+      'autoFocus' | 'autoCapitalize' | 'autoCorrect' | 'placeholder'
+    > {
+  kind?: keyof typeof INPUT_PROPS;
+  unit?: string;
+  /** Makes the return key "next", which keeps the keyboard open. */
+  onNext?(): void;
+}
+
+export function TextField<Values extends FieldValues, Output>(
+  props: TextFieldProps<Values, Output>,
+) {
+  const {label, kind = 'line', unit, onNext} = props;
+  const styles = useStyles();
+  const fieldStyles = useFieldStyles();
+  const colors = useColors();
+  const {fontScale} = useWindowDimensions();
+  const input = useRef<TextInput>(null);
+  const field = useField<Values, Output, string | null>(props, input);
+  const [isFocused, setIsFocused] = useState(false);
+  const activeColor = isFocused ? 'primary' : 'secondaryText';
+
+  // The input fills the box beneath the label, so the whole box is its target.
+  return (
+    <View ref={field.containerRef} collapsable={false}>
+      <View
+        style={[
+          fieldStyles.box,
+          isFocused && fieldStyles.focused,
+          field.error !== null && fieldStyles.invalid,
+        ]}>
+        <TextInput
+          ref={input}
+          aria-label={label}
+          accessibilityHint={field.error ?? unit}
+          autoFocus={props.autoFocus}
+          autoCapitalize={props.autoCapitalize}
+          autoCorrect={props.autoCorrect}
+          autoComplete="off"
+          placeholder={props.placeholder}
+          placeholderTextColor={colors.secondaryText}
+          cursorColor={colors.primary}
+          {...INPUT_PROPS[kind]}
+          {...(onNext && {enterKeyHint: 'next', submitBehavior: 'submit'})}
+          value={field.value ?? ''}
+          onChangeText={field.setValue}
+          onSubmitEditing={onNext}
+          onFocus={() => {
+            setIsFocused(true);
+            field.revealField();
+          }}
+          onBlur={() => setIsFocused(false)}
+          style={[
+            styles.input,
+            styles[kind],
+            {paddingTop: LABEL_TOP + LABEL_HEIGHT * fontScale + 2},
+          ]}
+        />
+        <View aria-hidden style={styles.label}>
+          <AppText
+            variant="caption"
+            color={field.error ? 'error' : activeColor}
+            numberOfLines={1}>
+            {label}
+          </AppText>
+        </View>
+        {unit ? (
+          <AppText
+            aria-hidden
+            variant="bodyMedium"
+            color="secondaryText"
+            style={styles.unit}>
+            {unit}
+          </AppText>
+        ) : null}
+      </View>
+      <FieldError message={field.error} />
+    </View>
+  );
+}
+
+const numberInput = {fontFamily: FONTS.bold, fontSize: 34, minHeight: 82};
+
+const useStyles = createThemedStyles(colors => ({
+  input: {
+    flex: 1,
+    minWidth: 0,
+    alignSelf: 'stretch',
+    paddingHorizontal: 14,
+    paddingBottom: 10,
+    color: colors.text,
+    fontVariant: ['tabular-nums'],
+    outlineWidth: 0,
+    outlineStyle: 'solid',
+  },
+  line: {fontFamily: FONTS.semiBold, fontSize: 17},
+  multiline: {fontFamily: FONTS.regular, fontSize: 16, minHeight: 88},
+  decimal: numberInput,
+  integer: numberInput,
+  label: {
+    position: 'absolute',
+    top: 2,
+    left: 14,
+    right: 14,
+    paddingTop: LABEL_TOP - 2,
+    backgroundColor: colors.surface,
+    pointerEvents: 'none',
+  },
+  unit: {alignSelf: 'flex-end', paddingRight: 14, paddingBottom: 16},
+}));

@@ -1,0 +1,26 @@
+import {useFeedbackStore} from '../../state/feedbackStore';
+import {Button} from './Button';
+import {Sheet} from './Sheet';
+
+/** Renders the dialog that `showDialog` opened. */
+export function DialogOutlet() {
+  const dialog = useFeedbackStore(state => state.dialog);
+  if (!dialog) {
+    return null;
+  }
+  return (
+    <Sheet
+      title={dialog.title}
+      message={dialog.message}
+      onDismiss={() => dialog.close(null)}>
+      {dialog.buttons.map(({label, variant}, index) => (
+        <Button
+          key={label}
+          label={label}
+          variant={variant}
+          onPress={() => dialog.close(index)}
+        />
+      ))}
+    </Sheet>
+  );
+}

@@ -1,0 +1,98 @@
+import type {ReactNode} from 'react';
+import {View} from 'react-native';
+import {useSafeAreaInsets} from 'react-native-safe-area-context';
+
+import {MAX_CONTENT_WIDTH, TOUCH_TARGET_SIZE} from '../../stylesheets/metrics';
+import {createThemedStyles} from '../../stylesheets/theme';
+import {AppText} from './AppText';
+import {Icon, type IconName} from './Icon';
+import {IconButton} from './IconButton';
+
+export interface HeaderAction {
+  icon: IconName;
+  label: string;
+  onPress(): void;
+}
+
+interface HeaderProps {
+  title: string;
+  titleIcon?: IconName;
+  leftAction?: HeaderAction;
+  rightActions?: HeaderAction[];
+  /** Content below the title, on the same background. */
+  children?: ReactNode;
+}
+
+export function Header({
+  title,
+  titleIcon,
+  leftAction,
+  rightActions = [],
+  children,
+}: HeaderProps) {
+  const styles = useStyles();
+  const insets = useSafeAreaInsets();
+  // Equal sides keep the title centred.
+  const sideStyle = {
+    width: TOUCH_TARGET_SIZE * Math.max(1, rightActions.length),
+  };
+  return (
+    <View
+      style={[
+        styles.header,
+        {
+          paddingTop: insets.top,
+          paddingLeft: insets.left,
+          paddingRight: insets.right,
+        },
+      ]}>
+      <View style={styles.content}>
+        <View style={styles.bar}>
+          <View style={sideStyle}>
+            {leftAction && <IconButton {...leftAction} color="onBar" />}
+          </View>
+          <View style={styles.title}>
+            {titleIcon && <Icon name={titleIcon} size={22} color="onBar" />}
+            <AppText
+              role="heading"
+              variant="header"
+              color="onBar"
+              align="center"
+              numberOfLines={2}
+              maxFontSizeMultiplier={1.3}
+              style={styles.titleText}>
+              {title}
+            </AppText>
+          </View>
+          <View style={[styles.rightActions, sideStyle]}>
+            {rightActions.map(action => (
+              <IconButton key={action.label} {...action} color="onBar" />
+            ))}
+          </View>
+        </View>
+        {children}
+      </View>
+    </View>
+  );
+}
+
+const useStyles = createThemedStyles(colors => ({
+  header: {backgroundColor: colors.bar},
+  content: {width: '100%', maxWidth: MAX_CONTENT_WIDTH, alignSelf: 'center'},
+  bar: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    minHeight: 56,
+    paddingHorizontal: 4,
+  },
+  title: {
+    flex: 1,
+    flexDirection: 'row',
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: 6,
+    padding: 4,
+  },
+  titleText: {flexShrink: 1},
+  rightActions: {flexDirection: 'row'},
+}));

@@ -1,0 +1,71 @@
+import {
+  createContext,
+  useCallback,
+  useRef,
+  type ReactNode,
+  type RefObject,
+} from 'react';
+import {ScrollView, StyleSheet, View} from 'react-native';
+
+import {SCREEN_MARGIN} from '../../stylesheets/metrics';
+
+/** Leaves room for a field's error message. */
+const REVEAL_MARGIN = 40;
+
+type FieldRef = RefObject<View | null>;
+
+/** Scrolls a field into view, and keeps it there when the keyboard opens. */
+export const RevealFieldContext = createContext<(field: FieldRef) => void>(
+  () => undefined,
+);
+
+/** The scrolling content of a screen, with its margins and spacing. */
+export function ScrollBody({children}: {children: ReactNode}) {
+  const scrollView = useRef<ScrollView>(null);
+  const content = useRef<View>(null);
+  const viewport = useRef({offset: 0, height: 0});
+  const activeField = useRef<FieldRef | null>(null);
+
+  const revealField = useCallback((field: FieldRef) => {
+    activeField.current = field;
+    if (!content.current) {
+      return;
+    }
+    field.current?.measureLayout(content.current, (_x, top, _width, height) => {
+      const {offset, height: viewportHeight} = viewport.current;
+      const minOffset = top + height + REVEAL_MARGIN - viewportHeight;
+      const maxOffset = Math.max(0, top - SCREEN_MARGIN);
+      const y = Math.min(maxOffset, Math.max(minOffset, offset));
+      if (viewportHeight > 0 && y !== offset) {
+        scrollView.current?.scrollTo({y, animated: false});
+      }
+    });
+  }, []);
+
+  function handleHeightChange(height: number) {
+    const hasShrunk = height < viewport.current.height;
+    viewport.current.height = height;
+    if (hasShrunk && activeField.current) {
+      revealField(activeField.current);
+    }
+  }
+
+  return (
+    <ScrollView
+      ref={scrollView}
+      keyboardShouldPersistTaps="handled"
+      scrollEventThrottle={32}
+      onLayout={event => handleHeightChange(event.nativeEvent.layout.height)}
+      onScroll={event => {
+        viewport.current.offset = event.nativeEvent.contentOffset.y;
+      }}>
+      <View ref={content} collapsable={false} style={styles.content}>
+        <RevealFieldContext value={revealField}>{children}</RevealFieldContext>
+      </View>
+    </ScrollView>
+  );
+}
+
+const styles = StyleSheet.create({
+  content: {gap: 12, padding: SCREEN_MARGIN, paddingBottom: 72},
+});

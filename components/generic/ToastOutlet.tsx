@@ -1,0 +1,93 @@
+import {NavigationContext, useIsFocused} from '@react-navigation/native';
+import {useContext, useEffect} from 'react';
+import {View} from 'react-native';
+
+import {hideToast, useFeedbackStore} from '../../state/feedbackStore';
+import {TILE_RADIUS, TOUCH_TARGET_SIZE} from '../../stylesheets/metrics';
+import {createThemedStyles} from '../../stylesheets/theme';
+import {AppText} from './AppText';
+import {Icon} from './Icon';
+import {Touchable} from './Touchable';
+import {useAnnouncement} from './useAnnouncement';
+
+const CONFIRMATION_DURATION_MS = 3000;
+const ACTION_OR_WARNING_DURATION_MS = 8000;
+
+function CurrentToast() {
+  const styles = useStyles();
+  const toast = useFeedbackStore(state => state.toast);
+  const isWarning = toast?.tone === 'warning';
+  useAnnouncement(toast?.message);
+
+  useEffect(() => {
+    if (!toast) {
+      return undefined;
+    }
+    const timer = setTimeout(
+      hideToast,
+      toast.action || isWarning
+        ? ACTION_OR_WARNING_DURATION_MS
+        : CONFIRMATION_DURATION_MS,
+    );
+    return () => clearTimeout(timer);
+  }, [toast, isWarning]);
+
+  if (!toast) {
+    return null;
+  }
+  const {message, action} = toast;
+  return (
+    <View style={styles.toast}>
+      <Icon
+        name={isWarning ? 'alert' : 'check-circle'}
+        size={18}
+        color={isWarning ? 'barWarning' : 'barSuccess'}
+      />
+      <AppText color="onOverlay" numberOfLines={3} style={styles.message}>
+        {message}
+      </AppText>
+      {action && (
+        <Touchable
+          style={styles.action}
+          onPress={() => {
+            hideToast();
+            action.onPress();
+          }}>
+          <AppText variant="bodyStrong" color="overlayAction">
+            {action.label}
+          </AppText>
+        </Touchable>
+      )}
+    </View>
+  );
+}
+
+function FocusedScreenToast() {
+  return useIsFocused() ? <CurrentToast /> : null;
+}
+
+/** Shows the toast in the focused screen, so that it clears that screen's bars. */
+export function ToastOutlet() {
+  const isInNavigator = useContext(NavigationContext) !== undefined;
+  return isInNavigator ? <FocusedScreenToast /> : <CurrentToast />;
+}
+
+const useStyles = createThemedStyles(colors => ({
+  toast: {
+    alignSelf: 'stretch',
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: 10,
+    minHeight: TOUCH_TARGET_SIZE,
+    paddingLeft: 16,
+    borderRadius: TILE_RADIUS,
+    backgroundColor: colors.overlay,
+  },
+  message: {flex: 1, paddingVertical: 8, paddingRight: 8},
+  action: {
+    justifyContent: 'center',
+    minHeight: TOUCH_TARGET_SIZE,
+    paddingHorizontal: 16,
+    borderRadius: TILE_RADIUS,
+  },
+}));

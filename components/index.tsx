@@ -1,0 +1,63 @@
+import {NavigationContainer, type InitialState} from '@react-navigation/native';
+import {createNativeStackNavigator} from '@react-navigation/native-stack';
+import {useMemo} from 'react';
+
+import {createNavigationTheme, useAppColorScheme} from '../stylesheets/theme';
+import {BagScreen} from './bags/BagScreen';
+import {NewBagScreen} from './bags/NewBagScreen';
+import {WeighBagsScreen} from './bags/WeighBagsScreen';
+import {EventFormScreen} from './events/EventFormScreen';
+import {EventScreen} from './events/EventScreen';
+import {EventsScreen} from './events/EventsScreen';
+import {HandoverCorrectionScreen} from './handover/HandoverCorrectionScreen';
+import {PastHandoverScreen} from './handover/PastHandoverScreen';
+import {HazardScreen} from './hazards/HazardScreen';
+import {NewHazardScreen} from './hazards/NewHazardScreen';
+import {InspectionScreen} from './inspections/InspectionScreen';
+import {IssueScreen} from './issues/IssueScreen';
+import {CompareScreen} from './photos/CompareScreen';
+import {PhotoScreen} from './photos/PhotoScreen';
+import {SectionFormScreen} from './sections/SectionFormScreen';
+import {SectionScreen} from './sections/SectionScreen';
+import {RestoreScreen} from './settings/RestoreScreen';
+import {SettingsScreen} from './settings/SettingsScreen';
+import {useReducedMotion} from './generic/useReducedMotion';
+import type {StackRoutes} from './routes';
+
+const Stack = createNativeStackNavigator<StackRoutes>();
+
+export function AppNavigator({initialState}: {initialState?: InitialState}) {
+  const scheme = useAppColorScheme();
+  const theme = useMemo(() => createNavigationTheme(scheme), [scheme]);
+  const animation = useReducedMotion() ? 'none' : 'default';
+  return (
+    <NavigationContainer
+      theme={theme}
+      initialState={initialState}
+      documentTitle={{enabled: false}}>
+      <Stack.Navigator screenOptions={{headerShown: false, animation}}>
+        <Stack.Screen name="Events" component={EventsScreen} />
+        <Stack.Screen name="EventForm" component={EventFormScreen} />
+        <Stack.Screen name="Event" component={EventScreen} />
+        <Stack.Screen name="Section" component={SectionScreen} />
+        <Stack.Screen name="SectionForm" component={SectionFormScreen} />
+        <Stack.Screen name="NewBag" component={NewBagScreen} />
+        <Stack.Screen name="Bag" component={BagScreen} />
+        <Stack.Screen name="WeighBags" component={WeighBagsScreen} />
+        <Stack.Screen name="NewHazard" component={NewHazardScreen} />
+        <Stack.Screen name="Hazard" component={HazardScreen} />
+        <Stack.Screen name="PastHandover" component={PastHandoverScreen} />
+        <Stack.Screen
+          name="HandoverCorrection"
+          component={HandoverCorrectionScreen}
+        />
+        <Stack.Screen name="Inspection" component={InspectionScreen} />
+        <Stack.Screen name="Issue" component={IssueScreen} />
+        <Stack.Screen name="Photo" component={PhotoScreen} />
+        <Stack.Screen name="Compare" component={CompareScreen} />
+        <Stack.Screen name="Settings" component={SettingsScreen} />
+        <Stack.Screen name="Restore" component={RestoreScreen} />
+      </Stack.Navigator>
+    </NavigationContainer>
+  );
+}

@@ -1,0 +1,116 @@
+import {useEffect, useRef, useState} from 'react';
+
+import type {PhotoKind} from '../../models/photo';
+import type {CameraPermission} from '../../services/types';
+import {useLocalization, useServices} from '../../state/contexts';
+import {showToast} from '../../state/feedbackStore';
+import {useAppStateListener} from '../../state/useAppStateListener';
+import {Button} from '../generic/Button';
+import {Notice} from '../generic/Notice';
+import {Sheet} from '../generic/Sheet';
+import {PhotoKindChoice} from './PhotoKindChoice';
+
+interface PhotoCaptureSheetProps {
+  initialKind: PhotoKind;
+  /** Set where the owner fixes the kind, as a dangerous item does. */
+  isKindFixed?: boolean;
+  /** Awaited before the camera or gallery opens, which may kill the app. */
+  onBeforeLaunch?(): Promise<void>;
+  /** Receives a temporary file. */
+  onCapture(sourcePath: string, kind: PhotoKind): void;
+  onDismiss(): void;
+}
+
+/** Asks on mount, and checks again on return from the system settings. */
+function useCameraPermission(): CameraPermission | null {
+  const {camera} = useServices();
+  const [permission, setPermission] = useState<CameraPermission | null>(null);
+
+  useEffect(() => {
+    camera
+      .requestPermission()
+      .then(setPermission, () => setPermission('denied'));
+  }, [camera]);
+
+  useAppStateListener(status => {
+    if (status === 'active') {
+      camera
+        .checkPermission()
+        .then(setPermission, () => setPermission('denied'));
+    }
+  });
+
+  return permission;
+}
+
+export function PhotoCaptureSheet({
+  initialKind,
+  isKindFixed,
+  onBeforeLaunch,
+  onCapture,
+  onDismiss,
+}: PhotoCaptureSheetProps) {
+  const {t} = useLocalization();
+  const {camera} = useServices();
+  const permission = useCameraPermission();
+  const [kind, setKind] = useState(initialKind);
+  const isLaunching = useRef(false);
+
+  async function capturePhoto(launchPicker: () => Promise<string | null>) {
+    if (isLaunching.current) {
+      return;
+    }
+    isLaunching.current = true;
+    try {
+      await onBeforeLaunch?.();
+      const sourcePath = await launchPicker();
+      if (sourcePath) {
+        onDismiss();
+        onCapture(sourcePath, kind);
+      }
+    } catch {
+      onDismiss();
+      showToast({message: t('photos.notSaved'), tone: 'warning'});
+    } finally {
+      isLaunching.current = false;
+    }
+  }
+
+  return (
+    <Sheet title={t('photos.add')} onDismiss={onDismiss}>
+      {!isKindFixed && <PhotoKindChoice kind={kind} onChange={setKind} />}
+      {permission === 'denied' && (
+        <Notice
+          tone="warning"
+          icon="camera-off-outline"
+          title={t('photos.permissionTitle')}
+          message={t('photos.permissionMessage')}
+          action={{
+            label: t('photos.openSettings'),
+            onPress: () => camera.openSettings(),
+          }}
+        />
+      )}
+      {permission === 'unavailable' && (
+        <Notice
+          tone="neutral"
+          icon="camera-off-outline"
+          title={t('photos.noCamera')}
+        />
+      )}
+      {permission === 'granted' && (
+        <Button
+          icon="camera-outline"
+          label={t('photos.take')}
+          onPress={() => capturePhoto(() => camera.takePhoto())}
+        />
+      )}
+      <Button
+        variant={permission === 'granted' ? 'secondary' : 'primary'}
+        icon="image-multiple-outline"
+        label={t('photos.chooseFromGallery')}
+        onPress={() => capturePhoto(() => camera.chooseFromGallery())}
+      />
+    </Sheet>
+  );
+}

@@ -1,0 +1,72 @@
+import {Image} from 'expo-image';
+import {useState} from 'react';
+import {StyleSheet, View, type StyleProp, type ViewStyle} from 'react-native';
+
+import {getPhotoPath} from '../../services/photoFiles';
+import {useLocalization, useServices} from '../../state/contexts';
+import {createThemedStyles} from '../../stylesheets/theme';
+import {AppText} from '../generic/AppText';
+import {Icon} from '../generic/Icon';
+
+interface PhotoImageProps {
+  fileUri: string;
+  fit?: 'cover' | 'contain';
+  /** A thumbnail has no room for the text of the missing-file placeholder. */
+  isThumbnail?: boolean;
+  style: StyleProp<ViewStyle>;
+}
+
+/** Decorative: the control around it carries the accessible name. */
+export function PhotoImage({
+  fileUri,
+  fit = 'cover',
+  isThumbnail,
+  style,
+}: PhotoImageProps) {
+  const styles = useStyles();
+  const {t} = useLocalization();
+  const {files} = useServices();
+  const [failedFileUri, setFailedFileUri] = useState<string | null>(null);
+
+  if (failedFileUri === fileUri) {
+    return (
+      <View
+        accessible
+        role="img"
+        aria-label={t('photos.fileMissing')}
+        style={[styles.placeholder, style]}>
+        <Icon name="image-broken-variant" color="secondaryText" />
+        {!isThumbnail && (
+          <AppText variant="caption" color="secondaryText" align="center">
+            {t('photos.fileMissing')}
+          </AppText>
+        )}
+      </View>
+    );
+  }
+  return (
+    <View style={[styles.frame, style]}>
+      <Image
+        source={{uri: files.getUri(getPhotoPath(files, fileUri))}}
+        alt=""
+        contentFit={fit}
+        // The default disk cache would keep a copy of a deleted photo.
+        cachePolicy="memory"
+        recyclingKey={fileUri}
+        onError={() => setFailedFileUri(fileUri)}
+        style={StyleSheet.absoluteFill}
+      />
+    </View>
+  );
+}
+
+const useStyles = createThemedStyles(colors => ({
+  frame: {overflow: 'hidden'},
+  placeholder: {
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: 4,
+    overflow: 'hidden',
+    backgroundColor: colors.neutralContainer,
+  },
+}));

@@ -1,0 +1,41 @@
+import {useState} from 'react';
+
+import type {PhotoKind} from '../../models/photo';
+import {useLocalization} from '../../state/contexts';
+import {showToast} from '../../state/feedbackStore';
+import {useRepositoryWrite} from '../../state/queries';
+import {usePhotoImports} from '../../state/usePhotoImports';
+import {PhotoCaptureSheet} from './PhotoCaptureSheet';
+
+/** Adds photos straight to a section. The caller renders `captureSheet`. */
+export function useSectionPhotoCapture(sectionId: string) {
+  const {t} = useLocalization();
+  const runWrite = useRepositoryWrite();
+  const {addPhoto} = usePhotoImports();
+  // Null while the sheet is closed.
+  const [initialKind, setInitialKind] = useState<PhotoKind | null>(null);
+  const [importCount, setImportCount] = useState(0);
+
+  async function savePhoto(sourcePath: string, kind: PhotoKind) {
+    setImportCount(count => count + 1);
+    const isSaved = await addPhoto(sourcePath, kind, photo =>
+      runWrite(repository => repository.addSectionPhoto(sectionId, photo)),
+    );
+    setImportCount(count => count - 1);
+    if (isSaved) {
+      showToast({message: t('photos.saved')});
+    }
+  }
+
+  return {
+    startCapture: (kind: PhotoKind) => setInitialKind(kind),
+    isImporting: importCount > 0,
+    captureSheet: initialKind && (
+      <PhotoCaptureSheet
+        initialKind={initialKind}
+        onCapture={savePhoto}
+        onDismiss={() => setInitialKind(null)}
+      />
+    ),
+  };
+}

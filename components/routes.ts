@@ -1,0 +1,56 @@
+import type {BottomTabScreenProps} from '@react-navigation/bottom-tabs';
+import type {
+  CompositeScreenProps,
+  NavigatorScreenParams,
+} from '@react-navigation/native';
+import type {NativeStackScreenProps} from '@react-navigation/native-stack';
+
+import type {IssueKey} from '../models/issue';
+
+export type EventTabRoutes = {
+  Sections: undefined;
+  Bags: undefined;
+  Hazards: undefined;
+  Handover: undefined;
+  Issues: undefined;
+  Summary: undefined;
+};
+
+/** Drafts store these names and parameters, so they are part of the format. */
+export type StackRoutes = {
+  Events: undefined;
+  EventForm: {eventId?: string; repeatedEventId?: string};
+  Event: {eventId: string} & Partial<NavigatorScreenParams<EventTabRoutes>>;
+  Section: {eventId: string; sectionId: string};
+  SectionForm: {eventId: string; sectionId?: string};
+  NewBag: {eventId: string; sectionId?: string};
+  Bag: {eventId: string; bagId: string};
+  /** Without `bagIds`, steps through every bag that lacks a measurement. */
+  WeighBags: {eventId: string; bagIds?: string[]};
+  NewHazard: {eventId: string; sectionId?: string};
+  Hazard: {eventId: string; hazardId: string};
+  PastHandover: {eventId: string; handoverId: string};
+  HandoverCorrection: {eventId: string; handoverId: string};
+  Inspection: {eventId: string; sectionId: string};
+  Issue: {eventId: string} & IssueKey;
+  Photo: {photoId: string};
+  Compare: {eventId: string; sectionId?: string};
+  Settings: undefined;
+  Restore: undefined;
+};
+
+export type StackProps<Name extends keyof StackRoutes> = NativeStackScreenProps<
+  StackRoutes,
+  Name
+>;
+
+export type TabProps<Name extends keyof EventTabRoutes> = CompositeScreenProps<
+  BottomTabScreenProps<EventTabRoutes, Name>,
+  StackProps<'Event'>
+>;
+
+declare global {
+  namespace ReactNavigation {
+    interface RootParamList extends StackRoutes {}
+  }
+}

@@ -1,0 +1,67 @@
+import {create} from 'zustand';
+
+export interface Toast {
+  message: string;
+  tone?: 'success' | 'warning';
+  action?: {label: string; onPress(): void};
+}
+
+export interface DialogButton<T> {
+  label: string;
+  value: T;
+  variant: 'primary' | 'secondary' | 'destructive';
+}
+
+interface DialogContent {
+  title: string;
+  message?: string;
+}
+
+interface DialogRequest<T> extends DialogContent {
+  buttons: DialogButton<T>[];
+}
+
+interface OpenDialog extends DialogRequest<unknown> {
+  /** `buttonIndex` is null when the dialog is dismissed. */
+  close(buttonIndex: number | null): void;
+}
+
+interface FeedbackState {
+  toast: Toast | null;
+  dialog: OpenDialog | null;
+  /** While above zero, the screens are hidden from screen readers. */
+  overlayCount: number;
+}
+
+export const useFeedbackStore = create<FeedbackState>(() => ({
+  toast: null,
+  dialog: null,
+  overlayCount: 0,
+}));
+
+export function showToast(toast: Toast) {
+  useFeedbackStore.setState({toast});
+}
+
+export function hideToast() {
+  useFeedbackStore.setState({toast: null});
+}
+
+/** Resolves with the pressed button's value, or null when dismissed. */
+export function showDialog<T>(request: DialogRequest<T>): Promise<T | null> {
+  useFeedbackStore.getState().dialog?.close(null);
+  return new Promise(resolve => {
+    function close(buttonIndex: number | null) {
+      useFeedbackStore.setState({dialog: null});
+      const button = buttonIndex === null ? null : request.buttons[buttonIndex];
+      resolve(button ? button.value : null);
+    }
+    useFeedbackStore.setState({dialog: {...request, close}});
+  });
+}
+
+export function changeOverlayCount(delta: 1 | -1) {
+  useFeedbackStore.setState(state => ({
+    overlayCount: state.overlayCount + delta,
+  }));
+}

@@ -1,0 +1,44 @@
+import {useMemo} from 'react';
+
+import {useLocalization} from './contexts';
+import {showDialog} from './feedbackStore';
+
+interface Confirmation {
+  title: string;
+  message?: string;
+  confirmLabel: string;
+  cancelLabel?: string;
+  isDestructive?: boolean;
+}
+
+export function useDialogs() {
+  const {t} = useLocalization();
+  return useMemo(() => {
+    async function confirmAction({
+      confirmLabel,
+      cancelLabel = t('common.cancel'),
+      isDestructive,
+      ...content
+    }: Confirmation): Promise<boolean> {
+      const variant = isDestructive ? 'destructive' : 'primary';
+      const result = await showDialog({
+        ...content,
+        buttons: [
+          {label: confirmLabel, value: true, variant},
+          {label: cancelLabel, value: false, variant: 'secondary'},
+        ],
+      });
+      return result === true;
+    }
+
+    async function showMessage(title: string, message?: string) {
+      await showDialog({
+        title,
+        message,
+        buttons: [{label: t('common.ok'), value: null, variant: 'primary'}],
+      });
+    }
+
+    return {confirmAction, showMessage};
+  }, [t]);
+}

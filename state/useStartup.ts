@@ -1,0 +1,59 @@
+import type {InitialState} from '@react-navigation/native';
+import {useEffect, useState} from 'react';
+
+import {openRepository} from '../services/repository';
+import type {Repository} from '../services/repository/types';
+import type {Services} from '../services/types';
+import {useSettingsStore} from './settingsStore';
+
+export interface Session {
+  repository: Repository;
+  isDisclaimerAccepted: boolean;
+  /** Set when a form was open as the app was killed. */
+  navigationState: InitialState | undefined;
+}
+
+export type Startup =
+  | {status: 'loading'}
+  | {status: 'failed'; error: unknown}
+  | {status: 'ready'; session: Session};
+
+async function openSession(services: Services): Promise<Session> {
+  const repository = await openRepository(services);
+  try {
+    const [settings, draft, isDisclaimerAccepted] = await Promise.all([
+      repository.getSettings(),
+      repository.getLatestDraft(),
+      services.disclaimerFlag.isSet().catch(() => false),
+    ]);
+    useSettingsStore.setState(settings);
+    const navigationState = draft && JSON.parse(draft.navigationStateJson);
+    return {
+      repository,
+      isDisclaimerAccepted,
+      navigationState: navigationState ?? undefined,
+    };
+  } catch (error) {
+    await repository.close();
+    throw error;
+  }
+}
+
+/** Opens the database and reads what the first screen needs. */
+export function useStartup(services: Services) {
+  const [startup, setStartup] = useState<Startup>({status: 'loading'});
+  const isLoading = startup.status === 'loading';
+
+  useEffect(() => {
+    if (isLoading) {
+      openSession(services)
+        .then(
+          session => setStartup({status: 'ready', session}),
+          error => setStartup({status: 'failed', error}),
+        )
+        .finally(() => services.hideLaunchScreen());
+    }
+  }, [isLoading, services]);
+
+  return {startup, retryStartup: () => setStartup({status: 'loading'})};
+}

@@ -5,6 +5,7 @@ import type {FileSystem} from '../../services/types';
 const FREE_SPACE_BYTES = 32 * 1024 ** 3;
 
 export interface MemoryFileSystem extends FileSystem {
+  hasFile(path: string): boolean;
   readBytes(path: string): Uint8Array;
   /** Also creates missing parent directories. */
   writeBytes(path: string, bytes: Uint8Array): void;
@@ -67,6 +68,7 @@ export function createMemoryFileSystem(): MemoryFileSystem {
   return {
     photoDirectory,
     temporaryDirectory,
+    hasFile: path => contentsByPath.has(path),
     readBytes,
     writeBytes,
     writeTemporaryFile(fileName, bytes) {

@@ -36,7 +36,7 @@ export function isInTransaction(database: Database): boolean {
  */
 export function createSqlJsConnection(
   database: Database,
-  onClose: (contents: Uint8Array) => void,
+  onClose: (contents: Uint8Array) => void | Promise<void>,
 ): SqlConnection {
   let isOpen = true;
   return {
@@ -57,8 +57,9 @@ export function createSqlJsConnection(
         if (isInTransaction(database)) {
           database.run('ROLLBACK');
         }
-        onClose(database.export());
+        const contents = database.export();
         database.close();
+        await onClose(contents);
       }
     },
   };

@@ -1,0 +1,84 @@
+import type {
+  Camera,
+  DatabaseDriver,
+  FileSystem,
+  Services,
+} from '../../services/types';
+import {getOption} from './options';
+
+const SLOW_READ_MILLISECONDS = 3000;
+
+function addCameraFaults(camera: Camera): Camera {
+  const getPermission = async () => getOption('camera') ?? 'granted';
+  return {
+    ...camera,
+    checkPermission: getPermission,
+    requestPermission: getPermission,
+  };
+}
+
+function addStorageFaults(files: FileSystem): FileSystem {
+  const isFull = () => getOption('storage') === 'full';
+  const rejectWrite = () =>
+    Promise.reject(new Error('ENOSPC: no space left on device'));
+  return {
+    ...files,
+    getFreeSpace: async () => (isFull() ? 0 : files.getFreeSpace()),
+    copyFile: (sourcePath, destinationPath) =>
+      isFull() ? rejectWrite() : files.copyFile(sourcePath, destinationPath),
+    writeText: (path, text) =>
+      isFull() ? rejectWrite() : files.writeText(path, text),
+  };
+}
+
+async function simulateStatementFault(sql: string): Promise<void> {
+  const fault = getOption('database');
+  const isRead = /^\s*(SELECT|WITH)/i.test(sql);
+  if (fault === 'slowReads' && isRead) {
+    await new Promise(resolve => setTimeout(resolve, SLOW_READ_MILLISECONDS));
+  }
+  if (fault === 'failedReads' && isRead) {
+    throw new Error('disk I/O error');
+  }
+  if (fault === 'failedWrites' && /^\s*(INSERT|UPDATE|DELETE)/i.test(sql)) {
+    throw new Error('database or disk is full');
+  }
+}
+
+function addDatabaseFaults(
+  database: DatabaseDriver,
+  hasAppStarted: () => boolean,
+): DatabaseDriver {
+  return {
+    ...database,
+    async open() {
+      if (getOption('database') === 'failedOpen') {
+        throw new Error('database disk image is malformed');
+      }
+      const connection = await database.open();
+      return {
+        ...connection,
+        async execute(sql, parameters) {
+          if (hasAppStarted()) {
+            await simulateStatementFault(sql);
+          }
+          return connection.execute(sql, parameters);
+        },
+      };
+    },
+  };
+}
+
+/** Statement faults begin after startup, so that the screens show them. */
+export function addSimulatedFaults(services: Services): Services {
+  let hasAppStarted = false;
+  return {
+    ...services,
+    camera: addCameraFaults(services.camera),
+    files: addStorageFaults(services.files),
+    database: addDatabaseFaults(services.database, () => hasAppStarted),
+    hideLaunchScreen() {
+      hasAppStarted = true;
+    },
+  };
+}

@@ -1,0 +1,85 @@
+import {strToU8} from 'fflate';
+
+import {systemClock} from '../../services/systemClock';
+import type {BackButton, Services} from '../../services/types';
+import {createBackButton} from './backButton';
+import {createBrowserDatabase} from './browserDatabase';
+import {chooseFile, downloadFile, showTextDialog} from './browserDialogs';
+import {
+  openBrowserFileSystem,
+  type BrowserFileSystem,
+} from './browserFileSystem';
+import {createCanvasImageResizer} from './canvasImageResizer';
+import {DateTimeInput} from './DateTimeInput';
+import {createFflateArchiver} from './fflateArchiver';
+
+const DISCLAIMER_FLAG_PATH = '/app/disclaimer-shown';
+
+export interface BrowserServices extends Services {
+  files: BrowserFileSystem;
+}
+
+function createEscapeBackButton(): BackButton {
+  const backButton = createBackButton();
+  addEventListener(
+    'keydown',
+    event => {
+      if (event.key === 'Escape' && !document.querySelector('dialog[open]')) {
+        backButton.press();
+      }
+    },
+    // react-native-web's TextInput stops the propagation of key events.
+    {capture: true},
+  );
+  return backButton;
+}
+
+function uses24HourClock(): boolean {
+  const format = new Intl.DateTimeFormat(navigator.language, {hour: 'numeric'});
+  return !format.resolvedOptions().hour12;
+}
+
+export async function createBrowserServices(): Promise<BrowserServices> {
+  const files = await openBrowserFileSystem();
+  return {
+    files,
+    database: createBrowserDatabase(files),
+    camera: {
+      checkPermission: async () => 'granted',
+      requestPermission: async () => 'granted',
+      openSettings: () =>
+        showTextDialog('Settings', 'A phone opens its app settings here.'),
+      takePhoto: () => chooseFile(files, 'image/*'),
+      chooseFromGallery: () => chooseFile(files, 'image/*'),
+    },
+    imageResizer: createCanvasImageResizer(files),
+    sharing: {
+      shareText: message => showTextDialog('Shared text', message),
+      shareFile: async (path, mimeType) => downloadFile(files, path, mimeType),
+    },
+    printer: {
+      printToPdf: async html =>
+        files.writeTemporaryFile('print.pdf', strToU8(html)),
+    },
+    archiver: createFflateArchiver(files),
+    fileDialogs: {
+      async saveFile(path, mimeType) {
+        downloadFile(files, path, mimeType);
+        return true;
+      },
+      pickFile: () => chooseFile(files, ''),
+    },
+    dateTimePicker: {presentation: 'inline', Component: DateTimeInput},
+    haptics: {playConfirmation() {}},
+    disclaimerFlag: {
+      isSet: async () => files.hasFile(DISCLAIMER_FLAG_PATH),
+      set: () =>
+        files.writePersistentFile(DISCLAIMER_FLAG_PATH, new Uint8Array()),
+    },
+    locale: {getLanguageTags: () => [...navigator.languages], uses24HourClock},
+    clock: systemClock,
+    backButton: createEscapeBackButton(),
+    generateId: () => crypto.randomUUID(),
+    hideLaunchScreen() {},
+  };
+}

@@ -1,4 +1,6 @@
-import type {Timestamp} from './time';
+import * as z from 'zod';
+
+import {timestampSchema} from './fields';
 
 export const LANGUAGES = ['en', 'de', 'es', 'fr', 'it', 'nl'] as const;
 export type Language = (typeof LANGUAGES)[number];
@@ -6,12 +8,13 @@ export type Language = (typeof LANGUAGES)[number];
 export const APPEARANCES = ['system', 'light', 'dark'] as const;
 export type Appearance = (typeof APPEARANCES)[number];
 
-export interface Settings {
-  language: Language | 'system';
-  appearance: Appearance;
+export const settingsSchema = z.object({
+  language: z.enum([...LANGUAGES, 'system']),
+  appearance: z.enum(APPEARANCES),
   /** The last saved backup of all events. */
-  lastBackupAt: Timestamp | null;
-}
+  lastBackupAt: timestampSchema.nullable(),
+});
+export type Settings = z.output<typeof settingsSchema>;
 
 export const DEFAULT_SETTINGS: Settings = {
   language: 'system',

@@ -1,0 +1,162 @@
+import {
+  bagInputSchema,
+  bagSchema,
+  hasMeasurements,
+  type Bag,
+  type BagFilter,
+  type BagInput,
+  type BagList,
+  type BagRow,
+  type NewBagDefaults,
+} from '../../models/bag';
+import {toSearchKey} from '../../models/textKeys';
+import {assertLabelFree, getLabelColumns, getNextLabel} from './bagLabels';
+import {IS_UNMEASURED, selectBagTotals} from './bagTotals';
+import type {Transaction} from './database';
+import {deleteFormDraft} from './drafts';
+import {parseInput} from './guards';
+import {checkItemSave, deleteItem, listItemNameColumns} from './items';
+import {markSectionStarted} from './sections';
+import {
+  insertRows,
+  listColumns,
+  selectIds,
+  selectRow,
+  selectRows,
+  updateRows,
+  type Queryable,
+} from './sql';
+
+export const BAG_COLUMNS = listColumns('bags', bagSchema);
+export const SELECT_BAG_ROWS = `
+  SELECT ${BAG_COLUMNS}, ${listItemNameColumns('bags')} FROM bags`.trim();
+
+/** The status of a bag that is neither handed over nor left. */
+export function getWaitingStatus(
+  bag: Pick<Bag, 'weightTenths' | 'pieceCount'>,
+) {
+  return hasMeasurements(bag) ? 'filled' : 'open';
+}
+
+function buildFilterCondition(eventId: string, filter: BagFilter) {
+  const conditions = ['eventId = ?'];
+  const parameters = [eventId];
+
+  function addCondition(condition: string, value: string | null) {
+    if (value) {
+      conditions.push(condition);
+      parameters.push(value);
+    }
+  }
+
+  addCondition('sectionId = ?', filter.sectionId);
+  addCondition('wasteType = ?', filter.wasteType);
+  addCondition('instr(searchKey, ?) > 0', toSearchKey(filter.search));
+  if (filter.status === 'waiting') {
+    conditions.push("status IN ('open', 'filled')");
+  } else {
+    addCondition('status = ?', filter.status);
+  }
+  return {condition: conditions.join(' AND '), parameters};
+}
+
+export async function listBags(
+  database: Queryable,
+  eventId: string,
+  filter: BagFilter,
+  limit: number,
+): Promise<BagList> {
+  const {condition, parameters} = buildFilterCondition(eventId, filter);
+  const rows = await selectRows<BagRow>(
+    database,
+    `${SELECT_BAG_ROWS} WHERE ${condition}
+     ORDER BY rowid DESC LIMIT CAST(? AS INTEGER)`,
+    [...parameters, limit],
+  );
+  const {collected, left} = await selectBagTotals(
+    database,
+    condition,
+    parameters,
+  );
+  return {
+    rows,
+    matchCount: collected.bagCount + left.bagCount,
+    leftCount: left.bagCount,
+    weightTenths: collected.weightTenths,
+    pieceCount: collected.pieceCount,
+  };
+}
+
+export function listMovableBagIds(
+  database: Queryable,
+  eventId: string,
+  filter: BagFilter,
+) {
+  const {condition, parameters} = buildFilterCondition(eventId, filter);
+  return selectIds(
+    database,
+    `SELECT id FROM bags WHERE ${condition} AND status <> 'handed_over'
+     ORDER BY rowid DESC`,
+    parameters,
+  );
+}
+
+export function listUnmeasuredBagIds(database: Queryable, eventId: string) {
+  return selectIds(
+    database,
+    `SELECT id FROM bags WHERE eventId = ? AND ${IS_UNMEASURED} ORDER BY rowid`,
+    [eventId],
+  );
+}
+
+export function getBag(database: Queryable, bagId: string) {
+  return selectRow<BagRow>(database, `${SELECT_BAG_ROWS} WHERE id = ?`, [
+    bagId,
+  ]);
+}
+
+export async function getNewBagDefaults(
+  database: Queryable,
+  eventId: string,
+): Promise<NewBagDefaults> {
+  const defaults = await selectRow<Omit<NewBagDefaults, 'label'>>(
+    database,
+    `SELECT COALESCE(newestBag.wasteType, 'mixed') AS wasteType,
+       COALESCE(newestBag.sectionId, (
+         SELECT MIN(id) FROM sections WHERE eventId = events.id
+         GROUP BY eventId HAVING COUNT(*) = 1
+       )) AS sectionId
+     FROM events
+     LEFT JOIN bags AS newestBag ON newestBag.rowid =
+       (SELECT rowid FROM bags WHERE eventId = events.id ORDER BY rowid DESC LIMIT 1)
+     WHERE events.id = ?`,
+    [eventId],
+  );
+  return {...defaults, label: await getNextLabel(database, eventId)};
+}
+
+export async function saveBag(transaction: Transaction, input: BagInput) {
+  const bag = parseInput(bagInputSchema, input);
+  const storedBag = await checkItemSave(transaction, 'bag', bag);
+  await assertLabelFree(transaction, bag);
+  const {id, eventId, ...fields} = bag;
+  const isLeft = storedBag?.status === 'left_uncollected';
+  const columns = {
+    ...fields,
+    ...getLabelColumns(bag.label),
+    status: isLeft ? 'left_uncollected' : getWaitingStatus(bag),
+  };
+  if (storedBag) {
+    await updateRows(transaction, 'bags', [id], columns);
+  } else {
+    await insertRows(transaction, 'bags', [
+      {id, eventId, ...columns, createdAt: transaction.timestamp},
+    ]);
+  }
+  await markSectionStarted(transaction, bag.sectionId);
+  await deleteFormDraft(transaction, 'bag', id);
+}
+
+export function deleteBag(transaction: Transaction, bagId: string) {
+  return deleteItem(transaction, 'bag', bagId);
+}

@@ -1,0 +1,176 @@
+import {
+  EVENT_TRANSITIONS,
+  eventInputSchema,
+  eventSchema,
+  type CleanupEvent,
+  type CloseBlockers,
+  type EventInput,
+  type EventList,
+  type EventRecordCounts,
+  type EventRow,
+  type EventTransition,
+} from '../../models/event';
+import {RuleError} from '../../models/ruleError';
+import {toSearchKey} from '../../models/textKeys';
+import {IS_COLLECTED} from './bagTotals';
+import type {Transaction} from './database';
+import {deleteFormDraft, deleteRecordWithDrafts} from './drafts';
+import {assertEventEditable, getEventStatus, parseInput} from './guards';
+import {OPEN_ISSUE_COUNT_COLUMN} from './issues';
+import {copySections} from './sections';
+import {
+  hasRow,
+  insertRows,
+  listColumns,
+  selectIds,
+  selectRow,
+  selectRows,
+  updateRows,
+  type Queryable,
+} from './sql';
+
+export const EVENT_COLUMNS = listColumns('events', eventSchema);
+
+/** `julianday` applies the UTC offset, which a text comparison would ignore. */
+const NEWEST_FIRST = 'date DESC, julianday(createdAt) DESC, rowid DESC';
+
+const COLLECTED_WEIGHT = `(SELECT COALESCE(SUM(weightTenths), 0) FROM bags
+  WHERE eventId = events.id AND ${IS_COLLECTED})`;
+
+/** A search key has no line break, so no match spans the name and the place. */
+export function getEventSearchKey({name, place}: EventInput): string {
+  return `${toSearchKey(name)}\n${toSearchKey(place ?? '')}`;
+}
+
+export async function listEvents(
+  database: Queryable,
+  search: string,
+  limit: number,
+): Promise<EventList> {
+  const searchKey = toSearchKey(search);
+  const rows = await selectRows<EventRow>(
+    database,
+    `SELECT ${EVENT_COLUMNS}, ${OPEN_ISSUE_COUNT_COLUMN},
+       ${COLLECTED_WEIGHT} AS weightTenths,
+       (SELECT COUNT(*) FROM sections WHERE eventId = events.id) AS sectionCount
+     FROM events WHERE instr(searchKey, ?) > 0
+     ORDER BY ${NEWEST_FIRST} LIMIT CAST(? AS INTEGER)`,
+    [searchKey, limit],
+  );
+  const totals = await selectRow<Omit<EventList, 'rows'>>(
+    database,
+    `SELECT COUNT(*) AS eventCount,
+       COALESCE(SUM(${COLLECTED_WEIGHT}), 0) AS weightTenths
+     FROM events WHERE instr(searchKey, ?) > 0`,
+    [searchKey],
+  );
+  return {rows, ...totals};
+}
+
+export function listEventIds(database: Queryable) {
+  return selectIds(database, 'SELECT id FROM events ORDER BY rowid');
+}
+
+export function getEvent(database: Queryable, eventId: string) {
+  return selectRow<CleanupEvent>(
+    database,
+    `SELECT ${EVENT_COLUMNS} FROM events WHERE id = ?`,
+    [eventId],
+  );
+}
+
+export function getCloseBlockers(database: Queryable, eventId: string) {
+  return selectRow<CloseBlockers>(
+    database,
+    `SELECT
+       (SELECT COUNT(*) FROM bags
+        WHERE eventId = events.id AND status IN ('open', 'filled')) AS bagCount,
+       (SELECT COUNT(*) FROM hazards
+        WHERE eventId = events.id AND status = 'recorded') AS hazardCount,
+       (SELECT COUNT(*) FROM sections
+        WHERE eventId = events.id AND NOT EXISTS
+          (SELECT 1 FROM inspections WHERE sectionId = sections.id)
+       ) AS sectionCount
+     FROM events WHERE id = ?`,
+    [eventId],
+  );
+}
+
+export function countEventRecords(database: Queryable, eventId: string) {
+  const columns = [
+    'section',
+    'bag',
+    'hazard',
+    'handover',
+    'inspection',
+    'photo',
+  ]
+    .map(
+      record =>
+        `(SELECT COUNT(*) FROM ${record}s WHERE eventId = events.id) AS ${record}Count`,
+    )
+    .join(', ');
+  return selectRow<EventRecordCounts>(
+    database,
+    `SELECT ${columns} FROM events WHERE id = ?`,
+    [eventId],
+  );
+}
+
+export async function saveEvent(transaction: Transaction, input: EventInput) {
+  const event = parseInput(eventInputSchema, input);
+  const {id, ...fields} = event;
+  const columns = {
+    ...fields,
+    searchKey: getEventSearchKey(event),
+    updatedAt: transaction.timestamp,
+  };
+  if (await hasRow(transaction, 'events', id)) {
+    assertEventEditable(await getEventStatus(transaction, id));
+    await updateRows(transaction, 'events', [id], columns);
+  } else {
+    await insertRows(transaction, 'events', [
+      {id, ...columns, status: 'planned', createdAt: transaction.timestamp},
+    ]);
+  }
+  await deleteFormDraft(transaction, 'event', id);
+}
+
+export async function repeatEvent(
+  transaction: Transaction,
+  sourceEventId: string,
+  input: EventInput,
+) {
+  const source = await getEvent(transaction, sourceEventId);
+  const isNew = !(await hasRow(transaction, 'events', input.id));
+  await saveEvent(transaction, input);
+  if (isNew) {
+    await copySections(transaction, source.id, input.id);
+  }
+}
+
+export async function changeEventStatus(
+  transaction: Transaction,
+  eventId: string,
+  transition: EventTransition,
+) {
+  const {from, to} = EVENT_TRANSITIONS[transition];
+  if ((await getEventStatus(transaction, eventId)) !== from) {
+    throw new RuleError({code: 'invalidStatusChange'});
+  }
+  if (transition === 'close') {
+    const blockers = await getCloseBlockers(transaction, eventId);
+    if (Object.values(blockers).some(count => count > 0)) {
+      throw new RuleError({code: 'closeBlocked', ...blockers});
+    }
+  }
+  await updateRows(transaction, 'events', [eventId], {
+    status: to,
+    updatedAt: transaction.timestamp,
+  });
+}
+
+export async function deleteEvent(transaction: Transaction, eventId: string) {
+  const event = await getEvent(transaction, eventId);
+  await deleteRecordWithDrafts(transaction, 'events', event.id);
+}

@@ -1,0 +1,109 @@
+import {
+  hazardInputSchema,
+  hazardSchema,
+  type HazardInput,
+  type HazardItem,
+  type HazardRow,
+} from '../../models/hazard';
+import type {EventSummary} from '../../models/summary';
+import type {Transaction} from './database';
+import {deleteFormDraft} from './drafts';
+import {parseInput} from './guards';
+import {checkItemSave, deleteItem, listItemNameColumns} from './items';
+import {insertPhotos} from './photos';
+import {markSectionStarted} from './sections';
+import {
+  insertRows,
+  listColumns,
+  requireRow,
+  selectRows,
+  updateRows,
+  type Queryable,
+} from './sql';
+
+const HAZARD_COLUMNS = listColumns('hazards', hazardSchema);
+
+async function selectHazards<Row extends HazardItem>(
+  database: Queryable,
+  sql: string,
+  parameters: string[],
+): Promise<Row[]> {
+  const rows = await selectRows<Row>(database, sql, parameters);
+  return rows.map(row => ({...row, secured: Boolean(row.secured)}));
+}
+
+export function selectHazardRows(
+  database: Queryable,
+  clauses: string,
+  parameters: string[],
+) {
+  return selectHazards<HazardRow>(
+    database,
+    `SELECT ${HAZARD_COLUMNS}, ${listItemNameColumns('hazards')}
+     FROM hazards ${clauses}`,
+    parameters,
+  );
+}
+
+export function listHazardRecords(database: Queryable, eventId: string) {
+  return selectHazards<HazardItem>(
+    database,
+    `SELECT ${HAZARD_COLUMNS} FROM hazards WHERE eventId = ? ORDER BY rowid`,
+    [eventId],
+  );
+}
+
+export function listHazards(
+  database: Queryable,
+  eventId: string,
+  sectionId: string | null,
+) {
+  const sectionCondition = sectionId ? 'AND sectionId = ?' : '';
+  return selectHazardRows(
+    database,
+    `WHERE eventId = ? ${sectionCondition} ORDER BY rowid DESC`,
+    sectionId ? [eventId, sectionId] : [eventId],
+  );
+}
+
+export async function getHazard(database: Queryable, hazardId: string) {
+  const [hazard] = await selectHazardRows(database, 'WHERE id = ?', [hazardId]);
+  return requireRow(hazard);
+}
+
+export function listHazardCategoryTotals(database: Queryable, eventId: string) {
+  return selectRows<EventSummary['hazardCategories'][number]>(
+    database,
+    `SELECT category, SUM(hazards.count) AS count FROM hazards WHERE eventId = ?
+     GROUP BY category ORDER BY SUM(hazards.count) DESC, category`,
+    [eventId],
+  );
+}
+
+export async function saveHazard(transaction: Transaction, input: HazardInput) {
+  const {newPhotos, ...hazard} = parseInput(hazardInputSchema, input);
+  const {id, eventId, ...fields} = hazard;
+  if (await checkItemSave(transaction, 'hazard', hazard)) {
+    await updateRows(
+      transaction,
+      'hazards',
+      [id],
+      fields.secured ? fields : {...fields, unsecuredResolvedAt: null},
+    );
+  } else {
+    await insertRows(transaction, 'hazards', [
+      {...hazard, status: 'recorded', createdAt: transaction.timestamp},
+    ]);
+  }
+  await insertPhotos(
+    transaction,
+    {eventId, sectionId: hazard.sectionId, ownerType: 'hazard', ownerId: id},
+    newPhotos.map(photo => ({...photo, kind: 'spot'})),
+  );
+  await markSectionStarted(transaction, hazard.sectionId);
+  await deleteFormDraft(transaction, 'hazard', id);
+}
+
+export function deleteHazard(transaction: Transaction, hazardId: string) {
+  return deleteItem(transaction, 'hazard', hazardId);
+}

@@ -1,0 +1,142 @@
+import type {FileSystem, Services} from '../types';
+import * as bags from './bags';
+import type {Transaction} from './database';
+import * as drafts from './drafts';
+import * as eventRecords from './eventRecords';
+import * as events from './events';
+import * as handovers from './handovers';
+import * as hazards from './hazards';
+import * as inspections from './inspections';
+import * as issues from './issues';
+import * as items from './items';
+import * as leftItems from './leftItems';
+import {openDatabase} from './openDatabase';
+import {createPhotoFileQueue} from './photoFileQueue';
+import * as photos from './photos';
+import * as sections from './sections';
+import * as settings from './settings';
+import type {Queryable} from './sql';
+import * as summaries from './summaries';
+import type {Repository} from './types';
+
+/** Never rejects, because records can be saved without either directory. */
+async function prepareDirectories(files: FileSystem): Promise<void> {
+  await Promise.allSettled([files.deletePath(files.temporaryDirectory)]);
+  await Promise.allSettled([
+    files.createDirectory(files.temporaryDirectory),
+    files.createDirectory(files.photoDirectory),
+  ]);
+}
+
+/** Rejects with `DatabaseOpenError`, before any file is changed. */
+export async function openRepository(
+  services: Pick<Services, 'database' | 'files' | 'clock' | 'generateId'>,
+): Promise<Repository> {
+  const database = await openDatabase(services);
+  const fileQueue = createPhotoFileQueue(database, services.files);
+  await prepareDirectories(services.files);
+  await fileQueue.releaseAllPhotoFiles();
+
+  function bindRead<Args extends unknown[], Result>(
+    read: (queryable: Queryable, ...args: Args) => Promise<Result>,
+  ) {
+    return (...args: Args) =>
+      database.runRead(queryable => read(queryable, ...args));
+  }
+
+  function bindWrite<Args extends unknown[], Result>(
+    write: (transaction: Transaction, ...args: Args) => Promise<Result>,
+  ) {
+    return async (...args: Args) => {
+      const result = await database.runTransaction(transaction =>
+        write(transaction, ...args),
+      );
+      await fileQueue.deleteQueuedFiles();
+      return result;
+    };
+  }
+
+  return {
+    listEvents: bindRead(events.listEvents),
+    listEventIds: bindRead(events.listEventIds),
+    getEvent: bindRead(events.getEvent),
+    getCloseBlockers: bindRead(events.getCloseBlockers),
+    countEventRecords: bindRead(events.countEventRecords),
+    saveEvent: bindWrite(events.saveEvent),
+    repeatEvent: bindWrite(events.repeatEvent),
+    changeEventStatus: bindWrite(events.changeEventStatus),
+    deleteEvent: bindWrite(events.deleteEvent),
+
+    getEventOverview: bindRead(summaries.getEventOverview),
+    getEventSummary: bindRead(summaries.getEventSummary),
+    getEventReport: bindRead(summaries.getEventReport),
+
+    listSections: bindRead(sections.listSections),
+    listSectionRows: bindRead(sections.listSectionRows),
+    getSectionRow: bindRead(sections.getSectionRow),
+    countSectionItems: bindRead(sections.countSectionItems),
+    saveSection: bindWrite(sections.saveSection),
+    moveSection: bindWrite(sections.moveSection),
+    markSectionCleaned: bindWrite(sections.markSectionCleaned),
+    unmarkSectionCleaned: bindWrite(sections.unmarkSectionCleaned),
+    deleteSection: bindWrite(sections.deleteSection),
+
+    listBags: bindRead(bags.listBags),
+    listMovableBagIds: bindRead(bags.listMovableBagIds),
+    listUnmeasuredBagIds: bindRead(bags.listUnmeasuredBagIds),
+    getBag: bindRead(bags.getBag),
+    getNewBagDefaults: bindRead(bags.getNewBagDefaults),
+    saveBag: bindWrite(bags.saveBag),
+    deleteBag: bindWrite(bags.deleteBag),
+
+    listHazards: bindRead(hazards.listHazards),
+    getHazard: bindRead(hazards.getHazard),
+    saveHazard: bindWrite(hazards.saveHazard),
+    deleteHazard: bindWrite(hazards.deleteHazard),
+
+    saveItemNotes: bindWrite(items.saveItemNotes),
+    moveItems: bindWrite(items.moveItems),
+
+    getHandoverChecklist: bindRead(handovers.getHandoverChecklist),
+    listHandovers: bindRead(handovers.listHandovers),
+    getHandoverDetail: bindRead(handovers.getHandoverDetail),
+    listRecentRecipients: bindRead(handovers.listRecentRecipients),
+    confirmHandover: bindWrite(handovers.confirmHandover),
+    correctHandover: bindWrite(handovers.correctHandover),
+    undoHandover: bindWrite(handovers.undoHandover),
+
+    markLeftUncollected: bindWrite(leftItems.markLeftUncollected),
+    unmarkLeftUncollected: bindWrite(leftItems.unmarkLeftUncollected),
+
+    listInspections: bindRead(inspections.listInspections),
+    saveInspection: bindWrite(inspections.saveInspection),
+    deleteInspection: bindWrite(inspections.deleteInspection),
+
+    listIssues: bindRead(issues.listIssues),
+    getIssue: bindRead(issues.getIssue),
+    resolveIssue: bindWrite(issues.resolveIssue),
+    reopenIssue: bindWrite(issues.reopenIssue),
+
+    listSectionPhotos: bindRead(photos.listSectionPhotos),
+    listOwnerPhotos: bindRead(photos.listOwnerPhotos),
+    getPhoto: bindRead(photos.getPhoto),
+    addSectionPhoto: bindWrite(photos.addSectionPhoto),
+    retagPhoto: bindWrite(photos.retagPhoto),
+    deletePhoto: bindWrite(photos.deletePhoto),
+
+    getDraft: bindRead(drafts.getDraft),
+    getLatestDraft: bindRead(drafts.getLatestDraft),
+    saveDraft: bindWrite(drafts.saveDraft),
+    deleteDraft: bindWrite(drafts.deleteDraft),
+
+    getSettings: bindRead(settings.getSettings),
+    updateSettings: bindWrite(settings.updateSettings),
+
+    getEventRecords: bindRead(eventRecords.getEventRecords),
+    insertEventRecords: bindWrite(eventRecords.insertEventRecords),
+
+    storePhotoFiles: fileQueue.storePhotoFiles,
+    releasePhotoFiles: fileQueue.releasePhotoFiles,
+    close: database.close,
+  };
+}

@@ -1,0 +1,154 @@
+import {
+  inspectionInputSchema,
+  inspectionSchema,
+  spotSchema,
+  type Inspection,
+  type InspectionDetail,
+  type InspectionInput,
+  type RemainingSpot,
+} from '../../models/inspection';
+import {RuleError} from '../../models/ruleError';
+import {canInspect, type SectionStatus} from '../../models/section';
+import type {Transaction} from './database';
+import {deleteFormDraft, deleteRecordWithDrafts} from './drafts';
+import {getEditableSection, parseInput} from './guards';
+import {writeResolution} from './issues';
+import {insertPhotos} from './photos';
+import {setSectionStatus} from './sections';
+import {
+  hasRow,
+  insertRows,
+  listColumns,
+  requireRow,
+  selectRow,
+  selectRows,
+  type Queryable,
+} from './sql';
+
+export const INSPECTION_COLUMNS = listColumns('inspections', inspectionSchema);
+
+export async function selectSpots(
+  database: Queryable,
+  condition: string,
+  parameters: string[],
+): Promise<RemainingSpot[]> {
+  const rows = await selectRows<RemainingSpot>(
+    database,
+    `SELECT ${listColumns('spots', spotSchema)} FROM spots
+     WHERE ${condition} ORDER BY rowid`,
+    parameters,
+  );
+  return rows.map(row => ({...row, resolved: Boolean(row.resolved)}));
+}
+
+export async function listInspections(
+  database: Queryable,
+  sectionId: string,
+): Promise<InspectionDetail[]> {
+  const inspections = await selectRows<Inspection>(
+    database,
+    `SELECT ${INSPECTION_COLUMNS} FROM inspections
+     WHERE sectionId = ? ORDER BY sequenceNumber DESC`,
+    [sectionId],
+  );
+  const spots = await selectSpots(database, 'sectionId = ?', [sectionId]);
+  return inspections.map(inspection => ({
+    ...inspection,
+    spots: spots.filter(spot => spot.inspectionId === inspection.id),
+  }));
+}
+
+function getSectionStatus(latest?: Pick<Inspection, 'result'>): SectionStatus {
+  if (!latest) {
+    return 'cleaned';
+  }
+  return latest.result === 'clean' ? 'inspected_clean' : 'needs_recleaning';
+}
+
+async function resolveEarlierSpots(
+  transaction: Transaction,
+  earlierInspections: InspectionDetail[],
+  spotIds: string[],
+) {
+  const spots = earlierInspections.flatMap(inspection => inspection.spots);
+  for (const recordId of spotIds) {
+    const {resolvedAt} = requireRow(spots.find(spot => spot.id === recordId));
+    await writeResolution(
+      transaction,
+      {kind: 'spot', recordId},
+      resolvedAt ?? transaction.timestamp,
+      null,
+    );
+  }
+}
+
+async function insertInspection(
+  transaction: Transaction,
+  eventId: string,
+  input: InspectionInput,
+) {
+  const {newPhotos, spots, resolvedSpotIds, inspectedAt, ...inspection} = input;
+  const {id, sectionId} = inspection;
+  const earlierInspections = await listInspections(transaction, sectionId);
+  await resolveEarlierSpots(transaction, earlierInspections, resolvedSpotIds);
+  await insertRows(transaction, 'inspections', [
+    {
+      ...inspection,
+      eventId,
+      inspectedAt: inspectedAt ?? transaction.timestamp,
+      sequenceNumber: (earlierInspections[0]?.sequenceNumber ?? 0) + 1,
+    },
+  ]);
+  await insertPhotos(
+    transaction,
+    {eventId, sectionId, ownerType: 'inspection', ownerId: id},
+    newPhotos,
+  );
+  for (const {newPhotos: spotPhotos, ...spot} of spots) {
+    await insertRows(transaction, 'spots', [
+      {...spot, eventId, sectionId, inspectionId: id, resolved: false},
+    ]);
+    await insertPhotos(
+      transaction,
+      {eventId, sectionId, ownerType: 'spot', ownerId: spot.id},
+      spotPhotos,
+    );
+  }
+  await setSectionStatus(transaction, sectionId, getSectionStatus(inspection));
+}
+
+export async function saveInspection(
+  transaction: Transaction,
+  input: InspectionInput,
+) {
+  const inspection = parseInput(inspectionInputSchema, input);
+  const section = await getEditableSection(transaction, inspection.sectionId);
+  if (!(await hasRow(transaction, 'inspections', inspection.id))) {
+    if (!canInspect(section.status)) {
+      throw new RuleError({code: 'sectionNotCleaned'});
+    }
+    await insertInspection(transaction, section.eventId, inspection);
+  }
+  await deleteFormDraft(transaction, 'inspection', inspection.id);
+}
+
+export async function deleteInspection(
+  transaction: Transaction,
+  inspectionId: string,
+) {
+  const {sectionId} = await selectRow<{sectionId: string}>(
+    transaction,
+    'SELECT sectionId FROM inspections WHERE id = ?',
+    [inspectionId],
+  );
+  await getEditableSection(transaction, sectionId);
+  const [latest, previous] = await listInspections(transaction, sectionId);
+  if (latest?.id !== inspectionId) {
+    throw new RuleError({code: 'inspectionNotLatest'});
+  }
+  for (const spot of latest.spots) {
+    await deleteRecordWithDrafts(transaction, 'spots', spot.id);
+  }
+  await deleteRecordWithDrafts(transaction, 'inspections', inspectionId);
+  await setSectionStatus(transaction, sectionId, getSectionStatus(previous));
+}

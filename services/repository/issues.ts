@@ -1,0 +1,149 @@
+import {notesSchema} from '../../models/fields';
+import {
+  requiresResolutionNote,
+  type Issue,
+  type IssueKey,
+  type IssueKind,
+} from '../../models/issue';
+import {RuleError} from '../../models/ruleError';
+import type {Timestamp} from '../../models/time';
+import type {Transaction} from './database';
+import {deleteFormDraft} from './drafts';
+import {assertEventEditable, getEventStatus, parseInput} from './guards';
+import {requireRow, selectRows, updateRows, type Queryable} from './sql';
+
+interface IssueSource {
+  table: string;
+  /** Selects the rows that are an issue, open or resolved. */
+  condition: string;
+  /** Null while the issue is open. */
+  resolvedAtColumn: string;
+  detailColumns: string;
+}
+
+/** The one definition of an issue, in list order. */
+const ISSUE_SOURCES: Record<IssueKind, IssueSource> = {
+  unsecured_hazard: {
+    table: 'hazards',
+    condition: '(secured = 0 OR unsecuredResolvedAt IS NOT NULL)',
+    resolvedAtColumn: 'unsecuredResolvedAt',
+    detailColumns: 'category, count, description',
+  },
+  left_hazard: {
+    table: 'hazards',
+    condition: "hazards.status = 'left_uncollected'",
+    resolvedAtColumn: 'resolvedAt',
+    detailColumns: 'category, count, description, leftReason, resolutionNote',
+  },
+  left_bag: {
+    table: 'bags',
+    condition: "bags.status = 'left_uncollected'",
+    resolvedAtColumn: 'resolvedAt',
+    detailColumns: 'label, wasteType, weightTenths, leftReason, resolutionNote',
+  },
+  spot: {
+    table: 'spots',
+    condition: '1',
+    resolvedAtColumn: 'resolvedAt',
+    detailColumns: 'type AS spotType, description',
+  },
+};
+
+const ISSUE_KINDS = Object.keys(ISSUE_SOURCES) as IssueKind[];
+
+/** Returns a subquery that counts the open issues of `kind` within `scope`. */
+export function buildOpenIssueCount(kind: IssueKind, scope: string): string {
+  const {table, condition, resolvedAtColumn} = ISSUE_SOURCES[kind];
+  return `(SELECT COUNT(*) FROM ${table}
+    WHERE ${scope} AND ${condition} AND ${resolvedAtColumn} IS NULL)`;
+}
+
+/** A result column for a query on `events`. */
+export const OPEN_ISSUE_COUNT_COLUMN = `${ISSUE_KINDS.map(kind =>
+  buildOpenIssueCount(kind, 'eventId = events.id'),
+).join(' + ')} AS openIssueCount`;
+
+function selectIssues(
+  database: Queryable,
+  kind: IssueKind,
+  column: 'id' | 'eventId',
+  value: string,
+): Promise<Issue[]> {
+  const {table, condition, resolvedAtColumn, detailColumns} =
+    ISSUE_SOURCES[kind];
+  return selectRows<Issue>(
+    database,
+    `SELECT '${kind}' AS kind, ${table}.id AS recordId,
+       ${table}.eventId AS eventId, sectionId, sections.name AS sectionName,
+       accessNotes, ${resolvedAtColumn} AS resolvedAt, ${detailColumns}
+     FROM ${table} JOIN sections ON sections.id = sectionId
+     WHERE ${table}.${column} = ? AND ${condition}
+     ORDER BY ${table}.rowid`,
+    [value],
+  );
+}
+
+export async function listIssues(database: Queryable, eventId: string) {
+  const issuesByKind: Issue[][] = [];
+  for (const kind of ISSUE_KINDS) {
+    issuesByKind.push(await selectIssues(database, kind, 'eventId', eventId));
+  }
+  return issuesByKind.flat();
+}
+
+export async function getIssue(database: Queryable, key: IssueKey) {
+  const [issue] = await selectIssues(database, key.kind, 'id', key.recordId);
+  return requireRow(issue);
+}
+
+async function getEditableIssue(database: Queryable, key: IssueKey) {
+  const issue = await getIssue(database, key);
+  assertEventEditable(await getEventStatus(database, issue.eventId));
+  return issue;
+}
+
+/** A null `resolvedAt` reopens the issue. */
+export async function writeResolution(
+  transaction: Transaction,
+  {kind, recordId}: IssueKey,
+  resolvedAt: Timestamp | null,
+  resolutionNote: string | null,
+) {
+  const resolved = resolvedAt !== null;
+  if (kind === 'unsecured_hazard') {
+    await transaction.execute(
+      `UPDATE hazards
+       SET unsecuredResolvedAt = ?,
+         secured = ? AND (secured OR status <> 'handed_over')
+       WHERE id = ?`,
+      [resolvedAt, Number(resolved), recordId],
+    );
+    return;
+  }
+  await updateRows(
+    transaction,
+    ISSUE_SOURCES[kind].table,
+    [recordId],
+    kind === 'spot' ? {resolvedAt, resolved} : {resolvedAt, resolutionNote},
+  );
+}
+
+export async function resolveIssue(
+  transaction: Transaction,
+  key: IssueKey,
+  note: string | null,
+) {
+  const resolutionNote = parseInput(notesSchema, note);
+  const issue = await getEditableIssue(transaction, key);
+  if (requiresResolutionNote(key.kind) && resolutionNote === null) {
+    throw new RuleError({code: 'resolutionNoteRequired'});
+  }
+  const resolvedAt = issue.resolvedAt ?? transaction.timestamp;
+  await writeResolution(transaction, key, resolvedAt, resolutionNote);
+  await deleteFormDraft(transaction, 'issue', key.recordId);
+}
+
+export async function reopenIssue(transaction: Transaction, key: IssueKey) {
+  await getEditableIssue(transaction, key);
+  await writeResolution(transaction, key, null, null);
+}

@@ -1,0 +1,159 @@
+import type {BagStatus} from '../../models/bag';
+import {notesSchema} from '../../models/fields';
+import type {HazardStatus} from '../../models/hazard';
+import {
+  itemSelectionSchema,
+  type ItemSelection,
+  type ItemType,
+} from '../../models/item';
+import {RuleError} from '../../models/ruleError';
+import type {Transaction} from './database';
+import {deleteFormDraft, deleteRecordWithDrafts} from './drafts';
+import {
+  assertCanAddItems,
+  assertEventEditable,
+  assertInEvent,
+  getEditableSection,
+  getEventStatus,
+  parseInput,
+} from './guards';
+import {markSectionStarted} from './sections';
+import {executeWithInList, requireRow, updateRows, type Queryable} from './sql';
+
+interface ItemState {
+  id: string;
+  eventId: string;
+  status: BagStatus | HazardStatus;
+}
+
+export const ITEM_TABLES = {bag: 'bags', hazard: 'hazards'} as const;
+
+/** The columns that a change from `left_uncollected` clears. */
+export const CLEARED_LEFT_COLUMNS = {
+  leftReason: null,
+  resolvedAt: null,
+  resolutionNote: null,
+};
+
+/** The `ItemRowNames` of a row in `table`. */
+export function listItemNameColumns(table: string): string {
+  return `
+    (SELECT name FROM sections WHERE id = ${table}.sectionId) AS sectionName,
+    (SELECT recipientName FROM handovers WHERE id = ${table}.handoverId)
+      AS recipientName`;
+}
+
+function selectItemStates(
+  database: Queryable,
+  itemType: ItemType,
+  itemIds: string[],
+) {
+  return executeWithInList<ItemState>(
+    database,
+    `SELECT id, eventId, status FROM ${ITEM_TABLES[itemType]} WHERE id IN`,
+    [],
+    itemIds,
+  );
+}
+
+export function assertNotHandedOver(item: ItemState): void {
+  if (item.status === 'handed_over') {
+    throw new RuleError({code: 'itemHandedOver'});
+  }
+}
+
+/** Rejects when the item is missing or its event is closed. */
+export async function getItemInEditableEvent(
+  database: Queryable,
+  itemType: ItemType,
+  itemId: string,
+): Promise<ItemState> {
+  const [row] = await selectItemStates(database, itemType, [itemId]);
+  const item = requireRow(row);
+  assertEventEditable(await getEventStatus(database, item.eventId));
+  return item;
+}
+
+/** Checks the rules of saving an item. Returns undefined for a new item. */
+export async function checkItemSave(
+  database: Queryable,
+  itemType: ItemType,
+  input: {id: string; eventId: string; sectionId: string},
+): Promise<ItemState | undefined> {
+  const section = await getEditableSection(database, input.sectionId);
+  assertInEvent(section, input.eventId);
+  const [item] = await selectItemStates(database, itemType, [input.id]);
+  if (item) {
+    assertInEvent(item, input.eventId);
+    assertNotHandedOver(item);
+  } else {
+    assertCanAddItems(section.eventStatus);
+  }
+  return item;
+}
+
+/** Checks that the items exist in the event and are not handed over. */
+export async function checkSelection(
+  database: Queryable,
+  eventId: string,
+  {bagIds, hazardIds}: ItemSelection,
+): Promise<void> {
+  const selectedCount = new Set([...bagIds, ...hazardIds]).size;
+  if (selectedCount === 0) {
+    throw new RuleError({code: 'noItemsSelected'});
+  }
+  const items = [
+    ...(await selectItemStates(database, 'bag', [...new Set(bagIds)])),
+    ...(await selectItemStates(database, 'hazard', [...new Set(hazardIds)])),
+  ];
+  if (items.length < selectedCount) {
+    throw new RuleError({code: 'notFound'});
+  }
+  for (const item of items) {
+    assertInEvent(item, eventId);
+    assertNotHandedOver(item);
+  }
+}
+
+export async function updateSelection(
+  transaction: Transaction,
+  {bagIds, hazardIds}: ItemSelection,
+  changes: Record<string, string | null>,
+) {
+  await updateRows(transaction, 'bags', bagIds, changes);
+  await updateRows(transaction, 'hazards', hazardIds, changes);
+}
+
+export async function saveItemNotes(
+  transaction: Transaction,
+  itemType: ItemType,
+  itemId: string,
+  input: string | null,
+) {
+  const notes = parseInput(notesSchema, input);
+  await getItemInEditableEvent(transaction, itemType, itemId);
+  await updateRows(transaction, ITEM_TABLES[itemType], [itemId], {notes});
+  await deleteFormDraft(transaction, 'itemNotes', itemId);
+}
+
+export async function moveItems(
+  transaction: Transaction,
+  input: ItemSelection,
+  sectionId: string,
+) {
+  const selection = parseInput(itemSelectionSchema, input);
+  const {eventId} = await getEditableSection(transaction, sectionId);
+  await checkSelection(transaction, eventId, selection);
+  await updateSelection(transaction, selection, {sectionId});
+  await markSectionStarted(transaction, sectionId);
+}
+
+export async function deleteItem(
+  transaction: Transaction,
+  itemType: ItemType,
+  itemId: string,
+) {
+  const item = await getItemInEditableEvent(transaction, itemType, itemId);
+  assertNotHandedOver(item);
+  await deleteRecordWithDrafts(transaction, ITEM_TABLES[itemType], itemId);
+}

@@ -1,0 +1,53 @@
+import {leftItemsInputSchema, type LeftItemsInput} from '../../models/handover';
+import type {ItemType} from '../../models/item';
+import {RuleError} from '../../models/ruleError';
+import {getBag, getWaitingStatus} from './bags';
+import type {Transaction} from './database';
+import {deleteFormDraft} from './drafts';
+import {assertCanHandOver, getEventStatus, parseInput} from './guards';
+import {
+  assertNotHandedOver,
+  checkSelection,
+  CLEARED_LEFT_COLUMNS,
+  getItemInEditableEvent,
+  ITEM_TABLES,
+  updateSelection,
+} from './items';
+import {updateRows} from './sql';
+
+export async function markLeftUncollected(
+  transaction: Transaction,
+  input: LeftItemsInput,
+) {
+  const {eventId, leftReason, ...selection} = parseInput(
+    leftItemsInputSchema,
+    input,
+  );
+  assertCanHandOver(await getEventStatus(transaction, eventId));
+  await checkSelection(transaction, eventId, selection);
+  await updateSelection(transaction, selection, {
+    status: 'left_uncollected',
+    leftReason,
+  });
+  await deleteFormDraft(transaction, 'leftItems', eventId);
+}
+
+export async function unmarkLeftUncollected(
+  transaction: Transaction,
+  itemType: ItemType,
+  itemId: string,
+) {
+  const item = await getItemInEditableEvent(transaction, itemType, itemId);
+  assertNotHandedOver(item);
+  if (item.status !== 'left_uncollected') {
+    throw new RuleError({code: 'invalidStatusChange'});
+  }
+  const status =
+    itemType === 'bag'
+      ? getWaitingStatus(await getBag(transaction, itemId))
+      : 'recorded';
+  await updateRows(transaction, ITEM_TABLES[itemType], [itemId], {
+    status,
+    ...CLEARED_LEFT_COLUMNS,
+  });
+}

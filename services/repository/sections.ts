@@ -1,0 +1,233 @@
+import {RuleError} from '../../models/ruleError';
+import {
+  canMarkCleaned,
+  sectionInputSchema,
+  sectionSchema,
+  type Section,
+  type SectionInput,
+  type SectionRow,
+  type SectionStatus,
+} from '../../models/section';
+import {BAG_AMOUNT_COLUMNS, IS_COLLECTED} from './bagTotals';
+import type {Transaction} from './database';
+import {deleteFormDraft, deleteRecordWithDrafts} from './drafts';
+import {
+  assertEventEditable,
+  assertInEvent,
+  getEditableSection,
+  getEventStatus,
+  parseInput,
+} from './guards';
+import {buildOpenIssueCount} from './issues';
+import {insertPhotos, OLDEST_PHOTO_FIRST} from './photos';
+import {
+  hasRow,
+  insertRows,
+  listColumns,
+  requireRow,
+  selectRow,
+  selectRows,
+  updateRows,
+  type Queryable,
+} from './sql';
+
+const SECTION_COLUMNS = listColumns('sections', sectionSchema);
+
+/** Matches the leading columns of the indexes on a section's records. */
+const IN_SECTION = 'eventId = sections.eventId AND sectionId = sections.id';
+
+export function listSections(database: Queryable, eventId: string) {
+  return selectRows<Section>(
+    database,
+    `SELECT ${SECTION_COLUMNS} FROM sections
+     WHERE eventId = ? ORDER BY sortOrder`,
+    [eventId],
+  );
+}
+
+function selectSectionRows(database: Queryable, column: string, id: string) {
+  return selectRows<SectionRow>(
+    database,
+    `SELECT ${SECTION_COLUMNS}, ${BAG_AMOUNT_COLUMNS},
+       ${buildOpenIssueCount('spot', IN_SECTION)} AS unresolvedSpotCount,
+       (SELECT fileUri FROM photos WHERE ${IN_SECTION}
+          AND (kind = 'before' OR ownerType = 'section')
+        ORDER BY kind <> 'before', ${OLDEST_PHOTO_FIRST} LIMIT 1
+       ) AS coverFileUri,
+       (SELECT inspectedAt FROM inspections WHERE sectionId = sections.id
+        ORDER BY sequenceNumber DESC LIMIT 1) AS lastInspectedAt
+     FROM sections
+     LEFT JOIN bags ON bags.eventId = sections.eventId
+       AND bags.sectionId = sections.id AND ${IS_COLLECTED}
+     WHERE sections.${column} = ?
+     GROUP BY sections.id ORDER BY sortOrder`,
+    [id],
+  );
+}
+
+export function listSectionRows(database: Queryable, eventId: string) {
+  return selectSectionRows(database, 'eventId', eventId);
+}
+
+export async function getSectionRow(database: Queryable, sectionId: string) {
+  const [section] = await selectSectionRows(database, 'id', sectionId);
+  return requireRow(section);
+}
+
+export function countSectionItems(database: Queryable, sectionId: string) {
+  const isHandedOver = `${IN_SECTION} AND status = 'handed_over'`;
+  return selectRow<{
+    bagCount: number;
+    hazardCount: number;
+    handedOverCount: number;
+  }>(
+    database,
+    `SELECT
+       (SELECT COUNT(*) FROM bags WHERE ${IN_SECTION}) AS bagCount,
+       (SELECT COUNT(*) FROM hazards WHERE ${IN_SECTION}) AS hazardCount,
+       (SELECT COUNT(*) FROM bags WHERE ${isHandedOver}) +
+       (SELECT COUNT(*) FROM hazards WHERE ${isHandedOver}) AS handedOverCount
+     FROM sections WHERE id = ?`,
+    [sectionId],
+  );
+}
+
+/** Numbers the event's sections from 1, with `moved` at its new index. */
+async function renumberSections(
+  transaction: Transaction,
+  eventId: string,
+  moved?: Pick<Section, 'id' | 'sortOrder'>,
+) {
+  const sections = await listSections(transaction, eventId);
+  if (moved) {
+    const index = sections.findIndex(section => section.id === moved.id);
+    sections.splice(moved.sortOrder - 1, 0, ...sections.splice(index, 1));
+  }
+  for (const [index, {id, sortOrder}] of sections.entries()) {
+    if (sortOrder !== index + 1) {
+      await updateRows(transaction, 'sections', [id], {sortOrder: index + 1});
+    }
+  }
+}
+
+export async function saveSection(
+  transaction: Transaction,
+  input: SectionInput,
+) {
+  const {newPhotos, ...section} = parseInput(sectionInputSchema, input);
+  const {id, eventId, ...fields} = section;
+  if (await hasRow(transaction, 'sections', id)) {
+    assertInEvent(await getEditableSection(transaction, id), eventId);
+    await updateRows(transaction, 'sections', [id], fields);
+  } else {
+    assertEventEditable(await getEventStatus(transaction, eventId));
+    await insertRows(transaction, 'sections', [
+      {...section, status: 'not_started'},
+    ]);
+  }
+  await renumberSections(transaction, eventId, section);
+  await insertPhotos(
+    transaction,
+    {eventId, sectionId: id, ownerType: 'section', ownerId: id},
+    newPhotos,
+  );
+  await deleteFormDraft(transaction, 'section', id);
+}
+
+export async function copySections(
+  transaction: Transaction,
+  sourceEventId: string,
+  targetEventId: string,
+) {
+  const sections = await listSections(transaction, sourceEventId);
+  await insertRows(
+    transaction,
+    'sections',
+    sections.map(({name, sortOrder, accessNotes, hazardNotes}) => ({
+      id: transaction.generateId(),
+      eventId: targetEventId,
+      name,
+      sortOrder,
+      accessNotes,
+      hazardNotes,
+      status: 'not_started',
+    })),
+  );
+}
+
+export async function moveSection(
+  transaction: Transaction,
+  sectionId: string,
+  sortOrder: number,
+) {
+  const moved = parseInput(sectionSchema.pick({id: true, sortOrder: true}), {
+    id: sectionId,
+    sortOrder,
+  });
+  const {eventId} = await getEditableSection(transaction, sectionId);
+  await renumberSections(transaction, eventId, moved);
+}
+
+export function setSectionStatus(
+  transaction: Transaction,
+  sectionId: string,
+  status: SectionStatus,
+) {
+  return updateRows(transaction, 'sections', [sectionId], {status});
+}
+
+/** Call when the section receives a bag or a dangerous item. */
+export async function markSectionStarted(
+  transaction: Transaction,
+  sectionId: string,
+) {
+  await transaction.execute(
+    `UPDATE sections SET status = 'cleaning'
+     WHERE id = ? AND status = 'not_started'`,
+    [sectionId],
+  );
+}
+
+export async function markSectionCleaned(
+  transaction: Transaction,
+  sectionId: string,
+) {
+  const {status} = await getEditableSection(transaction, sectionId);
+  if (!canMarkCleaned(status)) {
+    throw new RuleError({code: 'invalidStatusChange'});
+  }
+  await setSectionStatus(transaction, sectionId, 'cleaned');
+}
+
+export async function unmarkSectionCleaned(
+  transaction: Transaction,
+  sectionId: string,
+) {
+  const {status} = await getEditableSection(transaction, sectionId);
+  if (status !== 'cleaned') {
+    throw new RuleError({
+      code: canMarkCleaned(status)
+        ? 'invalidStatusChange'
+        : 'sectionHasInspection',
+    });
+  }
+  const counts = await countSectionItems(transaction, sectionId);
+  await setSectionStatus(
+    transaction,
+    sectionId,
+    counts.bagCount + counts.hazardCount > 0 ? 'cleaning' : 'not_started',
+  );
+}
+
+export async function deleteSection(
+  transaction: Transaction,
+  sectionId: string,
+) {
+  const {eventId} = await getEditableSection(transaction, sectionId);
+  const counts = await countSectionItems(transaction, sectionId);
+  if (counts.bagCount + counts.hazardCount > 0) {
+    throw new RuleError({code: 'sectionNotEmpty', ...counts});
+  }
+  await deleteRecordWithDrafts(transaction, 'sections', sectionId);
+  await renumberSections(transaction, eventId);
+}

@@ -1,0 +1,56 @@
+import type {CleanupEvent} from '../../models/event';
+import type {
+  EventOverview,
+  EventReport,
+  EventSummary,
+} from '../../models/summary';
+import {listWasteTypeTotals, selectBagTotals} from './bagTotals';
+import {getEventRecords} from './eventRecords';
+import {EVENT_COLUMNS} from './events';
+import {listHandovers} from './handovers';
+import {listHazardCategoryTotals} from './hazards';
+import {listIssues, OPEN_ISSUE_COUNT_COLUMN} from './issues';
+import {listSectionRows} from './sections';
+import {selectRow, type Queryable} from './sql';
+
+export async function getEventOverview(
+  database: Queryable,
+  eventId: string,
+): Promise<EventOverview> {
+  const {openIssueCount, ...event} = await selectRow<
+    CleanupEvent & {openIssueCount: number}
+  >(
+    database,
+    `SELECT ${EVENT_COLUMNS}, ${OPEN_ISSUE_COUNT_COLUMN}
+     FROM events WHERE id = ?`,
+    [eventId],
+  );
+  const totals = await selectBagTotals(database, 'eventId = ?', [eventId]);
+  return {event, totals, openIssueCount};
+}
+
+export async function getEventSummary(
+  database: Queryable,
+  eventId: string,
+): Promise<EventSummary> {
+  const overview = await getEventOverview(database, eventId);
+  const issues = await listIssues(database, eventId);
+  return {
+    ...overview,
+    wasteTypes: await listWasteTypeTotals(database, eventId),
+    sections: await listSectionRows(database, eventId),
+    hazardCategories: await listHazardCategoryTotals(database, eventId),
+    openIssues: issues.filter(issue => issue.resolvedAt === null),
+  };
+}
+
+export async function getEventReport(
+  database: Queryable,
+  eventId: string,
+): Promise<EventReport> {
+  return {
+    summary: await getEventSummary(database, eventId),
+    handovers: (await listHandovers(database, eventId)).reverse(),
+    records: await getEventRecords(database, eventId),
+  };
+}

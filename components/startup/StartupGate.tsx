@@ -1,13 +1,17 @@
-import {useState} from 'react';
+import {useContext, useState} from 'react';
 
 import {useServices} from '../../state/contexts';
 import type {Session, Startup} from '../../state/useStartup';
 import {AppNavigator} from '..';
 import {LoadingState} from '../generic/QueryView';
+import {ProgressOutlet} from '../settings/ProgressOutlet';
+import {DatabaseFailureScreen} from './DatabaseFailureScreen';
 import {DisclaimerScreen} from './DisclaimerScreen';
+import {HasRecoveredContext} from './RecoveryBoundary';
 
 function OpenSession({session}: {session: Session}) {
   const {disclaimerFlag} = useServices();
+  const hasRecovered = useContext(HasRecoveredContext);
   const [isAccepted, setIsAccepted] = useState(session.isDisclaimerAccepted);
 
   function acceptDisclaimer() {
@@ -16,6 +20,10 @@ function OpenSession({session}: {session: Session}) {
     disclaimerFlag.set().catch(() => undefined);
   }
 
+  if (hasRecovered) {
+    // The restored screens may be the ones that threw the error.
+    return <AppNavigator />;
+  }
   return isAccepted ? (
     <AppNavigator initialState={session.navigationState} />
   ) : (
@@ -28,10 +36,15 @@ interface StartupGateProps {
   onRetry(): void;
 }
 
-export function StartupGate({startup}: StartupGateProps) {
-  return startup.status === 'ready' ? (
-    <OpenSession session={startup.session} />
-  ) : (
-    <LoadingState />
+export function StartupGate({startup, onRetry}: StartupGateProps) {
+  return (
+    <>
+      {startup.status === 'loading' && <LoadingState />}
+      {startup.status === 'failed' && (
+        <DatabaseFailureScreen error={startup.error} onRetry={onRetry} />
+      )}
+      {startup.status === 'ready' && <OpenSession session={startup.session} />}
+      <ProgressOutlet />
+    </>
   );
 }

@@ -5,6 +5,7 @@ import type {FileSystem, ProgressListener, Services} from '../types';
 import {
   getPhotoEntryPath,
   MANIFEST_FILE_NAME,
+  MAX_MANIFEST_BYTES,
   parseArchiveLayout,
 } from './archiveLayout';
 import {BackupError} from './backupError';
@@ -28,7 +29,14 @@ export interface InspectedBackup {
   workDirectory: string;
 }
 
-async function readJson(files: FileSystem, path: string): Promise<unknown> {
+async function readManifestJson(
+  files: FileSystem,
+  path: string,
+): Promise<unknown> {
+  // The archivers do not enforce the size that an entry declares.
+  if (((await files.getFileSize(path)) ?? 0) > MAX_MANIFEST_BYTES) {
+    throw new BackupError({code: 'manifestTooLarge'});
+  }
   try {
     // trim() removes the byte-order mark that Windows editors add.
     return JSON.parse((await files.readText(path)).trim());
@@ -78,7 +86,7 @@ export async function inspectBackup(
     );
     const rootDirectory = `${workDirectory}/${rootPrefix}`;
     const {createdAt, events} = parseManifest(
-      await readJson(files, rootDirectory + MANIFEST_FILE_NAME),
+      await readManifestJson(files, rootDirectory + MANIFEST_FILE_NAME),
     );
     const absentPath = listPhotoFileUris(events)
       .map(getPhotoEntryPath)

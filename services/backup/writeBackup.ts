@@ -1,5 +1,5 @@
 import type {EventRecords} from '../../models/eventRecords';
-import {getCalendarDate} from '../../models/time';
+import {getCalendarDate, type Timestamp} from '../../models/time';
 import {createFileName} from '../export/fileNames';
 import {getPhotoPath} from '../photoFiles';
 import type {Repository} from '../repository/types';
@@ -14,9 +14,8 @@ import {createManifest, listPhotoFileUris, type Manifest} from './manifest';
 import {saveArchive} from './saveArchive';
 import {checkFreeSpace} from './temporaryStorage';
 
-export interface SavedBackup {
-  eventCount: number;
-  photoCount: number;
+interface SavedBackup {
+  createdAt: Timestamp;
   /** Photos that the backup omits because their file does not exist. */
   missingPhotoCount: number;
 }
@@ -129,8 +128,7 @@ export async function writeBackup(
       .catch(() => undefined);
   }
   return {
-    eventCount: events.length,
-    photoCount: photoSizes.size,
+    createdAt: manifest.createdAt,
     missingPhotoCount: fileUris.length - photoSizes.size,
   };
 }

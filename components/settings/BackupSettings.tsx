@@ -1,0 +1,76 @@
+import {useNavigation} from '@react-navigation/native';
+import {StyleSheet, View} from 'react-native';
+
+import {useLocalization} from '../../state/contexts';
+import {useRepositoryQuery} from '../../state/queries';
+import {useSettingsStore} from '../../state/settingsStore';
+import {useDialogs} from '../../state/useDialogs';
+import {AppText} from '../generic/AppText';
+import {Button} from '../generic/Button';
+import {Card} from '../generic/Card';
+import {GroupHeading} from '../generic/GroupHeading';
+import {Pill} from '../generic/Pill';
+import {useBackup} from './useBackup';
+
+export function BackupSettings() {
+  const {t, format} = useLocalization();
+  const navigation = useNavigation();
+  const {saveBackup} = useBackup();
+  const {showMessage} = useDialogs();
+  const lastBackupAt = useSettingsStore(settings => settings.lastBackupAt);
+  const eventIds = useRepositoryQuery(['eventIds'], repository =>
+    repository.listEventIds(),
+  );
+
+  function handleSavePress() {
+    // An empty backup could replace a full one with the same file name.
+    if (eventIds.data?.length === 0) {
+      showMessage(t('settings.noEventsTitle'), t('settings.noEventsMessage'));
+    } else {
+      saveBackup();
+    }
+  }
+
+  return (
+    <View>
+      <GroupHeading title={t('settings.backupHeading')} />
+      <Card>
+        <View style={styles.text}>
+          <AppText variant="rowTitle">{t('settings.onlyOnPhone')}</AppText>
+          <AppText variant="detail" color="secondaryText">
+            {t('settings.backupAdvice')}
+          </AppText>
+        </View>
+        <View style={styles.status}>
+          {lastBackupAt ? (
+            <Pill
+              tone="success"
+              icon="check"
+              label={t('settings.lastBackup', {
+                dateTime: format.dateTime(lastBackupAt),
+              })}
+            />
+          ) : (
+            <Pill tone="warning" icon="alert" label={t('settings.noBackup')} />
+          )}
+        </View>
+        <Button
+          icon="tray-arrow-down"
+          label={t('settings.saveBackup')}
+          onPress={handleSavePress}
+        />
+        <Button
+          variant="secondary"
+          icon="backup-restore"
+          label={t('settings.restore')}
+          onPress={() => navigation.navigate('Restore')}
+        />
+      </Card>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  text: {gap: 4},
+  status: {alignItems: 'flex-start'},
+});

@@ -1,0 +1,52 @@
+import {writeBackup} from '../../services/backup/writeBackup';
+import {
+  useLocalization,
+  useRepository,
+  useServices,
+} from '../../state/contexts';
+import {showToast} from '../../state/feedbackStore';
+import {useSettingsStore} from '../../state/settingsStore';
+import {useDialogs} from '../../state/useDialogs';
+import {useRetryableSave} from './useRetryableSave';
+
+export function useBackup() {
+  const services = useServices();
+  const repository = useRepository();
+  const {t} = useLocalization();
+  const {showMessage} = useDialogs();
+  const runSave = useRetryableSave();
+
+  /**
+   * Backs up one event, or all events, and shows the progress and the outcome.
+   * Resolves with whether the user saved the file.
+   */
+  async function saveBackup(eventId?: string): Promise<boolean> {
+    const backup = await runSave({
+      progressTitle: t('backup.saving'),
+      failureTitle: t('backup.notSavedTitle'),
+      save: onProgress =>
+        writeBackup(services, repository, {
+          eventId: eventId ?? null,
+          documentName: t('backup.documentName'),
+          onProgress,
+        }),
+    });
+    if (!backup) {
+      return false;
+    }
+    if (!eventId) {
+      useSettingsStore.setState({lastBackupAt: backup.createdAt});
+    }
+    if (backup.missingPhotoCount > 0) {
+      await showMessage(
+        t('backup.saved'),
+        t('backup.missingPhotos', {count: backup.missingPhotoCount}),
+      );
+    } else {
+      showToast({message: t('backup.saved')});
+    }
+    return true;
+  }
+
+  return {saveBackup};
+}

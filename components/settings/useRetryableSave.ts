@@ -1,0 +1,35 @@
+import type {ProgressListener} from '../../services/types';
+import {useLocalization} from '../../state/contexts';
+import {useDialogs} from '../../state/useDialogs';
+import {describeSaveError} from './backupErrorText';
+import {runWithProgress} from './progressStore';
+
+interface RetryableSave<Result> {
+  progressTitle: string;
+  failureTitle: string;
+  save(onProgress: ProgressListener): Promise<Result>;
+}
+
+/**
+ * Returns a function that runs `save` with progress and offers Retry after each
+ * failure. It resolves with undefined if the user declines.
+ */
+export function useRetryableSave() {
+  const {t} = useLocalization();
+  const {confirmAction} = useDialogs();
+
+  return async function runSave<Result>(
+    options: RetryableSave<Result>,
+  ): Promise<Result | undefined> {
+    try {
+      return await runWithProgress(options.progressTitle, options.save);
+    } catch (error) {
+      const shouldRetry = await confirmAction({
+        title: options.failureTitle,
+        message: describeSaveError(t, error),
+        confirmLabel: t('common.retry'),
+      });
+      return shouldRetry ? runSave(options) : undefined;
+    }
+  };
+}

@@ -1,1 +1,6 @@
-export const issues = {};
+export const issues = {
+  notFullyCleaned: 'Not fully cleaned',
+  openIssues: 'Open issues',
+  inspectedAtTime: 'inspected {{time}}',
+  inspectedOnDate: 'inspected {{date}}',
+};

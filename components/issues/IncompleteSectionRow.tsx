@@ -1,0 +1,51 @@
+import {useNavigation} from '@react-navigation/native';
+
+import type {SectionRow} from '../../models/section';
+import {getCalendarDate, type Timestamp} from '../../models/time';
+import {useLocalization, useServices} from '../../state/contexts';
+import {joinDetails} from '../../translation/recordText';
+import {ListRow, type RowPosition} from '../generic/ListRow';
+import {SectionThumbnail} from '../sections/SectionThumbnail';
+
+interface IncompleteSectionRowProps {
+  section: SectionRow;
+  position?: RowPosition;
+}
+
+export function IncompleteSectionRow({
+  section,
+  position,
+}: IncompleteSectionRowProps) {
+  const {t, format} = useLocalization();
+  const {clock} = useServices();
+  const navigation = useNavigation();
+  const {
+    id: sectionId,
+    eventId,
+    unresolvedSpotCount,
+    lastInspectedAt,
+  } = section;
+
+  function describeInspection(inspectedAt: Timestamp): string {
+    const date = getCalendarDate(inspectedAt);
+    return date === getCalendarDate(clock.getTimestamp())
+      ? t('issues.inspectedAtTime', {time: format.time(inspectedAt)})
+      : t('issues.inspectedOnDate', {date: format.date(date)});
+  }
+
+  return (
+    <ListRow
+      title={section.name}
+      subtitle={joinDetails(
+        unresolvedSpotCount > 0
+          ? t('count.spotsLeft', {count: unresolvedSpotCount})
+          : t('sectionStatus.needs_recleaning'),
+        lastInspectedAt && describeInspection(lastInspectedAt),
+      )}
+      leading={<SectionThumbnail fileUri={section.coverFileUri} />}
+      hasChevron
+      position={position}
+      onPress={() => navigation.navigate('Section', {eventId, sectionId})}
+    />
+  );
+}

@@ -1,0 +1,32 @@
+import {useNavigation} from '@react-navigation/native';
+
+import type {Issue} from '../../models/issue';
+import {useLocalization} from '../../state/contexts';
+import {
+  getIssueReason,
+  getIssueTitle,
+  joinDetails,
+} from '../../translation/recordText';
+import {ListRow, type RowPosition} from '../generic/ListRow';
+import {IssueTile} from './IssueTile';
+
+interface IssueListRowProps {
+  issue: Issue;
+  position?: RowPosition;
+}
+
+export function IssueListRow({issue, position}: IssueListRowProps) {
+  const {t} = useLocalization();
+  const navigation = useNavigation();
+  const {eventId, kind, recordId} = issue;
+  return (
+    <ListRow
+      title={getIssueTitle(t, issue)}
+      subtitle={joinDetails(getIssueReason(t, issue), issue.sectionName)}
+      leading={<IssueTile issue={issue} />}
+      hasChevron
+      position={position}
+      onPress={() => navigation.navigate('Issue', {eventId, kind, recordId})}
+    />
+  );
+}

@@ -9,7 +9,7 @@ import type {IssueKey} from '../models/issue';
 
 export type EventTabRoutes = {
   Sections: undefined;
-  Bags: undefined;
+  Bags: {isSelecting?: boolean} | undefined;
   Hazards: undefined;
   Handover: undefined;
   Issues: undefined;

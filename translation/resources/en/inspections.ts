@@ -1,1 +1,24 @@
-export const inspections = {};
+export const inspections = {
+  title: 'Follow-up inspection',
+  heading: 'Inspections',
+  hazardNotes: 'Hazard notes',
+  earlierSpots: 'Earlier spots',
+  tickResolved: 'Tick those that are resolved',
+  resolved: 'Resolved',
+  result: 'Result',
+  addSpot: 'Add spot',
+  spotTitle: 'Spot {{number}}',
+  spotDescription: 'Description',
+  spotPlaceholder: 'What is left, and where',
+  removeSpot: 'Remove spot {{number}}',
+  spotCount_one: '{{count, number}} spot',
+  spotCount_other: '{{count, number}} spots',
+  afterPhotos: 'After photos',
+  inspectedAt: 'Inspected',
+  saved: 'Inspection saved',
+  delete: 'Delete inspection',
+  deleteTitle: 'Delete this inspection?',
+  deleteMessage:
+    'This also deletes {{spots}} and {{photos}}. The section returns to the status it had before.',
+  deleted: 'Inspection deleted',
+};

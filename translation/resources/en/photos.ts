@@ -22,5 +22,33 @@ export const photos = {
   openSettings: 'Open settings',
   noCamera: 'No camera is available on this device',
   delete: 'Delete photo',
+  deleteTitle: 'Delete this photo?',
+  deleteMessage: 'It is removed from Strandline and cannot be brought back.',
+  deleted: 'Photo deleted',
+  share: 'Share photo',
+  shareFailedTitle: 'The photo was not shared',
+  shareFailedMessage:
+    'Its file is missing, or the phone is out of storage space.',
   compare: 'Compare',
+  modeLabel: 'View',
+  sideBySide: 'Side by side',
+  swipe: 'Swipe',
+  swipeLabel: 'Divider between the before and the after photo',
+  missing: {
+    before: 'Before photo missing',
+    after: 'After photo missing',
+  },
+  capture: {
+    before: 'Add before photo',
+    after: 'Add after photo',
+  },
+  show: {
+    before: 'Show before photo {{number}}',
+    after: 'Show after photo {{number}}',
+  },
+  startCondition: 'Starting condition',
+  collectedHere: 'Collected here',
+  noSectionsTitle: 'Nothing to compare yet',
+  noSectionsMessage:
+    'Add a section, then photograph it before and after cleaning.',
 };

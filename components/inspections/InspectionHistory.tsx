@@ -1,0 +1,178 @@
+import {useNavigation} from '@react-navigation/native';
+import {StyleSheet, View} from 'react-native';
+
+import type {InspectionDetail} from '../../models/inspection';
+import type {Photo} from '../../models/photo';
+import {useLocalization} from '../../state/contexts';
+import {showToast} from '../../state/feedbackStore';
+import {useRepositoryQuery} from '../../state/queries';
+import {useAction} from '../../state/useAction';
+import {useDialogs} from '../../state/useDialogs';
+import {AppText} from '../generic/AppText';
+import {Button} from '../generic/Button';
+import {Card} from '../generic/Card';
+import {GroupHeading} from '../generic/GroupHeading';
+import {IconTile} from '../generic/IconTile';
+import {ListRow} from '../generic/ListRow';
+import {Pill} from '../generic/Pill';
+import {QueryView} from '../generic/QueryView';
+import {SPOT_TYPE_ICONS} from '../generic/recordIcons';
+import {SavedPhotos} from '../photos/SavedPhotos';
+
+interface InspectionCardProps {
+  eventId: string;
+  inspection: InspectionDetail;
+  /** The photos of the inspection and of its spots. */
+  photos: Photo[];
+  isDeletable: boolean;
+}
+
+function InspectionCard({
+  eventId,
+  inspection,
+  photos,
+  isDeletable,
+}: InspectionCardProps) {
+  const {t, format} = useLocalization();
+  const navigation = useNavigation();
+  const runAction = useAction();
+  const {confirmAction} = useDialogs();
+  const isClean = inspection.result === 'clean';
+
+  async function deleteInspection() {
+    const isConfirmed = await confirmAction({
+      title: t('inspections.deleteTitle'),
+      message: t('inspections.deleteMessage', {
+        spots: t('inspections.spotCount', {count: inspection.spots.length}),
+        photos: t('count.photos', {count: photos.length}),
+      }),
+      confirmLabel: t('common.delete'),
+      isDestructive: true,
+    });
+    if (
+      isConfirmed &&
+      (await runAction(repository =>
+        repository.deleteInspection(inspection.id),
+      ))
+    ) {
+      showToast({message: t('inspections.deleted')});
+    }
+  }
+
+  return (
+    <Card style={styles.card}>
+      <View style={styles.content}>
+        <View style={styles.titleRow}>
+          <AppText variant="rowTitle">
+            {format.dateTime(inspection.inspectedAt)}
+          </AppText>
+          <Pill
+            label={t(`inspectionResult.${inspection.result}`)}
+            tone={isClean ? 'success' : 'warning'}
+            icon={isClean ? 'check-all' : 'refresh'}
+          />
+        </View>
+        {inspection.notes ? <AppText>{inspection.notes}</AppText> : null}
+        <SavedPhotos photos={photos} />
+      </View>
+      {inspection.spots.map(spot => (
+        <ListRow
+          key={spot.id}
+          title={t(`spotType.${spot.type}`)}
+          subtitle={spot.description}
+          badge={
+            spot.resolved && (
+              <Pill tone="success" label={t('inspections.resolved')} />
+            )
+          }
+          leading={
+            <IconTile
+              icon={SPOT_TYPE_ICONS[spot.type]}
+              tone={spot.resolved ? 'neutral' : 'warning'}
+            />
+          }
+          hasChevron
+          position={{isFirst: false, isLast: false}}
+          onPress={() =>
+            navigation.navigate('Issue', {
+              eventId,
+              kind: 'spot',
+              recordId: spot.id,
+            })
+          }
+        />
+      ))}
+      {isDeletable && (
+        <Button
+          variant="destructiveText"
+          icon="delete-outline"
+          label={t('inspections.delete')}
+          onPress={deleteInspection}
+          style={styles.deleteButton}
+        />
+      )}
+    </Card>
+  );
+}
+
+function isInspectionPhoto(photo: Photo, inspection: InspectionDetail) {
+  return [inspection, ...inspection.spots].some(({id}) => id === photo.ownerId);
+}
+
+interface InspectionHistoryProps {
+  eventId: string;
+  sectionId: string;
+  isEditable: boolean;
+}
+
+export function InspectionHistory({
+  eventId,
+  sectionId,
+  isEditable,
+}: InspectionHistoryProps) {
+  const {t} = useLocalization();
+  const query = useRepositoryQuery(['inspections', sectionId], repository =>
+    Promise.all([
+      repository.listInspections(sectionId),
+      repository.listSectionPhotos(sectionId),
+    ]),
+  );
+  return (
+    <QueryView query={query}>
+      {([inspections, photos]) =>
+        inspections.length > 0 && (
+          <View>
+            <GroupHeading title={t('inspections.heading')} />
+            <View style={styles.cards}>
+              {inspections.map((inspection, index) => (
+                <InspectionCard
+                  key={inspection.id}
+                  eventId={eventId}
+                  inspection={inspection}
+                  photos={photos.filter(photo =>
+                    isInspectionPhoto(photo, inspection),
+                  )}
+                  isDeletable={isEditable && index === 0}
+                />
+              ))}
+            </View>
+          </View>
+        )
+      }
+    </QueryView>
+  );
+}
+
+const styles = StyleSheet.create({
+  cards: {gap: 12},
+  card: {gap: 0, padding: 0, overflow: 'hidden'},
+  content: {gap: 10, padding: 14},
+  titleRow: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    justifyContent: 'space-between',
+    gap: 8,
+  },
+  deleteButton: {alignSelf: 'flex-end'},
+});

@@ -1,0 +1,34 @@
+import {getNewRecordDraftKey} from '../../models/draft';
+import {inspectionInputSchema} from '../../models/inspection';
+import type {Section} from '../../models/section';
+import {useServices} from '../../state/contexts';
+import {useRecordForm} from '../../state/useRecordForm';
+
+export type InspectionForm = ReturnType<typeof useInspectionForm>;
+
+export function useInspectionForm(section: Section) {
+  const {generateId} = useServices();
+  return useRecordForm({
+    schema: inspectionInputSchema,
+    getDefaultValues: () => ({
+      id: generateId(),
+      sectionId: section.id,
+      result: 'clean' as const,
+      notes: '',
+      inspectedAt: null,
+      newPhotos: [],
+      spots: [],
+      resolvedSpotIds: [],
+    }),
+    draft: {
+      formName: 'inspection',
+      key: getNewRecordDraftKey('inspection', section.id),
+      eventId: section.eventId,
+      sectionId: section.id,
+    },
+    getPhotos: values => [
+      ...values.newPhotos,
+      ...values.spots.flatMap(spot => spot.newPhotos),
+    ],
+  });
+}

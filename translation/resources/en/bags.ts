@@ -1,1 +1,105 @@
-export const bags = {};
+export const bags = {
+  add: 'Add bag',
+  newTitle: 'New bag',
+  title: 'Bag',
+  label: 'Label',
+  weight: 'Weight',
+  pieces: 'Pieces',
+  wasteType: 'Waste type',
+  condition: 'Condition',
+  saveAndNew: 'Save and new',
+  notWeighed: 'Not weighed',
+  notCounted: 'Not counted',
+  delete: 'Delete bag',
+  deleteMessage:
+    'The bag, its measurements and its notes are removed from this cleanup. This cannot be undone.',
+  undo: {
+    removed: '{{label}} removed. Its entries are back in the form.',
+    title: 'Undo {{label}}?',
+    message:
+      'You have started the next bag. Removing {{label}} keeps what you have typed since.',
+    remove: 'Remove {{label}}',
+    keep: 'Keep {{label}}',
+    restore: 'Restore',
+  },
+  list: {
+    emptyTitle: 'No bags yet',
+    emptyMessage:
+      'Log each bag with its section and waste type. You can weigh it now or later.',
+    emptyClosedMessage: 'No bags were logged in this cleanup.',
+    noMatchTitle: 'No bags match',
+    noMatchMessage: 'Check the label, or widen the filters.',
+    clearFilters: 'Show all bags',
+    excludesLeft_one: 'Not counting {{count, number}} bag left uncollected',
+    excludesLeft_other: 'Not counting {{count, number}} bags left uncollected',
+    uncounted_one: '{{count, number}} bag without a piece count',
+    uncounted_other: '{{count, number}} bags without a piece count',
+    weighNow: 'Weigh now',
+    countNow: 'Count now',
+  },
+  filter: {
+    search: 'Search by label',
+    closeSearch: 'Close search',
+    type: 'Type',
+    allSections: 'All sections',
+    allTypes: 'All types',
+    allStatuses: 'Any status',
+    waiting: 'Waiting for handover',
+  },
+  selection: {
+    start: 'Select',
+    selectAll: 'Select all',
+    clear: 'Select none',
+    count_one: '{{count, number}} bag selected',
+    count_other: '{{count, number}} bags selected',
+    move: 'Move',
+    emptyHint: 'Tick the bags that you want to move',
+    handedOverHint: 'Handed-over bags cannot be moved',
+  },
+  weighing: {
+    title: 'Weigh bags',
+    progress: '{{position, number}} of {{total, number}}',
+    skip: 'Skip',
+    saveAndNext: 'Save and next',
+    completeTitle: 'All weighed and counted',
+    completeMessage: 'These bags are ready for handover.',
+    remainingTitle_one: '{{count, number}} bag still open',
+    remainingTitle_other: '{{count, number}} bags still open',
+    remainingMessage:
+      'A bag needs a weight and a piece count before it can be handed over.',
+    restart: 'Weigh the rest',
+  },
+  /** Text that bags and dangerous items share. */
+  item: {
+    start: {
+      label: 'Start cleaning first',
+      title: 'Start cleaning?',
+      message:
+        'Bags and dangerous items can be logged once the cleanup is active.',
+    },
+    resume: {
+      label: 'Resume cleaning first',
+      title: 'Resume cleaning?',
+      message:
+        'Collection is finished. Resume it to log more bags and dangerous items.',
+    },
+    noSectionTitle: 'Add a section first',
+    noSectionMessage:
+      'Every bag and dangerous item belongs to the stretch of shore where it was found.',
+    addSection: 'Add section',
+    handedOverTitle: 'Handed over to {{name}}',
+    handedOverMessage: 'Only the notes can be changed.',
+    viewHandover: 'View handover',
+    resolution: 'Resolved: {{note}}',
+    unmarkLeft: 'Take back',
+    unmarkLeftTitle: 'Take back “Left uncollected”?',
+    unmarkLeftMessage:
+      '{{name}} will count as waiting for handover again. The reason and any resolution note are deleted.',
+    unmarkedLeft: '{{name}} is waiting for handover again',
+    loggedAt: 'Logged',
+    saveNotes: 'Save notes',
+    deleteTitle: 'Delete {{name}}?',
+    moveTitle: 'Move to section',
+    moved: 'Moved to {{section}}',
+  },
+};

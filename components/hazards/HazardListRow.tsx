@@ -1,0 +1,47 @@
+import {useNavigation} from '@react-navigation/native';
+
+import type {HazardRow} from '../../models/hazard';
+import {useLocalization} from '../../state/contexts';
+import {getHazardTitle, joinDetails} from '../../translation/recordText';
+import {IconTile} from '../generic/IconTile';
+import {ListRow, type RowPosition} from '../generic/ListRow';
+import {HAZARD_CATEGORY_ICONS} from '../generic/recordIcons';
+import {ItemStatusPill, NotSecuredPill} from '../generic/StatusPills';
+import {ItemRowDetails} from '../items/ItemRowDetails';
+
+interface HazardListRowProps {
+  hazard: HazardRow;
+  position?: RowPosition;
+}
+
+/** Opens the dangerous item when pressed. */
+export function HazardListRow({hazard, position}: HazardListRowProps) {
+  const {t} = useLocalization();
+  const navigation = useNavigation();
+  const {id: hazardId, eventId, secured} = hazard;
+  return (
+    <ListRow
+      position={position}
+      title={getHazardTitle(t, hazard)}
+      badge={
+        <>
+          <ItemStatusPill status={hazard.status} />
+          {!secured && <NotSecuredPill />}
+        </>
+      }
+      leading={
+        <IconTile
+          icon={HAZARD_CATEGORY_ICONS[hazard.category]}
+          tone={secured ? 'warning' : 'error'}
+        />
+      }
+      subtitle={
+        <ItemRowDetails
+          details={joinDetails(hazard.sectionName, hazard.description)}
+          recipientName={hazard.recipientName}
+        />
+      }
+      onPress={() => navigation.navigate('Hazard', {eventId, hazardId})}
+    />
+  );
+}

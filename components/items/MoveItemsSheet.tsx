@@ -1,0 +1,51 @@
+import type {ItemSelection} from '../../models/item';
+import type {Section} from '../../models/section';
+import {useLocalization} from '../../state/contexts';
+import {showToast} from '../../state/feedbackStore';
+import {useAction} from '../../state/useAction';
+import {joinDetails} from '../../translation/recordText';
+import {MenuSheet} from '../generic/MenuSheet';
+
+interface MoveItemsSheetProps {
+  selection: ItemSelection;
+  /** The possible destinations. */
+  sections: Section[];
+  onMoved?(): void;
+  /** Also called when a section is chosen, before the move. */
+  onDismiss(): void;
+}
+
+export function MoveItemsSheet({
+  selection,
+  sections,
+  onMoved,
+  onDismiss,
+}: MoveItemsSheetProps) {
+  const {t} = useLocalization();
+  const runAction = useAction();
+  const bagCount = selection.bagIds.length;
+  const hazardCount = selection.hazardIds.length;
+
+  async function moveItems({id, name}: Section) {
+    if (await runAction(repository => repository.moveItems(selection, id))) {
+      showToast({message: t('bags.item.moved', {section: name})});
+      onMoved?.();
+    }
+  }
+
+  return (
+    <MenuSheet
+      title={t('bags.item.moveTitle')}
+      message={joinDetails(
+        bagCount > 0 && t('count.bags', {count: bagCount}),
+        hazardCount > 0 && t('count.hazards', {count: hazardCount}),
+      )}
+      items={sections.map(section => ({
+        label: section.name,
+        icon: 'beach',
+        onPress: () => moveItems(section),
+      }))}
+      onDismiss={onDismiss}
+    />
+  );
+}

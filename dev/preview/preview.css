@@ -18,13 +18,16 @@
   src: url('@react-native-vector-icons/material-design-icons/fonts/MaterialDesignIcons.ttf');
 }
 
+html {
+  color-scheme: light dark;
+}
+
 html,
 body,
 #root {
   height: 100%;
   margin: 0;
   overflow: hidden;
-  color-scheme: light dark;
 }
 
 #root {

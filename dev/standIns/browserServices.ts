@@ -81,5 +81,9 @@ export async function createBrowserServices(): Promise<BrowserServices> {
     backButton: createEscapeBackButton(),
     generateId: () => crypto.randomUUID(),
     hideLaunchScreen() {},
+    setNativeAppearance(appearance) {
+      document.documentElement.style.colorScheme =
+        appearance === 'system' ? '' : appearance;
+    },
   };
 }

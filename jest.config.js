@@ -42,6 +42,11 @@ module.exports = {
       'backup',
       'services',
     ]),
+    createNodeProject(
+      'sqlite-3.8',
+      ['repository'],
+      ['<rootDir>/test/native/legacyDatabaseSetup.ts'],
+    ),
     createPlatformProject('ios', ['acceptance', 'native']),
     createPlatformProject('android', ['acceptance', 'native', 'screens']),
   ],

@@ -98,6 +98,7 @@ export function createFakeServices() {
     backButton: createBackButton(),
     generateId,
     hideLaunchScreen: jest.fn(),
+    setNativeAppearance: jest.fn(),
   } satisfies Services;
 }
 

@@ -1,0 +1,73 @@
+import {inspectBackup} from '../../services/backup/inspectBackup';
+import {restoreBackup} from '../../services/backup/restoreBackup';
+import {deleteTemporaryPath} from '../../services/backup/temporaryStorage';
+import {writeBackup} from '../../services/backup/writeBackup';
+import {
+  createTestRepository,
+  type TestRepository,
+} from '../support/testRepository';
+import {addSampleEvents} from './sampleEvents';
+
+export async function createSampleDevice() {
+  const device = await createTestRepository();
+  return {...device, eventIds: await addSampleEvents(device)};
+}
+
+export async function saveBackupArchive(
+  {services, repository}: TestRepository,
+  eventId: string | null = null,
+) {
+  await writeBackup(services, repository, {
+    eventId,
+    documentName: 'backup',
+    onProgress: jest.fn(),
+  });
+  return services.fileDialogs.savedFiles.at(-1)!.bytes;
+}
+
+export function inspectArchive(
+  {services, repository}: TestRepository,
+  archive: Uint8Array,
+) {
+  const path = services.files.writeTemporaryFile('picked.zip', archive);
+  return inspectBackup(services, repository, path, jest.fn());
+}
+
+export async function restoreArchive(
+  device: TestRepository,
+  archive: Uint8Array,
+) {
+  const {files} = device.services;
+  const backup = await inspectArchive(device, archive);
+  try {
+    await restoreBackup(files, device.repository, backup, jest.fn());
+  } finally {
+    await deleteTemporaryPath(files, backup.workDirectory);
+  }
+  return backup;
+}
+
+/**
+ * Reads every photo and temporary file, and every table that a backup covers.
+ * The raw rows expose a column that `getEventRecords` omits.
+ */
+export async function readDeviceState({services, repository}: TestRepository) {
+  const {database, files} = services;
+  const tables = await database.executeSql(
+    "SELECT name FROM sqlite_master WHERE type = 'table' AND name <> 'settings'",
+  );
+  const paths = [files.photoDirectory, files.temporaryDirectory].flatMap(
+    directory => files.listFiles(directory),
+  );
+  return {
+    rows: await Promise.all(
+      tables.map(({name}) =>
+        database.executeSql(`SELECT * FROM ${name} ORDER BY 1`),
+      ),
+    ),
+    events: await Promise.all(
+      (await repository.listEventIds()).map(repository.getEventRecords),
+    ),
+    files: Object.fromEntries(paths.map(path => [path, files.readBytes(path)])),
+  };
+}

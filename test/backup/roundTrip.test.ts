@@ -1,0 +1,124 @@
+import {strToU8} from 'fflate';
+
+import {createTestRepository} from '../support/testRepository';
+import {
+  readManifest,
+  renameEntries,
+  replaceManifestText,
+  rezip,
+} from './archiveSupport';
+import {
+  createSampleDevice,
+  inspectArchive,
+  readDeviceState,
+  restoreArchive,
+  saveBackupArchive,
+} from './backupSupport';
+
+const METADATA = strToU8('metadata');
+const DIRECTORY = new Uint8Array();
+
+test('reproduces every column and every photo byte in an empty install', async () => {
+  const source = await createSampleDevice();
+  const target = await createTestRepository();
+
+  await restoreArchive(target, await saveBackupArchive(source));
+
+  const state = await readDeviceState(target);
+  expect(state).toEqual(await readDeviceState(source));
+  expect(Object.keys(state.files)).toHaveLength(6);
+});
+
+test('restores a deleted event from its own backup', async () => {
+  const device = await createSampleDevice();
+  const {active: eventId} = device.eventIds;
+  const expectedRecords = await device.repository.getEventRecords(eventId);
+  const {files: expectedFiles} = await readDeviceState(device);
+  const archive = await saveBackupArchive(device, eventId);
+  await device.repository.deleteEvent(eventId);
+
+  await restoreArchive(device, archive);
+
+  expect(await device.repository.getEventRecords(eventId)).toEqual(
+    expectedRecords,
+  );
+  expect((await readDeviceState(device)).files).toEqual(expectedFiles);
+});
+
+test('changes no record during inspection', async () => {
+  const archive = await saveBackupArchive(await createSampleDevice());
+  const target = await createTestRepository();
+
+  const backup = await inspectArchive(target, archive);
+
+  expect(backup.newEvents).toHaveLength(4);
+  expect(await target.repository.listEventIds()).toEqual([]);
+});
+
+test('skips and names an existing event without overwriting it', async () => {
+  const device = await createSampleDevice();
+  const {repository, eventIds} = device;
+  const archive = await saveBackupArchive(device);
+  const event = await repository.getEvent(eventIds.active);
+  await repository.saveEvent({...event, name: 'Renamed'});
+  await repository.deleteEvent(eventIds.closed);
+
+  const backup = await restoreArchive(device, archive);
+
+  expect(backup.skippedEvents.map(records => records.event.name)).toContain(
+    event.name,
+  );
+  expect(backup.newEvents.map(records => records.event.id)).toEqual([
+    eventIds.closed,
+  ]);
+  expect((await repository.getEvent(event.id)).name).toBe('Renamed');
+});
+
+const DESKTOP_VARIANTS: Record<string, (archive: Uint8Array) => Uint8Array> = {
+  'a wrapper directory and directory entries': archive =>
+    rezip(archive, files => ({
+      'Tràigh backup (1)/': DIRECTORY,
+      'Tràigh backup (1)/photos/': DIRECTORY,
+      ...renameEntries(files, path => `Tràigh backup (1)/${path}`),
+    })),
+  'macOS metadata': archive =>
+    rezip(archive, files => ({
+      '__MACOSX/backup/._backup.json': METADATA,
+      'backup/._backup.json': METADATA,
+      'backup/.DS_Store': METADATA,
+      ...renameEntries(files, path => `backup/${path}`),
+    })),
+  'a Windows thumbnail cache': archive =>
+    rezip(archive, files => ({...files, 'photos/Thumbs.db': METADATA})),
+  'backslash separators': archive =>
+    rezip(archive, files =>
+      renameEntries(files, path => `backup/${path}`.replaceAll('/', '\\')),
+    ),
+  'a ./ prefix': archive =>
+    rezip(archive, files => renameEntries(files, path => `./${path}`)),
+  'a byte-order mark and CRLF in the manifest': archive =>
+    replaceManifestText(
+      archive,
+      `\ufeff${JSON.stringify(readManifest(archive), null, 2)}`.replaceAll(
+        '\n',
+        '\r\n',
+      ),
+    ),
+};
+
+test.each(Object.entries(DESKTOP_VARIANTS))(
+  'restores a backup zipped again with %s',
+  async (_name, createVariant) => {
+    const source = await createSampleDevice();
+    const target = await createTestRepository();
+
+    await restoreArchive(
+      target,
+      createVariant(await saveBackupArchive(source)),
+    );
+
+    expect(await readDeviceState(target)).toEqual(
+      await readDeviceState(source),
+    );
+  },
+);

@@ -18,23 +18,32 @@ export type Startup =
   | {status: 'failed'; error: unknown}
   | {status: 'ready'; session: Session};
 
+/** An unreadable draft must not block every launch. */
+async function readNavigationState(
+  repository: Repository,
+): Promise<InitialState | undefined> {
+  try {
+    const draft = await repository.getLatestDraft();
+    return JSON.parse(draft?.navigationStateJson ?? 'null') ?? undefined;
+  } catch {
+    return undefined;
+  }
+}
+
 async function openSession(services: Services): Promise<Session> {
   const repository = await openRepository(services);
   try {
-    const [settings, draft, isDisclaimerAccepted] = await Promise.all([
-      repository.getSettings(),
-      repository.getLatestDraft(),
-      services.disclaimerFlag.isSet().catch(() => false),
-    ]);
+    const [settings, navigationState, isDisclaimerAccepted] = await Promise.all(
+      [
+        repository.getSettings(),
+        readNavigationState(repository),
+        services.disclaimerFlag.isSet().catch(() => false),
+      ],
+    );
     useSettingsStore.setState(settings);
-    const navigationState = draft && JSON.parse(draft.navigationStateJson);
-    return {
-      repository,
-      isDisclaimerAccepted,
-      navigationState: navigationState ?? undefined,
-    };
+    return {repository, isDisclaimerAccepted, navigationState};
   } catch (error) {
-    await repository.close();
+    await Promise.allSettled([repository.close()]);
     throw error;
   }
 }

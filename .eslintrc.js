@@ -102,6 +102,11 @@ module.exports = {
         ],
       },
     },
+    {
+      files: ['*.mjs'],
+      parserOptions: {ecmaVersion: 'latest', sourceType: 'module'},
+      env: {node: true, es2022: true},
+    },
     {files: ['test/**'], env: {jest: true, node: true}},
   ],
 };

@@ -7,6 +7,7 @@ import {
 } from 'react-native-safe-area-context';
 
 import {AppFrame} from './components/AppFrame';
+import {RecoveryBoundary} from './components/startup/RecoveryBoundary';
 import {StartupGate} from './components/startup/StartupGate';
 import type {Services} from './services/types';
 import {
@@ -31,9 +32,11 @@ export function App({services}: {services: Services}) {
           <QueryClientProvider client={queryClient}>
             <GestureHandlerRootView>
               <SafeAreaProvider initialMetrics={initialWindowMetrics}>
-                <AppFrame>
-                  <StartupGate startup={startup} onRetry={retryStartup} />
-                </AppFrame>
+                <RecoveryBoundary>
+                  <AppFrame>
+                    <StartupGate startup={startup} onRetry={retryStartup} />
+                  </AppFrame>
+                </RecoveryBoundary>
               </SafeAreaProvider>
             </GestureHandlerRootView>
           </QueryClientProvider>

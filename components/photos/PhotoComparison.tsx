@@ -47,7 +47,7 @@ export function PhotoComparison({photos, onCapture}: PhotoComparisonProps) {
   return (
     <>
       {beforePhoto && afterPhoto && (
-        <ChoiceGroup
+        <ChoiceGroup<typeof mode>
           label={t('photos.modeLabel')}
           choices={[
             {

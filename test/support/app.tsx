@@ -1,0 +1,111 @@
+import {act, fireEvent, render, screen} from '@testing-library/react-native';
+import {AppState} from 'react-native';
+
+import {App} from '../../App';
+import {useBagFilterStore} from '../../state/bagFilterStore';
+import {useFeedbackStore} from '../../state/feedbackStore';
+import {useSettingsStore} from '../../state/settingsStore';
+import type {FakeServices} from './fakeServices';
+import {createTestRepository} from './testRepository';
+
+type Name = string | RegExp;
+
+const PRESSABLE_ROLES = /^(button|tab|radio|checkbox)$/;
+
+/** Each round lets one level of nested queries load and render. */
+const FLUSH_ROUND_COUNT = 6;
+
+beforeAll(async () => {
+  // sql.js loads its WebAssembly with real I/O, which `flushUpdates` cannot await.
+  await createTestRepository();
+});
+
+beforeEach(() => {
+  jest.useFakeTimers({doNotFake: ['nextTick', 'queueMicrotask']});
+});
+
+export async function advanceTime(milliseconds: number) {
+  await act(() => jest.advanceTimersByTimeAsync(milliseconds));
+}
+
+/** Completes pending reads, writes and renders, in 60 ms of fake time. */
+export async function flushUpdates() {
+  for (let round = 0; round < FLUSH_ROUND_COUNT; round += 1) {
+    await advanceTime(10);
+  }
+}
+
+/** Launches the app. With the same `services` again, it is a relaunch. */
+export async function launchApp(
+  services: FakeServices,
+  {isFirstLaunch = false} = {},
+) {
+  services.disclaimerFlag.value ||= !isFirstLaunch;
+  useBagFilterStore.setState(useBagFilterStore.getInitialState());
+  useFeedbackStore.setState(useFeedbackStore.getInitialState());
+  useSettingsStore.setState(useSettingsStore.getInitialState());
+  jest.mocked(AppState.addEventListener).mockClear();
+  render(<App services={services} />);
+  await flushUpdates();
+}
+
+/** Ends the process: no timer fires and nothing more reaches the database. */
+export async function killApp(services: FakeServices) {
+  services.database.failStatement(/./, {isPersistent: true});
+  jest.clearAllTimers();
+  screen.unmount();
+  await flushUpdates();
+  services.database.clearFaults();
+}
+
+export async function changeAppState(status: 'active' | 'background') {
+  const {calls, results} = jest.mocked(AppState.addEventListener).mock;
+  await act(async () => {
+    calls.forEach(([eventName, listener], index) => {
+      const isRemoved = results[index].value.remove.mock.calls.length > 0;
+      if (eventName === 'change' && !isRemoved) {
+        listener(status);
+      }
+    });
+  });
+  await flushUpdates();
+}
+
+/** Finds a button, tab, radio button or checkbox by its name or by text in it. */
+export function getControl(name: Name) {
+  return screen.getByRole(PRESSABLE_ROLES, {name});
+}
+
+export async function press(name: Name) {
+  fireEvent.press(getControl(name));
+  await flushUpdates();
+}
+
+export async function longPress(name: Name) {
+  fireEvent(getControl(name), 'longPress');
+  await flushUpdates();
+}
+
+export function getInput(label: Name) {
+  return screen.getByLabelText(label);
+}
+
+/** Replaces the text of the input labelled `label`. */
+export async function enterText(label: Name, text: string) {
+  fireEvent.changeText(getInput(label), text);
+  await flushUpdates();
+}
+
+export async function openTab(name: string) {
+  fireEvent.press(screen.getByRole('tab', {name: new RegExp(`^${name}`)}));
+  await flushUpdates();
+}
+
+/** Launches the app and opens the event that the builders create by default. */
+export async function launchAtEvent(services: FakeServices, tabName?: string) {
+  await launchApp(services);
+  await press(/^Spring cleanup/);
+  if (tabName) {
+    await openTab(tabName);
+  }
+}

@@ -19,13 +19,23 @@ export interface BrowserServices extends Services {
   files: BrowserFileSystem;
 }
 
+/** The navigator handles Back on Android but not in a browser. */
+function clickHeaderBackButton(): void {
+  const buttons = document.querySelectorAll<HTMLElement>(
+    '[data-testid="header-back"] button',
+  );
+  [...buttons].findLast(button => button.checkVisibility())?.click();
+}
+
 function createEscapeBackButton(): BackButton {
   const backButton = createBackButton();
   addEventListener(
     'keydown',
     event => {
-      if (event.key === 'Escape' && !document.querySelector('dialog[open]')) {
-        backButton.press();
+      const isBack =
+        event.key === 'Escape' && !document.querySelector('dialog[open]');
+      if (isBack && !backButton.press()) {
+        clickHeaderBackButton();
       }
     },
     // react-native-web's TextInput stops the propagation of key events.

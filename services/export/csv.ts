@@ -2,10 +2,10 @@ import Papa from 'papaparse';
 
 import type {Bag} from '../../models/bag';
 import type {HazardItem} from '../../models/hazard';
+import type {ItemType} from '../../models/item';
 import type {EventReport} from '../../models/summary';
 import {getCalendarDate, getTimeOfDay} from '../../models/time';
 import type {Localization} from '../../translation';
-import type {ItemType} from '../../models/item';
 import type {Services} from '../types';
 import {allocateExportPath, type ExportFile} from './exportFile';
 import {createFileName} from './fileNames';

@@ -2,10 +2,10 @@ import type {HandoverRow} from '../../models/handover';
 import type {HazardItem} from '../../models/hazard';
 import type {Inspection} from '../../models/inspection';
 import type {SectionRow} from '../../models/section';
-import type {BagAmount} from '../../models/summary';
 import type {Localization} from '../../translation';
 import {getHazardTitle, joinDetails} from '../../translation/recordText';
 import type {ReportContext} from './reportContext';
+import {formatAmount} from './totalsText';
 
 /** A labelled value. Renderers skip a field whose value is empty. */
 export interface Field {
@@ -18,18 +18,6 @@ export interface Entry {
   title: string;
   details: string;
   fields: Field[];
-}
-
-/** `7.5 kg · 2 bags · 40 pieces` */
-export function formatAmount(
-  {t, format}: Localization,
-  amount: BagAmount,
-): string {
-  return joinDetails(
-    format.weight(amount.weightTenths),
-    t('count.bags', {count: amount.bagCount}),
-    t('count.pieces', {count: amount.pieceCount}),
-  );
 }
 
 export function describeHazard(

@@ -5,7 +5,6 @@ import {
   describeHandover,
   describeHazard,
   describeInspection,
-  formatAmount,
   listAccessFields,
   listStartFields,
   type Entry,
@@ -19,6 +18,7 @@ import {
   type TextBlock,
   type TextLine,
 } from './textLimit';
+import {formatAmount} from './totalsText';
 
 /** `Share.share` fails on Android as a message approaches 1 MB. */
 const MAX_LENGTH = 99_999;

@@ -62,11 +62,11 @@ export function renderPill(
   return html`<span class="pill ${tone}">${text}</span>`;
 }
 
-/** Shows weight, bags and pieces of `amount`, then `extraFigures`. */
+/** Shows weight, bags and pieces of `amount`, then `lastFigure`. */
 export function renderKeyFigures(
   {t, format}: Localization,
   amount: BagAmount,
-  extraFigures: KeyFigure[],
+  lastFigure: KeyFigure,
 ): Markup {
   const figures: KeyFigure[] = [
     {value: format.weightNumber(amount.weightTenths), unit: t('common.kg')},
@@ -78,7 +78,7 @@ export function renderKeyFigures(
       value: format.integer(amount.pieceCount),
       unit: t('report.unit.pieces', {count: amount.pieceCount}),
     },
-    ...extraFigures,
+    lastFigure,
   ];
   return html`<div class="row columns key-figures">
     ${figures.map(

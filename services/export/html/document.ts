@@ -1,6 +1,6 @@
-import type {ReportContext} from '../reportContext';
 import {joinDetails} from '../../../translation/recordText';
-import {html, type Content, type Markup} from './markup';
+import type {ReportContext} from '../reportContext';
+import {html, type Content} from './markup';
 import {STYLES} from './styles';
 
 const WAVES_ICON = html`<svg
@@ -20,7 +20,7 @@ export function renderDocument(
   title: string,
   body: Content,
 ): string {
-  const page: Markup = html`<!doctype html>
+  const page = html`<!doctype html>
     <html lang="${languageTag}">
       <head>
         <meta charset="utf-8" />

@@ -2,6 +2,7 @@ import {joinDetails} from '../../../translation/recordText';
 import {listAccessFields} from '../entries';
 import {describeRemainingWaste} from '../remainingWaste';
 import type {ReportContext} from '../reportContext';
+import {formatHandoverSplit, listExclusions} from '../totalsText';
 import {
   renderBlocks,
   renderEntry,
@@ -14,33 +15,24 @@ import {html, type Content, type Markup} from './markup';
 function renderTotals(context: ReportContext): Markup {
   const {t, format} = context;
   const {event, totals, openIssueCount} = context.summary;
-  const {collected, handedOver, waiting, left, unweighedCount} = totals;
-  return html`${renderKeyFigures(context, collected, [
-      {
-        value: format.integer(openIssueCount),
-        unit: t('report.unit.openIssues', {count: openIssueCount}),
-        isWarning: openIssueCount > 0,
-      },
-    ])}
+  const keyFigures = renderKeyFigures(context, totals.collected, {
+    value: format.integer(openIssueCount),
+    unit: t('report.unit.openIssues', {count: openIssueCount}),
+    isWarning: openIssueCount > 0,
+  });
+  const status = t('report.labelled', {
+    label: t('common.status'),
+    value: t(`eventStatus.${event.status}`),
+  });
+  const pills = listExclusions(context, totals).map(({tone, label}) =>
+    renderPill(tone, label),
+  );
+  return html`${keyFigures}
     <div class="row spread split">
       <p class="secondary">
-        ${joinDetails(
-          t('report.labelled', {
-            label: t('common.status'),
-            value: t(`eventStatus.${event.status}`),
-          }),
-          t('report.weightHandedOver', {
-            weight: format.weight(handedOver.weightTenths),
-          }),
-          t('report.weightWaiting', {
-            weight: format.weight(waiting.weightTenths),
-          }),
-        )}
+        ${joinDetails(status, formatHandoverSplit(context, totals))}
       </p>
-      <p>
-        ${left.bagCount > 0 && renderPill('warning', t('report.weightLeft', {weight: format.weight(left.weightTenths)}))}
-        ${unweighedCount > 0 && renderPill('neutral', t('count.unweighedBags', {count: unweighedCount}))}
-      </p>
+      <p class="number">${pills}</p>
     </div>`;
 }
 

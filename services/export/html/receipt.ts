@@ -47,13 +47,11 @@ export function renderReceipt(
       },
       {label: t('common.notes'), value: handover.notes},
     ]),
-    renderKeyFigures(context, handover, [
-      {
-        value: format.integer(hazardPieceCount),
-        unit: t('report.unit.hazards', {count: hazardPieceCount}),
-        isWarning: hazardPieceCount > 0,
-      },
-    ]),
+    renderKeyFigures(context, handover, {
+      value: format.integer(hazardPieceCount),
+      unit: t('report.unit.hazards', {count: hazardPieceCount}),
+      isWarning: hazardPieceCount > 0,
+    }),
     renderChapter(
       t('report.bags'),
       renderBagTables(context, context.listBags(handover.id), {

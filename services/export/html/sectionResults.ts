@@ -3,13 +3,13 @@ import type {SectionRow, SectionStatus} from '../../../models/section';
 import {getHazardTitle, joinDetails} from '../../../translation/recordText';
 import {
   describeInspection,
-  formatAmount,
   listAccessFields,
   listStartFields,
 } from '../entries';
 import {groupBy} from '../groupBy';
 import type {ReportContext} from '../reportContext';
 import type {ReportPhoto} from '../reportPhotos';
+import {formatAmount} from '../totalsText';
 import {renderBlocks, renderEntry, renderFields, renderPill} from './blocks';
 import {html, type Content, type Markup} from './markup';
 

@@ -1,20 +1,7 @@
+import {COLORS} from '../../../stylesheets/colors';
 import type {Markup} from './markup';
 
-const colors = {
-  primary: '#08639A',
-  onPrimary: '#FFFFFF',
-  primaryContainer: '#E0F0FA',
-  background: '#F3F7FA',
-  text: '#0D2230',
-  secondaryText: '#4A6070',
-  divider: '#D8E2E9',
-  neutralContainer: '#E8EEF2',
-  success: '#17663F',
-  successContainer: '#DDF3E6',
-  warning: '#8A4300',
-  warningContainer: '#FFEBD1',
-  chart: '#3FB0E8',
-};
+const colors = COLORS.light;
 
 /**
  * Limited to what iOS WebKit and old Android WebViews both paginate: page

@@ -1,0 +1,74 @@
+import {View} from 'react-native';
+
+import type {BagAmount} from '../../models/summary';
+import {formatCounts} from '../../services/export/totalsText';
+import {useLocalization} from '../../state/contexts';
+import {createThemedStyles} from '../../stylesheets/theme';
+import {AppText} from '../generic/AppText';
+import {Card} from '../generic/Card';
+import {useIsNarrow} from '../generic/useIsNarrow';
+
+interface ChartRow extends BagAmount {
+  name: string;
+}
+
+/** Bars show the weight. Each row also gives all of its figures as text. */
+export function AmountChart({rows}: {rows: ChartRow[]}) {
+  const styles = useStyles();
+  const localization = useLocalization();
+  const isNarrow = useIsNarrow();
+  const maxWeightTenths = Math.max(...rows.map(row => row.weightTenths));
+
+  return (
+    <Card>
+      {rows.map((row, index) => {
+        const weight = localization.format.weight(row.weightTenths);
+        const counts = formatCounts(localization, row);
+        const bar = row.weightTenths > 0 && (
+          <View
+            style={[
+              styles.bar,
+              {width: `${(100 * row.weightTenths) / maxWeightTenths}%`},
+            ]}
+          />
+        );
+        return (
+          <View key={index} accessible>
+            <View style={[styles.line, isNarrow && styles.wrappingLine]}>
+              <AppText style={isNarrow ? styles.flexibleText : styles.name}>
+                {row.name}
+              </AppText>
+              {!isNarrow && <View style={styles.track}>{bar}</View>}
+              <AppText
+                variant="bodyStrong"
+                align="right"
+                style={!isNarrow && styles.weight}>
+                {weight}
+              </AppText>
+            </View>
+            {isNarrow && bar}
+            <AppText variant="caption" color="secondaryText">
+              {counts}
+            </AppText>
+          </View>
+        );
+      })}
+    </Card>
+  );
+}
+
+const useStyles = createThemedStyles(colors => ({
+  line: {flexDirection: 'row', alignItems: 'center', columnGap: 8},
+  wrappingLine: {flexWrap: 'wrap', justifyContent: 'space-between'},
+  flexibleText: {flexShrink: 1},
+  name: {width: '34%'},
+  track: {flex: 1},
+  weight: {minWidth: '24%'},
+  bar: {
+    height: 12,
+    minWidth: 4,
+    marginVertical: 4,
+    borderRadius: 6,
+    backgroundColor: colors.chart,
+  },
+}));

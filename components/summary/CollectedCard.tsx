@@ -1,0 +1,78 @@
+import {View} from 'react-native';
+
+import type {BagTotals} from '../../models/summary';
+import {
+  formatCounts,
+  formatHandoverSplit,
+  listExclusions,
+} from '../../services/export/totalsText';
+import {useLocalization} from '../../state/contexts';
+import {createThemedStyles} from '../../stylesheets/theme';
+import {AppText} from '../generic/AppText';
+import {Card} from '../generic/Card';
+import {Pill} from '../generic/Pill';
+
+export function CollectedCard({totals}: {totals: BagTotals}) {
+  const styles = useStyles();
+  const localization = useLocalization();
+  const {t, format} = localization;
+  const {collected, handedOver, waiting} = totals;
+  const exclusions = listExclusions(localization, totals);
+  const segments = [
+    {flex: handedOver.weightTenths, style: styles.handedOver},
+    {flex: waiting.weightTenths, style: styles.waiting},
+  ].filter(segment => segment.flex > 0);
+
+  return (
+    <Card style={styles.card}>
+      <View accessible>
+        <AppText variant="detail" color="secondaryText">
+          {t('report.collected')}
+        </AppText>
+        <View style={styles.figures}>
+          <AppText variant="keyFigure" style={styles.figure}>
+            {format.weightNumber(collected.weightTenths)}{' '}
+            <AppText variant="header">{t('common.kg')}</AppText>
+          </AppText>
+          <AppText variant="detail" color="secondaryText" style={styles.figure}>
+            {formatCounts(localization, collected)}
+          </AppText>
+        </View>
+      </View>
+      {segments.length > 0 && (
+        <View aria-hidden style={styles.split}>
+          {segments.map(({flex, style}, index) => (
+            <View key={index} style={[styles.segment, style, {flex}]} />
+          ))}
+        </View>
+      )}
+      <AppText variant="detail" color="secondaryText">
+        {formatHandoverSplit(localization, totals)}
+      </AppText>
+      {exclusions.length > 0 && (
+        <View style={styles.pills}>
+          {exclusions.map(pill => (
+            <Pill key={pill.tone} {...pill} />
+          ))}
+        </View>
+      )}
+    </Card>
+  );
+}
+
+const useStyles = createThemedStyles(colors => ({
+  card: {gap: 8},
+  figures: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'baseline',
+    justifyContent: 'space-between',
+    columnGap: 12,
+  },
+  figure: {flexShrink: 1},
+  split: {flexDirection: 'row', gap: 3},
+  segment: {height: 10, minWidth: 10, borderRadius: 5},
+  handedOver: {backgroundColor: colors.success},
+  waiting: {backgroundColor: colors.chart},
+  pills: {flexDirection: 'row', flexWrap: 'wrap', gap: 6, marginTop: 4},
+}));

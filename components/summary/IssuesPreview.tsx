@@ -1,0 +1,72 @@
+import {View} from 'react-native';
+
+import {isIncompletelyCleaned} from '../../models/section';
+import type {EventSummary} from '../../models/summary';
+import {useLocalization} from '../../state/contexts';
+import {Button} from '../generic/Button';
+import {GroupHeading} from '../generic/GroupHeading';
+import {getRowPosition} from '../generic/ListRow';
+import {Notice} from '../generic/Notice';
+import {IncompleteSectionRow} from '../issues/IncompleteSectionRow';
+import {IssueListRow} from '../issues/IssueListRow';
+
+const MAX_ROW_COUNT = 5;
+
+interface IssuesPreviewProps {
+  summary: EventSummary;
+  onShowAll(): void;
+}
+
+/** The first rows of both lists of the Issues tab. */
+export function IssuesPreview({summary, onShowAll}: IssuesPreviewProps) {
+  const {t, format} = useLocalization();
+  const {openIssues} = summary;
+  const sections = summary.sections.filter(isIncompletelyCleaned);
+  return (
+    <>
+      {sections.length > 0 && (
+        <View>
+          <GroupHeading
+            title={t('report.notFullyCleaned')}
+            trailing={format.integer(sections.length)}
+          />
+          {sections.slice(0, MAX_ROW_COUNT).map((section, index, rows) => (
+            <IncompleteSectionRow
+              key={section.id}
+              section={section}
+              position={getRowPosition(index, rows.length)}
+            />
+          ))}
+        </View>
+      )}
+      {openIssues.length > 0 ? (
+        <View>
+          <GroupHeading
+            title={t('report.openIssues')}
+            trailing={format.integer(openIssues.length)}
+          />
+          {openIssues.slice(0, MAX_ROW_COUNT).map((issue, index, rows) => (
+            <IssueListRow
+              key={issue.kind + issue.recordId}
+              issue={issue}
+              position={getRowPosition(index, rows.length)}
+            />
+          ))}
+        </View>
+      ) : (
+        <Notice
+          tone="success"
+          icon="check-circle-outline"
+          title={t('summary.noOpenIssues')}
+        />
+      )}
+      {Math.max(sections.length, openIssues.length) > MAX_ROW_COUNT && (
+        <Button
+          variant="text"
+          label={t('summary.showAllIssues')}
+          onPress={onShowAll}
+        />
+      )}
+    </>
+  );
+}

@@ -1,0 +1,29 @@
+import {exportReceipt} from '../../services/export/pdf';
+import {
+  useLocalization,
+  useRepository,
+  useServices,
+} from '../../state/contexts';
+import {Button} from '../generic/Button';
+import {useExport} from './useExport';
+
+export function ShareReceiptButton({handoverId}: {handoverId: string}) {
+  const localization = useLocalization();
+  const services = useServices();
+  const repository = useRepository();
+  const runExport = useExport();
+
+  async function createReceipt() {
+    const {handover} = await repository.getHandoverDetail(handoverId);
+    const report = await repository.getEventReport(handover.eventId);
+    return exportReceipt(services, localization, report, handover);
+  }
+
+  return (
+    <Button
+      icon="export-variant"
+      label={localization.t('summary.export.receipt')}
+      onPress={() => runExport(createReceipt)}
+    />
+  );
+}

@@ -1,0 +1,105 @@
+import {useState} from 'react';
+import {View} from 'react-native';
+
+import {isIncompletelyCleaned, type SectionRow} from '../../models/section';
+import type {EventSummary} from '../../models/summary';
+import {useLocalization} from '../../state/contexts';
+import {useEventOverview} from '../../state/currentEvent';
+import {useRepositoryQuery} from '../../state/queries';
+import {Button} from '../generic/Button';
+import {EmptyState} from '../generic/EmptyState';
+import {GroupHeading} from '../generic/GroupHeading';
+import {QueryView} from '../generic/QueryView';
+import {ScreenBody} from '../generic/ScreenBody';
+import {ScrollBody} from '../generic/ScrollBody';
+import type {TabProps} from '../routes';
+import {AmountChart} from './AmountChart';
+import {CollectedCard} from './CollectedCard';
+import {ExportButton} from './ExportButton';
+import {HazardsCard} from './HazardsCard';
+import {IssuesPreview} from './IssuesPreview';
+
+const INITIAL_SECTION_COUNT = 15;
+
+function isSummaryEmpty(summary: EventSummary): boolean {
+  const {totals, hazardCategories, sections} = summary;
+  return (
+    totals.collected.bagCount + totals.left.bagCount === 0 &&
+    hazardCategories.length === 0 &&
+    !sections.some(isIncompletelyCleaned)
+  );
+}
+
+function WasteTypeChart({wasteTypes}: Pick<EventSummary, 'wasteTypes'>) {
+  const {t} = useLocalization();
+  return (
+    <View>
+      <GroupHeading title={t('report.byWasteType')} />
+      <AmountChart
+        rows={wasteTypes.map(row => ({
+          ...row,
+          name: t(`wasteType.${row.wasteType}`),
+        }))}
+      />
+    </View>
+  );
+}
+
+function SectionChart({sections}: {sections: SectionRow[]}) {
+  const {t} = useLocalization();
+  const [rowLimit, setRowLimit] = useState(INITIAL_SECTION_COUNT);
+  return (
+    <View>
+      <GroupHeading title={t('report.bySection')} />
+      <AmountChart rows={sections.slice(0, rowLimit)} />
+      {sections.length > rowLimit && (
+        <Button
+          variant="text"
+          label={t('summary.showAllSections', {total: sections.length})}
+          onPress={() => setRowLimit(Infinity)}
+        />
+      )}
+    </View>
+  );
+}
+
+export function SummaryTab({navigation}: TabProps<'Summary'>) {
+  const {t} = useLocalization();
+  const eventId = useEventOverview().event.id;
+  const query = useRepositoryQuery(['summary', eventId], repository =>
+    repository.getEventSummary(eventId),
+  );
+
+  function renderSummary(summary: EventSummary) {
+    if (isSummaryEmpty(summary)) {
+      return (
+        <EmptyState
+          icon="chart-bar"
+          title={t('summary.emptyTitle')}
+          message={t('summary.emptyMessage')}
+        />
+      );
+    }
+    const hasCollectedBags = summary.totals.collected.bagCount > 0;
+    return (
+      <ScrollBody>
+        <CollectedCard totals={summary.totals} />
+        {hasCollectedBags && <WasteTypeChart wasteTypes={summary.wasteTypes} />}
+        <HazardsCard categories={summary.hazardCategories} />
+        {hasCollectedBags && <SectionChart sections={summary.sections} />}
+        <IssuesPreview
+          summary={summary}
+          onShowAll={() => navigation.navigate('Issues')}
+        />
+      </ScrollBody>
+    );
+  }
+
+  return (
+    <ScreenBody
+      hasBottomInset={false}
+      footer={<ExportButton eventId={eventId} />}>
+      <QueryView query={query}>{renderSummary}</QueryView>
+    </ScreenBody>
+  );
+}

@@ -2,7 +2,7 @@ import AsyncStorage from '@react-native-async-storage/async-storage';
 import {randomUUID} from 'expo-crypto';
 import {notificationAsync, NotificationFeedbackType} from 'expo-haptics';
 import {hide, preventAutoHideAsync} from 'expo-splash-screen';
-import {BackHandler} from 'react-native';
+import {Appearance, BackHandler} from 'react-native';
 import {getLocales, uses24HourClock} from 'react-native-localize';
 
 import {systemClock} from '../systemClock';
@@ -71,5 +71,9 @@ export function createNativeServices(): Services {
     backButton,
     generateId: randomUUID,
     hideLaunchScreen: hide,
+    setNativeAppearance: appearance =>
+      Appearance.setColorScheme(
+        appearance === 'system' ? 'unspecified' : appearance,
+      ),
   };
 }

@@ -1,6 +1,13 @@
-import {Database} from 'sql.js-legacy';
+import {readFileSync} from 'node:fs';
+import {runInNewContext} from 'node:vm';
 
 import {createSqlJsConnection} from '../../dev/standIns/sqlJsConnection';
+
+// This asm.js build inspects its globals, and fails to link against Jest's.
+const {Database} = runInNewContext(
+  `${readFileSync(require.resolve('sql.js-legacy'), 'utf8')}; SQL`,
+  {print: console.log},
+);
 
 const TYPED_BINDING_VERBS = ['insert', 'update', 'delete'];
 

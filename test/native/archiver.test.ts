@@ -1,0 +1,50 @@
+import {DeviceEventEmitter, NativeModules} from 'react-native';
+
+import {archiver} from '../../services/native/archiver';
+
+jest.mock('react-native-fs', () => ({}));
+
+const nativeArchive = {
+  addListener() {},
+  removeListeners() {},
+  listContents: jest.fn(),
+  unzip: jest.fn(),
+};
+NativeModules.RNZipArchive = nativeArchive;
+
+function emitProgress(progress) {
+  DeviceEventEmitter.emit('zipArchiveProgressEvent', {progress});
+}
+
+it('lists the uncompressed size of each entry', async () => {
+  nativeArchive.listContents.mockResolvedValue([
+    {path: 'a.json', size: 900, compressedSize: 40, isDirectory: false},
+  ]);
+
+  expect(await archiver.listEntries('/a.zip')).toEqual([
+    {path: 'a.json', uncompressedSize: 900, isDirectory: false},
+  ]);
+});
+
+it('reports progress only when it rises by a whole percent', async () => {
+  nativeArchive.unzip.mockImplementation(async () =>
+    [0, 0.001, 0.5, 0.501, 1].forEach(emitProgress),
+  );
+  const onProgress = jest.fn();
+
+  await archiver.unzipArchive('/a.zip', '/output', onProgress);
+
+  expect(onProgress.mock.calls).toEqual([[0.5], [1]]);
+});
+
+it('stops reporting progress after a failure', async () => {
+  nativeArchive.unzip.mockRejectedValue(new Error('ERR_CORRUPT_ARCHIVE'));
+  const onProgress = jest.fn();
+  await expect(
+    archiver.unzipArchive('/a.zip', '/output', onProgress),
+  ).rejects.toThrow('ERR_CORRUPT_ARCHIVE');
+
+  emitProgress(1);
+
+  expect(onProgress).not.toHaveBeenCalled();
+});

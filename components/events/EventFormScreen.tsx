@@ -54,10 +54,7 @@ function EventForm({title, sourceEvent, route, navigation}: EventFormProps) {
         if (eventId) {
           navigation.goBack();
         } else {
-          navigation.reset({
-            index: 1,
-            routes: [{name: 'Events'}, {name: 'Event', params: {eventId: id}}],
-          });
+          navigation.replace('Event', {eventId: id});
         }
       },
     });

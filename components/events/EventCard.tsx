@@ -1,0 +1,104 @@
+import {View} from 'react-native';
+
+import type {EventRow} from '../../models/event';
+import {useLocalization} from '../../state/contexts';
+import {CARD_RADIUS, TOUCH_TARGET_SIZE} from '../../stylesheets/metrics';
+import {createThemedStyles} from '../../stylesheets/theme';
+import {AppText} from '../generic/AppText';
+import {IconButton} from '../generic/IconButton';
+import {Pill} from '../generic/Pill';
+import {EventStatusPill} from '../generic/StatusPills';
+import {Touchable} from '../generic/Touchable';
+import {DateTile} from './DateTile';
+
+interface EventCardProps {
+  event: EventRow;
+  onOpen(): void;
+  onOpenMenu(): void;
+}
+
+export function EventCard({event, onOpen, onOpenMenu}: EventCardProps) {
+  const styles = useStyles();
+  const {t, format} = useLocalization();
+  const isPlanned = event.status === 'planned';
+  const figure = isPlanned
+    ? t('count.sections', {count: event.sectionCount})
+    : format.weight(event.weightTenths);
+  const openIssues = t('count.openIssues', {count: event.openIssueCount});
+  const labelParts = [
+    event.name,
+    event.place,
+    format.date(event.date),
+    t(`eventStatus.${event.status}`),
+    openIssues,
+    figure,
+  ];
+
+  // The menu button is a sibling, since screen readers skip nested controls.
+  return (
+    <View>
+      <Touchable
+        aria-label={labelParts.filter(Boolean).join(', ')}
+        onPress={onOpen}
+        onLongPress={onOpenMenu}
+        style={styles.card}>
+        <View style={styles.top}>
+          <DateTile date={event.date} />
+          <View style={styles.names}>
+            <AppText variant="rowTitle" numberOfLines={3}>
+              {event.name}
+            </AppText>
+            {event.place ? (
+              <AppText variant="detail" color="secondaryText" numberOfLines={2}>
+                {event.place}
+              </AppText>
+            ) : null}
+          </View>
+        </View>
+        <View style={styles.bottom}>
+          <EventStatusPill status={event.status} />
+          {event.openIssueCount > 0 && (
+            <Pill label={openIssues} tone="warning" icon="flag" />
+          )}
+          <AppText
+            variant={isPlanned ? 'detail' : 'detailStrong'}
+            color={isPlanned ? 'secondaryText' : 'text'}
+            style={styles.figure}>
+            {figure}
+          </AppText>
+        </View>
+      </Touchable>
+      <View style={styles.menuButton}>
+        <IconButton
+          icon="dots-vertical"
+          label={t('events.moreActionsFor', {name: event.name})}
+          onPress={onOpenMenu}
+        />
+      </View>
+    </View>
+  );
+}
+
+const useStyles = createThemedStyles(colors => ({
+  card: {borderRadius: CARD_RADIUS, backgroundColor: colors.surface},
+  top: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: 12,
+    padding: 14,
+    paddingRight: TOUCH_TARGET_SIZE,
+  },
+  names: {flex: 1, gap: 2},
+  bottom: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    gap: 6,
+    paddingHorizontal: 14,
+    paddingVertical: 12,
+    borderTopWidth: 1,
+    borderTopColor: colors.divider,
+  },
+  figure: {marginLeft: 'auto'},
+  menuButton: {position: 'absolute', top: 20, right: 0},
+}));

@@ -1,0 +1,142 @@
+import type {BottomTabBarProps} from '@react-navigation/bottom-tabs';
+import {View} from 'react-native';
+import {Badge} from 'react-native-paper';
+
+import {useLocalization} from '../../state/contexts';
+import {useEventOverview} from '../../state/currentEvent';
+import {MAX_CONTENT_WIDTH, TILE_RADIUS} from '../../stylesheets/metrics';
+import {createThemedStyles} from '../../stylesheets/theme';
+import {FONTS} from '../../stylesheets/typography';
+import {AppText} from '../generic/AppText';
+import {Icon} from '../generic/Icon';
+import {Touchable} from '../generic/Touchable';
+import {
+  getTabTitle,
+  TAB_ICONS,
+  TAB_INDICATOR_WIDTH,
+  useHasTabLabels,
+  type TabName,
+} from './tabLabels';
+import {useIsKeyboardVisible} from './useIsKeyboardVisible';
+
+const MAX_BADGE_COUNT = 99;
+
+interface TabProps {
+  name: TabName;
+  isSelected: boolean;
+  hasLabel: boolean;
+  onPress(): void;
+}
+
+function Tab({name, isSelected, hasLabel, onPress}: TabProps) {
+  const styles = useStyles();
+  const {t, format} = useLocalization();
+  const count = useEventOverview().openIssueCount;
+  const hasBadge = name === 'Issues' && count > 0;
+  const title = getTabTitle(t, name);
+  return (
+    <Touchable
+      role="tab"
+      aria-selected={isSelected}
+      aria-label={
+        hasBadge ? `${title}, ${t('count.openIssues', {count})}` : title
+      }
+      onPress={onPress}
+      style={styles.tab}>
+      <View style={[styles.indicator, isSelected && styles.selected]}>
+        <Icon
+          name={TAB_ICONS[name]}
+          color={isSelected ? 'onBarIndicator' : 'onBarSecondary'}
+        />
+        {hasBadge && (
+          <Badge
+            aria-hidden
+            size={20}
+            allowFontScaling={false}
+            style={styles.badge}>
+            {count > MAX_BADGE_COUNT
+              ? `${format.integer(MAX_BADGE_COUNT)}+`
+              : format.integer(count)}
+          </Badge>
+        )}
+      </View>
+      {hasLabel && (
+        <AppText
+          variant="small"
+          color={isSelected ? 'onBar' : 'onBarSecondary'}
+          numberOfLines={1}>
+          {t(`events.tab.${name}`)}
+        </AppText>
+      )}
+    </Touchable>
+  );
+}
+
+export function EventTabBar({state, navigation, insets}: BottomTabBarProps) {
+  const styles = useStyles();
+  const hasLabels = useHasTabLabels();
+  if (useIsKeyboardVisible()) {
+    return null;
+  }
+  return (
+    <View
+      style={[
+        styles.bar,
+        {
+          paddingBottom: insets.bottom,
+          paddingLeft: insets.left,
+          paddingRight: insets.right,
+        },
+      ]}>
+      <View role="tablist" style={styles.tabs}>
+        {state.routes.map((route, index) => (
+          <Tab
+            key={route.key}
+            name={route.name as TabName}
+            isSelected={index === state.index}
+            hasLabel={hasLabels}
+            onPress={() => navigation.navigate(route.name)}
+          />
+        ))}
+      </View>
+    </View>
+  );
+}
+
+const useStyles = createThemedStyles(colors => ({
+  bar: {backgroundColor: colors.bar},
+  tabs: {
+    flexDirection: 'row',
+    alignSelf: 'center',
+    width: '100%',
+    maxWidth: MAX_CONTENT_WIDTH,
+    paddingHorizontal: 2,
+  },
+  tab: {
+    flexGrow: 1,
+    flexShrink: 1,
+    alignItems: 'center',
+    gap: 2,
+    minHeight: 52,
+    justifyContent: 'center',
+    paddingVertical: 8,
+    borderRadius: TILE_RADIUS,
+  },
+  indicator: {
+    alignItems: 'center',
+    justifyContent: 'center',
+    width: TAB_INDICATOR_WIDTH,
+    height: 30,
+    borderRadius: 15,
+  },
+  selected: {backgroundColor: colors.barIndicator},
+  badge: {
+    position: 'absolute',
+    top: -4,
+    right: 0,
+    fontFamily: FONTS.bold,
+    fontSize: 12,
+    color: colors.onBarWarning,
+    backgroundColor: colors.barWarning,
+  },
+}));

@@ -1,0 +1,83 @@
+import {
+  createBottomTabNavigator,
+  type BottomTabBarProps,
+} from '@react-navigation/bottom-tabs';
+import type {ReactElement} from 'react';
+import {View} from 'react-native';
+
+import {useLocalization} from '../../state/contexts';
+import {SCREEN_MARGIN} from '../../stylesheets/metrics';
+import {createThemedStyles} from '../../stylesheets/theme';
+import {BagsTab} from '../bags/BagsTab';
+import {AppText} from '../generic/AppText';
+import {HandoverTab} from '../handover/HandoverTab';
+import {HazardsTab} from '../hazards/HazardsTab';
+import {IssuesTab} from '../issues/IssuesTab';
+import type {EventTabRoutes} from '../routes';
+import {SectionsTab} from '../sections/SectionsTab';
+import {SummaryTab} from '../summary/SummaryTab';
+import {EventTabBar} from './EventTabBar';
+import {getTabTitle, useHasTabLabels, type TabName} from './tabLabels';
+import {useIsKeyboardVisible} from './useIsKeyboardVisible';
+
+const Tabs = createBottomTabNavigator<EventTabRoutes>();
+
+/** Names the tab while the tab bar shows only icons. */
+function TabTitle({name}: {name: TabName}) {
+  const styles = useStyles();
+  const {t} = useLocalization();
+  const hasLabels = useHasTabLabels();
+  if (useIsKeyboardVisible() || hasLabels) {
+    return null;
+  }
+  return (
+    <View style={styles.title}>
+      <AppText
+        role="heading"
+        variant="detailStrong"
+        color="primary"
+        align="center"
+        maxFontSizeMultiplier={1.3}>
+        {getTabTitle(t, name)}
+      </AppText>
+    </View>
+  );
+}
+
+function renderTab(props: {route: {name: TabName}; children: ReactElement}) {
+  return (
+    <>
+      <TabTitle name={props.route.name} />
+      {props.children}
+    </>
+  );
+}
+
+function renderTabBar(props: BottomTabBarProps) {
+  return <EventTabBar {...props} />;
+}
+
+export function EventTabs() {
+  return (
+    <Tabs.Navigator
+      backBehavior="none"
+      tabBar={renderTabBar}
+      screenLayout={renderTab}
+      screenOptions={{headerShown: false}}>
+      <Tabs.Screen name="Sections" component={SectionsTab} />
+      <Tabs.Screen name="Bags" component={BagsTab} />
+      <Tabs.Screen name="Hazards" component={HazardsTab} />
+      <Tabs.Screen name="Handover" component={HandoverTab} />
+      <Tabs.Screen name="Issues" component={IssuesTab} />
+      <Tabs.Screen name="Summary" component={SummaryTab} />
+    </Tabs.Navigator>
+  );
+}
+
+const useStyles = createThemedStyles(colors => ({
+  title: {
+    paddingHorizontal: SCREEN_MARGIN,
+    paddingVertical: 4,
+    backgroundColor: colors.primaryContainer,
+  },
+}));

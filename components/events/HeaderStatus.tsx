@@ -1,0 +1,128 @@
+import {useWindowDimensions, View} from 'react-native';
+
+import type {EventStatus} from '../../models/event';
+import type {EventOverview} from '../../models/summary';
+import {useLocalization} from '../../state/contexts';
+import type {ColorName} from '../../stylesheets/colors';
+import {SCREEN_MARGIN, TOUCH_TARGET_SIZE} from '../../stylesheets/metrics';
+import {createThemedStyles} from '../../stylesheets/theme';
+import {joinDetails} from '../../translation/recordText';
+import {AppText} from '../generic/AppText';
+import {Icon, type IconName} from '../generic/Icon';
+import {Touchable} from '../generic/Touchable';
+import {useIsNarrow} from '../generic/useIsNarrow';
+import {HeaderTotals} from './HeaderTotals';
+
+/** The window height, divided by the font scale, that the full header needs. */
+const MIN_EXPANDED_HEIGHT = 700;
+const MAX_FONT_SCALE = 1.3;
+
+const STATUS_ICONS: Record<EventStatus, {name: IconName; color: ColorName}> = {
+  planned: {name: 'circle-outline', color: 'onBarSecondary'},
+  active: {name: 'circle', color: 'barSuccess'},
+  collection_done: {name: 'check-circle', color: 'barSuccess'},
+  closed: {name: 'lock', color: 'onBarSecondary'},
+};
+
+interface HeaderStatusProps {
+  overview: EventOverview;
+  actionLabel: string;
+  isActionDisabled: boolean;
+  onAction(): void;
+}
+
+/** The status, its action and the totals, which shrink to a line when collapsed. */
+export function HeaderStatus({
+  overview,
+  actionLabel,
+  isActionDisabled,
+  onAction,
+}: HeaderStatusProps) {
+  const styles = useStyles();
+  const {t, format} = useLocalization();
+  const {height, fontScale} = useWindowDimensions();
+  const isNarrow = useIsNarrow();
+  const isCollapsed = isNarrow || height / fontScale < MIN_EXPANDED_HEIGHT;
+  const {status, date} = overview.event;
+  const {weightTenths, bagCount} = overview.totals.collected;
+  return (
+    <>
+      <View style={styles.row}>
+        <View style={styles.text}>
+          <View style={styles.statusLine}>
+            <Icon {...STATUS_ICONS[status]} size={12} />
+            <AppText
+              variant="detail"
+              color="onBar"
+              maxFontSizeMultiplier={MAX_FONT_SCALE}
+              style={styles.text}>
+              <AppText
+                variant="detailStrong"
+                color="onBar"
+                maxFontSizeMultiplier={MAX_FONT_SCALE}>
+                {t(`eventStatus.${status}`)}
+              </AppText>
+              {!isNarrow && ` · ${format.date(date)}`}
+            </AppText>
+          </View>
+          {isCollapsed && (
+            <AppText
+              variant="detail"
+              color="onBarSecondary"
+              maxFontSizeMultiplier={MAX_FONT_SCALE}>
+              {joinDetails(
+                format.weight(weightTenths),
+                !isNarrow && t('count.bags', {count: bagCount}),
+              )}
+            </AppText>
+          )}
+        </View>
+        <Touchable
+          aria-label={actionLabel}
+          disabled={isActionDisabled}
+          onPress={onAction}
+          style={styles.action}>
+          <View style={styles.actionOutline}>
+            <AppText
+              variant="detailStrong"
+              color="onBar"
+              align="center"
+              maxFontSizeMultiplier={MAX_FONT_SCALE}>
+              {actionLabel}
+            </AppText>
+          </View>
+        </Touchable>
+      </View>
+      {!isCollapsed && <HeaderTotals overview={overview} />}
+    </>
+  );
+}
+
+const useStyles = createThemedStyles(colors => ({
+  row: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    justifyContent: 'space-between',
+    gap: 8,
+    marginTop: -4,
+    paddingLeft: 20,
+    paddingRight: SCREEN_MARGIN,
+    paddingBottom: 4,
+  },
+  text: {flexShrink: 1},
+  statusLine: {flexDirection: 'row', alignItems: 'center', gap: 4},
+  action: {
+    justifyContent: 'center',
+    minHeight: TOUCH_TARGET_SIZE,
+    maxWidth: '60%',
+    borderRadius: TOUCH_TARGET_SIZE / 2,
+  },
+  actionOutline: {
+    minWidth: 88,
+    paddingHorizontal: 14,
+    paddingVertical: 9,
+    borderRadius: TOUCH_TARGET_SIZE / 2,
+    borderWidth: 1,
+    borderColor: colors.onBarSecondary,
+  },
+}));

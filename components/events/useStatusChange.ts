@@ -1,0 +1,82 @@
+import {useEffect, useState} from 'react';
+
+import type {
+  CloseBlockers,
+  EventStatus,
+  EventTransition,
+} from '../../models/event';
+import type {EventOverview} from '../../models/summary';
+import {useLocalization} from '../../state/contexts';
+import {showToast} from '../../state/feedbackStore';
+import {useAction} from '../../state/useAction';
+import {useDialogs} from '../../state/useDialogs';
+
+const NEXT_TRANSITIONS: Record<EventStatus, EventTransition> = {
+  planned: 'start',
+  active: 'finish',
+  collection_done: 'close',
+  closed: 'reopen',
+};
+
+/** The next action appears under the finger, so a double tap would run it. */
+const COOLDOWN_MS = 500;
+
+interface StatusChangeOptions {
+  overview: EventOverview;
+  closeBlockers: CloseBlockers | null;
+  onCloseBlocked(): void;
+}
+
+export function useStatusChange({
+  overview: {event, openIssueCount},
+  closeBlockers,
+  onCloseBlocked,
+}: StatusChangeOptions) {
+  const {t} = useLocalization();
+  const runAction = useAction();
+  const {confirmAction} = useDialogs();
+  const [phase, setPhase] = useState<'idle' | 'writing' | 'cooldown'>('idle');
+
+  useEffect(() => {
+    if (phase !== 'cooldown') {
+      return undefined;
+    }
+    const timer = setTimeout(() => setPhase('idle'), COOLDOWN_MS);
+    return () => clearTimeout(timer);
+  }, [phase]);
+
+  async function confirmClose(): Promise<boolean> {
+    if (Object.values(closeBlockers ?? {}).some(count => count !== 0)) {
+      onCloseBlocked();
+      return false;
+    }
+    return (
+      openIssueCount === 0 ||
+      confirmAction({
+        title: t('events.closeWithIssues.title', {count: openIssueCount}),
+        message: t('events.closeWithIssues.message'),
+        confirmLabel: t('events.closeWithIssues.confirm'),
+      })
+    );
+  }
+
+  async function changeStatus(transition: EventTransition) {
+    if (transition === 'close' && !(await confirmClose())) {
+      return;
+    }
+    setPhase('writing');
+    const isChanged = await runAction(repository =>
+      repository.changeEventStatus(event.id, transition),
+    );
+    setPhase(isChanged ? 'cooldown' : 'idle');
+    if (isChanged) {
+      showToast({message: t(`events.statusChanged.${transition}`)});
+    }
+  }
+
+  return {
+    nextTransition: NEXT_TRANSITIONS[event.status],
+    isChanging: phase !== 'idle',
+    changeStatus,
+  };
+}

@@ -1,0 +1,145 @@
+import {FlashList} from '@shopify/flash-list';
+import {useState} from 'react';
+import {StyleSheet, View} from 'react-native';
+
+import {isEventEditable} from '../../models/event';
+import type {SectionRow} from '../../models/section';
+import {useLocalization} from '../../state/contexts';
+import {useEventOverview} from '../../state/currentEvent';
+import {useRepositoryQuery} from '../../state/queries';
+import {useAction} from '../../state/useAction';
+import {
+  FLOATING_BUTTON_CLEARANCE,
+  SCREEN_MARGIN,
+} from '../../stylesheets/metrics';
+import {Button} from '../generic/Button';
+import {ClosedEventNotice} from '../generic/ClosedEventNotice';
+import {EmptyState} from '../generic/EmptyState';
+import {GroupHeading} from '../generic/GroupHeading';
+import {getRowPosition} from '../generic/ListRow';
+import {QueryView} from '../generic/QueryView';
+import {ScreenBody} from '../generic/ScreenBody';
+import type {TabProps} from '../routes';
+import {SectionListRow, SectionOrderRow} from './SectionListRow';
+
+function SectionListHeading({sections}: {sections: SectionRow[]}) {
+  const {t} = useLocalization();
+  const inspectedSections = sections.filter(row => row.lastInspectedAt);
+  return (
+    <GroupHeading
+      title={t('count.sections', {count: sections.length})}
+      trailing={t('sections.inspectedCount', {count: inspectedSections.length})}
+    />
+  );
+}
+
+export function SectionsTab({navigation}: TabProps<'Sections'>) {
+  const {t} = useLocalization();
+  const {id: eventId, status} = useEventOverview().event;
+  const runAction = useAction();
+  const query = useRepositoryQuery(['sectionRows', eventId], repository =>
+    repository.listSectionRows(eventId),
+  );
+  const [isReorderRequested, setIsReorderRequested] = useState(false);
+  const isEditable = isEventEditable(status);
+  const isReordering = isEditable && isReorderRequested;
+  const sectionCount = query.data?.length ?? 0;
+
+  const addAction = {
+    icon: 'plus',
+    label: t('sections.add'),
+    onPress: () => navigation.navigate('SectionForm', {eventId}),
+  } as const;
+  const doneAction = {
+    icon: 'check',
+    label: t('common.done'),
+    onPress: () => setIsReorderRequested(false),
+  } as const;
+
+  function renderRow({item, index}: {item: SectionRow; index: number}) {
+    const position = getRowPosition(index, sectionCount);
+    return isReordering ? (
+      <SectionOrderRow
+        section={item}
+        position={position}
+        onMove={sortOrder =>
+          runAction(repository => repository.moveSection(item.id, sortOrder))
+        }
+      />
+    ) : (
+      <SectionListRow
+        section={item}
+        position={position}
+        onPress={() =>
+          navigation.navigate('Section', {eventId, sectionId: item.id})
+        }
+      />
+    );
+  }
+
+  function renderSections(sections: SectionRow[]) {
+    if (sections.length === 0) {
+      return (
+        <EmptyState
+          icon="beach"
+          title={t('sections.emptyTitle')}
+          message={t(
+            isEditable ? 'sections.emptyMessage' : 'error.eventClosed',
+          )}>
+          {isEditable && <Button {...addAction} />}
+        </EmptyState>
+      );
+    }
+    return (
+      <FlashList
+        data={sections}
+        keyExtractor={section => section.id}
+        renderItem={renderRow}
+        ListHeaderComponent={
+          <View style={styles.header}>
+            {!isEditable && <ClosedEventNotice />}
+            <SectionListHeading sections={sections} />
+          </View>
+        }
+        ListFooterComponent={
+          isEditable && !isReordering && sections.length > 1 ? (
+            <Button
+              variant="text"
+              icon="swap-vertical"
+              label={t('sections.reorder')}
+              onPress={() => setIsReorderRequested(true)}
+              style={styles.reorderButton}
+            />
+          ) : null
+        }
+        maintainVisibleContentPosition={{disabled: true}}
+        contentContainerStyle={styles.content}
+      />
+    );
+  }
+
+  return (
+    <ScreenBody
+      hasBottomInset={false}
+      floatingButton={
+        isEditable &&
+        sectionCount > 0 && (
+          <Button
+            variant="floating"
+            {...(isReordering ? doneAction : addAction)}
+          />
+        )
+      }>
+      <QueryView query={query}>{renderSections}</QueryView>
+    </ScreenBody>
+  );
+}
+
+const styles = StyleSheet.create({
+  content: {
+    paddingHorizontal: SCREEN_MARGIN,
+    paddingBottom: FLOATING_BUTTON_CLEARANCE,
+  },
+  header: {gap: 4, paddingTop: 10},
+  reorderButton: {alignSelf: 'flex-start', marginTop: 4},
+});

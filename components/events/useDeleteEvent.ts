@@ -1,41 +1,20 @@
-import type {TFunction} from 'i18next';
-
-import type {CleanupEvent, EventRecordCounts} from '../../models/event';
-import {useLocalization, useRepository} from '../../state/contexts';
+import type {CleanupEvent} from '../../models/event';
+import {useLocalization} from '../../state/contexts';
 import {
   showDialog,
   showToast,
   type DialogButton,
 } from '../../state/feedbackStore';
 import {useAction} from '../../state/useAction';
-import {useDialogs} from '../../state/useDialogs';
 import {useBackup} from '../settings/useBackup';
-
-function describeDeletion(t: TFunction, counts: EventRecordCounts): string {
-  const records = (
-    [
-      ['sections', counts.sectionCount],
-      ['bags', counts.bagCount],
-      ['hazards', counts.hazardCount],
-      ['handovers', counts.handoverCount],
-      ['inspections', counts.inspectionCount],
-      ['photos', counts.photoCount],
-    ] as const
-  )
-    .filter(([, count]) => count > 0)
-    .map(([key, count]) => t(`count.${key}`, {count}))
-    .join(', ');
-  return records
-    ? t('events.deletion.messageWithRecords', {records})
-    : t('events.deletion.message');
-}
+import {describeDeletion} from './deletionText';
+import {useRead} from './useRead';
 
 /** Returns a function that asks, deletes, and resolves with whether it did. */
 export function useDeleteEvent() {
   const {t} = useLocalization();
-  const repository = useRepository();
+  const runRead = useRead();
   const runAction = useAction();
-  const {showMessage} = useDialogs();
   const {saveBackup} = useBackup();
 
   async function confirmDeletion(
@@ -65,16 +44,15 @@ export function useDeleteEvent() {
   }
 
   return async function deleteEvent(event: CleanupEvent): Promise<boolean> {
-    const counts = await repository
-      .countEventRecords(event.id)
-      .catch(() => null);
+    const counts = await runRead(repository =>
+      repository.countEventRecords(event.id),
+    );
     if (!counts) {
-      showMessage(t('error.actionFailedTitle'), t('error.loadFailedMessage'));
       return false;
     }
     const isDeleted =
       (await confirmDeletion(event, describeDeletion(t, counts), false)) &&
-      (await runAction(() => repository.deleteEvent(event.id)));
+      (await runAction(repository => repository.deleteEvent(event.id)));
     if (isDeleted) {
       showToast({message: t('common.deleted', {name: event.name})});
     }

@@ -33,7 +33,7 @@ export function useEventMenuItems(onDeleted?: () => void) {
       },
       {
         label: t('common.delete'),
-        icon: 'trash-can-outline',
+        icon: 'delete-outline',
         tone: 'error',
         onPress: async () => {
           if (await deleteEvent(event)) {

@@ -1,3 +1,163 @@
-export function SectionFormScreen() {
-  return null;
+import type * as z from 'zod';
+
+import {getEditDraftKey, getNewRecordDraftKey} from '../../models/draft';
+import type {Photo} from '../../models/photo';
+import {
+  POLLUTION_LEVELS,
+  sectionInputSchema,
+  type Section,
+  type SectionInput,
+} from '../../models/section';
+import {useLocalization, useServices} from '../../state/contexts';
+import {showToast} from '../../state/feedbackStore';
+import {useRepositoryQuery} from '../../state/queries';
+import {useRecordForm} from '../../state/useRecordForm';
+import {ChoiceField} from '../forms/ChoiceField';
+import {FormScreen} from '../forms/FormScreen';
+import {TextField} from '../forms/TextField';
+import {Button} from '../generic/Button';
+import {ButtonRow} from '../generic/ButtonRow';
+import {QueryScreen} from '../generic/QueryView';
+import {PhotoField} from '../photos/PhotoField';
+import type {StackProps} from '../routes';
+import {OrderField} from './OrderField';
+
+const NOTE_FIELDS = ['startCondition', 'accessNotes', 'hazardNotes'] as const;
+
+interface SectionFormProps extends StackProps<'SectionForm'> {
+  title: string;
+  sections: Section[];
+  savedPhotos: Photo[];
+}
+
+function SectionForm(props: SectionFormProps) {
+  const {title, sections, savedPhotos, route, navigation} = props;
+  const {eventId, sectionId} = route.params;
+  const {t} = useLocalization();
+  const {generateId} = useServices();
+  const section = sections.find(({id}) => id === sectionId);
+
+  function createValues(sortOrder: number): z.input<typeof sectionInputSchema> {
+    return {
+      id: sectionId ?? generateId(),
+      eventId,
+      name: section?.name ?? '',
+      sortOrder,
+      pollutionLevel: section?.pollutionLevel ?? null,
+      startCondition: section?.startCondition ?? '',
+      accessNotes: section?.accessNotes ?? '',
+      hazardNotes: section?.hazardNotes ?? '',
+      newPhotos: [],
+    };
+  }
+
+  const form = useRecordForm({
+    schema: sectionInputSchema,
+    getDefaultValues: () =>
+      createValues(section?.sortOrder ?? sections.length + 1),
+    getPhotos: values => values.newPhotos,
+    draft: {
+      formName: 'section',
+      key: sectionId
+        ? getEditDraftKey('section', sectionId)
+        : getNewRecordDraftKey('section', eventId),
+      eventId,
+      sectionId: sectionId ?? null,
+    },
+  });
+
+  function saveSection(onSaved: (input: SectionInput) => void) {
+    form.submitForm({
+      save: (repository, input) => repository.saveSection(input),
+      onSaved: input => {
+        showToast({message: t('common.saved', {name: input.name})});
+        onSaved(input);
+      },
+    });
+  }
+
+  function startNextSection(savedInput: SectionInput) {
+    form.methods.setFocus('name');
+    form.resetValues(createValues(savedInput.sortOrder + 1));
+  }
+
+  return (
+    <FormScreen
+      title={title}
+      saveError={form.saveError}
+      buttons={
+        <ButtonRow>
+          <Button
+            variant={sectionId ? 'primary' : 'secondary'}
+            label={t('common.save')}
+            onPress={() => saveSection(() => navigation.goBack())}
+          />
+          {!sectionId && (
+            <Button
+              label={t('sections.saveAndNew')}
+              onPress={() => saveSection(startNextSection)}
+            />
+          )}
+        </ButtonRow>
+      }>
+      <TextField
+        control={form.control}
+        name="name"
+        label={t('common.name')}
+        placeholder={t('sections.namePlaceholder')}
+        autoFocus={!sectionId}
+      />
+      <OrderField
+        control={form.control}
+        name="sortOrder"
+        label={t('sections.order')}
+        otherSections={sections.filter(({id}) => id !== sectionId)}
+      />
+      <ChoiceField
+        control={form.control}
+        name="pollutionLevel"
+        label={t('sections.pollutionLevel')}
+        choices={POLLUTION_LEVELS.map(level => ({
+          value: level,
+          label: t(`pollutionLevel.${level}`),
+        }))}
+        isOptional
+      />
+      {NOTE_FIELDS.map(name => (
+        <TextField
+          key={name}
+          control={form.control}
+          name={name}
+          label={t(`sections.${name}`)}
+          placeholder={t(`sections.${name}Placeholder`)}
+          kind="multiline"
+        />
+      ))}
+      <PhotoField
+        form={form}
+        name="newPhotos"
+        label={t('photos.heading')}
+        kind="before"
+        savedPhotos={savedPhotos}
+      />
+    </FormScreen>
+  );
+}
+
+export function SectionFormScreen(props: StackProps<'SectionForm'>) {
+  const {eventId, sectionId} = props.route.params;
+  const {t} = useLocalization();
+  const query = useRepositoryQuery(
+    ['sectionForm', eventId, sectionId],
+    async repository => ({
+      sections: await repository.listSections(eventId),
+      savedPhotos: sectionId ? await repository.listOwnerPhotos(sectionId) : [],
+    }),
+  );
+  const title = t(sectionId ? 'sections.editTitle' : 'sections.newTitle');
+  return (
+    <QueryScreen title={title} query={query} hasForm>
+      {data => <SectionForm {...props} {...data} title={title} />}
+    </QueryScreen>
+  );
 }

@@ -1,3 +1,120 @@
-export function SectionScreen() {
-  return null;
+import {isEventEditable} from '../../models/event';
+import {canInspect, canMarkCleaned} from '../../models/section';
+import {useLocalization} from '../../state/contexts';
+import {showToast} from '../../state/feedbackStore';
+import {useAction} from '../../state/useAction';
+import {Button} from '../generic/Button';
+import {ClosedEventNotice} from '../generic/ClosedEventNotice';
+import type {HeaderAction} from '../generic/Header';
+import {Notice} from '../generic/Notice';
+import {QueryScreen} from '../generic/QueryView';
+import {Screen} from '../generic/Screen';
+import {ScrollBody} from '../generic/ScrollBody';
+import {InspectionHistory} from '../inspections/InspectionHistory';
+import type {StackProps} from '../routes';
+import {DeleteSectionButton} from './DeleteSectionButton';
+import {SectionFacts} from './SectionFacts';
+import {SectionItems} from './SectionItems';
+import {SectionPhotos} from './SectionPhotos';
+import {useSectionDetail, type SectionDetail} from './useSectionDetail';
+
+function SectionView({
+  detail,
+  route,
+  navigation,
+}: StackProps<'Section'> & {detail: SectionDetail}) {
+  const {event, section} = detail;
+  const {t} = useLocalization();
+  const runAction = useAction();
+  const isEditable = isEventEditable(event.status);
+  const editAction: HeaderAction = {
+    icon: 'pencil-outline',
+    label: t('common.edit'),
+    onPress: () => navigation.navigate('SectionForm', route.params),
+  };
+
+  async function markCleaned() {
+    if (
+      await runAction(repository => repository.markSectionCleaned(section.id))
+    ) {
+      showToast({message: t('sections.markedCleaned')});
+    }
+  }
+
+  async function unmarkCleaned() {
+    if (
+      await runAction(repository => repository.unmarkSectionCleaned(section.id))
+    ) {
+      showToast({message: t('sections.unmarkedCleaned')});
+    }
+  }
+
+  function renderNextAction() {
+    if (canMarkCleaned(section.status)) {
+      return (
+        <Button
+          icon="check"
+          label={t('sections.markCleaned')}
+          onPress={markCleaned}
+        />
+      );
+    }
+    return (
+      canInspect(section.status) && (
+        <Button
+          icon="clipboard-search-outline"
+          label={t('sections.startInspection')}
+          onPress={() => navigation.navigate('Inspection', route.params)}
+        />
+      )
+    );
+  }
+
+  return (
+    <Screen
+      title={section.name}
+      rightActions={isEditable ? [editAction] : []}
+      footer={isEditable && renderNextAction()}>
+      <ScrollBody>
+        {!isEditable && <ClosedEventNotice />}
+        {section.hazardNotes ? (
+          <Notice
+            tone="warning"
+            icon="alert"
+            title={t('sections.hazardNotes')}
+            message={section.hazardNotes}
+          />
+        ) : null}
+        <SectionFacts
+          section={section}
+          statusAction={
+            isEditable &&
+            section.status === 'cleaned' && (
+              <Button
+                variant="text"
+                icon="undo"
+                label={t('sections.unmarkCleaned')}
+                onPress={unmarkCleaned}
+              />
+            )
+          }
+        />
+        <SectionPhotos {...detail} />
+        <InspectionHistory {...route.params} isEditable={isEditable} />
+        <SectionItems {...detail} />
+        {isEditable && <DeleteSectionButton section={section} />}
+      </ScrollBody>
+    </Screen>
+  );
+}
+
+export function SectionScreen(props: StackProps<'Section'>) {
+  const {eventId, sectionId} = props.route.params;
+  const {t} = useLocalization();
+  const query = useSectionDetail(eventId, sectionId);
+  return (
+    <QueryScreen title={t('common.section')} query={query}>
+      {detail => <SectionView {...props} detail={detail} />}
+    </QueryScreen>
+  );
 }

@@ -23,8 +23,7 @@ export const events = {
   deletion: {
     title: 'Delete “{{name}}”?',
     message: 'This cannot be undone.',
-    messageWithRecords:
-      'This also deletes {{records}}. It cannot be undone without a backup.',
+    messageWithRecords: 'This also deletes {{records}}. It cannot be undone.',
     backUpFirst: 'Back up first',
     titleAfterBackup: 'Backup saved. Delete “{{name}}” now?',
   },

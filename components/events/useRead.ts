@@ -1,0 +1,21 @@
+import {useLocalization, useRepository} from '../../state/contexts';
+import type {RepositoryCall} from '../../state/queries';
+import {useDialogs} from '../../state/useDialogs';
+
+/**
+ * Returns a function for a read that a button needs before it acts. It shows a
+ * failure in a dialog and then resolves with null.
+ */
+export function useRead() {
+  const repository = useRepository();
+  const {showMessage} = useDialogs();
+  const {t} = useLocalization();
+  return async function runRead<T>(read: RepositoryCall<T>): Promise<T | null> {
+    try {
+      return await read(repository);
+    } catch {
+      showMessage(t('error.actionFailedTitle'), t('error.loadFailedMessage'));
+      return null;
+    }
+  };
+}

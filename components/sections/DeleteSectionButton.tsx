@@ -1,0 +1,108 @@
+import {useNavigation} from '@react-navigation/native';
+import {useState} from 'react';
+
+import {EMPTY_BAG_FILTER} from '../../models/bag';
+import type {Section} from '../../models/section';
+import type {Repository} from '../../services/repository/types';
+import {useLocalization} from '../../state/contexts';
+import {showToast} from '../../state/feedbackStore';
+import {useAction} from '../../state/useAction';
+import {useDialogs} from '../../state/useDialogs';
+import {describeDeletion} from '../events/deletionText';
+import {useRead} from '../events/useRead';
+import {Button} from '../generic/Button';
+import {MoveItemsSheet} from '../items/MoveItemsSheet';
+import {DeleteBlockedSheet} from './DeleteBlockedSheet';
+
+async function readContents(repository: Repository, {id, eventId}: Section) {
+  const bagFilter = {...EMPTY_BAG_FILTER, sectionId: id};
+  const [itemCounts, bagIds, hazards, inspections, photos, sections] =
+    await Promise.all([
+      repository.countSectionItems(id),
+      repository.listMovableBagIds(eventId, bagFilter),
+      repository.listHazards(eventId, id),
+      repository.listInspections(id),
+      repository.listSectionPhotos(id),
+      repository.listSections(eventId),
+    ]);
+  const hazardIds = hazards
+    .filter(hazard => hazard.status !== 'handed_over')
+    .map(hazard => hazard.id);
+  return {
+    itemCounts,
+    movableItems: {bagIds, hazardIds},
+    otherSections: sections.filter(section => section.id !== id),
+    inspectionCount: inspections.length,
+    photoCount: photos.length,
+  };
+}
+
+interface OpenSheet {
+  name: 'blocked' | 'move';
+  contents: Awaited<ReturnType<typeof readContents>>;
+}
+
+export function DeleteSectionButton({section}: {section: Section}) {
+  const {t} = useLocalization();
+  const navigation = useNavigation();
+  const runRead = useRead();
+  const runAction = useAction();
+  const {confirmAction} = useDialogs();
+  const [sheet, setSheet] = useState<OpenSheet | null>(null);
+  const {name} = section;
+
+  async function deleteSection() {
+    const contents = await runRead(repository =>
+      readContents(repository, section),
+    );
+    if (!contents) {
+      return;
+    }
+    if (contents.itemCounts.bagCount + contents.itemCounts.hazardCount > 0) {
+      setSheet({name: 'blocked', contents});
+      return;
+    }
+    const isConfirmed = await confirmAction({
+      title: t('events.deletion.title', {name}),
+      message: describeDeletion(t, contents),
+      confirmLabel: t('common.delete'),
+      isDestructive: true,
+    });
+    if (
+      isConfirmed &&
+      (await runAction(repository => repository.deleteSection(section.id)))
+    ) {
+      showToast({message: t('common.deleted', {name})});
+      navigation.goBack();
+    }
+  }
+
+  return (
+    <>
+      <Button
+        variant="destructiveText"
+        icon="delete-outline"
+        label={t('sections.delete')}
+        onPress={deleteSection}
+      />
+      {sheet?.name === 'blocked' && (
+        <DeleteBlockedSheet
+          section={section}
+          itemCounts={sheet.contents.itemCounts}
+          movableBagCount={sheet.contents.movableItems.bagIds.length}
+          hasOtherSection={sheet.contents.otherSections.length > 0}
+          onMoveAll={() => setSheet({...sheet, name: 'move'})}
+          onDismiss={() => setSheet(null)}
+        />
+      )}
+      {sheet?.name === 'move' && (
+        <MoveItemsSheet
+          selection={sheet.contents.movableItems}
+          sections={sheet.contents.otherSections}
+          onMoved={deleteSection}
+          onDismiss={() => setSheet(null)}
+        />
+      )}
+    </>
+  );
+}

@@ -1,0 +1,68 @@
+import type {ReactNode} from 'react';
+import {StyleSheet, View} from 'react-native';
+
+import type {SectionRow} from '../../models/section';
+import {useLocalization} from '../../state/contexts';
+import {joinDetails} from '../../translation/recordText';
+import {AppText} from '../generic/AppText';
+import {Card} from '../generic/Card';
+import {LabeledValue} from '../generic/LabeledValue';
+import {Pill} from '../generic/Pill';
+import {SectionStatusPill} from '../generic/StatusPills';
+import {PollutionMeter} from './PollutionMeter';
+
+interface SectionFactsProps {
+  section: SectionRow;
+  /** A text button beside the status. */
+  statusAction: ReactNode;
+}
+
+export function SectionFacts({section, statusAction}: SectionFactsProps) {
+  const {t, format} = useLocalization();
+  const {pollutionLevel, unresolvedSpotCount, bagCount} = section;
+  return (
+    <Card>
+      <View style={styles.pills}>
+        <SectionStatusPill status={section.status} />
+        {unresolvedSpotCount > 0 && (
+          <Pill
+            tone="warning"
+            icon="flag"
+            label={t('count.spotsLeft', {count: unresolvedSpotCount})}
+          />
+        )}
+        {statusAction && <View style={styles.action}>{statusAction}</View>}
+      </View>
+      {bagCount > 0 && (
+        <LabeledValue label={t('sections.collectedHere')}>
+          <AppText variant="bodyStrong">
+            {joinDetails(
+              t('count.bags', {count: bagCount}),
+              format.weight(section.weightTenths),
+              t('count.pieces', {count: section.pieceCount}),
+            )}
+          </AppText>
+        </LabeledValue>
+      )}
+      <LabeledValue label={t('sections.pollutionLevel')}>
+        {pollutionLevel && <PollutionMeter level={pollutionLevel} />}
+      </LabeledValue>
+      <LabeledValue label={t('sections.startCondition')}>
+        {section.startCondition}
+      </LabeledValue>
+      <LabeledValue label={t('sections.accessNotes')}>
+        {section.accessNotes}
+      </LabeledValue>
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  pills: {flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', gap: 6},
+  action: {
+    maxWidth: '100%',
+    marginLeft: 'auto',
+    marginRight: -8,
+    marginVertical: -8,
+  },
+});

@@ -1,0 +1,49 @@
+import {useNavigation} from '@react-navigation/native';
+import {View} from 'react-native';
+
+import {isEventEditable} from '../../models/event';
+import {canMarkCleaned} from '../../models/section';
+import {useLocalization} from '../../state/contexts';
+import {Button} from '../generic/Button';
+import {GroupHeading} from '../generic/GroupHeading';
+import {PhotoGrid} from '../photos/PhotoGrid';
+import {useSectionPhotoCapture} from '../photos/useSectionPhotoCapture';
+import type {SectionDetail} from './useSectionDetail';
+
+export function SectionPhotos({event, section, photos}: SectionDetail) {
+  const {t} = useLocalization();
+  const navigation = useNavigation();
+  const capture = useSectionPhotoCapture(section.id);
+
+  function addPhoto() {
+    capture.startCapture(canMarkCleaned(section.status) ? 'before' : 'after');
+  }
+
+  return (
+    <View>
+      <GroupHeading
+        title={t('photos.heading')}
+        trailing={
+          <Button
+            variant="text"
+            icon="compare"
+            label={t('photos.compare')}
+            onPress={() =>
+              navigation.navigate('Compare', {
+                eventId: event.id,
+                sectionId: section.id,
+              })
+            }
+          />
+        }
+      />
+      <PhotoGrid
+        photos={photos}
+        isImporting={capture.isImporting}
+        onOpenPhoto={({id}) => navigation.navigate('Photo', {photoId: id})}
+        onAddPhoto={isEventEditable(event.status) ? addPhoto : undefined}
+      />
+      {capture.captureSheet}
+    </View>
+  );
+}

@@ -10,7 +10,8 @@ interface PickerBoxProps {
   label: string;
   /** Null shows a prompt to choose. */
   value: string | null;
-  icon?: IconName;
+  /** Null leaves the full width to the value. */
+  icon?: IconName | null;
   isInvalid?: boolean;
   onPress(): void;
 }
@@ -44,7 +45,7 @@ export function PickerBox({
           {text}
         </AppText>
       </View>
-      <Icon name={icon} size={20} color="secondaryText" />
+      {icon && <Icon name={icon} size={20} color="secondaryText" />}
     </Touchable>
   );
 }

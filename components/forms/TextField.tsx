@@ -7,6 +7,7 @@ import {
   type TextInputProps,
 } from 'react-native';
 
+import {useLocalization} from '../../state/contexts';
 import {createThemedStyles, useColors} from '../../stylesheets/theme';
 import {FONTS, textStyles} from '../../stylesheets/typography';
 import {AppText} from '../generic/AppText';
@@ -44,6 +45,7 @@ export function TextField<Values extends FieldValues, Output>(
   const styles = useStyles();
   const fieldStyles = useFieldStyles();
   const colors = useColors();
+  const {t} = useLocalization();
   const {fontScale} = useWindowDimensions();
   const input = useRef<TextInput>(null);
   const field = useField<Values, Output, string | null>(props, input);
@@ -72,6 +74,10 @@ export function TextField<Values extends FieldValues, Output>(
           cursorColor={colors.primary}
           {...INPUT_PROPS[kind]}
           {...(onNext && {enterKeyHint: 'next', submitBehavior: 'submit'})}
+          // The iOS number pads have no return key; this adds one above them.
+          inputAccessoryViewButtonLabel={t(
+            onNext ? 'common.next' : 'common.done',
+          )}
           value={field.value ?? ''}
           onChangeText={field.setValue}
           onSubmitEditing={onNext}

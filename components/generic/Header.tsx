@@ -48,7 +48,7 @@ export function Header({
       ]}>
       <View style={styles.content}>
         <View style={styles.bar}>
-          <View style={sideStyle}>
+          <View testID="header-back" style={sideStyle}>
             {leftAction && <IconButton {...leftAction} color="onBar" />}
           </View>
           <View style={styles.title}>

@@ -7,6 +7,7 @@ export const shared = {
     back: 'Back',
     dismiss: 'Dismiss',
     done: 'Done',
+    next: 'Next',
     ok: 'OK',
     edit: 'Edit',
     delete: 'Delete',

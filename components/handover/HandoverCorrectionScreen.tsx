@@ -1,0 +1,98 @@
+import {getEditDraftKey} from '../../models/draft';
+import {handoverCorrectionSchema, type Handover} from '../../models/handover';
+import {useLocalization} from '../../state/contexts';
+import {showToast} from '../../state/feedbackStore';
+import {useRepositoryQuery} from '../../state/queries';
+import {useRecordForm} from '../../state/useRecordForm';
+import {TimestampField} from '../forms/DateFields';
+import {FormScreen} from '../forms/FormScreen';
+import {TextField} from '../forms/TextField';
+import {AppText} from '../generic/AppText';
+import {Button} from '../generic/Button';
+import {QueryScreen} from '../generic/QueryView';
+import type {StackProps} from '../routes';
+
+interface CorrectionFormProps {
+  handover: Handover;
+  onSaved(): void;
+}
+
+function CorrectionForm({handover, onSaved}: CorrectionFormProps) {
+  const {t} = useLocalization();
+  const form = useRecordForm({
+    schema: handoverCorrectionSchema,
+    getDefaultValues: () => ({
+      id: handover.id,
+      recipientName: handover.recipientName,
+      recipientRole: handover.recipientRole ?? '',
+      handedAt: handover.handedAt,
+      notes: handover.notes ?? '',
+    }),
+    draft: {
+      formName: 'handoverCorrection',
+      key: getEditDraftKey('handoverCorrection', handover.id),
+      eventId: handover.eventId,
+      sectionId: null,
+    },
+  });
+
+  function saveCorrection() {
+    form.submitForm({
+      save: (repository, correction) => repository.correctHandover(correction),
+      onSaved: () => {
+        showToast({message: t('handover.corrected')});
+        onSaved();
+      },
+    });
+  }
+
+  return (
+    <FormScreen
+      title={t('handover.correct')}
+      saveError={form.saveError}
+      buttons={<Button label={t('common.save')} onPress={saveCorrection} />}>
+      <TextField
+        control={form.control}
+        name="recipientName"
+        label={t('handover.recipient')}
+        autoCapitalize="words"
+        autoCorrect={false}
+        onNext={() => form.methods.setFocus('recipientRole')}
+      />
+      <TextField
+        control={form.control}
+        name="recipientRole"
+        label={t('handover.role')}
+      />
+      <TimestampField control={form.control} name="handedAt" />
+      <TextField
+        control={form.control}
+        name="notes"
+        label={t('common.notes')}
+        kind="multiline"
+      />
+      <AppText variant="detail" color="secondaryText">
+        {t('handover.correctionHint')}
+      </AppText>
+    </FormScreen>
+  );
+}
+
+export function HandoverCorrectionScreen({
+  route,
+  navigation,
+}: StackProps<'HandoverCorrection'>) {
+  const {handoverId} = route.params;
+  const {t} = useLocalization();
+  const query = useRepositoryQuery(
+    ['handoverCorrection', handoverId],
+    repository => repository.getHandoverDetail(handoverId),
+  );
+  return (
+    <QueryScreen title={t('handover.correct')} query={query} hasForm>
+      {({handover}) => (
+        <CorrectionForm handover={handover} onSaved={navigation.goBack} />
+      )}
+    </QueryScreen>
+  );
+}

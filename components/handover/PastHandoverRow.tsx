@@ -1,0 +1,39 @@
+import {useNavigation} from '@react-navigation/native';
+
+import type {HandoverRow} from '../../models/handover';
+import {useLocalization} from '../../state/contexts';
+import {joinDetails} from '../../translation/recordText';
+import {AppText} from '../generic/AppText';
+import {IconTile} from '../generic/IconTile';
+import {ListRow, type RowPosition} from '../generic/ListRow';
+import {describeAmount} from './itemAmounts';
+
+interface PastHandoverRowProps {
+  handover: HandoverRow;
+  position: RowPosition;
+}
+
+export function PastHandoverRow({handover, position}: PastHandoverRowProps) {
+  const localization = useLocalization();
+  const navigation = useNavigation();
+  const {id: handoverId, eventId, recipientRole, handedAt} = handover;
+  return (
+    <ListRow
+      title={handover.recipientName}
+      subtitle={
+        <>
+          <AppText variant="detail">
+            {describeAmount(localization, handover)}
+          </AppText>
+          <AppText variant="detail" color="secondaryText" numberOfLines={3}>
+            {joinDetails(localization.format.dateTime(handedAt), recipientRole)}
+          </AppText>
+        </>
+      }
+      leading={<IconTile icon="truck-check-outline" tone="success" />}
+      hasChevron
+      position={position}
+      onPress={() => navigation.navigate('PastHandover', {eventId, handoverId})}
+    />
+  );
+}

@@ -1,0 +1,133 @@
+import {StyleSheet, View} from 'react-native';
+
+import {canHandOver} from '../../models/event';
+import type {HandoverDetail} from '../../models/handover';
+import {useLocalization} from '../../state/contexts';
+import {useRepositoryQuery} from '../../state/queries';
+import {SCREEN_MARGIN} from '../../stylesheets/metrics';
+import {BagListRow} from '../bags/BagListRow';
+import {ButtonRow} from '../generic/ButtonRow';
+import {ClosedEventNotice} from '../generic/ClosedEventNotice';
+import {createGroupEntries, GroupedList} from '../generic/GroupedList';
+import {GroupHeading} from '../generic/GroupHeading';
+import {Notice} from '../generic/Notice';
+import {QueryScreen} from '../generic/QueryView';
+import {Screen} from '../generic/Screen';
+import {HazardListRow} from '../hazards/HazardListRow';
+import type {StackProps} from '../routes';
+import {ShareReceiptButton} from '../summary/ShareReceiptButton';
+import {HandoverFacts} from './HandoverFacts';
+import {UndoHandoverButton} from './UndoHandoverButton';
+
+interface HandoverItemsProps {
+  detail: HandoverDetail;
+  isEditable: boolean;
+}
+
+function HandoverItems({detail, isEditable}: HandoverItemsProps) {
+  const {handover, bags, hazards} = detail;
+  const {t} = useLocalization();
+  // Dangerous items come first, where a long list of bags cannot hide them.
+  const entries = [
+    ...createGroupEntries('hazards', hazards, hazard => hazard.id),
+    ...createGroupEntries('bags', bags, bag => bag.id),
+  ];
+
+  function renderEntry({item: entry}: {item: (typeof entries)[number]}) {
+    switch (entry.type) {
+      case 'heading':
+        return (
+          <View style={styles.heading}>
+            {entry.group === 'hazards' ? (
+              <GroupHeading title={t('handover.hazards')} color="warning" />
+            ) : (
+              <GroupHeading
+                title={t('handover.bags')}
+                trailing={t('count.pieces', {count: handover.pieceCount})}
+              />
+            )}
+          </View>
+        );
+      case 'hazards':
+        return (
+          <HazardListRow
+            hazard={{...entry.row, recipientName: null}}
+            position={entry.position}
+          />
+        );
+      case 'bags':
+        return (
+          <BagListRow
+            bag={{...entry.row, recipientName: null}}
+            position={entry.position}
+          />
+        );
+    }
+  }
+
+  return (
+    <GroupedList
+      data={entries}
+      renderItem={renderEntry}
+      ListHeaderComponent={
+        <View style={styles.header}>
+          {!isEditable && <ClosedEventNotice />}
+          <HandoverFacts handover={handover} />
+          {isEditable && !handover.isLatest && (
+            <Notice
+              tone="neutral"
+              icon="information-outline"
+              title={t('error.handoverNotLatest')}
+              message={t('handover.undoLaterFirst')}
+            />
+          )}
+        </View>
+      }
+    />
+  );
+}
+
+export function PastHandoverScreen({
+  route,
+  navigation,
+}: StackProps<'PastHandover'>) {
+  const {eventId, handoverId} = route.params;
+  const {t} = useLocalization();
+  const query = useRepositoryQuery(
+    ['pastHandover', handoverId],
+    async repository => ({
+      detail: await repository.getHandoverDetail(handoverId),
+      isEditable: canHandOver((await repository.getEvent(eventId)).status),
+    }),
+  );
+  const correctAction = {
+    icon: 'pencil-outline',
+    label: t('handover.correct'),
+    onPress: () => navigation.navigate('HandoverCorrection', route.params),
+  } as const;
+
+  return (
+    <QueryScreen title={t('handover.title')} query={query}>
+      {({detail, isEditable}) => (
+        <Screen
+          title={t('handover.title')}
+          rightActions={isEditable ? [correctAction] : []}
+          footer={
+            <ButtonRow>
+              {isEditable && detail.handover.isLatest && (
+                <UndoHandoverButton handover={detail.handover} />
+              )}
+              <ShareReceiptButton handoverId={handoverId} />
+            </ButtonRow>
+          }>
+          <HandoverItems detail={detail} isEditable={isEditable} />
+        </Screen>
+      )}
+    </QueryScreen>
+  );
+}
+
+const styles = StyleSheet.create({
+  header: {gap: 12, paddingTop: SCREEN_MARGIN},
+  heading: {paddingTop: 8},
+});

@@ -1,0 +1,67 @@
+import {View} from 'react-native';
+
+import type {ChecklistBag} from '../../models/handover';
+import type {Section} from '../../models/section';
+import {useLocalization} from '../../state/contexts';
+import {Button} from '../generic/Button';
+import {getRowPosition, ListRow} from '../generic/ListRow';
+import {Sheet} from '../generic/Sheet';
+import {describeAmount, sumItems} from './itemAmounts';
+import type {ChecklistSelection} from './useChecklistSelection';
+
+interface SectionSelectionSheetProps {
+  sections: Section[];
+  readyBags: ChecklistBag[];
+  selection: ChecklistSelection;
+  onDismiss(): void;
+}
+
+export function SectionSelectionSheet({
+  sections,
+  readyBags,
+  selection,
+  onDismiss,
+}: SectionSelectionSheetProps) {
+  const localization = useLocalization();
+  const {t} = localization;
+  const groups = sections
+    .map(section => ({
+      section,
+      bags: readyBags.filter(bag => bag.sectionId === section.id),
+    }))
+    .filter(group => group.bags.length > 0);
+
+  return (
+    <Sheet
+      title={t('handover.bySectionTitle')}
+      message={t('handover.bySectionMessage')}
+      onDismiss={onDismiss}>
+      <View>
+        {groups.map(({section, bags}, index) => {
+          const isChecked = bags.every(selection.hasItem);
+          const amount = sumItems({bags, hazards: []});
+          return (
+            <ListRow
+              key={section.id}
+              title={section.name}
+              subtitle={describeAmount(localization, amount)}
+              isChecked={isChecked}
+              position={getRowPosition(index, groups.length)}
+              onPress={() => selection.setSelected('bagIds', bags, !isChecked)}
+            />
+          );
+        })}
+      </View>
+      <Button
+        variant="text"
+        label={t('handover.clearSelection')}
+        onPress={selection.clearSelection}
+      />
+      <Button
+        label={t('common.done')}
+        detail={describeAmount(localization, selection.amount)}
+        onPress={onDismiss}
+      />
+    </Sheet>
+  );
+}

@@ -1,0 +1,50 @@
+import {useNavigation} from '@react-navigation/native';
+
+import type {HandoverRow} from '../../models/handover';
+import {useLocalization} from '../../state/contexts';
+import {showToast} from '../../state/feedbackStore';
+import {setUndoneHandover} from '../../state/undoneHandoverStore';
+import {useAction} from '../../state/useAction';
+import {useDialogs} from '../../state/useDialogs';
+import {Button} from '../generic/Button';
+import type {StackProps} from '../routes';
+import {describeAmount} from './itemAmounts';
+
+export function UndoHandoverButton({handover}: {handover: HandoverRow}) {
+  const localization = useLocalization();
+  const {t} = localization;
+  const navigation = useNavigation<StackProps<'PastHandover'>['navigation']>();
+  const {confirmAction} = useDialogs();
+  const runAction = useAction();
+
+  async function undoHandover() {
+    const isConfirmed = await confirmAction({
+      title: t('handover.undoTitle', {name: handover.recipientName}),
+      message: t('handover.undoMessage', {
+        items: describeAmount(localization, handover),
+      }),
+      confirmLabel: t('handover.undo'),
+      isDestructive: true,
+    });
+    if (
+      isConfirmed &&
+      (await runAction(async repository =>
+        setUndoneHandover(await repository.undoHandover(handover.id)),
+      ))
+    ) {
+      showToast({message: t('handover.undone')});
+      navigation.popTo('Event', {
+        eventId: handover.eventId,
+        screen: 'Handover',
+      });
+    }
+  }
+
+  return (
+    <Button
+      variant="secondary"
+      label={t('handover.undo')}
+      onPress={undoHandover}
+    />
+  );
+}

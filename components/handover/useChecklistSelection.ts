@@ -1,0 +1,53 @@
+import {useCallback, useMemo} from 'react';
+import {useWatch} from 'react-hook-form';
+
+import type {HandoverChecklist} from '../../models/handover';
+import type {ItemSelection} from '../../models/item';
+import {sumItems} from './itemAmounts';
+import type {HandoverForm} from './useHandoverForm';
+
+export type ChecklistSelection = ReturnType<typeof useChecklistSelection>;
+
+/**
+ * The ticked items, which are values of `form`. IDs that are no longer in
+ * `checklist`, such as those of deleted bags, are ignored.
+ */
+export function useChecklistSelection(
+  form: HandoverForm,
+  checklist: HandoverChecklist,
+) {
+  const {control, getValues, setValue} = form.methods;
+  const bagIds = useWatch({control, name: 'bagIds'});
+  const hazardIds = useWatch({control, name: 'hazardIds'});
+
+  const selection = useMemo(() => {
+    const idSet = new Set([...bagIds, ...hazardIds]);
+    const bags = checklist.bags.filter(bag => idSet.has(bag.id));
+    const hazards = checklist.hazards.filter(hazard => idSet.has(hazard.id));
+    return {
+      hasItem: (item: {id: string}) => idSet.has(item.id),
+      isEmpty: bags.length + hazards.length === 0,
+      amount: sumItems({bags, hazards}),
+      itemIds: {
+        bagIds: bags.map(bag => bag.id),
+        hazardIds: hazards.map(hazard => hazard.id),
+      },
+    };
+  }, [checklist, bagIds, hazardIds]);
+
+  const setSelected = useCallback(
+    (name: keyof ItemSelection, items: {id: string}[], isSelected: boolean) => {
+      const ids = new Set(getValues(name));
+      items.forEach(({id}) => (isSelected ? ids.add(id) : ids.delete(id)));
+      setValue(name, [...ids]);
+    },
+    [getValues, setValue],
+  );
+
+  function clearSelection() {
+    setValue('bagIds', []);
+    setValue('hazardIds', []);
+  }
+
+  return {...selection, setSelected, clearSelection};
+}

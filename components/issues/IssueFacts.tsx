@@ -1,0 +1,73 @@
+import {StyleSheet, View} from 'react-native';
+
+import type {Issue} from '../../models/issue';
+import type {Photo} from '../../models/photo';
+import {useLocalization} from '../../state/contexts';
+import {getIssueTitle, joinDetails} from '../../translation/recordText';
+import {AppText} from '../generic/AppText';
+import {Card} from '../generic/Card';
+import {LabeledValue} from '../generic/LabeledValue';
+import {Pill} from '../generic/Pill';
+import {NotSecuredPill} from '../generic/StatusPills';
+import {SavedPhotos} from '../photos/SavedPhotos';
+import {IssueTile} from './IssueTile';
+
+function IssuePill({issue}: {issue: Issue}) {
+  const {t} = useLocalization();
+  if (issue.resolvedAt !== null) {
+    return <Pill tone="success" icon="check" label={t('issues.resolved')} />;
+  }
+  return issue.kind === 'unsecured_hazard' ? (
+    <NotSecuredPill />
+  ) : (
+    <Pill tone="warning" icon="flag" label={t('issues.open')} />
+  );
+}
+
+/** What the issue is, where it is and how to get there. */
+export function IssueFacts({issue, photos}: {issue: Issue; photos: Photo[]}) {
+  const {t, format} = useLocalization();
+  return (
+    <Card>
+      <View style={styles.titleRow}>
+        <IssueTile issue={issue} />
+        <View style={styles.title}>
+          <AppText role="heading" variant="header" style={styles.titleText}>
+            {getIssueTitle(t, issue)}
+          </AppText>
+          <IssuePill issue={issue} />
+        </View>
+      </View>
+      {'leftReason' in issue && (
+        <LabeledValue label={t('handover.leftReason')}>
+          {issue.leftReason}
+        </LabeledValue>
+      )}
+      {issue.kind === 'left_bag' ? (
+        <LabeledValue label={t('issues.contents')}>
+          {joinDetails(
+            t(`wasteType.${issue.wasteType}`),
+            issue.weightTenths !== null && format.weight(issue.weightTenths),
+          )}
+        </LabeledValue>
+      ) : (
+        <LabeledValue label={t('issues.description')}>
+          {issue.description}
+        </LabeledValue>
+      )}
+      <LabeledValue label={t('common.section')}>
+        {issue.sectionName}
+      </LabeledValue>
+      <LabeledValue label={t('issues.accessNotes')}>
+        {issue.accessNotes}
+      </LabeledValue>
+      <SavedPhotos photos={photos} />
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  titleRow: {flexDirection: 'row', alignItems: 'center', gap: 12},
+  title: {flex: 1, alignItems: 'flex-start', gap: 4},
+  titleText: {maxWidth: '100%'},
+});

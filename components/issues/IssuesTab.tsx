@@ -1,0 +1,146 @@
+import {useState} from 'react';
+import {StyleSheet, View} from 'react-native';
+
+import type {Issue} from '../../models/issue';
+import {isIncompletelyCleaned, type SectionRow} from '../../models/section';
+import {useLocalization} from '../../state/contexts';
+import {useEventOverview} from '../../state/currentEvent';
+import {useRepositoryQuery} from '../../state/queries';
+import {SCREEN_MARGIN, TOUCH_TARGET_SIZE} from '../../stylesheets/metrics';
+import {AppText} from '../generic/AppText';
+import {EmptyState} from '../generic/EmptyState';
+import {
+  createGroupEntries,
+  createHeadingEntry,
+  GroupedList,
+} from '../generic/GroupedList';
+import {GroupHeading} from '../generic/GroupHeading';
+import {Icon} from '../generic/Icon';
+import {Notice} from '../generic/Notice';
+import {QueryView} from '../generic/QueryView';
+import {ScreenBody} from '../generic/ScreenBody';
+import {Touchable} from '../generic/Touchable';
+import {IncompleteSectionRow} from './IncompleteSectionRow';
+import {IssueListRow} from './IssueListRow';
+
+function getIssueKey(issue: Issue): string {
+  return `${issue.kind}:${issue.recordId}`;
+}
+
+interface IssueListProps {
+  sections: SectionRow[];
+  issues: Issue[];
+}
+
+function IssueList({sections, issues}: IssueListProps) {
+  const {t} = useLocalization();
+  const [isExpanded, setIsExpanded] = useState(false);
+  const openIssues = issues.filter(issue => issue.resolvedAt === null);
+  const resolvedIssues = issues.filter(issue => issue.resolvedAt !== null);
+  const entries = [
+    ...createGroupEntries('notFullyCleaned', sections, section => section.id),
+    ...(openIssues.length > 0
+      ? createGroupEntries('openIssues', openIssues, getIssueKey)
+      : [createHeadingEntry('allClear')]),
+    ...createGroupEntries('resolved', resolvedIssues, getIssueKey).filter(
+      entry => isExpanded || entry.type === 'heading',
+    ),
+  ];
+  type Entry = (typeof entries)[number];
+
+  function renderHeading({group}: Extract<Entry, {type: 'heading'}>) {
+    switch (group) {
+      case 'allClear':
+        return (
+          <View style={styles.notice}>
+            <Notice
+              tone="success"
+              icon="check-circle"
+              title={t('issues.allClearTitle')}
+            />
+          </View>
+        );
+      case 'resolved':
+        return (
+          <Touchable
+            aria-expanded={isExpanded}
+            onPress={() => setIsExpanded(!isExpanded)}
+            style={styles.toggle}>
+            <AppText variant="detailStrong" color="primary">
+              {t('issues.resolvedCount', {total: resolvedIssues.length})}
+            </AppText>
+            <Icon
+              name={isExpanded ? 'chevron-up' : 'chevron-down'}
+              size={20}
+              color="primary"
+            />
+          </Touchable>
+        );
+      default:
+        return (
+          <View style={styles.heading}>
+            <GroupHeading title={t(`issues.${group}`)} />
+          </View>
+        );
+    }
+  }
+
+  function renderEntry({item: entry}: {item: Entry}) {
+    switch (entry.type) {
+      case 'heading':
+        return renderHeading(entry);
+      case 'notFullyCleaned':
+        return (
+          <IncompleteSectionRow section={entry.row} position={entry.position} />
+        );
+      default:
+        return <IssueListRow issue={entry.row} position={entry.position} />;
+    }
+  }
+
+  return <GroupedList data={entries} renderItem={renderEntry} />;
+}
+
+export function IssuesTab() {
+  const {t} = useLocalization();
+  const {event} = useEventOverview();
+  const query = useRepositoryQuery(
+    ['issuesTab', event.id],
+    async repository => ({
+      sections: (await repository.listSectionRows(event.id)).filter(
+        isIncompletelyCleaned,
+      ),
+      issues: await repository.listIssues(event.id),
+    }),
+  );
+  return (
+    <ScreenBody hasBottomInset={false}>
+      <QueryView query={query}>
+        {({sections, issues}) =>
+          sections.length + issues.length > 0 ? (
+            <IssueList sections={sections} issues={issues} />
+          ) : (
+            <EmptyState
+              icon="flag-checkered"
+              tone="success"
+              title={t('issues.allClearTitle')}
+              message={t('issues.allClearMessage')}
+            />
+          )
+        }
+      </QueryView>
+    </ScreenBody>
+  );
+}
+
+const styles = StyleSheet.create({
+  heading: {paddingTop: 8},
+  notice: {paddingTop: SCREEN_MARGIN},
+  toggle: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    justifyContent: 'space-between',
+    minHeight: TOUCH_TARGET_SIZE,
+    paddingHorizontal: 2,
+  },
+});

@@ -8,6 +8,7 @@ export const hazards = {
   description: 'Description',
   descriptionPlaceholder: 'What it is and where it lies',
   securedHint: 'Contained, so that nobody can get hurt',
+  containment: 'Containment',
   photo: 'Photo',
   delete: 'Delete dangerous item',
   deleteMessage:

@@ -1,0 +1,83 @@
+import {BAG_CONDITIONS, WASTE_TYPES} from '../../models/bag';
+import type {Section} from '../../models/section';
+import {useLocalization} from '../../state/contexts';
+import {ChoiceField} from '../forms/ChoiceField';
+import {FieldRow} from '../forms/FieldRow';
+import {SectionField} from '../forms/SectionPicker';
+import {TextField} from '../forms/TextField';
+import {WASTE_TYPE_ICONS} from '../generic/recordIcons';
+import type {BagForm} from './useBagForm';
+
+export function MeasurementFields({form}: {form: BagForm}) {
+  const {t} = useLocalization();
+  return (
+    <FieldRow>
+      <TextField
+        control={form.control}
+        name="weightTenths"
+        label={t('bags.weight')}
+        kind="decimal"
+        unit={t('common.kg')}
+        onNext={() => form.methods.setFocus('pieceCount')}
+      />
+      <TextField
+        control={form.control}
+        name="pieceCount"
+        label={t('bags.pieces')}
+        kind="integer"
+      />
+    </FieldRow>
+  );
+}
+
+interface BagFieldsProps {
+  form: BagForm;
+  sections: Section[];
+}
+
+export function BagFields({form, sections}: BagFieldsProps) {
+  const {t} = useLocalization();
+  const {control} = form;
+  return (
+    <>
+      <FieldRow weights={[5, 7]}>
+        <TextField
+          control={control}
+          name="label"
+          label={t('bags.label')}
+          autoCapitalize="characters"
+          autoCorrect={false}
+          onNext={() => form.methods.setFocus('weightTenths')}
+        />
+        <SectionField control={control} name="sectionId" sections={sections} />
+      </FieldRow>
+      <MeasurementFields form={form} />
+      <ChoiceField
+        control={control}
+        name="wasteType"
+        label={t('bags.wasteType')}
+        layout="tile"
+        choices={WASTE_TYPES.map(value => ({
+          value,
+          label: t(`wasteType.${value}`),
+          icon: WASTE_TYPE_ICONS[value],
+        }))}
+      />
+      <ChoiceField
+        control={control}
+        name="condition"
+        label={t('bags.condition')}
+        choices={BAG_CONDITIONS.map(value => ({
+          value,
+          label: t(`bagCondition.${value}`),
+        }))}
+      />
+      <TextField
+        control={control}
+        name="notes"
+        label={t('common.notes')}
+        kind="multiline"
+      />
+    </>
+  );
+}

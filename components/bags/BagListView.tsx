@@ -1,0 +1,174 @@
+import {FlashList, type ListRenderItemInfo} from '@shopify/flash-list';
+import {StyleSheet, View} from 'react-native';
+
+import type {BagFilter, BagList, BagRow} from '../../models/bag';
+import {isEventEditable} from '../../models/event';
+import type {Section} from '../../models/section';
+import {setBagFilter} from '../../state/bagFilterStore';
+import {useLocalization} from '../../state/contexts';
+import {useEventOverview} from '../../state/currentEvent';
+import {showToast} from '../../state/feedbackStore';
+import {
+  FLOATING_BUTTON_CLEARANCE,
+  SCREEN_MARGIN,
+} from '../../stylesheets/metrics';
+import {joinDetails} from '../../translation/recordText';
+import {Button} from '../generic/Button';
+import {EmptyState} from '../generic/EmptyState';
+import {GroupHeading} from '../generic/GroupHeading';
+import {getRowPosition} from '../generic/ListRow';
+import {isItemEditable} from '../items/isItemEditable';
+import {ListTotals} from '../items/ListTotals';
+import {BagFilterBar} from './BagFilterBar';
+import {BagListRow} from './BagListRow';
+import {UnmeasuredNotice} from './UnmeasuredNotice';
+import type {BagSelection} from './useBagSelection';
+
+interface BagListViewProps {
+  list: BagList;
+  filter: BagFilter;
+  sections: Section[];
+  /** The matches that can be selected, including those beyond the page. */
+  movableIds: string[];
+  selection: BagSelection;
+  onEndReached(): void;
+}
+
+function SelectionButton({
+  selection,
+  movableIds,
+}: Pick<BagListViewProps, 'selection' | 'movableIds'>) {
+  const {t} = useLocalization();
+  const {isSelecting, selectedIds, selectBags} = selection;
+  if (!isSelecting) {
+    return (
+      <Button
+        variant="text"
+        label={t('bags.selection.start')}
+        onPress={() => selectBags([])}
+      />
+    );
+  }
+  const isAllSelected =
+    movableIds.length > 0 && movableIds.every(id => selectedIds.has(id));
+  return (
+    <Button
+      variant="text"
+      label={t(
+        isAllSelected ? 'bags.selection.clear' : 'bags.selection.selectAll',
+      )}
+      onPress={() =>
+        selectBags(isAllSelected ? [] : [...selectedIds, ...movableIds])
+      }
+    />
+  );
+}
+
+export function BagListView({
+  list,
+  filter,
+  sections,
+  movableIds,
+  selection,
+  onEndReached,
+}: BagListViewProps) {
+  const {t, format} = useLocalization();
+  const {event} = useEventOverview();
+  const {rows, matchCount, leftCount} = list;
+  const {isSelecting, selectedIds} = selection;
+  const canMoveBags = isEventEditable(event.status) && sections.length > 1;
+
+  function toggleBag(bag: BagRow) {
+    if (isItemEditable(bag, event.status)) {
+      selection.toggleBag(bag.id);
+    } else {
+      showToast({message: t('bags.selection.handedOverHint'), tone: 'warning'});
+    }
+  }
+
+  function renderRow({item: bag, index}: ListRenderItemInfo<BagRow>) {
+    const isCheckable = isSelecting && isItemEditable(bag, event.status);
+    return (
+      <BagListRow
+        bag={bag}
+        position={getRowPosition(index, rows.length)}
+        isChecked={isCheckable ? selectedIds.has(bag.id) : undefined}
+        onPress={isSelecting ? () => toggleBag(bag) : undefined}
+        onLongPress={canMoveBags ? () => toggleBag(bag) : undefined}
+      />
+    );
+  }
+
+  return (
+    <FlashList
+      data={rows}
+      keyExtractor={bag => bag.id}
+      renderItem={renderRow}
+      onEndReached={onEndReached}
+      onEndReachedThreshold={1}
+      // New bags are prepended and must be visible.
+      maintainVisibleContentPosition={{disabled: true}}
+      keyboardShouldPersistTaps="handled"
+      contentContainerStyle={styles.content}
+      ListHeaderComponent={
+        <>
+          <View style={styles.controls}>
+            <BagFilterBar
+              filter={filter}
+              sections={sections}
+              onChange={nextFilter => setBagFilter(event.id, nextFilter)}
+            />
+            {!isSelecting && <UnmeasuredNotice />}
+          </View>
+          {matchCount > 0 && (
+            <GroupHeading
+              title={t('count.bags', {count: matchCount})}
+              trailing={
+                canMoveBags && (
+                  <SelectionButton
+                    selection={selection}
+                    movableIds={movableIds}
+                  />
+                )
+              }
+            />
+          )}
+        </>
+      }
+      ListEmptyComponent={
+        <EmptyState
+          icon="magnify"
+          tone="neutral"
+          title={t('bags.list.noMatchTitle')}
+          message={t('bags.list.noMatchMessage')}>
+          <Button
+            variant="secondary"
+            label={t('bags.list.clearFilters')}
+            onPress={() => setBagFilter(event.id, {})}
+          />
+        </EmptyState>
+      }
+      ListFooterComponent={
+        matchCount > 0 ? (
+          <ListTotals
+            totals={joinDetails(
+              t('count.bags', {count: matchCount - leftCount}),
+              format.weight(list.weightTenths),
+              t('count.pieces', {count: list.pieceCount}),
+            )}
+            note={
+              leftCount > 0
+                ? t('bags.list.excludesLeft', {count: leftCount})
+                : null
+            }
+          />
+        ) : null
+      }
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  content: {padding: SCREEN_MARGIN, paddingBottom: FLOATING_BUTTON_CLEARANCE},
+  controls: {gap: 12},
+});

@@ -1,0 +1,129 @@
+import {useNavigation} from '@react-navigation/native';
+
+import type {BagRow} from '../../models/bag';
+import {getEditDraftKey} from '../../models/draft';
+import type {Section} from '../../models/section';
+import {useLocalization} from '../../state/contexts';
+import {showToast} from '../../state/feedbackStore';
+import {useRepositoryQuery} from '../../state/queries';
+import {FieldRow} from '../forms/FieldRow';
+import {FormScreen} from '../forms/FormScreen';
+import {AppText} from '../generic/AppText';
+import {Button} from '../generic/Button';
+import {Card} from '../generic/Card';
+import {LabeledValue} from '../generic/LabeledValue';
+import {QueryScreen} from '../generic/QueryView';
+import {isItemEditable} from '../items/isItemEditable';
+import {ItemDetailScreen} from '../items/ItemDetailScreen';
+import {LeftItemNotice} from '../items/LeftItemNotice';
+import {useDeleteItemAction} from '../items/useDeleteItemAction';
+import type {StackProps} from '../routes';
+import {BagFields} from './BagFields';
+import {showLabelViolation, toBagFormValues, useBagForm} from './useBagForm';
+
+function BagEditForm({bag, sections}: {bag: BagRow; sections: Section[]}) {
+  const {t, format} = useLocalization();
+  const navigation = useNavigation();
+  const form = useBagForm(bag.eventId, getEditDraftKey('bag', bag.id), () =>
+    toBagFormValues(bag, format),
+  );
+  const deleteAction = useDeleteItemAction({
+    itemType: 'bag',
+    itemId: bag.id,
+    name: bag.label,
+    discardChanges: form.discardChanges,
+  });
+
+  function saveBag() {
+    form.submitForm({
+      save: (repository, input) => repository.saveBag(input),
+      onViolation: violation => showLabelViolation(form, violation),
+      onSaved: ({label}) => {
+        showToast({message: t('common.saved', {name: label})});
+        navigation.goBack();
+      },
+    });
+  }
+
+  return (
+    <FormScreen
+      title={bag.label}
+      rightActions={[deleteAction]}
+      saveError={form.saveError}
+      buttons={<Button label={t('common.save')} onPress={saveBag} />}>
+      <LeftItemNotice itemType="bag" item={bag} name={bag.label} />
+      <BagFields form={form} sections={sections} />
+    </FormScreen>
+  );
+}
+
+function BagCard({bag}: {bag: BagRow}) {
+  const {t, format} = useLocalization();
+  const {weightTenths, pieceCount} = bag;
+  return (
+    <Card>
+      <FieldRow>
+        <LabeledValue label={t('bags.weight')}>
+          {weightTenths === null ? (
+            t('bags.notWeighed')
+          ) : (
+            <AppText variant="title">{format.weight(weightTenths)}</AppText>
+          )}
+        </LabeledValue>
+        <LabeledValue label={t('bags.pieces')}>
+          {pieceCount === null ? (
+            t('bags.notCounted')
+          ) : (
+            <AppText variant="title">{format.integer(pieceCount)}</AppText>
+          )}
+        </LabeledValue>
+      </FieldRow>
+      <FieldRow>
+        <LabeledValue label={t('bags.wasteType')}>
+          {t(`wasteType.${bag.wasteType}`)}
+        </LabeledValue>
+        <LabeledValue label={t('bags.condition')}>
+          {t(`bagCondition.${bag.condition}`)}
+        </LabeledValue>
+      </FieldRow>
+      <FieldRow>
+        <LabeledValue label={t('common.section')}>
+          {bag.sectionName}
+        </LabeledValue>
+        <LabeledValue label={t('bags.item.loggedAt')}>
+          {format.dateTime(bag.createdAt)}
+        </LabeledValue>
+      </FieldRow>
+    </Card>
+  );
+}
+
+export function BagScreen({route}: StackProps<'Bag'>) {
+  const {eventId, bagId} = route.params;
+  const {t} = useLocalization();
+  const query = useRepositoryQuery(
+    ['bag', eventId, bagId],
+    async repository => ({
+      bag: await repository.getBag(bagId),
+      event: await repository.getEvent(eventId),
+      sections: await repository.listSections(eventId),
+    }),
+  );
+  return (
+    <QueryScreen title={t('bags.title')} query={query} hasForm>
+      {({bag, event, sections}) =>
+        isItemEditable(bag, event.status) ? (
+          <BagEditForm bag={bag} sections={sections} />
+        ) : (
+          <ItemDetailScreen
+            itemType="bag"
+            item={bag}
+            name={bag.label}
+            eventStatus={event.status}>
+            <BagCard bag={bag} />
+          </ItemDetailScreen>
+        )
+      }
+    </QueryScreen>
+  );
+}

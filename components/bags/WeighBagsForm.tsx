@@ -1,0 +1,144 @@
+import {useState} from 'react';
+import {useWatch} from 'react-hook-form';
+import {View} from 'react-native';
+
+import type {Bag} from '../../models/bag';
+import {getEditDraftKey} from '../../models/draft';
+import type {Section} from '../../models/section';
+import {
+  useLocalization,
+  useRepository,
+  useServices,
+} from '../../state/contexts';
+import {showToast} from '../../state/feedbackStore';
+import {useDialogs} from '../../state/useDialogs';
+import {createThemedStyles} from '../../stylesheets/theme';
+import {joinDetails} from '../../translation/recordText';
+import {FormScreen} from '../forms/FormScreen';
+import {Button} from '../generic/Button';
+import {ButtonRow} from '../generic/ButtonRow';
+import {IconTile} from '../generic/IconTile';
+import {ListRow} from '../generic/ListRow';
+import {Pill} from '../generic/Pill';
+import {WASTE_TYPE_ICONS} from '../generic/recordIcons';
+import {useAnnouncement} from '../generic/useAnnouncement';
+import {MeasurementFields} from './BagFields';
+import {toBagFormValues, useMeasurementFocus, useBagForm} from './useBagForm';
+
+interface WeighBagsFormProps {
+  /** Read once, on mount, since saved bags drop out of later results. */
+  bagIds: string[];
+  firstBag: Bag;
+  sections: Section[];
+  onFinish(): void;
+}
+
+/**
+ * One form serves every bag, so that the keyboard stays open. Its `id` value
+ * is the current bag, so a restored draft returns to its own bag.
+ */
+export function WeighBagsForm({
+  bagIds,
+  firstBag,
+  sections,
+  onFinish,
+}: WeighBagsFormProps) {
+  const styles = useStyles();
+  const {t, format} = useLocalization();
+  const {haptics} = useServices();
+  const repository = useRepository();
+  const {showMessage} = useDialogs();
+  const [queuedIds] = useState(bagIds);
+  const {eventId} = firstBag;
+  const form = useBagForm(eventId, getEditDraftKey('bag', eventId), () =>
+    toBagFormValues(firstBag, format),
+  );
+  const [bagId, label, wasteType, sectionId] = useWatch({
+    control: form.control,
+    name: ['id', 'label', 'wasteType', 'sectionId'],
+  });
+  const position = queuedIds.indexOf(bagId) + 1;
+  const total = queuedIds.length;
+  useMeasurementFocus(form);
+  useAnnouncement(label);
+
+  async function showNextBag() {
+    const nextBagId = queuedIds[position];
+    if (nextBagId === undefined) {
+      onFinish();
+      return;
+    }
+    try {
+      form.resetValues(
+        toBagFormValues(await repository.getBag(nextBagId), format),
+      );
+    } catch {
+      showMessage(
+        t('bags.weighing.nextFailedTitle'),
+        t('bags.weighing.nextFailedMessage'),
+      );
+    }
+  }
+
+  function saveAndContinue() {
+    form.submitForm({
+      save: (_, input) => repository.saveBag(input),
+      onSaved: () => {
+        haptics.playConfirmation();
+        showToast({message: t('common.saved', {name: label})});
+        showNextBag();
+      },
+    });
+  }
+
+  async function skipBag() {
+    if (await form.confirmDiscard()) {
+      await showNextBag();
+    }
+  }
+
+  return (
+    <FormScreen
+      title={t('bags.weighing.title')}
+      saveError={form.saveError}
+      buttons={
+        <ButtonRow>
+          <Button
+            variant="secondary"
+            label={t('bags.weighing.skip')}
+            onPress={skipBag}
+          />
+          <Button
+            label={t('bags.weighing.saveAndNext')}
+            onPress={saveAndContinue}
+          />
+        </ButtonRow>
+      }>
+      <View aria-hidden style={styles.track}>
+        <View
+          style={[styles.progress, {width: `${(100 * position) / total}%`}]}
+        />
+      </View>
+      <ListRow
+        title={label}
+        subtitle={joinDetails(
+          t(`wasteType.${wasteType}`),
+          sections.find(section => section.id === sectionId)?.name,
+        )}
+        leading={<IconTile icon={WASTE_TYPE_ICONS[wasteType]} />}
+        trailing={
+          <Pill
+            tone="primary"
+            label={t('bags.weighing.progress', {position, total})}
+          />
+        }
+      />
+      <MeasurementFields form={form} />
+    </FormScreen>
+  );
+}
+
+const useStyles = createThemedStyles(colors => ({
+  track: {height: 6, borderRadius: 3, backgroundColor: colors.divider},
+  progress: {height: 6, borderRadius: 3, backgroundColor: colors.chart},
+}));

@@ -1,0 +1,91 @@
+import {useState} from 'react';
+
+import {useLocalization} from '../../state/contexts';
+import {useRepositoryQuery} from '../../state/queries';
+import {Button} from '../generic/Button';
+import {EmptyState} from '../generic/EmptyState';
+import {LoadingState, QueryScreen} from '../generic/QueryView';
+import {Screen, useBackAction} from '../generic/Screen';
+import type {StackProps} from '../routes';
+import {WeighBagsForm} from './WeighBagsForm';
+
+interface WeighingResultProps {
+  remainingCount: number;
+  onRestart(): void;
+}
+
+function WeighingResult({remainingCount, onRestart}: WeighingResultProps) {
+  const {t} = useLocalization();
+  if (remainingCount === 0) {
+    return (
+      <EmptyState
+        icon="check"
+        tone="success"
+        title={t('bags.weighing.completeTitle')}
+        message={t('bags.weighing.completeMessage')}
+      />
+    );
+  }
+  return (
+    <EmptyState
+      icon="scale"
+      title={t('bags.weighing.remainingTitle', {count: remainingCount})}
+      message={t('bags.weighing.remainingMessage')}>
+      <Button
+        variant="secondary"
+        label={t('bags.weighing.restart')}
+        onPress={onRestart}
+      />
+    </EmptyState>
+  );
+}
+
+export function WeighBagsScreen({route}: StackProps<'WeighBags'>) {
+  const {eventId, bagIds: requestedIds} = route.params;
+  const {t} = useLocalization();
+  const closeScreen = useBackAction().onPress;
+  const [isFinished, setIsFinished] = useState(false);
+  const query = useRepositoryQuery(
+    ['weighBags', eventId, requestedIds],
+    async repository => {
+      const unmeasuredIds = await repository.listUnmeasuredBagIds(eventId);
+      const includedIds = new Set(requestedIds ?? unmeasuredIds);
+      const bagIds = unmeasuredIds.filter(id => includedIds.has(id));
+      return {
+        bagIds,
+        firstBag: bagIds[0] ? await repository.getBag(bagIds[0]) : null,
+        sections: await repository.listSections(eventId),
+      };
+    },
+  );
+  const title = t('bags.weighing.title');
+
+  return (
+    <QueryScreen title={title} query={query} hasForm={!isFinished}>
+      {({bagIds, firstBag, sections}) =>
+        firstBag && !isFinished ? (
+          <WeighBagsForm
+            bagIds={bagIds}
+            firstBag={firstBag}
+            sections={sections}
+            onFinish={() => setIsFinished(true)}
+          />
+        ) : (
+          <Screen
+            title={title}
+            backIcon="close"
+            footer={<Button label={t('common.done')} onPress={closeScreen} />}>
+            {query.isFetching ? (
+              <LoadingState />
+            ) : (
+              <WeighingResult
+                remainingCount={bagIds.length}
+                onRestart={() => setIsFinished(false)}
+              />
+            )}
+          </Screen>
+        )
+      }
+    </QueryScreen>
+  );
+}

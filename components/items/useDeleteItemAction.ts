@@ -1,0 +1,55 @@
+import {useNavigation} from '@react-navigation/native';
+
+import type {ItemType} from '../../models/item';
+import {useLocalization} from '../../state/contexts';
+import {showToast} from '../../state/feedbackStore';
+import {useAction} from '../../state/useAction';
+import {useDialogs} from '../../state/useDialogs';
+import type {HeaderAction} from '../generic/Header';
+
+interface DeleteItemOptions {
+  itemType: ItemType;
+  itemId: string;
+  name: string;
+  /** Lets the item's form close without a question. */
+  discardChanges(): void;
+}
+
+/** Deletes an item after a confirmation, then closes its screen. */
+export function useDeleteItemAction({
+  itemType,
+  itemId,
+  name,
+  discardChanges,
+}: DeleteItemOptions): HeaderAction {
+  const {t} = useLocalization();
+  const navigation = useNavigation();
+  const runAction = useAction();
+  const {confirmAction} = useDialogs();
+  const isBag = itemType === 'bag';
+
+  async function deleteItem() {
+    const isConfirmed = await confirmAction({
+      title: t('bags.item.deleteTitle', {name}),
+      message: t(isBag ? 'bags.deleteMessage' : 'hazards.deleteMessage'),
+      confirmLabel: t('common.delete'),
+      isDestructive: true,
+    });
+    const isDeleted =
+      isConfirmed &&
+      (await runAction(repository =>
+        isBag ? repository.deleteBag(itemId) : repository.deleteHazard(itemId),
+      ));
+    if (isDeleted) {
+      discardChanges();
+      showToast({message: t('common.deleted', {name})});
+      navigation.goBack();
+    }
+  }
+
+  return {
+    icon: 'trash-can-outline',
+    label: t(isBag ? 'bags.delete' : 'hazards.delete'),
+    onPress: deleteItem,
+  };
+}

@@ -1,7 +1,7 @@
 import {View} from 'react-native';
 
 import type {BagAmount} from '../../models/summary';
-import {formatCounts} from '../../services/export/totalsText';
+import {formatAmount, formatCounts} from '../../services/export/totalsText';
 import {useLocalization} from '../../state/contexts';
 import {createThemedStyles} from '../../stylesheets/theme';
 import {AppText} from '../generic/AppText';
@@ -33,7 +33,11 @@ export function AmountChart({rows}: {rows: ChartRow[]}) {
           />
         );
         return (
-          <View key={index} accessible>
+          <View
+            key={index}
+            accessible
+            role="img"
+            aria-label={`${row.name}, ${formatAmount(localization, row)}`}>
             <View style={[styles.line, isNarrow && styles.wrappingLine]}>
               <AppText style={isNarrow ? styles.flexibleText : styles.name}>
                 {row.name}

@@ -67,6 +67,8 @@ function createCsv<Item extends Bag | HazardItem>(
   const csv = Papa.unparse(rows, {
     delimiter: getDelimiter(context),
     escapeFormulae: FORMULA_PATTERN,
+    // LibreOffice can split on all of these at once.
+    quotes: cell => /[,;\t]/.test(String(cell)),
   });
   return Papa.BYTE_ORDER_MARK + csv;
 }

@@ -10,7 +10,8 @@ import {formatAmount} from './totalsText';
 /** A labelled value. Renderers skip a field whose value is empty. */
 export interface Field {
   label: string;
-  value: string | null;
+  /** An array is a comma-separated list. */
+  value: string | string[] | null;
 }
 
 /** One record in words, which the text report and the PDF both render. */
@@ -33,7 +34,11 @@ export function describeHazard(
       t(hazard.secured ? 'common.secured' : 'common.notSecured'),
       handover
         ? t('report.handedOverTo', {name: handover.recipientName})
-        : t(`itemStatus.${hazard.status}`),
+        : t(
+            hazard.status === 'recorded'
+              ? 'report.waiting'
+              : 'itemStatus.left_uncollected',
+          ),
     ),
     fields: [
       {label: t('report.column.description'), value: hazard.description},
@@ -60,8 +65,8 @@ export function describeHandover(
       handover.bagCount > 0 && formatAmount(context, handover),
     ),
     fields: [
-      {label: t('report.hazards'), value: hazardTitles.join(', ')},
-      {label: t('report.bags'), value: labels.join(', ')},
+      {label: t('report.hazards'), value: hazardTitles},
+      {label: t('report.bags'), value: labels},
       {label: t('common.notes'), value: handover.notes},
     ],
   };

@@ -19,11 +19,11 @@ interface RemainingWaste {
   incompleteSections: Field;
 }
 
-function formatBagDetails({t, format}: ReportContext, bag: LeftBag): string {
-  return joinDetails(
-    t(`wasteType.${bag.wasteType}`),
-    bag.weightTenths !== null && format.weight(bag.weightTenths),
-  );
+function listBagDetails({t, format}: ReportContext, bag: LeftBag): string[] {
+  const wasteType = t(`wasteType.${bag.wasteType}`);
+  return bag.weightTenths === null
+    ? [wasteType]
+    : [wasteType, format.weight(bag.weightTenths)];
 }
 
 function describeLeftBags(
@@ -33,14 +33,14 @@ function describeLeftBags(
 ): Entry {
   const {t} = context;
   const descriptions = bags.map(
-    bag => `${bag.label} (${formatBagDetails(context, bag)})`,
+    bag => `${bag.label} (${listBagDetails(context, bag).join(', ')})`,
   );
   return {
     title: t('report.bagsLeft', {count: bags.length}),
     details: '',
     fields: [
       {label: t('report.reason'), value: reason},
-      {label: t('report.bags'), value: descriptions.join(', ')},
+      {label: t('report.bags'), value: descriptions},
     ],
   };
 }
@@ -54,7 +54,7 @@ function describeIssue(context: ReportContext, issue: Issue): Entry {
   }
   const details =
     issue.kind === 'left_bag'
-      ? formatBagDetails(context, issue)
+      ? joinDetails(...listBagDetails(context, issue))
       : joinDetails(issue.description);
   return {title, details, fields: [{label: t('report.reason'), value: reason}]};
 }
@@ -104,8 +104,7 @@ export function describeRemainingWaste(context: ReportContext): RemainingWaste {
       label: t('report.notFullyCleaned'),
       value: summary.sections
         .filter(isIncompletelyCleaned)
-        .map(section => section.name)
-        .join(', '),
+        .map(section => section.name),
     },
   };
 }

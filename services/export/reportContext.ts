@@ -1,9 +1,6 @@
-import type {Bag} from '../../models/bag';
 import type {EventReport} from '../../models/summary';
 import type {Localization} from '../../translation';
 import {groupBy} from './groupBy';
-
-type ItemReferences = Pick<Bag, 'sectionId' | 'handoverId'>;
 
 export type ReportContext = ReturnType<typeof createReportContext>;
 
@@ -23,9 +20,9 @@ export function createReportContext(
   return {
     ...localization,
     ...report,
-    getSectionName: (item: ItemReferences) =>
-      sectionNames.get(item.sectionId) ?? '',
-    getHandover: (item: ItemReferences) =>
+    getSectionName: (record: {sectionId: string}) =>
+      sectionNames.get(record.sectionId) ?? '',
+    getHandover: (item: {handoverId: string | null}) =>
       item.handoverId === null ? undefined : handovers.get(item.handoverId),
     listBags: (handoverId: string) => handoverBags.get(handoverId) ?? [],
     listHazards: (handoverId: string) => handoverHazards.get(handoverId) ?? [],

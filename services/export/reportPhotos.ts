@@ -11,22 +11,22 @@ export interface ReportPhoto extends Photo {
 }
 
 const MAX_PHOTO_COUNT = 60;
-/** 6 MB of JPEG data. */
-const MAX_TOTAL_BASE64_LENGTH = 8_000_000;
+/** About 4 MB of JPEG data, which leaves room for a table of 2,000 bags. */
+const MAX_TOTAL_BASE64_LENGTH = 5_300_000;
 /** About 230 dpi at the printed width of 88 mm. */
 const RESIZE_OPTIONS = {maxSide: 800, quality: 60};
 
 /**
  * Orders `photos` so that any prefix is spread evenly over the sections. Each
  * round takes a before and an after photo from every section, then a spot
- * photo from every section. After photos go newest first, as the final state.
+ * photo from every section.
  */
 function sortByPriority(photos: Photo[]): Photo[] {
   return [...groupBy(photos, photo => photo.sectionId).values()]
     .flatMap(sectionPhotos =>
       [...groupBy(sectionPhotos, photo => photo.kind)].flatMap(
         ([kind, group]) =>
-          (kind === 'after' ? group.reverse() : group).map((photo, round) => ({
+          group.map((photo, round) => ({
             photo,
             rank: round * 2 + (kind === 'spot' ? 1 : 0),
           })),

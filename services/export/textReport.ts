@@ -40,8 +40,12 @@ function formatFields(
   indent = '',
 ): string[] {
   return fields
-    .filter(field => field.value)
-    .map(field => indent + t('report.labelled', {...field}));
+    .filter(field => field.value?.length)
+    .map(
+      ({label, value}) =>
+        indent +
+        t('report.labelled', {label, value: [value].flat().join(', ')}),
+    );
 }
 
 /** The first line is the title; the fields follow. */

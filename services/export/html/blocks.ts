@@ -36,12 +36,21 @@ export function renderChapter(
   );
 }
 
+/** Lines break between items, so that `B-017` stays whole. */
+function renderList(items: string[]): Markup[] {
+  return items.map((item, index) => {
+    const text = index < items.length - 1 ? `${item},` : item;
+    return html`<span class="list-item">${text}</span> `;
+  });
+}
+
 export function renderFields({t}: Localization, fields: Field[]): Markup[] {
   return fields
-    .filter(field => field.value)
+    .filter(field => field.value?.length)
     .map(({label, value}) => {
       const prefix = t('report.labelled', {label, value: ''});
-      return html`<p><span class="label">${prefix}</span>${value}</p>`;
+      const content = Array.isArray(value) ? renderList(value) : value;
+      return html`<p><span class="label">${prefix}</span>${content}</p>`;
     });
 }
 

@@ -93,10 +93,8 @@ function renderRemainingWaste(context: ReportContext): Content {
   return [
     html`<div class="unbreakable">
       <h2>${heading}</h2>
-      <p>
-        ${sections.length > 0 ? sectionCounts.join(', ') : t('report.nothingOnBeach')}
-      </p>
-      ${renderFields(context, [incompleteSections])}
+      ${sections.length === 0 && html`<p>${t('report.nothingOnBeach')}</p>`}
+      ${renderFields(context, [{label: t('report.bySection'), value: sectionCounts}, incompleteSections])}
     </div>`,
     sections.map(({section, entries}) => {
       const sectionHeading = html`<div class="site">
@@ -115,8 +113,8 @@ export function renderFirstPage(context: ReportContext): Content {
   return [
     renderTotals(context),
     html`<div class="row columns">
-      <div class="fill">${renderWasteTypeChart(context)}</div>
-      <div class="sidebar">${renderHazardCategories(context)}</div>
+      <div class="panel fill">${renderWasteTypeChart(context)}</div>
+      <div class="panel sidebar">${renderHazardCategories(context)}</div>
     </div>`,
     renderRemainingWaste(context),
   ];

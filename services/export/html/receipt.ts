@@ -1,5 +1,6 @@
 import type {HandoverRow} from '../../../models/handover';
-import {describeHazard} from '../entries';
+import {joinDetails} from '../../../translation/recordText';
+import {describeHandover, describeHazard} from '../entries';
 import type {ReportContext} from '../reportContext';
 import {renderBagTables} from './bagTable';
 import {
@@ -11,12 +12,23 @@ import {
 import {renderDocument} from './document';
 import {html, type Markup} from './markup';
 
-function renderSignatures({t}: ReportContext): Markup {
+/** Repeats the totals, because the signatures can be on a page of their own. */
+function renderSignatures(
+  context: ReportContext,
+  handover: HandoverRow,
+): Markup {
+  const {t, summary} = context;
+  const {title, details} = describeHandover(context, handover);
+  const {hazardPieceCount} = handover;
+  const hazardTotal =
+    hazardPieceCount > 0 && t('count.hazards', {count: hazardPieceCount});
   const parties = [
     t('report.receipt.handedOverBy'),
     t('report.receipt.receivedBy'),
   ];
   return html`<p>${t('report.receipt.statement')}</p>
+    <p class="secondary">${joinDetails(summary.event.name, title)}</p>
+    <p class="secondary">${joinDetails(details, hazardTotal)}</p>
     <div class="row columns split">
       ${parties.map(
         party =>
@@ -53,18 +65,20 @@ export function renderReceipt(
       isWarning: hazardPieceCount > 0,
     }),
     renderChapter(
+      t('report.hazards'),
+      context
+        .listHazards(handover.id)
+        .map(hazard => renderEntry(context, describeHazard(context, hazard))),
+    ),
+    renderChapter(
       t('report.bags'),
       renderBagTables(context, context.listBags(handover.id), {
         total: handover,
         hasStatusColumn: false,
       }),
     ),
-    renderChapter(
-      t('report.hazards'),
-      context
-        .listHazards(handover.id)
-        .map(hazard => renderEntry(context, describeHazard(context, hazard))),
-    ),
-    renderChapter(t('report.receipt.signatures'), [renderSignatures(context)]),
+    renderChapter(t('report.receipt.signatures'), [
+      renderSignatures(context, handover),
+    ]),
   ]);
 }

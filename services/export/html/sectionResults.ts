@@ -54,6 +54,7 @@ function renderPhoto(context: ReportContext, photo: ReportPhoto): Markup {
         </div>`;
   const caption = joinDetails(
     getPhotoSubject(context, photo),
+    context.getSectionName(photo),
     format.dateTime(photo.takenAt),
   );
   return html`${frame}

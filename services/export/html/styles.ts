@@ -37,9 +37,12 @@ h3 { font-size: 14px; }
 .spread { justify-content: space-between; align-items: center; }
 .fill { flex: 1; }
 .sidebar { width: 32%; }
+.panel { display: flex; flex-direction: column; }
+.panel .card { flex: 1 1 auto; }
 .columns > * + * { margin-left: 12px; }
 .secondary { color: ${colors.secondaryText}; }
 .label { color: ${colors.primary}; font-weight: 600; }
+.list-item { display: inline-block; max-width: 100%; vertical-align: top; }
 .footnote { padding-top: 6px; font-size: 10px; }
 
 .masthead { padding: 16px 20px 18px; border-radius: 14px; background: ${colors.primary}; color: ${colors.onPrimary}; font-size: 13px; }
@@ -51,28 +54,29 @@ h3 { font-size: 14px; }
 .card.warning { background: ${colors.warningContainer}; color: ${colors.warning}; }
 .key-figures { margin-top: 12px; }
 .key-figures strong { display: block; font-size: 26px; line-height: 1.15; white-space: nowrap; }
-.key-figures .card { flex: 1 1 auto; }
+.key-figures .card { flex: 1; min-width: auto; }
 .category strong { font-size: 17px; }
 .pill { display: inline-block; flex: none; margin-left: 6px; padding: 2px 9px; border-radius: 10px; font-size: 11px; font-weight: 600; }
 .pill.neutral { background: ${colors.neutralContainer}; color: ${colors.secondaryText}; }
 .pill.success { background: ${colors.successContainer}; color: ${colors.success}; }
 .pill.warning { background: ${colors.warningContainer}; color: ${colors.warning}; }
 .split { padding-top: 10px; }
-.chart-row { padding: 2px 0; align-items: center; }
-.chart-label { width: 26%; padding-right: 8px; }
-.chart-value { width: 70px; text-align: right; font-weight: 700; white-space: nowrap; }
-.chart-detail { width: 62px; text-align: right; white-space: nowrap; }
+.chart-row { padding: 3px 0; align-items: center; }
+.chart-label { width: 24%; padding-right: 8px; }
+.chart-value { width: 76px; text-align: right; font-weight: 700; white-space: nowrap; }
+.chart-detail { width: 74px; text-align: right; white-space: nowrap; }
 .bar { height: 9px; border-radius: 5px; background: ${colors.chart}; }
 
 .entry { padding: 6px 0; border-bottom: 1px solid ${colors.divider}; }
 .site { margin-top: 8px; padding: 7px 12px; border-radius: 8px; background: ${colors.primaryContainer}; }
 .site-entries .entry { margin: 0 12px; }
+.site-entries .unbreakable:last-child .entry { border-bottom: 0; }
 .section-start { padding-top: 20px; }
 h2 + div .section-start { padding-top: 0; }
 .section-title { margin-bottom: 6px; padding-bottom: 5px; border-bottom: 2px solid ${colors.primary}; }
 .photos { padding-top: 8px; }
-.frame { display: flex; height: 220px; align-items: center; justify-content: center; overflow: hidden; border-radius: 8px; background: ${colors.background}; }
-.frame img { width: 100%; height: 220px; object-fit: contain; }
+.frame { display: flex; height: 216px; align-items: center; justify-content: center; overflow: hidden; border-radius: 8px; background: ${colors.background}; }
+.frame img { width: 100%; height: 216px; object-fit: contain; }
 .caption { padding-top: 3px; font-size: 10px; }
 
 table { width: 100%; margin-bottom: 8px; border-collapse: collapse; table-layout: fixed; font-size: 11px; line-height: 14px; }

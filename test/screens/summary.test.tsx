@@ -1,0 +1,86 @@
+import {screen} from '@testing-library/react-native';
+
+import {createRecordedCleanup} from '../export/exportFixtures';
+import {getControl, launchAtEvent, press} from '../support/app';
+import {createActiveCleanup} from '../support/testRepository';
+
+async function openRecordedSummary() {
+  await launchAtEvent((await createRecordedCleanup()).services, 'Summary');
+}
+
+it('splits the collected weight into handed over and waiting', async () => {
+  await openRecordedSummary();
+  expect(screen.getByText('12.3 kg')).toBeOnTheScreen();
+  expect(
+    screen.getByText('7.5 kg handed over · 4.8 kg waiting'),
+  ).toBeOnTheScreen();
+});
+
+it('shows left and unweighed bags apart from the total', async () => {
+  await openRecordedSummary();
+  expect(screen.getByText('18.0 kg left uncollected')).toBeOnTheScreen();
+  expect(screen.getByText('1 bag unweighed')).toBeOnTheScreen();
+});
+
+it('counts left bags that have no weight', async () => {
+  const {services, event, section, addBag, markLeft} =
+    await createActiveCleanup();
+  const bag = await addBag(section, {weightTenths: null});
+  await markLeft(event.id, {bagIds: [bag.id]});
+  await launchAtEvent(services, 'Summary');
+  expect(screen.getByText('1 bag left uncollected')).toBeOnTheScreen();
+});
+
+it.each([
+  'Plastic, 7.5\u00a0kg · 3 bags · 1,260 pieces',
+  'Metal, 4.8\u00a0kg · 1 bag · 5 pieces',
+  'North cove, 7.5\u00a0kg · 2 bags · 1,260 pieces',
+  'Pier, 4.8\u00a0kg · 2 bags · 5 pieces',
+])('gives a chart row the text equivalent "%s"', async label => {
+  await openRecordedSummary();
+  expect(screen.getByLabelText(label)).toBeOnTheScreen();
+});
+
+it('counts dangerous items by category', async () => {
+  await openRecordedSummary();
+  expect(screen.getByText('14 Glass')).toBeOnTheScreen();
+  expect(screen.getByText('2 Sharps')).toBeOnTheScreen();
+});
+
+it('lists incompletely cleaned sections and open issues', async () => {
+  await openRecordedSummary();
+  expect(getControl(/1 spot left/)).toBeOnTheScreen();
+  expect(getControl('Sharps × 2')).toBeOnTheScreen();
+  expect(getControl('B-005 left uncollected')).toBeOnTheScreen();
+  expect(getControl('Scattered small litter')).toBeOnTheScreen();
+});
+
+it('leads to the Issues tab for more than five issues', async () => {
+  const {services, section, addHazard} = await createActiveCleanup();
+  for (let index = 0; index < 6; index += 1) {
+    await addHazard(section, {secured: false});
+  }
+  await launchAtEvent(services, 'Summary');
+  expect(screen.getAllByText('Sharps × 2')).toHaveLength(5);
+  await press('Show all in Issues');
+  expect(screen.getByRole('tab', {name: /^Issues/})).toBeSelected();
+});
+
+it('shows more than 15 sections on request', async () => {
+  const {services, event, section, addBag, addSection} =
+    await createActiveCleanup();
+  await addBag(section);
+  for (let sortOrder = 2; sortOrder <= 16; sortOrder += 1) {
+    await addSection(event.id, {name: `Zone ${sortOrder}`});
+  }
+  await launchAtEvent(services, 'Summary');
+  expect(screen.queryByText('Zone 16')).toBeNull();
+  await press('Show all 16 sections');
+  expect(screen.getByText('Zone 16')).toBeOnTheScreen();
+});
+
+it('offers Export in the empty state', async () => {
+  await launchAtEvent((await createActiveCleanup()).services, 'Summary');
+  expect(screen.getByText('Nothing to sum up yet')).toBeOnTheScreen();
+  expect(getControl('Export')).toBeOnTheScreen();
+});

@@ -1,8 +1,6 @@
-import type {ReactElement} from 'react';
 import {SectionList, StyleSheet, View} from 'react-native';
 
 import type {EventRecords} from '../../models/eventRecords';
-import type {InspectedBackup} from '../../services/backup/inspectBackup';
 import {useLocalization} from '../../state/contexts';
 import {SCREEN_MARGIN} from '../../stylesheets/metrics';
 import {joinDetails} from '../../translation/recordText';
@@ -10,6 +8,8 @@ import {AppText} from '../generic/AppText';
 import {GroupHeading} from '../generic/GroupHeading';
 import {IconTile} from '../generic/IconTile';
 import {getRowPosition, ListRow} from '../generic/ListRow';
+import {RestoreNotice} from './RestoreNotice';
+import type {OpenBackupState} from './useRestore';
 
 const GROUP_TILES = {
   newEvents: {icon: 'calendar-plus', tone: 'primary'},
@@ -17,18 +17,10 @@ const GROUP_TILES = {
   skippedEvents: {icon: 'cellphone-check', tone: 'neutral'},
 } as const;
 
-interface BackupContentsProps {
-  backup: InspectedBackup;
-  isRestored: boolean;
-  header: ReactElement;
-}
-
 /** Lists the events of a backup, split into added and skipped ones. */
-export function BackupContents({
-  backup,
-  isRestored,
-  header,
-}: BackupContentsProps) {
+export function BackupContents({state}: {state: OpenBackupState}) {
+  const {backup} = state;
+  const isRestored = state.status === 'restored';
   const {t, format} = useLocalization();
   const groups: {key: keyof typeof GROUP_TILES; data: EventRecords[]}[] = [
     {key: isRestored ? 'restoredEvents' : 'newEvents', data: backup.newEvents},
@@ -54,7 +46,7 @@ export function BackupContents({
       keyExtractor={records => records.event.id}
       stickySectionHeadersEnabled={false}
       contentContainerStyle={styles.content}
-      ListHeaderComponent={header}
+      ListHeaderComponent={<RestoreNotice state={state} />}
       renderSectionHeader={({section}) => (
         <View style={styles.heading}>
           <GroupHeading

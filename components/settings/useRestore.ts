@@ -1,5 +1,6 @@
 import {useEffect, useState} from 'react';
 
+import {BackupError} from '../../services/backup/backupError';
 import {
   inspectBackup,
   type InspectedBackup,
@@ -12,15 +13,17 @@ import {
   useServices,
 } from '../../state/contexts';
 import {useRepositoryWrite} from '../../state/queries';
-import {describeRestoreError} from './backupErrorText';
 import {runWithProgress} from './progressStore';
 
+export interface OpenBackupState {
+  /** A `failed` restore can be repeated. */
+  status: 'inspected' | 'failed' | 'restored';
+  backup: InspectedBackup;
+  error?: unknown;
+}
+
 type RestoreState =
-  | {status: 'initial'}
-  | {status: 'rejected'; errorMessage: string}
-  /** `errorMessage` is set after a failed restore, which can be repeated. */
-  | {status: 'inspected'; backup: InspectedBackup; errorMessage?: string}
-  | {status: 'restored'; backup: InspectedBackup};
+  {status: 'initial'} | {status: 'rejected'; error: unknown} | OpenBackupState;
 
 /** Holds the two steps of a restore and owns the unpacked files between them. */
 export function useRestore() {
@@ -32,7 +35,9 @@ export function useRestore() {
   const {files, fileDialogs} = services;
 
   const workDirectory =
-    state.status === 'inspected' ? state.backup.workDirectory : null;
+    state.status === 'inspected' || state.status === 'failed'
+      ? state.backup.workDirectory
+      : null;
   useEffect(
     () => () => {
       if (workDirectory) {
@@ -45,7 +50,9 @@ export function useRestore() {
   function chooseFile() {
     // The progress sheet also covers the picker's copy of a large file.
     runWithProgress(t('backup.restore.checking'), async onProgress => {
-      const path = await fileDialogs.pickFile();
+      const path = await fileDialogs.pickFile().catch(() => {
+        throw new BackupError({code: 'unreadableFile'});
+      });
       if (path) {
         const backup = await inspectBackup(
           services,
@@ -55,23 +62,16 @@ export function useRestore() {
         );
         setState({status: 'inspected', backup});
       }
-    }).catch(error => {
-      const errorMessage = describeRestoreError(t, error);
-      setState({status: 'rejected', errorMessage});
-    });
+    }).catch(error => setState({status: 'rejected', error}));
   }
 
   function confirmRestore(backup: InspectedBackup) {
     runWithProgress(t('backup.restore.restoring'), async onProgress => {
-      setState({status: 'inspected', backup});
       await runWrite(() =>
         restoreBackup(files, repository, backup, onProgress),
       );
       setState({status: 'restored', backup});
-    }).catch(error => {
-      const errorMessage = describeRestoreError(t, error);
-      setState({status: 'inspected', backup, errorMessage});
-    });
+    }).catch(error => setState({status: 'failed', backup, error}));
   }
 
   return {state, chooseFile, confirmRestore};

@@ -24,29 +24,29 @@ export function DatabaseFailureScreen({
     error instanceof DatabaseOpenError ? error.failure : 'unreadable';
 
   async function saveCopy() {
-    const documentName = t('settings.startup.copyDocumentName');
+    const documentName = t('shell.copyDocumentName');
     const isSaved = await runSave({
-      progressTitle: t('settings.startup.savingCopy'),
-      failureTitle: t('settings.startup.copyNotSaved'),
+      progressTitle: t('shell.savingCopy'),
+      failureTitle: t('shell.copyNotSaved'),
       save: onProgress => saveDatabaseCopy(services, documentName, onProgress),
     });
     if (isSaved) {
-      showToast({message: t('settings.startup.copySaved')});
+      showToast({message: t('shell.copySaved')});
     }
   }
 
   return (
     <FailureScreen
       icon="database-alert-outline"
-      title={t(`settings.startup.databaseFailure.${failure}.title`)}
-      message={t(`settings.startup.databaseFailure.${failure}.message`)}
+      title={t(`shell.databaseFailure.${failure}.title`)}
+      message={t(`shell.databaseFailure.${failure}.message`)}
       error={error}
       notice={
         <Notice
           tone="primary"
           icon="shield-check-outline"
-          title={t('settings.startup.nothingDeleted')}
-          message={t('settings.startup.keepInstalled')}
+          title={t('shell.nothingDeleted')}
+          message={t('shell.keepInstalled')}
         />
       }
       footer={
@@ -54,7 +54,7 @@ export function DatabaseFailureScreen({
           <Button icon="refresh" label={t('common.retry')} onPress={onRetry} />
           <Button
             variant="secondary"
-            label={t('settings.startup.saveCopy')}
+            label={t('shell.saveCopy')}
             onPress={saveCopy}
           />
         </>

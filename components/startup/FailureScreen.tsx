@@ -40,7 +40,7 @@ export function FailureScreen({
               variant="caption"
               color="secondaryText"
               align="center">
-              {t('settings.startup.details', {
+              {t('shell.details', {
                 message: error instanceof Error ? error.message : String(error),
               })}
             </AppText>

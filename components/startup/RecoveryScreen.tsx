@@ -37,8 +37,8 @@ export function RecoveryScreen({error, onContinue}: RecoveryScreenProps) {
 
   async function discardDrafts() {
     const isConfirmed = await confirmAction({
-      title: t('settings.startup.discardDraftsTitle'),
-      message: t('settings.startup.discardDraftsMessage'),
+      title: t('shell.discardDraftsTitle'),
+      message: t('shell.discardDraftsMessage'),
       confirmLabel: t('form.discard'),
       isDestructive: true,
     });
@@ -50,18 +50,18 @@ export function RecoveryScreen({error, onContinue}: RecoveryScreenProps) {
   return (
     <FailureScreen
       icon="lifebuoy"
-      title={t('settings.startup.crashTitle')}
-      message={t('settings.startup.crashMessage')}
+      title={t('shell.crashTitle')}
+      message={t('shell.crashMessage')}
       error={error}
       notice={
         draft && (
           <Notice
             tone="primary"
             icon="file-edit-outline"
-            title={t('settings.startup.draftKept')}
-            message={t('settings.startup.draftAdvice')}
+            title={t('shell.draftKept')}
+            message={t('shell.draftAdvice')}
             action={{
-              label: t('settings.startup.discardDrafts'),
+              label: t('shell.discardDrafts'),
               onPress: discardDrafts,
             }}
           />
@@ -69,10 +69,7 @@ export function RecoveryScreen({error, onContinue}: RecoveryScreenProps) {
       }
       footer={
         <>
-          <Button
-            label={t('settings.startup.backToEvents')}
-            onPress={onContinue}
-          />
+          <Button label={t('shell.backToEvents')} onPress={onContinue} />
           <Button
             variant="secondary"
             label={t('settings.saveBackup')}

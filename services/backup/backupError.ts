@@ -8,6 +8,8 @@ export interface FieldLocation {
 
 /** Why a backup cannot be written or restored, with its message's values. */
 export type BackupFailure =
+  /** The file picker could not copy the file. */
+  | {code: 'unreadableFile'}
   /** The file is truncated or is not a zip file. */
   | {code: 'unreadableArchive'}
   /** The entry list is readable, but an entry's data is not. */

@@ -26,7 +26,7 @@ export const backup = {
     restoredEvents: 'Added',
     skippedEvents: 'Skipped: already on this phone',
     skippedNote:
-      'These stay as they are on this phone. To use the version in the backup, delete the cleanup here first.',
+      'These stay as they are. To use the version in the backup, first delete the cleanup on this phone.',
     nothingOverwritten: 'Nothing on this phone will be overwritten.',
     nothingNew: 'There is nothing new in this backup.',
     confirm_one: 'Restore {{count, number}} cleanup',
@@ -39,6 +39,8 @@ export const backup = {
       'The phone could not read or store the backup. Check the free storage space and try again.',
   },
   failure: {
+    unreadableFile:
+      'This file could not be read. It may be empty or not downloaded yet, or the phone may be out of storage.',
     unreadableArchive:
       'This file is not a zip file, or it was cut off while being copied. Copy the backup again and choose the .zip file.',
     extractionFailed:

@@ -16,24 +16,39 @@ describe('preview', () => {
       assert.equal(await page.getByText('Load sample cleanups').count(), 0);
     }));
 
-  it('keeps records after a reload', () =>
+  it('keeps records and photos after a reload', () =>
     withPage({query: {sampleData: 1}}, async page => {
       await page.getByText('Spring cleanup').waitFor();
 
       await page.goto('/');
 
-      await page.getByText('Spring cleanup').waitFor();
+      await page.getByText('Spring cleanup').click();
+      const thumbnail = page.locator('img[src^="blob:"]').first();
+      const imageWidth = await thumbnail.evaluate(async image => {
+        await image.decode();
+        return image.naturalWidth;
+      });
+      assert.equal(imageWidth, 900);
     }));
 
   it('does not duplicate sample data that is loaded twice', () =>
     withPage({query: {sampleData: 1}}, async page => {
       await page.getByText('Spring cleanup').waitFor();
-      const firstText = await page.locator('body').innerText();
 
       await page.reload();
 
-      await page.getByText('Spring cleanup').waitFor();
-      assert.equal(await page.locator('body').innerText(), firstText);
+      await page.getByText('199.2 kg').waitFor();
+      assert.equal(await page.getByText('Spring cleanup').count(), 1);
+    }));
+
+  it('treats Escape as the Back button', () =>
+    withPage({query: {sampleData: 1}}, async page => {
+      await page.getByText('Spring cleanup').click();
+      await page.getByText('North cove').waitFor();
+
+      await page.keyboard.press('Escape');
+
+      await page.getByText('Dune path sweep').waitFor();
     }));
 
   it('shows the app at phone size in a wide window', () =>

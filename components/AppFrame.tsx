@@ -15,9 +15,11 @@ import {useSettingsStore} from '../state/settingsStore';
 import {COLORS} from '../stylesheets/colors';
 import {createPaperTheme} from '../stylesheets/theme';
 import {DialogOutlet} from './generic/DialogOutlet';
+import {useToastLifetime} from './generic/useToastLifetime';
 
 function ScreenLayer({children}: {children: ReactNode}) {
   const isCovered = useFeedbackStore(state => state.overlayCount > 0);
+  useToastLifetime();
   return (
     <View aria-hidden={isCovered} collapsable={false} style={styles.fill}>
       {children}

@@ -154,6 +154,7 @@ export function useRecordForm<Values extends FormValues, Output>({
     control: methods.control,
     saveError,
     submitForm,
+    checkHasChanges: draft.checkHasChanges,
     fillValues: draft.fillValues,
     resetValues: draft.resetValues,
     discardChanges,

@@ -9,8 +9,8 @@ import {ScrollView, StyleSheet, View} from 'react-native';
 
 import {SCREEN_MARGIN} from '../../stylesheets/metrics';
 
-/** Leaves room for a field's error message. */
-const REVEAL_MARGIN = 40;
+/** Leaves room for a field's error message or a toast. */
+const REVEAL_MARGIN = 72;
 
 type FieldRef = RefObject<View | null>;
 

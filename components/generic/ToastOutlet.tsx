@@ -1,5 +1,5 @@
 import {NavigationContext, useIsFocused} from '@react-navigation/native';
-import {useContext, useEffect} from 'react';
+import {useContext} from 'react';
 import {View} from 'react-native';
 
 import {hideToast, useFeedbackStore} from '../../state/feedbackStore';
@@ -8,34 +8,15 @@ import {createThemedStyles} from '../../stylesheets/theme';
 import {AppText} from './AppText';
 import {Icon} from './Icon';
 import {Touchable} from './Touchable';
-import {useAnnouncement} from './useAnnouncement';
-
-const CONFIRMATION_DURATION_MS = 3000;
-const ACTION_OR_WARNING_DURATION_MS = 8000;
 
 function CurrentToast() {
   const styles = useStyles();
   const toast = useFeedbackStore(state => state.toast);
-  const isWarning = toast?.tone === 'warning';
-  useAnnouncement(toast?.message);
-
-  useEffect(() => {
-    if (!toast) {
-      return undefined;
-    }
-    const timer = setTimeout(
-      hideToast,
-      toast.action || isWarning
-        ? ACTION_OR_WARNING_DURATION_MS
-        : CONFIRMATION_DURATION_MS,
-    );
-    return () => clearTimeout(timer);
-  }, [toast, isWarning]);
-
   if (!toast) {
     return null;
   }
   const {message, action} = toast;
+  const isWarning = toast.tone === 'warning';
   return (
     <View style={styles.toast}>
       <Icon

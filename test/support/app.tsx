@@ -5,6 +5,7 @@ import {App} from '../../App';
 import {useBagFilterStore} from '../../state/bagFilterStore';
 import {useFeedbackStore} from '../../state/feedbackStore';
 import {useSettingsStore} from '../../state/settingsStore';
+import {useUndoneHandoverStore} from '../../state/undoneHandoverStore';
 import type {FakeServices} from './fakeServices';
 import {createTestRepository} from './testRepository';
 
@@ -41,6 +42,9 @@ export async function launchApp(
   {isFirstLaunch = false} = {},
 ) {
   services.disclaimerFlag.value ||= !isFirstLaunch;
+  // The test's own repository reads what the app writes.
+  services.database.isConnectionShared = true;
+  useUndoneHandoverStore.setState(useUndoneHandoverStore.getInitialState());
   useBagFilterStore.setState(useBagFilterStore.getInitialState());
   useFeedbackStore.setState(useFeedbackStore.getInitialState());
   useSettingsStore.setState(useSettingsStore.getInitialState());
@@ -87,7 +91,13 @@ export async function longPress(name: Name) {
 }
 
 export function getInput(label: Name) {
-  return screen.getByLabelText(label);
+  const input = screen
+    .getAllByLabelText(label)
+    .findLast(element => element.type === 'TextInput');
+  if (!input) {
+    throw new Error(`No TextInput has the label ${label}`);
+  }
+  return input;
 }
 
 /** Replaces the text of the input labelled `label`. */
@@ -108,4 +118,10 @@ export async function launchAtEvent(services: FakeServices, tabName?: string) {
   if (tabName) {
     await openTab(tabName);
   }
+}
+
+/** Android Back, as an open sheet receives it. */
+export async function pressBackButton(services: FakeServices) {
+  await act(async () => services.backButton.press());
+  await flushUpdates();
 }

@@ -59,6 +59,8 @@ export function createFakeDatabase(files: MemoryFileSystem) {
     statements,
     /** While set, `open` rejects with it. */
     openError: null as Error | null,
+    /** While set, `open` reuses the connection, so earlier repositories keep working. */
+    isConnectionShared: false,
     /** Rejects the selected statement without running it. */
     failStatement: faults.addFault,
     clearFaults: faults.clearFaults,
@@ -67,8 +69,10 @@ export function createFakeDatabase(files: MemoryFileSystem) {
       if (database.openError) {
         throw database.openError;
       }
-      await closeConnection(currentConnection);
-      const connection = await driver.open();
+      if (!database.isConnectionShared) {
+        await closeConnection(currentConnection);
+      }
+      const connection = currentConnection ?? (await driver.open());
       currentConnection = connection;
       return {
         async execute(sql, parameters = []) {

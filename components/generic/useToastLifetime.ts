@@ -1,0 +1,25 @@
+import {useEffect} from 'react';
+import {AccessibilityInfo} from 'react-native';
+
+import {hideToast, useFeedbackStore} from '../../state/feedbackStore';
+
+const CONFIRMATION_DURATION_MS = 3000;
+const ACTION_OR_WARNING_DURATION_MS = 8000;
+
+/** Announces each toast once and hides it later, whichever screens show it. */
+export function useToastLifetime() {
+  const toast = useFeedbackStore(state => state.toast);
+  useEffect(() => {
+    if (!toast) {
+      return undefined;
+    }
+    AccessibilityInfo.announceForAccessibility(toast.message);
+    const timer = setTimeout(
+      hideToast,
+      toast.action || toast.tone === 'warning'
+        ? ACTION_OR_WARNING_DURATION_MS
+        : CONFIRMATION_DURATION_MS,
+    );
+    return () => clearTimeout(timer);
+  }, [toast]);
+}

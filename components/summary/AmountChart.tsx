@@ -20,7 +20,7 @@ export function AmountChart({rows}: {rows: ChartRow[]}) {
   const maxWeightTenths = Math.max(...rows.map(row => row.weightTenths));
 
   return (
-    <Card>
+    <Card style={styles.card}>
       {rows.map((row, index) => {
         const weight = localization.format.weight(row.weightTenths);
         const counts = formatCounts(localization, row);
@@ -62,6 +62,7 @@ export function AmountChart({rows}: {rows: ChartRow[]}) {
 }
 
 const useStyles = createThemedStyles(colors => ({
+  card: {gap: 8, paddingVertical: 12},
   line: {flexDirection: 'row', alignItems: 'center', columnGap: 8},
   wrappingLine: {flexWrap: 'wrap', justifyContent: 'space-between'},
   flexibleText: {flexShrink: 1},

@@ -8,9 +8,12 @@ import {
 } from '../../services/export/totalsText';
 import {useLocalization} from '../../state/contexts';
 import {createThemedStyles} from '../../stylesheets/theme';
+import {textStyles} from '../../stylesheets/typography';
 import {AppText} from '../generic/AppText';
 import {Card} from '../generic/Card';
 import {Pill} from '../generic/Pill';
+
+const MAX_FIGURE_SCALE = 1.25;
 
 export function CollectedCard({totals}: {totals: BagTotals}) {
   const styles = useStyles();
@@ -30,9 +33,17 @@ export function CollectedCard({totals}: {totals: BagTotals}) {
           {t('report.collected')}
         </AppText>
         <View style={styles.figures}>
-          <AppText variant="keyFigure" style={styles.figure}>
+          <AppText
+            variant="keyFigure"
+            maxFontSizeMultiplier={MAX_FIGURE_SCALE}
+            style={styles.figure}>
             {format.weightNumber(collected.weightTenths)}{' '}
-            <AppText variant="header">{t('common.kg')}</AppText>
+            <AppText
+              variant="header"
+              maxFontSizeMultiplier={MAX_FIGURE_SCALE}
+              style={styles.unit}>
+              {t('common.kg')}
+            </AppText>
           </AppText>
           <AppText variant="detail" color="secondaryText" style={styles.figure}>
             {formatCounts(localization, collected)}
@@ -70,6 +81,8 @@ const useStyles = createThemedStyles(colors => ({
     columnGap: 12,
   },
   figure: {flexShrink: 1},
+  // On Android, the line height of nested text applies to the whole line.
+  unit: {lineHeight: textStyles.keyFigure.lineHeight},
   split: {flexDirection: 'row', gap: 3},
   segment: {height: 10, minWidth: 10, borderRadius: 5},
   handedOver: {backgroundColor: colors.success},

@@ -3,6 +3,7 @@ import {View} from 'react-native';
 import type {EventSummary} from '../../models/summary';
 import {useLocalization} from '../../state/contexts';
 import {createThemedStyles} from '../../stylesheets/theme';
+import {textStyles} from '../../stylesheets/typography';
 import {AppText} from '../generic/AppText';
 import {Card} from '../generic/Card';
 import {Icon} from '../generic/Icon';
@@ -42,7 +43,10 @@ export function HazardsCard({
               color={color}
               style={styles.category}>
               {format.integer(count)}{' '}
-              <AppText variant="detail" color={color}>
+              <AppText
+                variant="detail"
+                color={color}
+                style={styles.categoryName}>
                 {t(`hazardCategory.${category}`)}
               </AppText>
             </AppText>
@@ -60,4 +64,5 @@ const useStyles = createThemedStyles(colors => ({
   title: {flexShrink: 1},
   categories: {flexDirection: 'row', flexWrap: 'wrap', columnGap: 12},
   category: {minWidth: '30%', maxWidth: '100%'},
+  categoryName: {lineHeight: textStyles.title.lineHeight},
 }));

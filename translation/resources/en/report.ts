@@ -28,7 +28,6 @@ export const report = {
   bagsLeft_other: '{{count, number}} bags left uncollected',
   openIssues: 'Open issues',
   notFullyCleaned: 'Not fully cleaned',
-  notInspected: 'Not inspected',
   reason: 'Reason',
   resolved: 'Resolved',
   unresolved: 'Not resolved',

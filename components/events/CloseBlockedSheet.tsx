@@ -1,10 +1,19 @@
 import {useNavigation} from '@react-navigation/native';
+import {View} from 'react-native';
 
 import type {CloseBlockers} from '../../models/event';
 import {setBagFilter} from '../../state/bagFilterStore';
 import {useLocalization} from '../../state/contexts';
-import {MenuSheet} from '../generic/MenuSheet';
-import type {EventTabRoutes} from '../routes';
+import {IconTile} from '../generic/IconTile';
+import {getRowPosition, ListRow} from '../generic/ListRow';
+import {Sheet} from '../generic/Sheet';
+import {TAB_ICONS, type TabName} from './tabLabels';
+
+const BLOCKER_TABS = [
+  ['bagCount', 'Bags'],
+  ['hazardCount', 'Hazards'],
+  ['sectionCount', 'Sections'],
+] as const;
 
 interface CloseBlockedSheetProps {
   eventId: string;
@@ -14,42 +23,42 @@ interface CloseBlockedSheetProps {
 
 export function CloseBlockedSheet({
   eventId,
-  blockers: {bagCount, hazardCount, sectionCount},
+  blockers,
   onDismiss,
 }: CloseBlockedSheetProps) {
   const {t} = useLocalization();
   const navigation = useNavigation();
+  const rows = BLOCKER_TABS.filter(([countName]) => blockers[countName] > 0);
 
-  function openTab(screen: keyof EventTabRoutes) {
+  function openTab(screen: TabName) {
+    onDismiss();
+    if (screen === 'Bags') {
+      setBagFilter(eventId, {status: 'waiting'});
+    }
     navigation.navigate('Event', {eventId, screen});
   }
 
   return (
-    <MenuSheet
+    <Sheet
       title={t('events.closeBlocked.title')}
       message={t('events.closeBlocked.message')}
-      items={[
-        bagCount > 0 && {
-          label: t('events.closeBlocked.bags', {count: bagCount}),
-          icon: 'sack',
-          onPress: () => {
-            setBagFilter(eventId, {status: 'waiting'});
-            openTab('Bags');
-          },
-        },
-        hazardCount > 0 && {
-          label: t('events.closeBlocked.hazards', {count: hazardCount}),
-          icon: 'alert-outline',
-          tone: 'warning',
-          onPress: () => openTab('Hazards'),
-        },
-        sectionCount > 0 && {
-          label: t('events.closeBlocked.sections', {count: sectionCount}),
-          icon: 'beach',
-          onPress: () => openTab('Sections'),
-        },
-      ]}
-      onDismiss={onDismiss}
-    />
+      onDismiss={onDismiss}>
+      <View>
+        {rows.map(([countName, tabName], index) => (
+          <ListRow
+            key={countName}
+            title={t(`events.closeBlocked.${countName}`, {
+              count: blockers[countName],
+            })}
+            leading={
+              <IconTile icon={TAB_ICONS[tabName]} tone="warning" size={40} />
+            }
+            hasChevron
+            position={getRowPosition(index, rows.length)}
+            onPress={() => openTab(tabName)}
+          />
+        ))}
+      </View>
+    </Sheet>
   );
 }

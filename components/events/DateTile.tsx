@@ -6,25 +6,15 @@ import {TILE_RADIUS} from '../../stylesheets/metrics';
 import {createThemedStyles} from '../../stylesheets/theme';
 import {AppText} from '../generic/AppText';
 
-/** Leaves the card's width to the event's name at large font sizes. */
-const MAX_FONT_SCALE = 1.3;
-
 export function DateTile({date}: {date: CalendarDate}) {
   const styles = useStyles();
   const {format} = useLocalization();
   return (
     <View style={styles.tile}>
-      <AppText
-        variant="title"
-        color="onPrimary"
-        maxFontSizeMultiplier={MAX_FONT_SCALE}>
+      <AppText variant="title" color="onPrimary">
         {format.integer(Number(date.slice(-2)))}
       </AppText>
-      <AppText
-        variant="small"
-        color="onPrimary"
-        maxFontSizeMultiplier={MAX_FONT_SCALE}
-        style={styles.month}>
+      <AppText variant="small" color="onPrimary" style={styles.month}>
         {format.month(date)}
       </AppText>
     </View>

@@ -9,6 +9,7 @@ import {IconButton} from '../generic/IconButton';
 import {Pill} from '../generic/Pill';
 import {EventStatusPill} from '../generic/StatusPills';
 import {Touchable} from '../generic/Touchable';
+import {useIsNarrow} from '../generic/useIsNarrow';
 import {DateTile} from './DateTile';
 
 interface EventCardProps {
@@ -20,6 +21,7 @@ interface EventCardProps {
 export function EventCard({event, onOpen, onOpenMenu}: EventCardProps) {
   const styles = useStyles();
   const {t, format} = useLocalization();
+  const isNarrow = useIsNarrow();
   const isPlanned = event.status === 'planned';
   const figure = isPlanned
     ? t('count.sections', {count: event.sectionCount})
@@ -43,11 +45,14 @@ export function EventCard({event, onOpen, onOpenMenu}: EventCardProps) {
         onLongPress={onOpenMenu}
         style={styles.card}>
         <View style={styles.top}>
-          <DateTile date={event.date} />
+          {!isNarrow && <DateTile date={event.date} />}
           <View style={styles.names}>
-            <AppText variant="rowTitle" numberOfLines={3}>
-              {event.name}
-            </AppText>
+            {isNarrow && (
+              <AppText variant="detailStrong" color="primary">
+                {format.date(event.date)}
+              </AppText>
+            )}
+            <AppText variant="rowTitle">{event.name}</AppText>
             {event.place ? (
               <AppText variant="detail" color="secondaryText" numberOfLines={2}>
                 {event.place}

@@ -19,6 +19,7 @@ import {
 } from './tabLabels';
 import {useIsKeyboardVisible} from './useIsKeyboardVisible';
 
+const BADGE_SIZE = 20;
 const MAX_BADGE_COUNT = 99;
 
 interface TabProps {
@@ -51,7 +52,7 @@ function Tab({name, isSelected, hasLabel, onPress}: TabProps) {
         {hasBadge && (
           <Badge
             aria-hidden
-            size={20}
+            size={BADGE_SIZE}
             allowFontScaling={false}
             style={styles.badge}>
             {count > MAX_BADGE_COUNT
@@ -64,7 +65,8 @@ function Tab({name, isSelected, hasLabel, onPress}: TabProps) {
         <AppText
           variant="small"
           color={isSelected ? 'onBar' : 'onBarSecondary'}
-          numberOfLines={1}>
+          numberOfLines={1}
+          style={styles.label}>
           {t(`events.tab.${name}`)}
         </AppText>
       )}
@@ -95,7 +97,14 @@ export function EventTabBar({state, navigation, insets}: BottomTabBarProps) {
             name={route.name as TabName}
             isSelected={index === state.index}
             hasLabel={hasLabels}
-            onPress={() => navigation.navigate(route.name)}
+            onPress={() => {
+              navigation.emit({
+                type: 'tabPress',
+                target: route.key,
+                canPreventDefault: true,
+              });
+              navigation.navigate(route.name);
+            }}
           />
         ))}
       </View>
@@ -129,6 +138,7 @@ const useStyles = createThemedStyles(colors => ({
     height: 30,
     borderRadius: 15,
   },
+  label: {paddingHorizontal: 3},
   selected: {backgroundColor: colors.barIndicator},
   badge: {
     position: 'absolute',
@@ -136,6 +146,7 @@ const useStyles = createThemedStyles(colors => ({
     right: 0,
     fontFamily: FONTS.bold,
     fontSize: 12,
+    lineHeight: BADGE_SIZE,
     color: colors.onBarWarning,
     backgroundColor: colors.barWarning,
   },

@@ -11,15 +11,15 @@ const COUNT_KEYS = [
   ['photoCount', 'count.photos'],
 ] as const;
 
-/** Lists the non-zero `counts`: `2 sections, 1 bag`. */
+/** Formats the non-zero `counts`: `['2 sections', '1 bag']`. */
 export function formatRecordCounts(
   t: TFunction,
   counts: Partial<EventRecordCounts>,
-): string {
+): string[] {
   return COUNT_KEYS.flatMap(([countName, key]) => {
     const count = counts[countName];
     return count ? t(key, {count}) : [];
-  }).join(', ');
+  });
 }
 
 /** `counts` are the records that are deleted with their event or section. */
@@ -27,7 +27,9 @@ export function describeDeletion(
   t: TFunction,
   counts: Partial<EventRecordCounts>,
 ): string {
-  const records = formatRecordCounts(t, counts);
+  const records = formatRecordCounts(t, counts)
+    .map(line => `•  ${line}`)
+    .join('\n');
   return records
     ? t('events.deletion.messageWithRecords', {records})
     : t('events.deletion.message');

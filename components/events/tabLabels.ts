@@ -24,7 +24,7 @@ const CHARACTER_WIDTH = 7;
 /** The full name, which the label may shorten. */
 export function getTabTitle(t: TFunction, tabName: TabName): string {
   return tabName === 'Hazards'
-    ? t('events.hazardsTabTitle')
+    ? t('hazards.listTitle')
     : t(`events.tab.${tabName}`);
 }
 

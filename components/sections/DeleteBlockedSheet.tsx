@@ -32,7 +32,7 @@ export function DeleteBlockedSheet({
     <MenuSheet
       title={t('sections.deleteBlocked.title')}
       message={t('sections.deleteBlocked.message', {
-        records: formatRecordCounts(t, itemCounts),
+        records: formatRecordCounts(t, itemCounts).join(', '),
         count: bagCount + hazardCount,
       })}
       items={[

@@ -1,9 +1,9 @@
+import {useEffect, useState} from 'react';
 import type * as z from 'zod';
 
 import {getEditDraftKey, getNewRecordDraftKey} from '../../models/draft';
 import type {Photo} from '../../models/photo';
 import {
-  POLLUTION_LEVELS,
   sectionInputSchema,
   type Section,
   type SectionInput,
@@ -12,7 +12,6 @@ import {useLocalization, useServices} from '../../state/contexts';
 import {showToast} from '../../state/feedbackStore';
 import {useRepositoryQuery} from '../../state/queries';
 import {useRecordForm} from '../../state/useRecordForm';
-import {ChoiceField} from '../forms/ChoiceField';
 import {FormScreen} from '../forms/FormScreen';
 import {TextField} from '../forms/TextField';
 import {Button} from '../generic/Button';
@@ -21,6 +20,7 @@ import {QueryScreen} from '../generic/QueryView';
 import {PhotoField} from '../photos/PhotoField';
 import type {StackProps} from '../routes';
 import {OrderField} from './OrderField';
+import {PollutionField} from './PollutionField';
 
 const NOTE_FIELDS = ['startCondition', 'accessNotes', 'hazardNotes'] as const;
 
@@ -35,6 +35,7 @@ function SectionForm(props: SectionFormProps) {
   const {eventId, sectionId} = route.params;
   const {t} = useLocalization();
   const {generateId} = useServices();
+  const [addedCount, setAddedCount] = useState(0);
   const section = sections.find(({id}) => id === sectionId);
 
   function createValues(sortOrder: number): z.input<typeof sectionInputSchema> {
@@ -66,6 +67,13 @@ function SectionForm(props: SectionFormProps) {
     },
   });
 
+  // An effect, because the reset drops the field's ref until the next render.
+  useEffect(() => {
+    if (addedCount > 0) {
+      form.methods.setFocus('name');
+    }
+  }, [addedCount, form.methods]);
+
   function saveSection(onSaved: (input: SectionInput) => void) {
     form.submitForm({
       save: (repository, input) => repository.saveSection(input),
@@ -77,8 +85,8 @@ function SectionForm(props: SectionFormProps) {
   }
 
   function startNextSection(savedInput: SectionInput) {
-    form.methods.setFocus('name');
     form.resetValues(createValues(savedInput.sortOrder + 1));
+    setAddedCount(addedCount + 1);
   }
 
   return (
@@ -94,7 +102,7 @@ function SectionForm(props: SectionFormProps) {
           />
           {!sectionId && (
             <Button
-              label={t('sections.saveAndNew')}
+              label={t('bags.saveAndNew')}
               onPress={() => saveSection(startNextSection)}
             />
           )}
@@ -113,15 +121,17 @@ function SectionForm(props: SectionFormProps) {
         label={t('sections.order')}
         otherSections={sections.filter(({id}) => id !== sectionId)}
       />
-      <ChoiceField
+      <PollutionField
         control={form.control}
         name="pollutionLevel"
         label={t('sections.pollutionLevel')}
-        choices={POLLUTION_LEVELS.map(level => ({
-          value: level,
-          label: t(`pollutionLevel.${level}`),
-        }))}
-        isOptional
+      />
+      <PhotoField
+        form={form}
+        name="newPhotos"
+        label={t('photos.heading')}
+        kind="before"
+        savedPhotos={savedPhotos}
       />
       {NOTE_FIELDS.map(name => (
         <TextField
@@ -133,13 +143,6 @@ function SectionForm(props: SectionFormProps) {
           kind="multiline"
         />
       ))}
-      <PhotoField
-        form={form}
-        name="newPhotos"
-        label={t('photos.heading')}
-        kind="before"
-        savedPhotos={savedPhotos}
-      />
     </FormScreen>
   );
 }

@@ -4,13 +4,12 @@ import {View} from 'react-native';
 import {useLocalization} from '../../state/contexts';
 import type {ColorName} from '../../stylesheets/colors';
 import {BagListRow} from '../bags/BagListRow';
-import {AppText} from '../generic/AppText';
 import {Button} from '../generic/Button';
-import {Card} from '../generic/Card';
 import {GroupHeading} from '../generic/GroupHeading';
 import {getRowPosition} from '../generic/ListRow';
 import {HazardListRow} from '../hazards/HazardListRow';
 import {useAddItemAction} from '../items/useAddItemAction';
+import {EmptyGroup} from './EmptyGroup';
 import {RECENT_ITEM_COUNT, type SectionDetail} from './useSectionDetail';
 import {useSectionTabLinks} from './useSectionTabLinks';
 
@@ -37,13 +36,7 @@ function ItemGroup({
         {...heading}
         trailing={addAction && <Button variant="text" {...addAction} />}
       />
-      {children.length > 0 ? (
-        children
-      ) : (
-        <Card>
-          <AppText color="secondaryText">{emptyText}</AppText>
-        </Card>
-      )}
+      {children.length > 0 ? children : <EmptyGroup text={emptyText} />}
       {showAllAction && <Button variant="text" {...showAllAction} />}
     </View>
   );
@@ -81,7 +74,7 @@ export function SectionItems({
         ))}
       </ItemGroup>
       <ItemGroup
-        title={t('events.hazardsTabTitle')}
+        title={t('hazards.listTitle')}
         color="warning"
         emptyText={t('sections.noHazards')}
         addAction={addHazardAction}

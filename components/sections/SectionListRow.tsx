@@ -7,6 +7,7 @@ import {AppText} from '../generic/AppText';
 import {IconButton} from '../generic/IconButton';
 import {ListRow, type RowPosition} from '../generic/ListRow';
 import {SectionStatusPill} from '../generic/StatusPills';
+import {useIsNarrow} from '../generic/useIsNarrow';
 import {PollutionMeter} from './PollutionMeter';
 import {SectionThumbnail} from './SectionThumbnail';
 
@@ -22,15 +23,20 @@ export function SectionListRow({
 }: RowProps & {onPress(): void}) {
   const {t, format} = useLocalization();
   const {pollutionLevel, bagCount, weightTenths} = section;
+  // Two wrapping lines, not a `trailing` column, which would squeeze the name.
+  const endStyle = !useIsNarrow() && styles.end;
   return (
     <ListRow
       title={section.name}
-      subtitle={pollutionLevel && <PollutionMeter level={pollutionLevel} />}
-      leading={<SectionThumbnail fileUri={section.coverFileUri} />}
-      trailing={
-        <>
+      badge={
+        <View style={[styles.pill, endStyle]}>
           <SectionStatusPill status={section.status} />
-          <AppText variant="detail" color="secondaryText">
+        </View>
+      }
+      subtitle={
+        <View style={styles.details}>
+          {pollutionLevel && <PollutionMeter level={pollutionLevel} />}
+          <AppText variant="detail" color="secondaryText" style={endStyle}>
             {bagCount === 0
               ? t('sections.noBags')
               : joinDetails(
@@ -38,8 +44,9 @@ export function SectionListRow({
                   format.weight(weightTenths),
                 )}
           </AppText>
-        </>
+        </View>
       }
+      leading={<SectionThumbnail fileUri={section.coverFileUri} />}
       position={position}
       onPress={onPress}
     />
@@ -79,4 +86,9 @@ export function SectionOrderRow({
   );
 }
 
-const styles = StyleSheet.create({arrows: {flexDirection: 'row', gap: 4}});
+const styles = StyleSheet.create({
+  pill: {maxWidth: '100%'},
+  details: {flexDirection: 'row', flexWrap: 'wrap', columnGap: 8},
+  end: {marginLeft: 'auto'},
+  arrows: {flexDirection: 'row', gap: 4},
+});

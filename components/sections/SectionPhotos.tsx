@@ -8,12 +8,14 @@ import {Button} from '../generic/Button';
 import {GroupHeading} from '../generic/GroupHeading';
 import {PhotoGrid} from '../photos/PhotoGrid';
 import {useSectionPhotoCapture} from '../photos/useSectionPhotoCapture';
+import {EmptyGroup} from './EmptyGroup';
 import type {SectionDetail} from './useSectionDetail';
 
 export function SectionPhotos({event, section, photos}: SectionDetail) {
   const {t} = useLocalization();
   const navigation = useNavigation();
   const capture = useSectionPhotoCapture(section.id);
+  const isEditable = isEventEditable(event.status);
 
   function addPhoto() {
     capture.startCapture(canMarkCleaned(section.status) ? 'before' : 'after');
@@ -37,11 +39,14 @@ export function SectionPhotos({event, section, photos}: SectionDetail) {
           />
         }
       />
+      {photos.length === 0 && !isEditable && (
+        <EmptyGroup text={t('sections.noPhotos')} />
+      )}
       <PhotoGrid
         photos={photos}
         isImporting={capture.isImporting}
         onOpenPhoto={({id}) => navigation.navigate('Photo', {photoId: id})}
-        onAddPhoto={isEventEditable(event.status) ? addPhoto : undefined}
+        onAddPhoto={isEditable ? addPhoto : undefined}
       />
       {capture.captureSheet}
     </View>

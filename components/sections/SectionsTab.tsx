@@ -85,9 +85,8 @@ export function SectionsTab({navigation}: TabProps<'Sections'>) {
           title={t('sections.emptyTitle')}
           message={t(
             isEditable ? 'sections.emptyMessage' : 'error.eventClosed',
-          )}>
-          {isEditable && <Button {...addAction} />}
-        </EmptyState>
+          )}
+        />
       );
     }
     return (
@@ -123,7 +122,7 @@ export function SectionsTab({navigation}: TabProps<'Sections'>) {
       hasBottomInset={false}
       floatingButton={
         isEditable &&
-        sectionCount > 0 && (
+        query.data && (
           <Button
             variant="floating"
             {...(isReordering ? doneAction : addAction)}

@@ -2,14 +2,17 @@ import {printToFileAsync} from 'expo-print';
 
 import type {Printer} from '../types';
 import {toFilePath} from './fileUris';
+import {rejectAfterTimeout} from './timeout';
 
 const A4_POINTS = {width: 595, height: 842};
 /** 14 mm. Only iOS reads this option; Android takes the `@page` margin. */
 const MARGIN_POINTS = 40;
+/** expo-print never settles when its web view's process dies. */
+const PRINT_TIMEOUT_MS = 120_000;
 
 export const printer: Printer = {
   async printToPdf(html) {
-    const {uri} = await printToFileAsync({
+    const result = printToFileAsync({
       html,
       ...A4_POINTS,
       margins: {
@@ -21,6 +24,11 @@ export const printer: Printer = {
       // Android would otherwise apply the system's font scale to the document.
       textZoom: 100,
     });
+    const {uri} = await rejectAfterTimeout(
+      result,
+      PRINT_TIMEOUT_MS,
+      'Printing',
+    );
     return toFilePath(uri);
   },
 };

@@ -5,29 +5,16 @@ import SQLite, {
 } from 'react-native-sqlite-storage';
 
 import type {SqlConnection} from '../types';
+import {rejectAfterTimeout} from './timeout';
 
+/** iOS calls neither callback when `sqlite3_open_v2` fails. */
 const OPEN_TIMEOUT_MS = 15_000;
 
-/**
- * Uses the callback API: the promise API resolves after a failed open. The
- * timeout covers iOS, which calls neither callback when `sqlite3_open` fails.
- */
+/** Uses the callback API: the promise API resolves after a failed open. */
 function openDatabase(name: string): Promise<SQLiteDatabase> {
   return new Promise((resolve, reject) => {
-    const timer = setTimeout(
-      () => reject(new Error(`Opening ${name} exceeded ${OPEN_TIMEOUT_MS} ms`)),
-      OPEN_TIMEOUT_MS,
-    );
-    SQLite.openDatabase(
-      {name, location: 'default'},
-      database => {
-        clearTimeout(timer);
-        resolve(database);
-      },
-      error => {
-        clearTimeout(timer);
-        reject(new Error(`Opening ${name} failed: ${error.message}`));
-      },
+    SQLite.openDatabase({name, location: 'default'}, resolve, error =>
+      reject(new Error(`Opening ${name} failed: ${error.message}`)),
     );
   });
 }
@@ -47,7 +34,11 @@ type ExecuteSql = (
 export async function openSqliteConnection(
   name: string,
 ): Promise<SqlConnection> {
-  const database = await openDatabase(name);
+  const database = await rejectAfterTimeout(
+    openDatabase(name),
+    OPEN_TIMEOUT_MS,
+    `Opening ${name}`,
+  );
   const executeSql = database.executeSql.bind(database) as ExecuteSql;
   let isOpen = true;
 

@@ -18,6 +18,7 @@ jest.mock('react-native-permissions', () =>
 );
 
 afterEach(() => {
+  jest.useRealTimers();
   jest.restoreAllMocks();
 });
 
@@ -64,4 +65,14 @@ it('prints on A4 and returns the path of the PDF', async () => {
   expect(printToFileAsync).toHaveBeenCalledWith(
     expect.objectContaining({html: '<p>Report</p>', width: 595, height: 842}),
   );
+});
+
+it('rejects when printing never settles', async () => {
+  jest.useFakeTimers();
+  printToFileAsync.mockReturnValue(new Promise(() => {}));
+
+  const result = createNativeServices().printer.printToPdf('<p>Report</p>');
+  jest.runAllTimers();
+
+  await expect(result).rejects.toThrow('exceeded');
 });

@@ -6,7 +6,8 @@ import {createSqlJsConnection} from '../../dev/standIns/sqlJsConnection';
 // This asm.js build inspects its globals, and fails to link against Jest's.
 const {Database} = runInNewContext(
   `${readFileSync(require.resolve('sql.js-legacy'), 'utf8')}; SQL`,
-  {print: console.log},
+  // The heap cannot grow, and holds every database that a test file leaves open.
+  {print: console.log, Module: {TOTAL_MEMORY: 2 ** 28}},
 );
 
 const TYPED_BINDING_VERBS = ['insert', 'update', 'delete'];

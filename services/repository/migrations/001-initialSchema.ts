@@ -87,7 +87,7 @@ export const INITIAL_SCHEMA = [
   'CREATE INDEX bagsByLabelNumber ON bags (eventId, labelNumber)',
   // These three cover the totals, which then read no table rows.
   `CREATE INDEX bagsByStatus
-    ON bags (eventId, status, wasteType, weightTenths, pieceCount)`,
+    ON bags (eventId, status, wasteType, weightTenths, pieceCount, searchKey)`,
   `CREATE INDEX bagsBySection
     ON bags (eventId, sectionId, status, weightTenths, pieceCount)`,
   `CREATE INDEX bagsByHandover

@@ -1,0 +1,77 @@
+import {createActiveCleanup} from '../support/testRepository';
+
+function toAmount(bagCount, weightTenths, pieceCount) {
+  return {bagCount, weightTenths, pieceCount};
+}
+
+async function createReport() {
+  const {repository, event, section, addBag, addHazard, ...setup} =
+    await createActiveCleanup();
+  const pier = await setup.addSection(event.id, {name: 'Pier'});
+  await setup.addSection(event.id, {name: 'Dunes'});
+  const handed = await addBag(section, {weightTenths: 35, pieceCount: 10});
+  await addBag(pier, {wasteType: 'metal', weightTenths: 40, pieceCount: null});
+  await addBag(pier, {weightTenths: null, pieceCount: 7});
+  const left = await addBag(pier, {wasteType: 'wood', weightTenths: 500});
+  const sharps = await addHazard(section, {category: 'sharps', count: 2});
+  await addHazard(pier, {category: 'sharps', count: 3});
+  await addHazard(pier, {category: 'battery', count: 4});
+  await setup.addHandover(event.id, {bagIds: [handed.id]});
+  await setup.addHandover(event.id, {hazardIds: [sharps.id]});
+  await setup.markLeft(event.id, {bagIds: [left.id]});
+  return repository.getEventReport(event.id);
+}
+
+test('splits the totals by status and keeps left bags apart', async () => {
+  const {summary} = await createReport();
+  expect(summary.totals).toEqual({
+    collected: toAmount(3, 75, 17),
+    handedOver: toAmount(1, 35, 10),
+    waiting: toAmount(2, 40, 7),
+    left: toAmount(1, 500, 40),
+    unweighedCount: 1,
+    unmeasuredCount: 2,
+  });
+});
+
+test('totals collected bags by waste type, heaviest first', async () => {
+  const {summary} = await createReport();
+  expect(summary.wasteTypes).toEqual([
+    {wasteType: 'metal', ...toAmount(1, 40, 0)},
+    {wasteType: 'plastic', ...toAmount(2, 35, 17)},
+  ]);
+});
+
+test('totals collected bags for every section, in order', async () => {
+  const {summary} = await createReport();
+  expect(summary.sections).toMatchObject([
+    {name: 'North cove', ...toAmount(1, 35, 10)},
+    {name: 'Pier', ...toAmount(2, 40, 7)},
+    {name: 'Dunes', ...toAmount(0, 0, 0)},
+  ]);
+});
+
+test('sums dangerous items by category, largest first', async () => {
+  const {summary} = await createReport();
+  expect(summary.hazardCategories).toEqual([
+    {category: 'sharps', count: 5},
+    {category: 'battery', count: 4},
+  ]);
+});
+
+test('lists the handovers of a report oldest first', async () => {
+  const {handovers} = await createReport();
+  expect(handovers).toMatchObject([
+    {sequenceNumber: 1, bagCount: 1, hazardPieceCount: 0},
+    {sequenceNumber: 2, bagCount: 0, hazardPieceCount: 2},
+  ]);
+});
+
+test('sums ten bags of 0.1 kg to exactly 1.0 kg', async () => {
+  const {repository, event, section, addBag} = await createActiveCleanup();
+  for (let index = 0; index < 10; index += 1) {
+    await addBag(section, {weightTenths: 1});
+  }
+  const {totals} = await repository.getEventOverview(event.id);
+  expect(totals.collected.weightTenths).toBe(10);
+});

@@ -1,0 +1,137 @@
+// A second statement of the rules, on plain objects. It shares no code with the
+// repository, so that one mistake cannot be in both.
+
+export function createModel(eventId) {
+  return {eventId, status: 'planned', sections: [], items: [], handoverIds: []};
+}
+
+export function listSpots(sections) {
+  return sections
+    .flatMap(section => section.inspections)
+    .flatMap(inspection => inspection.spots);
+}
+
+export function isUnmeasuredBag(item) {
+  return (
+    item.type === 'bag' &&
+    (item.weightTenths === null || item.pieceCount === null)
+  );
+}
+
+export function listModelIssues({items, sections}) {
+  return [
+    ...items
+      .filter(item => item.secured === false || item.isUnsecuredResolved)
+      .map(item => ({
+        kind: 'unsecured_hazard',
+        record: item,
+        isOpen: !item.isUnsecuredResolved,
+      })),
+    ...items
+      .filter(item => item.state === 'left')
+      .map(item => ({
+        kind: `left_${item.type}`,
+        record: item,
+        isOpen: !item.isLeftResolved,
+      })),
+    ...listSpots(sections).map(spot => ({
+      kind: 'spot',
+      record: spot,
+      isOpen: !spot.isResolved,
+    })),
+  ];
+}
+
+export function countCloseBlockers({items, sections}) {
+  const waitingItems = items.filter(item => item.state === 'waiting');
+  return {
+    bagCount: waitingItems.filter(item => item.type === 'bag').length,
+    hazardCount: waitingItems.filter(item => item.type === 'hazard').length,
+    sectionCount: sections.filter(({inspections}) => !inspections.length)
+      .length,
+  };
+}
+
+function getItemStatus(item) {
+  if (item.state !== 'waiting') {
+    return item.state === 'left' ? 'left_uncollected' : 'handed_over';
+  }
+  if (item.type === 'hazard') {
+    return 'recorded';
+  }
+  return isUnmeasuredBag(item) ? 'open' : 'filled';
+}
+
+function getSectionStatus({inspections, progress}) {
+  const result = inspections.at(-1)?.result;
+  return result === 'clean' ? 'inspected_clean' : (result ?? progress);
+}
+
+function sumField(records, field) {
+  return records.reduce((sum, record) => sum + (record[field] ?? 0), 0);
+}
+
+function sumBags(bags) {
+  return {
+    bagCount: bags.length,
+    weightTenths: sumField(bags, 'weightTenths'),
+    pieceCount: sumField(bags, 'pieceCount'),
+  };
+}
+
+function summarizeGroups(records, field, summarize) {
+  return Object.fromEntries(
+    records.map(({[field]: key}) => [
+      key,
+      summarize(records.filter(record => record[field] === key)),
+    ]),
+  );
+}
+
+export function calculateExpectedState(model) {
+  const bags = model.items.filter(item => item.type === 'bag');
+  const hazards = model.items.filter(item => item.type === 'hazard');
+  const collectedBags = bags.filter(bag => bag.state !== 'left');
+  const sumState = state => sumBags(bags.filter(bag => bag.state === state));
+  const openIssues = listModelIssues(model).filter(issue => issue.isOpen);
+  return {
+    status: model.status,
+    totals: {
+      collected: sumBags(collectedBags),
+      handedOver: sumState('handed'),
+      waiting: sumState('waiting'),
+      left: sumState('left'),
+      unweighedCount: bags.filter(bag => bag.weightTenths === null).length,
+      unmeasuredCount: bags.filter(isUnmeasuredBag).length,
+    },
+    listedWeightTenths: sumField(collectedBags, 'weightTenths'),
+    wasteTypes: summarizeGroups(collectedBags, 'wasteType', sumBags),
+    hazardCategories: summarizeGroups(hazards, 'category', group =>
+      sumField(group, 'count'),
+    ),
+    sections: model.sections.map((section, index) => ({
+      id: section.id,
+      sortOrder: index + 1,
+      status: getSectionStatus(section),
+      amount: sumBags(
+        collectedBags.filter(bag => bag.sectionId === section.id),
+      ),
+      isIncompletelyCleaned:
+        section.inspections.at(-1)?.result === 'needs_recleaning' ||
+        listSpots([section]).some(spot => !spot.isResolved),
+    })),
+    itemStatuses: Object.fromEntries(
+      model.items.map(item => [item.id, getItemStatus(item)]),
+    ),
+    handovers: model.handoverIds.map(id => ({
+      id,
+      amount: sumBags(bags.filter(bag => bag.handoverId === id)),
+    })),
+    openIssues: openIssues
+      .map(({kind, record}) => `${kind} ${record.id}`)
+      .sort(),
+    openIssueCount: openIssues.length,
+    listedIssueCount: openIssues.length,
+    closeBlockers: countCloseBlockers(model),
+  };
+}

@@ -1,0 +1,96 @@
+import {buildInspection, buildSection, buildSpot} from '../../support/builders';
+import {pickElement, removeElement} from './operationSupport';
+import {listSpots} from './referenceModel';
+
+/** Defines an operation on one section, which a closed event always rejects. */
+function defineSectionOperation(createOperation) {
+  return (model, choices) => {
+    const section = pickElement(model.sections, choices.index);
+    const operation = section && createOperation(section, model, choices);
+    if (operation) {
+      operation.violations.eventClosed = model.status === 'closed';
+    }
+    return operation;
+  };
+}
+
+function hasItems(model, section) {
+  return model.items.some(item => item.sectionId === section.id);
+}
+
+export const SECTION_OPERATIONS = {
+  addSection(model, {index}) {
+    const section = buildSection(model.eventId, {sortOrder: (index % 4) + 1});
+    return {
+      violations: {eventClosed: model.status === 'closed'},
+      run: repository => repository.saveSection(section),
+      apply: () =>
+        model.sections.splice(section.sortOrder - 1, 0, {
+          ...section,
+          progress: 'not_started',
+          inspections: [],
+        }),
+    };
+  },
+  moveSection: defineSectionOperation((section, model, {otherIndex}) => ({
+    violations: {},
+    run: repository => repository.moveSection(section.id, (otherIndex % 4) + 1),
+    apply() {
+      removeElement(model.sections, section);
+      model.sections.splice(otherIndex % 4, 0, section);
+    },
+  })),
+  deleteSection: defineSectionOperation((section, model) => ({
+    violations: {sectionNotEmpty: hasItems(model, section)},
+    run: repository => repository.deleteSection(section.id),
+    apply: () => removeElement(model.sections, section),
+  })),
+  markCleaned: defineSectionOperation(section => ({
+    violations: {invalidStatusChange: section.progress === 'cleaned'},
+    run: repository => repository.markSectionCleaned(section.id),
+    apply: () => Object.assign(section, {progress: 'cleaned'}),
+  })),
+  unmarkCleaned: defineSectionOperation((section, model) => ({
+    violations: {
+      invalidStatusChange: section.progress !== 'cleaned',
+      sectionHasInspection: section.inspections.length > 0,
+    },
+    run: repository => repository.unmarkSectionCleaned(section.id),
+    apply() {
+      section.progress = hasItems(model, section) ? 'cleaning' : 'not_started';
+    },
+  })),
+  inspect: defineSectionOperation((section, _model, {otherIndex, flag}) => {
+    const resolvedSpots = listSpots([section]).slice(0, otherIndex % 2);
+    const inspection = buildInspection(section.id, {
+      result: flag ? 'needs_recleaning' : 'clean',
+      spots: Array.from({length: otherIndex % 3}, () => buildSpot()),
+      resolvedSpotIds: resolvedSpots.map(spot => spot.id),
+    });
+    return {
+      violations: {
+        invalidInput: !flag && inspection.spots.length > 0,
+        sectionNotCleaned:
+          section.progress !== 'cleaned' ||
+          section.inspections.at(-1)?.result === 'clean',
+      },
+      run: repository => repository.saveInspection(inspection),
+      apply() {
+        resolvedSpots.forEach(spot => Object.assign(spot, {isResolved: true}));
+        section.inspections.push(inspection);
+      },
+    };
+  }),
+  deleteInspection: defineSectionOperation((section, _model, {otherIndex}) => {
+    const inspection = pickElement(section.inspections, otherIndex);
+    return (
+      inspection && {
+        violations: {
+          inspectionNotLatest: inspection !== section.inspections.at(-1),
+        },
+        run: repository => repository.deleteInspection(inspection.id),
+        apply: () => section.inspections.pop(),
+      }
+    );
+  }),
+};

@@ -1,0 +1,55 @@
+import {bagFormSchema} from '../../models/bag';
+import {LANGUAGES} from '../../models/settings';
+import {createFormatters} from '../../translation/formatters';
+
+function createFormat(languageTag, uses24HourClock = true) {
+  return createFormatters({language: 'en', languageTag, uses24HourClock});
+}
+
+test('formats a weight with one decimal place in the locale', () => {
+  expect(createFormat('en-GB').weight(10)).toBe('1.0\u00a0kg');
+  expect(createFormat('de').weight(12_345)).toBe('1.234,5\u00a0kg');
+});
+
+test.each([...LANGUAGES, 'de-CH', 'fr-CA'])(
+  'a form reads back the measurements as %s shows them',
+  languageTag => {
+    const format = createFormat(languageTag);
+    const {weightTenths, pieceCount} = bagFormSchema.shape;
+    expect(weightTenths.parse(format.weightNumber(35))).toBe(35);
+    expect(pieceCount.parse(format.integer(10_000))).toBe(10_000);
+  },
+);
+
+describe.each(['America/Los_Angeles', 'Australia/Sydney'])(
+  'on a device in %s',
+  timeZone => {
+    // A running Jest process cannot change its time zone.
+    beforeEach(() => {
+      const {DateTimeFormat} = Intl;
+      jest
+        .spyOn(Intl, 'DateTimeFormat')
+        .mockImplementation(
+          (tag, options) => new DateTimeFormat(tag, {timeZone, ...options}),
+        );
+    });
+    afterEach(() => jest.restoreAllMocks());
+
+    test('shows a calendar date unchanged', () => {
+      expect(createFormat('en-GB').date('2026-02-14')).toBe('14 Feb 2026');
+    });
+
+    test('shows a time as it was recorded', () => {
+      const format = createFormat('en-GB');
+      expect(format.dateTime('2026-04-18T17:21:00.000+10:00')).toBe(
+        '18 Apr 2026, 17:21',
+      );
+    });
+  },
+);
+
+test("follows the device's 12-hour or 24-hour clock", () => {
+  const timestamp = '2026-04-18T00:05:00.000+02:00';
+  expect(createFormat('en-US', true).time(timestamp)).toBe('00:05');
+  expect(createFormat('en-US', false).time(timestamp)).toMatch(/^12:05\sAM$/);
+});

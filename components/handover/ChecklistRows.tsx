@@ -65,7 +65,11 @@ function HazardCheckbox({
     <ListRow
       {...rowProps}
       title={getHazardTitle(t, hazard)}
-      subtitle={joinDetails(hazard.sectionName, hazard.description)}
+      subtitle={
+        <AppText variant="detail" color="secondaryText" numberOfLines={2}>
+          {joinDetails(hazard.sectionName, hazard.description)}
+        </AppText>
+      }
       trailing={
         (isLeft || !hazard.secured) && (
           <>

@@ -1,15 +1,13 @@
 import {useNavigation} from '@react-navigation/native';
 import {useState} from 'react';
 import {useWatch} from 'react-hook-form';
-import {Keyboard} from 'react-native';
 
 import type {Bag} from '../../models/bag';
 import {useLocalization} from '../../state/contexts';
 import {showDialog, showToast} from '../../state/feedbackStore';
 import {FieldError} from '../forms/FieldError';
 import {SaveError} from '../forms/SaveError';
-import {Button} from '../generic/Button';
-import {ButtonRow} from '../generic/ButtonRow';
+import {HandoverButtons} from './HandoverButtons';
 import {describeAmount} from './itemAmounts';
 import {LeftItemsSheet} from './LeftItemsSheet';
 import type {ChecklistSelection} from './useChecklistSelection';
@@ -71,7 +69,6 @@ export function HandoverActions({
       save: (repository, input) =>
         repository.confirmHandover({...input, ...selection.itemIds}),
       onSaved: ({id: handoverId, recipientName}) => {
-        Keyboard.dismiss();
         form.clearForm();
         showToast({
           message: t('handover.confirmed', {name: recipientName}),
@@ -109,18 +106,11 @@ export function HandoverActions({
       <FieldError
         message={hasSelectionError ? t('error.noItemsSelected') : null}
       />
-      <ButtonRow>
-        <Button
-          variant="secondary"
-          label={t('handover.markLeft')}
-          onPress={openLeftSheet}
-        />
-        <Button
-          label={t('handover.confirm')}
-          detail={describeAmount(localization, selection.amount)}
-          onPress={confirmHandover}
-        />
-      </ButtonRow>
+      <HandoverButtons
+        selectionText={describeAmount(localization, selection.amount)}
+        onMarkLeft={openLeftSheet}
+        onConfirm={confirmHandover}
+      />
       {isLeftSheetOpen && (
         <LeftItemsSheet
           eventId={eventId}

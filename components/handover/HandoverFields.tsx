@@ -7,14 +7,12 @@ import {getCalendarDate} from '../../models/time';
 import {useLocalization, useServices} from '../../state/contexts';
 import {SCREEN_MARGIN} from '../../stylesheets/metrics';
 import {FieldError} from '../forms/FieldError';
-import {FieldRow} from '../forms/FieldRow';
 import {PickerBox} from '../forms/PickerBox';
-import {TextField} from '../forms/TextField';
 import {useField} from '../forms/useField';
 import {AppText} from '../generic/AppText';
 import {Chip} from '../generic/Chip';
-import {useIsNarrow} from '../generic/useIsNarrow';
 import {RecentRecipients} from './RecentRecipients';
+import {RecipientFields} from './RecipientFields';
 import {TimeAndNotesSheet} from './TimeAndNotesSheet';
 import type {
   HandoverForm,
@@ -30,9 +28,8 @@ interface HandoverFieldsProps {
 export function HandoverFields({form, recipients}: HandoverFieldsProps) {
   const {t, format} = useLocalization();
   const {clock} = useServices();
-  const isNarrow = useIsNarrow();
   const [isSheetOpen, setIsSheetOpen] = useState(false);
-  const {control, setFocus} = form.methods;
+  const {control} = form;
   const handedAt = useWatch({control, name: 'handedAt'});
   const notes = useField<HandoverFormValues, HandoverFormOutput, string | null>(
     {control, name: 'notes'},
@@ -43,49 +40,16 @@ export function HandoverFields({form, recipients}: HandoverFieldsProps) {
     setIsSheetOpen(true);
   }
 
-  const nameField = (
-    <TextField
-      control={control}
-      name="recipientName"
-      label={t('handover.recipient')}
-      autoCapitalize="words"
-      autoCorrect={false}
-      onNext={() => setFocus('recipientRole')}
-    />
-  );
-  const roleField = (
-    <TextField
-      control={control}
-      name="recipientRole"
-      label={t('handover.role')}
-    />
-  );
-  const timeField = (
-    <PickerBox
-      label={t('common.time')}
-      value={handedAt ? format.time(handedAt) : t('common.now')}
-      icon={null}
-      onPress={openSheet}
-    />
-  );
-
   return (
     <View style={styles.fields}>
-      {isNarrow ? (
-        <>
-          {nameField}
-          <FieldRow weights={[2, 1]}>
-            {roleField}
-            {timeField}
-          </FieldRow>
-        </>
-      ) : (
-        <FieldRow weights={[9, 5, 5]}>
-          {nameField}
-          {roleField}
-          {timeField}
-        </FieldRow>
-      )}
+      <RecipientFields form={form}>
+        <PickerBox
+          label={t('common.time')}
+          value={handedAt ? format.time(handedAt) : t('common.now')}
+          icon={null}
+          onPress={openSheet}
+        />
+      </RecipientFields>
       {handedAt && getCalendarDate(handedAt) !== today ? (
         <AppText variant="detail" color="secondaryText">
           {t('handover.recordedFor', {dateTime: format.dateTime(handedAt)})}

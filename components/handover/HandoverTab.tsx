@@ -1,3 +1,5 @@
+import {useWatch} from 'react-hook-form';
+
 import {canHandOver} from '../../models/event';
 import type {HandoverChecklist} from '../../models/handover';
 import type {Repository} from '../../services/repository/types';
@@ -38,6 +40,7 @@ export function HandoverTab() {
   const hasItems = checklist.bags.length + checklist.hazards.length > 0;
   const form = useHandoverForm(event);
   const selection = useChecklistSelection(form, checklist);
+  const handoverId = useWatch({control: form.control, name: 'id'});
 
   const notice = isEditable ? (
     <Notice
@@ -67,6 +70,8 @@ export function HandoverTab() {
         {({handovers, sections, recipients}) =>
           hasItems || handovers.length > 0 ? (
             <HandoverList
+              // A cleared or refilled form starts at the top of the list.
+              key={handoverId}
               header={
                 hasItems ? (
                   <HandoverFields form={form} recipients={recipients} />

@@ -6,7 +6,7 @@ import {joinDetails} from '../../translation/recordText';
 import {AppText} from '../generic/AppText';
 import {IconTile} from '../generic/IconTile';
 import {ListRow, type RowPosition} from '../generic/ListRow';
-import {describeAmount} from './itemAmounts';
+import {describeAmountParts} from './itemAmounts';
 
 interface PastHandoverRowProps {
   handover: HandoverRow;
@@ -17,14 +17,18 @@ export function PastHandoverRow({handover, position}: PastHandoverRowProps) {
   const localization = useLocalization();
   const navigation = useNavigation();
   const {id: handoverId, eventId, recipientRole, handedAt} = handover;
+  const [bagText, hazardText] = describeAmountParts(localization, handover);
   return (
     <ListRow
       title={handover.recipientName}
       subtitle={
         <>
-          <AppText variant="detail">
-            {describeAmount(localization, handover)}
-          </AppText>
+          {bagText !== '' && <AppText variant="detail">{bagText}</AppText>}
+          {hazardText !== '' && (
+            <AppText variant="detail" color="warning">
+              {hazardText}
+            </AppText>
+          )}
           <AppText variant="detail" color="secondaryText" numberOfLines={3}>
             {joinDetails(localization.format.dateTime(handedAt), recipientRole)}
           </AppText>

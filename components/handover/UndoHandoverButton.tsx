@@ -21,7 +21,7 @@ export function UndoHandoverButton({handover}: {handover: HandoverRow}) {
     const isConfirmed = await confirmAction({
       title: t('handover.undoTitle', {name: handover.recipientName}),
       message: t('handover.undoMessage', {
-        items: describeAmount(localization, handover),
+        items: describeAmount(localization, handover, ', '),
       }),
       confirmLabel: t('handover.undo'),
       isDestructive: true,
@@ -43,7 +43,9 @@ export function UndoHandoverButton({handover}: {handover: HandoverRow}) {
   return (
     <Button
       variant="secondary"
-      label={t('handover.undo')}
+      icon="undo"
+      label={t('common.undo')}
+      accessibilityLabel={t('handover.undo')}
       onPress={undoHandover}
     />
   );

@@ -15,14 +15,26 @@ export function sumItems({bags, hazards}: HandoverChecklist): ItemAmount {
   };
 }
 
-/** `2 bags · 16.5 kg · 3 dangerous items`, without the parts that are zero. */
-export function describeAmount(
+/** `2 bags · 16.5 kg` and `3 dangerous items`; each is empty if it is zero. */
+export function describeAmountParts(
   {t, format}: Localization,
   {bagCount, weightTenths, hazardPieceCount}: ItemAmount,
+): [bagText: string, hazardText: string] {
+  return [
+    joinDetails(
+      bagCount > 0 && t('count.bags', {count: bagCount}),
+      weightTenths > 0 && format.weight(weightTenths),
+    ),
+    hazardPieceCount > 0 ? t('count.hazards', {count: hazardPieceCount}) : '',
+  ];
+}
+
+export function describeAmount(
+  localization: Localization,
+  amount: ItemAmount,
+  separator = '\n',
 ): string {
-  return joinDetails(
-    bagCount > 0 && t('count.bags', {count: bagCount}),
-    weightTenths > 0 && format.weight(weightTenths),
-    hazardPieceCount > 0 && t('count.hazards', {count: hazardPieceCount}),
-  );
+  return describeAmountParts(localization, amount)
+    .filter(Boolean)
+    .join(separator);
 }

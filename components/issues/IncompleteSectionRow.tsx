@@ -2,7 +2,8 @@ import {useNavigation} from '@react-navigation/native';
 
 import type {SectionRow} from '../../models/section';
 import {getCalendarDate, type Timestamp} from '../../models/time';
-import {useLocalization, useServices} from '../../state/contexts';
+import {useLocalization} from '../../state/contexts';
+import {useEventOverview} from '../../state/currentEvent';
 import {joinDetails} from '../../translation/recordText';
 import {ListRow, type RowPosition} from '../generic/ListRow';
 import {SectionThumbnail} from '../sections/SectionThumbnail';
@@ -17,7 +18,7 @@ export function IncompleteSectionRow({
   position,
 }: IncompleteSectionRowProps) {
   const {t, format} = useLocalization();
-  const {clock} = useServices();
+  const {event} = useEventOverview();
   const navigation = useNavigation();
   const {
     id: sectionId,
@@ -28,7 +29,7 @@ export function IncompleteSectionRow({
 
   function describeInspection(inspectedAt: Timestamp): string {
     const date = getCalendarDate(inspectedAt);
-    return date === getCalendarDate(clock.getTimestamp())
+    return date === event.date
       ? t('issues.inspectedAtTime', {time: format.time(inspectedAt)})
       : t('issues.inspectedOnDate', {date: format.date(date)});
   }

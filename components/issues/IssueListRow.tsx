@@ -19,10 +19,18 @@ export function IssueListRow({issue, position}: IssueListRowProps) {
   const {t} = useLocalization();
   const navigation = useNavigation();
   const {eventId, kind, recordId} = issue;
+  const reason =
+    kind === 'unsecured_hazard' && issue.resolvedAt !== null
+      ? t('issues.wasNotSecured')
+      : getIssueReason(t, issue);
   return (
     <ListRow
       title={getIssueTitle(t, issue)}
-      subtitle={joinDetails(getIssueReason(t, issue), issue.sectionName)}
+      subtitle={
+        kind === 'unsecured_hazard'
+          ? joinDetails(reason, issue.sectionName)
+          : reason
+      }
       leading={<IssueTile issue={issue} />}
       hasChevron
       position={position}

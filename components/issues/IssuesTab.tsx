@@ -6,7 +6,11 @@ import {isIncompletelyCleaned, type SectionRow} from '../../models/section';
 import {useLocalization} from '../../state/contexts';
 import {useEventOverview} from '../../state/currentEvent';
 import {useRepositoryQuery} from '../../state/queries';
-import {SCREEN_MARGIN, TOUCH_TARGET_SIZE} from '../../stylesheets/metrics';
+import {
+  SCREEN_MARGIN,
+  TILE_RADIUS,
+  TOUCH_TARGET_SIZE,
+} from '../../stylesheets/metrics';
 import {AppText} from '../generic/AppText';
 import {EmptyState} from '../generic/EmptyState';
 import {
@@ -57,6 +61,7 @@ function IssueList({sections, issues}: IssueListProps) {
               tone="success"
               icon="check-circle"
               title={t('issues.allClearTitle')}
+              message={t('issues.allClearMessage')}
             />
           </View>
         );
@@ -141,6 +146,8 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     justifyContent: 'space-between',
     minHeight: TOUCH_TARGET_SIZE,
+    marginVertical: 4,
     paddingHorizontal: 2,
+    borderRadius: TILE_RADIUS,
   },
 });

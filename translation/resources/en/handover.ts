@@ -31,7 +31,7 @@ export const handover = {
   markLeft: 'Mark as left uncollected',
   leftTitle: 'Why is this staying behind?',
   leftReason: 'Reason',
-  leftReasonPlaceholder: 'Too heavy to carry over the rocks',
+  leftReasonPlaceholder: 'For example: too heavy to carry',
   markedLeft: 'Marked as left uncollected',
   plannedTitle: 'Not started yet',
   plannedMessage:
@@ -49,7 +49,7 @@ export const handover = {
   undo: 'Undo handover',
   undoTitle: 'Undo the handover to {{name}}?',
   undoMessage:
-    'Its items will count as waiting again: {{items}}. The handover form will be refilled with this recipient and these items.',
+    'Its items will count as waiting again ({{items}}). The handover form will be refilled with this recipient and these items.',
   undone: 'Handover undone',
   undoLaterFirst: 'To undo this one, undo the later ones first.',
 };

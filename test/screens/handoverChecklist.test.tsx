@@ -1,0 +1,150 @@
+import {screen} from '@testing-library/react-native';
+
+import {
+  enterText,
+  getControl,
+  getInput,
+  launchAtEvent,
+  openTab,
+  press,
+} from '../support/app';
+import {
+  createActiveCleanup,
+  createTestRepository,
+} from '../support/testRepository';
+
+describe('selection', () => {
+  test('Select all ready skips open bags, left bags and dangerous items', async () => {
+    const {services, event, section, addBag, addHazard, markLeft} =
+      await createActiveCleanup();
+    await addBag(section);
+    await addBag(section, {weightTenths: null});
+    await markLeft(event.id, {bagIds: [(await addBag(section)).id]});
+    await addHazard(section);
+    await launchAtEvent(services, 'Handover');
+
+    await press('Select all ready');
+
+    expect(screen.getByRole('checkbox', {checked: true})).toHaveTextContent(
+      /B-001/,
+    );
+  });
+
+  test('shows the running count and weight on Confirm handover', async () => {
+    const {services, section, addBag, addHazard} = await createActiveCleanup();
+    await addBag(section, {weightTenths: 35});
+    await addBag(section, {weightTenths: 40});
+    await addHazard(section, {count: 2});
+    await launchAtEvent(services, 'Handover');
+
+    await press('B-001');
+    await press('B-002');
+    await press('Sharps × 2');
+
+    expect(
+      getControl('Confirm handover, 2 bags · 7.5 kg 2 dangerous items'),
+    ).toBeOnTheScreen();
+  });
+
+  test('selects the ready bags of one section', async () => {
+    const {services, event, section, addBag, addSection} =
+      await createActiveCleanup();
+    const pier = await addSection(event.id, {name: 'Pier'});
+    await addBag(section);
+    await addBag(pier, {weightTenths: 20});
+    await addBag(pier, {pieceCount: null});
+    await launchAtEvent(services, 'Handover');
+
+    await press('By section');
+    await press('Pier');
+    await press(/^Done/);
+
+    expect(getControl('Confirm handover, 1 bag · 2.0 kg')).toBeOnTheScreen();
+  });
+
+  test('Clear selection unticks every item', async () => {
+    const {services, section, addBag, addHazard} = await createActiveCleanup();
+    await addBag(section);
+    await addHazard(section);
+    await launchAtEvent(services, 'Handover');
+    await press('Sharps × 2');
+    await press('Select all ready');
+
+    await press('Clear selection');
+
+    expect(screen.queryByRole('checkbox', {checked: true})).toBeNull();
+  });
+
+  test('names the missing measurement of an open bag', async () => {
+    const {services, section, addBag} = await createActiveCleanup();
+    await addBag(section, {weightTenths: null});
+    await addBag(section, {pieceCount: null});
+
+    await launchAtEvent(services, 'Handover');
+
+    expect(getControl('B-001')).toHaveTextContent(/Needs weighing/);
+    expect(getControl('B-002')).toHaveTextContent(/Needs counting/);
+  });
+
+  test('keeps the selection while another tab is shown', async () => {
+    const {services, section, addBag} = await createActiveCleanup();
+    await addBag(section);
+    await launchAtEvent(services, 'Handover');
+    await press('B-001');
+
+    await openTab('Issues');
+    await openTab('Handover');
+
+    expect(getControl('B-001')).toBeChecked();
+  });
+});
+
+test('keeps the focused input mounted while typing and ticking', async () => {
+  const {services, section, addBag} = await createActiveCleanup();
+  await addBag(section);
+  await launchAtEvent(services, 'Handover');
+  const input = getInput('Recipient');
+
+  await enterText('Recipient', 'The harbour office at the north quay');
+  await press('B-001');
+
+  expect(input).toBeOnTheScreen();
+});
+
+describe('without a checklist', () => {
+  test('offers to start a planned event', async () => {
+    const {services, addEvent} = await createTestRepository();
+    await addEvent();
+    await launchAtEvent(services, 'Handover');
+
+    await press('Start cleaning first');
+    await press('Start cleaning');
+
+    expect(screen.getByText('Nothing to hand over yet')).toBeOnTheScreen();
+  });
+
+  test('says when everything is handed over', async () => {
+    const {services, event, section, addBag, addHandover} =
+      await createActiveCleanup();
+    await addHandover(event.id, {bagIds: [(await addBag(section)).id]});
+
+    await launchAtEvent(services, 'Handover');
+
+    expect(screen.getByText('Everything is handed over')).toBeOnTheScreen();
+    expect(screen.queryByText('Confirm handover')).toBeNull();
+  });
+
+  test('lists only the past handovers of a closed event', async () => {
+    const cleanup = await createActiveCleanup();
+    const {event, section, addBag} = cleanup;
+    await cleanup.addHandover(event.id, {bagIds: [(await addBag(section)).id]});
+    await cleanup.markLeft(event.id, {bagIds: [(await addBag(section)).id]});
+    await cleanup.closeEvent(event.id);
+
+    await launchAtEvent(cleanup.services, 'Handover');
+
+    expect(screen.getByText('This cleanup is closed')).toBeOnTheScreen();
+    expect(getControl('Municipal crew')).toBeOnTheScreen();
+    expect(screen.queryByRole('checkbox')).toBeNull();
+  });
+});

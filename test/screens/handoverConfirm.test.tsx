@@ -1,0 +1,250 @@
+import {fireEvent, screen} from '@testing-library/react-native';
+
+import {
+  advanceTime,
+  enterText,
+  flushUpdates,
+  getControl,
+  getInput,
+  killApp,
+  launchApp,
+  launchAtEvent,
+  openTab,
+  press,
+} from '../support/app';
+import {
+  createActiveCleanup,
+  createTestRepository,
+  type TestRepository,
+} from '../support/testRepository';
+
+const CONFIRM = /^Confirm handover/;
+
+async function readHandovers({services}: TestRepository, eventId: string) {
+  const {repository} = await createTestRepository(services);
+  return repository.listHandovers(eventId);
+}
+
+/** Opens the tab with B-001 ticked, B-002 unticked and a recipient typed. */
+async function fillHandoverForm() {
+  const cleanup = await createActiveCleanup();
+  await cleanup.addBag(cleanup.section);
+  await cleanup.addBag(cleanup.section);
+  await launchAtEvent(cleanup.services, 'Handover');
+  await press('B-001');
+  await enterText('Recipient', 'Harbour office');
+  return cleanup;
+}
+
+describe('with 140 ready bags', () => {
+  async function launchWithManyBags() {
+    const cleanup = await createActiveCleanup();
+    const {event, section, addBag} = cleanup;
+    await cleanup.addHandover(event.id, {
+      bagIds: [(await addBag(section)).id],
+      recipientRole: 'Waste services',
+    });
+    for (let index = 0; index < 140; index += 1) {
+      await addBag(section);
+    }
+    await launchAtEvent(cleanup.services, 'Handover');
+    return cleanup;
+  }
+
+  test('hands them over in at most 4 presses', async () => {
+    const cleanup = await launchWithManyBags();
+    const pressSpy = jest.spyOn(fireEvent, 'press');
+
+    await press('Select all ready');
+    await press('Municipal crew · Waste services');
+    await press('Confirm handover, 140 bags · 490.0 kg');
+
+    expect(pressSpy.mock.calls.length).toBeLessThanOrEqual(4);
+    pressSpy.mockRestore();
+    expect((await readHandovers(cleanup, cleanup.event.id))[0]).toMatchObject({
+      recipientName: 'Municipal crew',
+      recipientRole: 'Waste services',
+      bagCount: 140,
+    });
+  });
+
+  test('links to the past handovers above the checklist', async () => {
+    await launchWithManyBags();
+
+    expect(getControl('Past handovers')).toBeOnTheScreen();
+  });
+});
+
+test('moves the ticked items to a past handover and clears the form', async () => {
+  await fillHandoverForm();
+
+  await press(CONFIRM);
+
+  expect(getControl('1 bag · 3.5 kg')).toHaveTextContent(/Harbour office/);
+  expect(screen.getByRole('checkbox')).toHaveTextContent(/B-002/);
+  expect(getInput('Recipient')).toHaveDisplayValue('');
+});
+
+test('stores the role, time and notes', async () => {
+  const cleanup = await fillHandoverForm();
+  await enterText('Role', 'Port authority');
+  await press('Time, Now');
+  await enterText('Notes', 'Second truck');
+  await press('Time, Now');
+  fireEvent.changeText(screen.getByTestId('date-time-picker'), '08:15');
+  fireEvent.press(screen.getAllByRole('button', {name: 'Done'})[1]);
+  await flushUpdates();
+  await press('Done');
+
+  await press(CONFIRM);
+
+  expect(await readHandovers(cleanup, cleanup.event.id)).toMatchObject([
+    {
+      recipientRole: 'Port authority',
+      handedAt: '2026-04-18T08:15:00.000+02:00',
+      notes: 'Second truck',
+    },
+  ]);
+});
+
+test.each([0, 100])(
+  'a second tap after %i ms creates no second handover and no error',
+  async delay => {
+    const cleanup = await fillHandoverForm();
+    const button = getControl(CONFIRM);
+
+    fireEvent.press(button);
+    if (delay > 0) {
+      await advanceTime(delay);
+    }
+    fireEvent.press(button);
+    await flushUpdates();
+
+    expect(screen.queryByRole('alert')).toBeNull();
+    expect(await readHandovers(cleanup, cleanup.event.id)).toHaveLength(1);
+  },
+);
+
+test('stores two handovers in a row separately', async () => {
+  const cleanup = await fillHandoverForm();
+  await press(CONFIRM);
+
+  await press('B-002');
+  await enterText('Recipient', 'Second truck');
+  await press(CONFIRM);
+
+  expect(await readHandovers(cleanup, cleanup.event.id)).toHaveLength(2);
+});
+
+test('requires a recipient', async () => {
+  await fillHandoverForm();
+  await enterText('Recipient', '  ');
+
+  await press(CONFIRM);
+
+  expect(screen.getByRole('alert')).toHaveTextContent('Fill in this field');
+});
+
+test('requires a ticked item until one is ticked', async () => {
+  await fillHandoverForm();
+  await press('B-001');
+
+  await press(CONFIRM);
+  expect(screen.getByRole('alert')).toHaveTextContent(/^Tick at least one/);
+
+  await press('B-002');
+  expect(screen.queryByRole('alert')).toBeNull();
+});
+
+test('keeps the values after a failed write, and a retry stores one handover', async () => {
+  const cleanup = await fillHandoverForm();
+  cleanup.services.database.failStatement(/INSERT INTO handovers/);
+
+  await press(CONFIRM);
+  expect(screen.getByText('Not saved')).toBeOnTheScreen();
+
+  await press(CONFIRM);
+  expect(await readHandovers(cleanup, cleanup.event.id)).toMatchObject([
+    {recipientName: 'Harbour office', bagCount: 1},
+  ]);
+});
+
+test('ignores a ticked bag that has been deleted since', async () => {
+  const cleanup = await fillHandoverForm();
+  await press('B-002');
+  await openTab('Bags');
+  await press('B-002');
+  await press(/^Delete/);
+  await press(/^Delete/);
+  await openTab('Handover');
+
+  await press('Confirm handover, 1 bag · 3.5 kg');
+
+  expect(await readHandovers(cleanup, cleanup.event.id)).toMatchObject([
+    {bagCount: 1},
+  ]);
+});
+
+test('restores the recipient and the selection after a kill', async () => {
+  const {services} = await fillHandoverForm();
+  await advanceTime(500);
+
+  await killApp(services);
+  await launchApp(services);
+
+  expect(getInput('Recipient')).toHaveDisplayValue('Harbour office');
+  expect(screen.getByRole('checkbox', {checked: true})).toHaveTextContent(
+    /B-001/,
+  );
+});
+
+test('asks before leaving the event with unsaved values', async () => {
+  await fillHandoverForm();
+
+  await press('Back');
+
+  expect(screen.getByText('Discard your changes?')).toBeOnTheScreen();
+});
+
+describe('with a ticked bag that lacks a weight', () => {
+  async function confirmWithUnweighedBag() {
+    const {services, section, addBag} = await createActiveCleanup();
+    await addBag(section, {weightTenths: null});
+    await addBag(section, {weightTenths: null});
+    await addBag(section);
+    await launchAtEvent(services, 'Handover');
+    await press('B-002');
+    await press('B-003');
+    await enterText('Recipient', 'Harbour office');
+    await press(CONFIRM);
+  }
+
+  test('names the bag', async () => {
+    await confirmWithUnweighedBag();
+
+    expect(
+      screen.getByText('Weight and piece count required'),
+    ).toBeOnTheScreen();
+    expect(screen.getByText(/missing values for: B-002$/)).toBeOnTheScreen();
+  });
+
+  test('Weigh now returns to the form with its values intact', async () => {
+    await confirmWithUnweighedBag();
+
+    await press('Weigh now');
+    await enterText('Weight', '2');
+    await press(/^Save/);
+    await press('Done');
+
+    expect(getInput('Recipient')).toHaveDisplayValue('Harbour office');
+    expect(getControl('Confirm handover, 2 bags · 5.5 kg')).toBeOnTheScreen();
+  });
+
+  test('can untick only that bag', async () => {
+    await confirmWithUnweighedBag();
+
+    await press('Untick this bag');
+
+    expect(getControl('Confirm handover, 1 bag · 3.5 kg')).toBeOnTheScreen();
+  });
+});

@@ -1,0 +1,99 @@
+import {screen} from '@testing-library/react-native';
+
+import {
+  advanceTime,
+  enterText,
+  getControl,
+  getInput,
+  killApp,
+  launchApp,
+  launchAtEvent,
+  openTab,
+  press,
+} from '../support/app';
+import {createActiveCleanup} from '../support/testRepository';
+
+const MARK_LEFT = 'Mark as left uncollected';
+
+async function openLeftSheet() {
+  const {services, section, addBag} = await createActiveCleanup();
+  await addBag(section, {weightTenths: null});
+  await launchAtEvent(services, 'Handover');
+  await press('B-001');
+  await press(MARK_LEFT);
+  return services;
+}
+
+test('needs neither a recipient nor a weight', async () => {
+  await openLeftSheet();
+
+  await enterText('Reason', 'Buried in the sand');
+  await press(MARK_LEFT);
+  await openTab('Issues');
+
+  expect(getControl('B-001 left uncollected')).toHaveTextContent(
+    /Buried in the sand/,
+  );
+});
+
+test('leaves no unsaved values behind', async () => {
+  await openLeftSheet();
+  await enterText('Reason', 'Buried in the sand');
+  await press(MARK_LEFT);
+
+  await press('Back');
+
+  expect(screen.queryByText('Discard your changes?')).toBeNull();
+  expect(screen.queryByRole('tab')).toBeNull();
+});
+
+test('requires a reason', async () => {
+  await openLeftSheet();
+
+  await press(MARK_LEFT);
+
+  expect(screen.getByRole('alert')).toHaveTextContent('Fill in this field');
+});
+
+test('requires a ticked item', async () => {
+  await openLeftSheet();
+  await press('Dismiss');
+  await press('B-001');
+
+  await press(MARK_LEFT);
+
+  expect(screen.getByRole('alert')).toHaveTextContent(/^Tick at least one/);
+});
+
+test('asks before dismissing a typed reason', async () => {
+  await openLeftSheet();
+  await enterText('Reason', 'Buried');
+
+  await press('Dismiss');
+  await press('Keep editing');
+
+  expect(getInput('Reason')).toHaveDisplayValue('Buried');
+});
+
+test('keeps the selection when the reason is discarded', async () => {
+  await openLeftSheet();
+  await enterText('Reason', 'Buried');
+
+  await press('Dismiss');
+  await press('Discard');
+
+  expect(getControl('B-001')).toBeChecked();
+});
+
+test('restores the sheet with its reason and items after a kill', async () => {
+  const services = await openLeftSheet();
+  await enterText('Reason', 'Buried');
+  await advanceTime(500);
+
+  await killApp(services);
+  await launchApp(services);
+
+  expect(getInput('Reason')).toHaveDisplayValue('Buried');
+  await press(MARK_LEFT);
+  expect(getControl('B-001')).toHaveTextContent(/Left uncollected/);
+});

@@ -1,0 +1,177 @@
+import {screen} from '@testing-library/react-native';
+
+import {
+  advanceTime,
+  enterText,
+  getControl,
+  getInput,
+  killApp,
+  launchApp,
+  launchAtEvent,
+  openTab,
+  press,
+} from '../support/app';
+import {buildSpot} from '../support/builders';
+import {createActiveCleanup} from '../support/testRepository';
+
+const LEFT_BAG = 'B-001 left uncollected';
+
+async function createLeftBag() {
+  const cleanup = await createActiveCleanup();
+  const bag = await cleanup.addBag(cleanup.section);
+  await cleanup.markLeft(cleanup.event.id, {bagIds: [bag.id]});
+  return cleanup;
+}
+
+async function openLeftBagIssue() {
+  const {services} = await createLeftBag();
+  await launchAtEvent(services, 'Issues');
+  await press(LEFT_BAG);
+  return services;
+}
+
+describe('list', () => {
+  test('says when there is no issue', async () => {
+    const {services} = await createActiveCleanup();
+
+    await launchAtEvent(services, 'Issues');
+
+    expect(screen.getByText('No open issues')).toBeOnTheScreen();
+  });
+
+  test('shows a section with a spot as not fully cleaned', async () => {
+    const {services, section, addInspection} = await createActiveCleanup();
+    await addInspection(section.id, {spots: [buildSpot()]});
+
+    await launchAtEvent(services, 'Issues');
+
+    expect(screen.getByText('Not fully cleaned')).toBeOnTheScreen();
+    expect(getControl('North cove')).toHaveTextContent(/1 spot left/);
+  });
+
+  test('resolves the two issues of one dangerous item separately', async () => {
+    const {services, event, section, addHazard, markLeft} =
+      await createActiveCleanup();
+    const hazard = await addHazard(section, {secured: false});
+    await markLeft(event.id, {hazardIds: [hazard.id]});
+    await launchAtEvent(services, 'Issues');
+
+    await press('Sharps × 2');
+    await press('Mark resolved');
+
+    expect(getControl('Sharps × 2 left uncollected')).toBeOnTheScreen();
+    expect(getControl('Resolved (1)')).toBeCollapsed();
+    expect(screen.queryByText('Sharps × 2')).toBeNull();
+  });
+});
+
+describe('spot', () => {
+  async function openSpotIssue() {
+    const cleanup = await createActiveCleanup();
+    const pier = await cleanup.addSection(cleanup.event.id, {
+      name: 'Pier',
+      accessNotes: 'Gate code 1234',
+    });
+    const newPhotos = [await cleanup.storePhoto({kind: 'spot'})];
+    await cleanup.addInspection(pier.id, {spots: [buildSpot({newPhotos})]});
+    await launchAtEvent(cleanup.services, 'Issues');
+    await press('Scattered small litter');
+  }
+
+  test('shows what, where, the access notes and the photo', async () => {
+    await openSpotIssue();
+
+    expect(screen.getByText('Pellets along the tide line')).toBeOnTheScreen();
+    expect(screen.getByText('Pier')).toBeOnTheScreen();
+    expect(screen.getByText('Gate code 1234')).toBeOnTheScreen();
+    expect(getControl(/^Spot/)).toBeOnTheScreen();
+  });
+
+  test('resolves without a note', async () => {
+    await openSpotIssue();
+
+    await press('Mark resolved');
+
+    expect(screen.getByText('No open issues')).toBeOnTheScreen();
+  });
+});
+
+describe('left item', () => {
+  async function resolveWithNote() {
+    await openLeftBagIssue();
+    await enterText('Resolution note', 'The council will fetch it');
+    await press('Mark resolved');
+    await press('Resolved (1)');
+    await press(LEFT_BAG);
+  }
+
+  test('requires a note to resolve', async () => {
+    await openLeftBagIssue();
+
+    await press('Mark resolved');
+
+    expect(screen.getByRole('alert')).toHaveTextContent('Fill in this field');
+  });
+
+  test('shows its note once resolved', async () => {
+    await resolveWithNote();
+
+    expect(screen.getByText('The council will fetch it')).toBeOnTheScreen();
+  });
+
+  test('reopens after saying that the note will be deleted', async () => {
+    await resolveWithNote();
+
+    await press('Reopen issue');
+    expect(screen.getByText(/note will be deleted/)).toBeOnTheScreen();
+    await press('Reopen issue');
+
+    expect(getControl('Mark resolved')).toBeOnTheScreen();
+  });
+
+  test('restores the typed note after a kill', async () => {
+    const services = await openLeftBagIssue();
+    await enterText('Resolution note', 'The council');
+    await advanceTime(500);
+
+    await killApp(services);
+    await launchApp(services);
+
+    expect(getInput('Resolution note')).toHaveDisplayValue('The council');
+  });
+
+  test('waits for handover again after it is taken back', async () => {
+    await openLeftBagIssue();
+    await enterText('Resolution note', 'The council');
+
+    await press(/^Take back/);
+    await press('Take back');
+    await openTab('Handover');
+
+    expect(getControl('B-001')).toHaveTextContent(/3.5 kg/);
+  });
+
+  test('says that the issue is gone after a change to its bag', async () => {
+    await openLeftBagIssue();
+
+    await press('View bag');
+    await press('Take back');
+    await press('Take back');
+    await press('Close');
+
+    expect(screen.getByText('This is no longer an issue')).toBeOnTheScreen();
+  });
+
+  test('is read-only in a closed event', async () => {
+    const {services, event, closeEvent} = await createLeftBag();
+    await closeEvent(event.id);
+    await launchAtEvent(services, 'Issues');
+
+    await press(LEFT_BAG);
+
+    expect(screen.getByText('This cleanup is closed')).toBeOnTheScreen();
+    expect(
+      screen.queryByRole('button', {name: /Mark resolved|Take back/}),
+    ).toBeNull();
+  });
+});

@@ -1,0 +1,198 @@
+import {act, fireEvent, screen} from '@testing-library/react-native';
+import {BackHandler} from 'react-native';
+
+import {
+  advanceTime,
+  changeAppState,
+  enterText,
+  flushUpdates,
+  getControl,
+  getInput,
+  killApp,
+  launchApp,
+  launchAtEvent,
+  press,
+} from '../support/app';
+import {createActiveCleanup} from '../support/testRepository';
+
+const DRAFT_DEADLINE_MS = 500;
+
+async function relaunchApp(services) {
+  await killApp(services);
+  await launchApp(services);
+}
+
+async function openNewBagForm() {
+  const context = await createActiveCleanup();
+  await context.addBag(context.section, {label: 'B-001', weightTenths: 35});
+  await launchAtEvent(context.services, 'Bags');
+  await press('Add bag');
+  return context;
+}
+
+async function startInspectionWithSpotPhoto() {
+  const context = await createActiveCleanup();
+  await context.repository.markSectionCleaned(context.section.id);
+  await launchAtEvent(context.services);
+  await press('North cove');
+  await press('Start follow-up inspection');
+  await press('Add spot');
+  await enterText('Description', 'Rope');
+  fireEvent.press(screen.getAllByRole('button', {name: 'Add photo'})[0]);
+  await flushUpdates();
+  await press('Take photo');
+  await advanceTime(DRAFT_DEADLINE_MS);
+  return context;
+}
+
+test('stores continuous typing within half a second', async () => {
+  const {repository} = await openNewBagForm();
+
+  for (const text of ['a', 'ab', 'abc', 'abcd']) {
+    await enterText('Notes', text);
+    await advanceTime(60);
+  }
+
+  expect((await repository.getLatestDraft()).valuesJson).toContain('"abc');
+});
+
+test('stores the draft at once when the app goes to the background', async () => {
+  const {services} = await openNewBagForm();
+  await enterText('Weight', '4,2');
+
+  await changeAppState('background');
+  await relaunchApp(services);
+
+  expect(getInput('Weight')).toHaveDisplayValue('4,2');
+});
+
+test('stores the draft before the camera opens', async () => {
+  const {services} = await createActiveCleanup();
+  services.camera.takePhoto = () => new Promise(() => {});
+  await launchAtEvent(services, 'Dangerous');
+  await press('Add dangerous item');
+  await press('Sharps');
+  await enterText('Count', '2');
+
+  await press('Add photo');
+  await press('Take photo');
+  await relaunchApp(services);
+
+  expect(getControl('Sharps')).toBeChecked();
+  expect(getInput('Count')).toHaveDisplayValue('2');
+});
+
+test('returns to the form beneath when two were open', async () => {
+  const {services} = await openNewBagForm();
+  await enterText('Weight', '4.2');
+  await press('Add dangerous item');
+  await press('Sharps');
+  await enterText('Count', '2');
+  await advanceTime(DRAFT_DEADLINE_MS);
+
+  await relaunchApp(services);
+  expect(getInput('Count')).toHaveDisplayValue('2');
+  await press('Save');
+
+  expect(getInput('Weight')).toHaveDisplayValue('4.2');
+});
+
+test('restores spots and their photos, which then save', async () => {
+  const {services, repository, event, listPhotoFiles} =
+    await startInspectionWithSpotPhoto();
+
+  await relaunchApp(services);
+  await press('Save');
+
+  const {spots, photos} = await repository.getEventRecords(event.id);
+  expect(spots).toMatchObject([{description: 'Rope'}]);
+  expect(photos).toMatchObject([
+    {ownerId: spots[0].id, fileUri: listPhotoFiles()[0]},
+  ]);
+});
+
+test('discarding a restored draft deletes its photo file', async () => {
+  const {services, listPhotoFiles} = await startInspectionWithSpotPhoto();
+  await relaunchApp(services);
+
+  await press('Close');
+  await press('Discard');
+
+  expect(listPhotoFiles()).toEqual([]);
+});
+
+test('drops a draft whose section is gone, with its photos', async () => {
+  const {services, repository, section, listPhotoFiles} =
+    await startInspectionWithSpotPhoto();
+  await killApp(services);
+
+  await repository.deleteSection(section.id);
+  await launchApp(services);
+
+  expect(getControl(/^Spring cleanup/)).toBeOnTheScreen();
+  expect(listPhotoFiles()).toEqual([]);
+});
+
+test('a draft of a new bag does not appear in the edit form of another', async () => {
+  const {repository} = await openNewBagForm();
+  await enterText('Weight', '9.9');
+  await advanceTime(DRAFT_DEADLINE_MS);
+  const draft = await repository.getLatestDraft();
+  await press('Close');
+  await press('Discard');
+  await repository.saveDraft(draft);
+
+  await press('B-001');
+
+  expect(getInput('Weight')).toHaveDisplayValue('3.5');
+});
+
+test('a discarded form does not return after a kill', async () => {
+  const {services} = await openNewBagForm();
+  await enterText('Weight', '4.2');
+  await advanceTime(DRAFT_DEADLINE_MS);
+  await press('Close');
+  await press('Discard');
+
+  await relaunchApp(services);
+
+  expect(getControl(/^Spring cleanup/)).toBeOnTheScreen();
+});
+
+test('an untouched form closes without a question', async () => {
+  await openNewBagForm();
+
+  await press('Close');
+
+  expect(getControl('Add bag')).toBeOnTheScreen();
+});
+
+test('a just-saved form closes without a question', async () => {
+  await openNewBagForm();
+  await enterText('Weight', '4.2');
+  await press('Save and new');
+
+  await press('Close');
+
+  expect(getControl('Add bag')).toBeOnTheScreen();
+});
+
+test('a second tap on Save and new after the first has finished adds no empty bag', async () => {
+  const {repository, event} = await openNewBagForm();
+  await enterText('Weight', '4.2');
+
+  await press('Save and new');
+  await press('Save and new');
+
+  expect((await repository.getEventRecords(event.id)).bags).toHaveLength(2);
+});
+
+test('Android Back on a changed form asks before discarding', async () => {
+  const addListener = jest.spyOn(BackHandler, 'addEventListener');
+  await openNewBagForm();
+  await enterText('Weight', '4.2');
+
+  await act(async () => addListener.mock.lastCall[1]());
+
+  expect(screen.getByText('Discard your changes?')).toBeOnTheScreen();
+});

@@ -1,0 +1,167 @@
+import {fireEvent, screen} from '@testing-library/react-native';
+
+import {
+  advanceTime,
+  enterText,
+  flushUpdates,
+  getControl,
+  getInput,
+  killApp,
+  launchApp,
+  launchAtEvent,
+  press,
+} from '../support/app';
+import {createActiveCleanup} from '../support/testRepository';
+
+const DRAFT_DEADLINE_MS = 500;
+
+async function createCleanup() {
+  const context = await createActiveCleanup();
+  const {repository, event, section, addBag} = context;
+  await addBag(section, {label: 'B-001'});
+  const handedBag = await addBag(section, {label: 'B-002'});
+  const leftBag = await addBag(section, {label: 'B-003'});
+  await addBag(section, {label: 'B-004', weightTenths: null});
+  await context.addHazard(section, {category: 'battery'});
+  await context.addHandover(event.id, {bagIds: [handedBag.id]});
+  await context.markLeft(event.id, {bagIds: [leftBag.id]});
+  await repository.markSectionCleaned(section.id);
+  return context;
+}
+
+/** `steps` opens the form from `tab`; `text` goes into the input `label`. */
+const FORMS = [
+  {form: 'event', steps: ['More actions', 'Edit'], label: 'Name'},
+  {form: 'new section', steps: ['Add section'], label: 'Name'},
+  {form: 'section', steps: ['North cove', 'Edit'], label: 'Name'},
+  {form: 'new bag', tab: 'Bags', steps: ['Add bag'], label: 'Notes'},
+  {form: 'bag', tab: 'Bags', steps: ['B-001'], label: 'Notes'},
+  {
+    form: 'weighing',
+    tab: 'Bags',
+    steps: ['Weigh now'],
+    label: 'Weight',
+    text: '17.3',
+    storedValue: '"weightTenths":173',
+    save: /^Save/,
+  },
+  {
+    form: 'item notes',
+    tab: 'Bags',
+    steps: ['B-002'],
+    label: 'Notes',
+    save: 'Save notes',
+  },
+  {
+    form: 'new dangerous item',
+    tab: 'Dangerous',
+    steps: ['Add dangerous item', 'Sharps'],
+    label: 'Description',
+  },
+  {
+    form: 'dangerous item',
+    tab: 'Dangerous',
+    steps: [/^Batteries/],
+    label: 'Description',
+  },
+  {
+    form: 'handover',
+    tab: 'Handover',
+    steps: ['B-001'],
+    label: 'Recipient',
+    save: 'Confirm handover',
+    leave: 'Back',
+  },
+  {
+    form: 'left uncollected',
+    tab: 'Handover',
+    steps: ['B-001', 'Mark as left uncollected'],
+    label: 'Reason',
+    save: 'Mark as left uncollected',
+    leave: 'Dismiss',
+  },
+  {
+    form: 'handover correction',
+    tab: 'Bags',
+    steps: ['B-002', 'View handover', 'Correct details'],
+    label: 'Recipient',
+  },
+  {
+    form: 'inspection',
+    steps: ['North cove', 'Start follow-up inspection'],
+    label: 'Notes',
+  },
+  {
+    form: 'issue',
+    tab: 'Issues',
+    steps: ['B-003 left uncollected'],
+    label: 'Resolution note',
+    save: 'Mark resolved',
+    leave: 'Back',
+  },
+];
+
+describe.each(FORMS)('$form form', formCase => {
+  const {tab, steps, label, text = 'Typed text'} = formCase;
+  const {save = 'Save', leave = 'Close', storedValue = text} = formCase;
+
+  async function fillForm() {
+    const context = await createCleanup();
+    await launchAtEvent(context.services, tab);
+    for (const step of steps) {
+      await press(step);
+    }
+    await enterText(label, text);
+    return context;
+  }
+
+  async function countStoredValues({repository, event}) {
+    const records = await repository.getEventRecords(event.id);
+    return JSON.stringify(records).split(storedValue).length - 1;
+  }
+
+  test('returns with its values after a kill', async () => {
+    const {services} = await fillForm();
+    await advanceTime(DRAFT_DEADLINE_MS - 60);
+
+    await killApp(services);
+    await launchApp(services);
+
+    expect(getInput(label)).toHaveDisplayValue(text);
+  });
+
+  test('asks before discarding', async () => {
+    await fillForm();
+
+    await press(leave);
+    await press('Keep editing');
+
+    expect(getInput(label)).toHaveDisplayValue(text);
+  });
+
+  test('saves once on a double tap and leaves no draft', async () => {
+    const context = await fillForm();
+    const saveButton = getControl(save);
+
+    fireEvent.press(saveButton);
+    fireEvent.press(saveButton);
+    await flushUpdates();
+    await advanceTime(DRAFT_DEADLINE_MS);
+
+    expect(await countStoredValues(context)).toBe(1);
+    expect(await context.repository.getLatestDraft()).toBeNull();
+  });
+
+  test('stays open after a failed write, and a retry saves once', async () => {
+    const context = await fillForm();
+    context.services.database.failStatement(/^COMMIT/, {isPersistent: true});
+    await press(save);
+    expect(screen.getByText('Not saved')).toBeOnTheScreen();
+    expect(getInput(label)).toHaveDisplayValue(text);
+
+    context.services.database.clearFaults();
+    await press(save);
+
+    expect(await countStoredValues(context)).toBe(1);
+  });
+});

@@ -1,0 +1,253 @@
+import {fireEvent, screen} from '@testing-library/react-native';
+import {Image} from 'expo-image';
+
+import {
+  changeAppState,
+  enterText,
+  flushUpdates,
+  getControl,
+  killApp,
+  launchAtEvent,
+  press,
+  pressBackButton,
+} from '../support/app';
+import {createActiveCleanup} from '../support/testRepository';
+
+async function openSection(services) {
+  await launchAtEvent(services);
+  await press('North cove');
+}
+
+async function openSectionForm() {
+  const context = await createActiveCleanup();
+  await launchAtEvent(context.services);
+  await press('Add section');
+  await enterText('Name', 'Pier');
+  return context;
+}
+
+async function openSectionWithPhoto() {
+  const context = await createActiveCleanup();
+  const photo = await context.addPhoto(context.section.id, {kind: 'before'});
+  await openSection(context.services);
+  return {...context, photo};
+}
+
+async function takePhoto() {
+  await press('Add photo');
+  await press('Take photo');
+}
+
+describe('capture', () => {
+  test('stores a photo under the chosen tag', async () => {
+    const {services, repository, section} = await createActiveCleanup();
+    await openSection(services);
+
+    await press('Add photo');
+    await press('After');
+    await press('Take photo');
+
+    expect(await repository.listSectionPhotos(section.id)).toMatchObject([
+      {kind: 'after'},
+    ]);
+  });
+
+  test('resizes to 2048 px at quality 70', async () => {
+    const {services} = await openSectionForm();
+
+    await takePhoto();
+
+    expect(services.imageResizer.calls).toMatchObject([
+      {options: {maxSide: 2048, quality: 70}},
+    ]);
+  });
+
+  test('leaves no temporary file', async () => {
+    const {services} = await openSectionForm();
+
+    await takePhoto();
+
+    expect(services.files.listFiles(services.files.temporaryDirectory)).toEqual(
+      [],
+    );
+  });
+
+  test('the permission notice opens the system settings', async () => {
+    const {services} = await openSectionForm();
+    services.camera.permission = 'denied';
+
+    await press('Add photo');
+    await press('Open settings');
+
+    expect(services.camera.openSettingsCount).toBe(1);
+  });
+
+  test('rechecks the permission on return to the app', async () => {
+    const {services} = await openSectionForm();
+    services.camera.permission = 'denied';
+    await press('Add photo');
+
+    services.camera.permission = 'granted';
+    await changeAppState('active');
+
+    expect(getControl('Take photo')).toBeOnTheScreen();
+  });
+
+  test('Android Back closes the sheet and keeps the form', async () => {
+    const {services} = await openSectionForm();
+    await press('Add photo');
+
+    await pressBackButton(services);
+
+    expect(screen.getByDisplayValue('Pier')).toBeOnTheScreen();
+  });
+});
+
+describe('in a form', () => {
+  test('Save waits for a photo that is still being resized', async () => {
+    const {services, repository, event} = await openSectionForm();
+    const resumeResize = services.imageResizer.pause();
+    await takePhoto();
+
+    await press('Save');
+    resumeResize();
+    await flushUpdates();
+
+    expect((await repository.getEventRecords(event.id)).photos).toHaveLength(1);
+  });
+
+  test.each([
+    ['resize', services => (services.imageResizer.error = new Error('Failed'))],
+    ['copy', services => services.files.failOperation(/^copyFile/)],
+  ])(
+    'saves the record with "Photo not saved" after a failed %s',
+    async (_step, injectFault) => {
+      const {services} = await openSectionForm();
+      injectFault(services);
+      await takePhoto();
+
+      await press('Save');
+
+      expect(getControl('Pier')).toBeOnTheScreen();
+      expect(screen.getByText('Photo not saved')).toBeOnTheScreen();
+    },
+  );
+
+  test('discarding the form deletes its photo file', async () => {
+    const {listPhotoFiles} = await openSectionForm();
+    await takePhoto();
+    expect(listPhotoFiles()).toHaveLength(1);
+
+    await press('Close');
+    await press('Discard');
+
+    expect(listPhotoFiles()).toEqual([]);
+  });
+
+  test('a photo removed before saving leaves no file', async () => {
+    const {listPhotoFiles} = await openSectionForm();
+    await takePhoto();
+
+    await press(/^Before photo/);
+    await press('Delete photo');
+    await press('Save');
+
+    expect(listPhotoFiles()).toEqual([]);
+  });
+});
+
+describe('stored photos', () => {
+  test('the viewer retags a photo', async () => {
+    const {repository, photo} = await openSectionWithPhoto();
+
+    await press(/^Before photo/);
+    await press('After');
+
+    expect((await repository.getPhoto(photo.id)).kind).toBe('after');
+  });
+
+  test('the viewer shares a photo', async () => {
+    const {services} = await openSectionWithPhoto();
+
+    await press(/^Before photo/);
+    await press('Share photo');
+
+    expect(services.sharing.sharedFiles).toMatchObject([
+      {mimeType: 'image/jpeg'},
+    ]);
+  });
+
+  test('the viewer offers no changes in a closed event', async () => {
+    const {services, event, section, addPhoto, closeEvent} =
+      await createActiveCleanup();
+    await addPhoto(section.id, {kind: 'before'});
+    await closeEvent(event.id);
+    await openSection(services);
+
+    await press(/^Before photo/);
+
+    expect(screen.queryByRole('button', {name: 'Delete photo'})).toBeNull();
+    expect(screen.queryByRole('radio')).toBeNull();
+  });
+
+  test('a missing file shows a placeholder', async () => {
+    await openSectionWithPhoto();
+    await press(/^Before photo/);
+
+    fireEvent(screen.UNSAFE_getAllByType(Image).at(-1), 'error');
+
+    expect(screen.getByText('Photo file is missing')).toBeOnTheScreen();
+  });
+
+  test('a photo loads from the new directory after the storage path changes', async () => {
+    const {services, photo} = await openSectionWithPhoto();
+    await killApp(services);
+
+    services.files.movePhotoDirectory('/updated/photos');
+    await openSection(services);
+
+    expect(screen.UNSAFE_getAllByType(Image).at(-1).props.source.uri).toContain(
+      `/updated/photos/${photo.fileUri}`,
+    );
+  });
+});
+
+describe('comparison', () => {
+  test('the after side includes inspection photos', async () => {
+    const {services, section, storePhoto, addInspection} =
+      await createActiveCleanup();
+    await addInspection(section.id, {
+      newPhotos: [await storePhoto({kind: 'after'})],
+    });
+    await openSection(services);
+
+    await press('Compare');
+
+    expect(getControl(/^After photo/)).toBeOnTheScreen();
+  });
+
+  test('captures the missing side', async () => {
+    await openSectionWithPhoto();
+    await press('Compare');
+
+    await press('Add after photo');
+    await press('Take photo');
+
+    expect(getControl(/^After photo,/)).toBeOnTheScreen();
+  });
+
+  test('the swipe divider moves with an accessibility action', async () => {
+    const {section, addPhoto} = await openSectionWithPhoto();
+    await addPhoto(section.id, {kind: 'after'});
+    await press('Compare');
+    await press('Swipe');
+
+    fireEvent(screen.getByLabelText(/^Divider/), 'accessibilityAction', {
+      nativeEvent: {actionName: 'increment'},
+    });
+
+    expect(screen.getByLabelText(/^Divider/)).toHaveAccessibilityValue({
+      now: 75,
+    });
+  });
+});

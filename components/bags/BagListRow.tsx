@@ -8,9 +8,17 @@ import {IconTile} from '../generic/IconTile';
 import {ListRow, type RowPosition} from '../generic/ListRow';
 import {WASTE_TYPE_ICONS} from '../generic/recordIcons';
 import {ItemStatusPill} from '../generic/StatusPills';
+import {useIsNarrow} from '../generic/useIsNarrow';
 import {ItemRowDetails} from '../items/ItemRowDetails';
 
-const MISSING_VALUE = '–';
+/** A dash in the figures column, or words when the figures are below the text. */
+function MissingValue({label}: {label: string}) {
+  return (
+    <AppText variant="detail" color="secondaryText" aria-label={label}>
+      {useIsNarrow() ? label : '–'}
+    </AppText>
+  );
+}
 
 interface BagListRowProps {
   bag: BagRow;
@@ -48,23 +56,18 @@ export function BagListRow({bag, onPress, ...rowProps}: BagListRowProps) {
       }
       trailing={
         <>
-          <AppText
-            variant="rowTitle"
-            aria-label={
-              weightTenths === null ? t('bags.notWeighed') : undefined
-            }>
-            {weightTenths === null
-              ? MISSING_VALUE
-              : format.weight(weightTenths)}
-          </AppText>
-          <AppText
-            variant="detail"
-            color="secondaryText"
-            aria-label={pieceCount === null ? t('bags.notCounted') : undefined}>
-            {pieceCount === null
-              ? MISSING_VALUE
-              : t('count.pieces', {count: pieceCount})}
-          </AppText>
+          {weightTenths === null ? (
+            <MissingValue label={t('bags.notWeighed')} />
+          ) : (
+            <AppText variant="rowTitle">{format.weight(weightTenths)}</AppText>
+          )}
+          {pieceCount === null ? (
+            <MissingValue label={t('bags.notCounted')} />
+          ) : (
+            <AppText variant="detail" color="secondaryText">
+              {t('count.pieces', {count: pieceCount})}
+            </AppText>
+          )}
         </>
       }
       onPress={onPress ?? openBag}

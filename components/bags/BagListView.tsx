@@ -118,7 +118,7 @@ export function BagListView({
               sections={sections}
               onChange={nextFilter => setBagFilter(event.id, nextFilter)}
             />
-            {!isSelecting && <UnmeasuredNotice />}
+            {!isSelecting && filter.search === '' && <UnmeasuredNotice />}
           </View>
           {matchCount > 0 && (
             <GroupHeading
@@ -149,7 +149,7 @@ export function BagListView({
         </EmptyState>
       }
       ListFooterComponent={
-        matchCount > 0 ? (
+        matchCount > leftCount ? (
           <ListTotals
             totals={joinDetails(
               t('count.bags', {count: matchCount - leftCount}),

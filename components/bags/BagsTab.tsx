@@ -83,8 +83,9 @@ export function BagsTab(props: TabProps<'Bags'>) {
             isEventEditable(event.status)
               ? 'bags.list.emptyMessage'
               : 'bags.list.emptyClosedMessage',
-          )}
-        />
+          )}>
+          {addAction && <Button {...addAction} />}
+        </EmptyState>
       )}
     </ScreenBody>
   );

@@ -64,7 +64,7 @@ function NewBagForm({sections, defaults, route, navigation}: NewBagFormProps) {
           icon="undo"
           title={t('bags.undo.queuedTitle', {label: queuedBag.label})}
           message={t('bags.undo.queuedMessage')}
-          action={{label: t('bags.undo.skipUndone'), onPress: showQueuedBag}}
+          action={{label: t('bags.undo.discardUndone'), onPress: showQueuedBag}}
         />
       )}
       <BagFields form={form} sections={sections} />

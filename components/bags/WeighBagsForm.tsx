@@ -99,7 +99,7 @@ export function WeighBagsForm({
 
   return (
     <FormScreen
-      title={t('bags.weighing.title')}
+      title={t('bags.weighing.bagTitle', {label})}
       saveError={form.saveError}
       buttons={
         <ButtonRow>

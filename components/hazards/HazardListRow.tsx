@@ -14,25 +14,32 @@ interface HazardListRowProps {
   position?: RowPosition;
 }
 
+export function isUnsecuredIssueOpen(hazard: HazardRow): boolean {
+  return !hazard.secured && hazard.unsecuredResolvedAt === null;
+}
+
 /** Opens the dangerous item when pressed. */
 export function HazardListRow({hazard, position}: HazardListRowProps) {
   const {t} = useLocalization();
   const navigation = useNavigation();
-  const {id: hazardId, eventId, secured} = hazard;
+  const {id: hazardId, eventId, status} = hazard;
+  const isUnsecured = isUnsecuredIssueOpen(hazard);
   return (
     <ListRow
       position={position}
       title={getHazardTitle(t, hazard)}
       badge={
         <>
-          <ItemStatusPill status={hazard.status} />
-          {!secured && <NotSecuredPill />}
+          {(status !== 'recorded' || !isUnsecured) && (
+            <ItemStatusPill status={status} />
+          )}
+          {isUnsecured && <NotSecuredPill />}
         </>
       }
       leading={
         <IconTile
           icon={HAZARD_CATEGORY_ICONS[hazard.category]}
-          tone={secured ? 'warning' : 'error'}
+          tone={isUnsecured ? 'error' : 'warning'}
         />
       }
       subtitle={

@@ -19,7 +19,7 @@ import {QueryView} from '../generic/QueryView';
 import {ScreenBody} from '../generic/ScreenBody';
 import {ListTotals} from '../items/ListTotals';
 import {useAddItemAction} from '../items/useAddItemAction';
-import {HazardListRow} from './HazardListRow';
+import {HazardListRow, isUnsecuredIssueOpen} from './HazardListRow';
 
 function sumByCategory(hazards: HazardRow[]) {
   return HAZARD_CATEGORIES.map(category => ({
@@ -32,7 +32,7 @@ function sumByCategory(hazards: HazardRow[]) {
 
 function HazardList({hazards}: {hazards: HazardRow[]}) {
   const {t} = useLocalization();
-  const unsecuredCount = hazards.filter(hazard => !hazard.secured).length;
+  const unsecuredCount = hazards.filter(isUnsecuredIssueOpen).length;
   return (
     <FlashList
       data={hazards}
@@ -76,15 +76,16 @@ export function HazardsTab() {
   const query = useRepositoryQuery(['hazards', event.id], repository =>
     repository.listHazards(event.id, null),
   );
+  const hasHazards = Boolean(query.data?.length);
   return (
     <ScreenBody
       hasBottomInset={false}
       floatingButton={
-        addAction && <Button variant="floating" {...addAction} />
+        hasHazards && addAction && <Button variant="floating" {...addAction} />
       }>
       <QueryView query={query}>
         {hazards =>
-          hazards.length > 0 ? (
+          hasHazards ? (
             <HazardList hazards={hazards} />
           ) : (
             <EmptyState
@@ -95,8 +96,9 @@ export function HazardsTab() {
                 isEventEditable(event.status)
                   ? 'hazards.safetyReminder'
                   : 'hazards.emptyClosedMessage',
-              )}
-            />
+              )}>
+              {addAction && <Button {...addAction} />}
+            </EmptyState>
           )
         }
       </QueryView>

@@ -2,10 +2,8 @@ import type {Bag} from '../../models/bag';
 import type {HazardItem} from '../../models/hazard';
 import type {ItemType} from '../../models/item';
 import {useLocalization} from '../../state/contexts';
-import {showToast} from '../../state/feedbackStore';
-import {useAction} from '../../state/useAction';
-import {useDialogs} from '../../state/useDialogs';
 import {Notice} from '../generic/Notice';
+import {useUnmarkLeft} from './useUnmarkLeft';
 
 interface LeftItemNoticeProps {
   itemType: ItemType;
@@ -22,25 +20,7 @@ export function LeftItemNotice({
   isReadOnly,
 }: LeftItemNoticeProps) {
   const {t} = useLocalization();
-  const runAction = useAction();
-  const {confirmAction} = useDialogs();
-
-  async function unmarkItem() {
-    const isConfirmed = await confirmAction({
-      title: t('bags.item.unmarkLeftTitle'),
-      message: t('bags.item.unmarkLeftMessage', {name}),
-      confirmLabel: t('bags.item.unmarkLeft'),
-    });
-    const isUnmarked =
-      isConfirmed &&
-      (await runAction(repository =>
-        repository.unmarkLeftUncollected(itemType, item.id),
-      ));
-    if (isUnmarked) {
-      showToast({message: t('bags.item.unmarkedLeft', {name})});
-    }
-  }
-
+  const unmarkLeft = useUnmarkLeft();
   if (item.status !== 'left_uncollected') {
     return null;
   }
@@ -54,7 +34,10 @@ export function LeftItemNotice({
         action={
           isReadOnly
             ? undefined
-            : {label: t('bags.item.unmarkLeft'), onPress: unmarkItem}
+            : {
+                label: t('bags.item.unmarkLeft'),
+                onPress: () => unmarkLeft(itemType, item.id, name),
+              }
         }
       />
       {item.resolutionNote !== null && (

@@ -15,10 +15,10 @@ export const bags = {
     'The bag, its measurements and its notes are removed from this cleanup. This cannot be undone.',
   savedWithoutNextLabel: '{{label}} saved. Type a label for the next bag.',
   undo: {
-    removed: '{{label}} removed. Its entries are back in the form.',
+    removed: '{{label}} removed, entries restored',
     queuedTitle: 'Your entries for {{label}} are kept',
     queuedMessage: 'They return when you save this bag.',
-    skipUndone: 'Drop this bag',
+    discardUndone: 'Discard the bag below',
   },
   list: {
     emptyTitle: 'No bags yet',
@@ -54,6 +54,7 @@ export const bags = {
   },
   weighing: {
     title: 'Weigh bags',
+    bagTitle: 'Weigh {{label}}',
     progress: '{{position, number}} of {{total, number}}',
     skip: 'Skip',
     nextFailedTitle: 'The next bag could not be loaded',

@@ -1,0 +1,209 @@
+import {act, fireEvent, screen} from '@testing-library/react-native';
+
+import {
+  enterText,
+  flushUpdates,
+  getControl,
+  launchAtEvent,
+  longPress,
+  openTab,
+  press,
+} from '../support/app';
+import {
+  createActiveCleanup,
+  createTestRepository,
+} from '../support/testRepository';
+
+function listVisibleLabels() {
+  return screen.queryAllByText(/^B-\d+$/).map(text => text.props.children);
+}
+
+/** B-001 is handed over, B-002 left, B-003 filled and B-004 open. */
+async function openMixedList() {
+  const context = await createActiveCleanup();
+  const {event, section, addBag} = context;
+  const pier = await context.addSection(event.id, {name: 'Pier'});
+  await context.addHandover(event.id, {bagIds: [(await addBag(section)).id]});
+  await context.markLeft(event.id, {bagIds: [(await addBag(section)).id]});
+  await addBag(pier, {wasteType: 'metal', weightTenths: 40, pieceCount: 1});
+  await addBag(pier, {weightTenths: null, pieceCount: null});
+  await launchAtEvent(context.services, 'Bags');
+  return context;
+}
+
+async function chooseFilter(filterName: string, choiceName: string) {
+  await press(filterName);
+  fireEvent.press(screen.getByRole('radio', {name: choiceName}));
+  await flushUpdates();
+}
+
+describe('the list', () => {
+  it('shows the newest bag first, with totals that exclude left bags', async () => {
+    await openMixedList();
+
+    expect(listVisibleLabels()).toEqual(['B-004', 'B-003', 'B-002', 'B-001']);
+    expect(screen.getByText('3 bags · 7.5 kg · 41 pieces')).toBeOnTheScreen();
+    expect(
+      screen.getByText('Not counting 1 bag left uncollected'),
+    ).toBeOnTheScreen();
+  });
+
+  it.each([
+    ['Section', 'North cove', ['B-002', 'B-001']],
+    ['Type', 'Metal', ['B-003']],
+    ['Status', 'Handed over', ['B-001']],
+    ['Status', 'Waiting for handover', ['B-004', 'B-003']],
+  ])('filters by %s: %s', async (filterName, choiceName, expectedLabels) => {
+    await openMixedList();
+
+    await chooseFilter(filterName, choiceName);
+
+    expect(listVisibleLabels()).toEqual(expectedLabels);
+  });
+
+  it('searches by label, ignoring case', async () => {
+    await openMixedList();
+
+    await press('Search bags');
+    await enterText('Search by label', 'b-003');
+
+    expect(listVisibleLabels()).toEqual(['B-003']);
+  });
+
+  it('offers to clear a filter without matches', async () => {
+    await openMixedList();
+    await chooseFilter('Type', 'Wood');
+    expect(screen.getByText('No bags match')).toBeOnTheScreen();
+
+    await press('Show all bags');
+
+    expect(listVisibleLabels()).toHaveLength(4);
+  });
+
+  it('ignores the filter of a deleted section', async () => {
+    const {services, event, section, addSection, addBag} =
+      await createActiveCleanup();
+    await addBag(section);
+    await addSection(event.id, {name: 'Pier'});
+    await launchAtEvent(services, 'Bags');
+    await chooseFilter('Section', 'Pier');
+
+    await services.database.executeSql(
+      "DELETE FROM sections WHERE name = 'Pier'",
+    );
+    await press('Finish collection');
+
+    expect(listVisibleLabels()).toEqual(['B-001']);
+  });
+
+  it('recovers from a failed read', async () => {
+    const {services} = await openMixedList();
+    services.database.failStatement(/FROM bags/);
+    await chooseFilter('Type', 'Metal');
+
+    await press('Retry');
+
+    expect(listVisibleLabels()).toEqual(['B-003']);
+  });
+});
+
+describe('the add button', () => {
+  it('offers to start a planned event', async () => {
+    const {services, addEvent} = await createTestRepository();
+    await addEvent();
+    await launchAtEvent(services, 'Bags');
+    expect(screen.getByText('No bags yet')).toBeOnTheScreen();
+
+    await press('Start cleaning first');
+    await press('Start cleaning');
+
+    expect(getControl('Add bag')).toBeOnTheScreen();
+  });
+
+  it('offers to resume a finished collection', async () => {
+    const {services, repository, event} = await createActiveCleanup();
+    await repository.changeEventStatus(event.id, 'finish');
+    await launchAtEvent(services, 'Bags');
+
+    await press('Resume cleaning first');
+    await press('Resume cleaning');
+
+    expect(getControl('Add bag')).toBeOnTheScreen();
+  });
+
+  it('is absent in a closed event', async () => {
+    const {services, event, closeEvent} = await createActiveCleanup();
+    await closeEvent(event.id);
+
+    await launchAtEvent(services, 'Bags');
+
+    expect(
+      screen.getByText('No bags were logged in this cleanup.'),
+    ).toBeOnTheScreen();
+    expect(screen.queryByText(/Add bag|cleaning first/)).toBeNull();
+  });
+});
+
+describe('selection', () => {
+  it('moves only the ticked bags', async () => {
+    await openMixedList();
+    await press('Select');
+    await press(/^B-004/);
+
+    await press('Move, 1 bag');
+    await press('North cove');
+
+    expect(getControl(/^B-004/)).toHaveTextContent(/North cove/);
+    expect(getControl(/^B-003/)).toHaveTextContent(/Pier/);
+    expect(screen.queryByRole('checkbox')).toBeNull();
+  });
+
+  it('starts with a long press', async () => {
+    await openMixedList();
+
+    await longPress(/^B-003/);
+
+    expect(getControl(/^B-003/)).toBeChecked();
+  });
+
+  it('explains why a handed-over bag cannot be ticked', async () => {
+    await openMixedList();
+    await press('Select');
+
+    await press(/^B-001/);
+
+    expect(
+      screen.getByText('Handed-over bags cannot be moved'),
+    ).toBeOnTheScreen();
+    expect(getControl('Move, 0 bags')).toBeOnTheScreen();
+  });
+
+  it('selects all matches that are not handed over', async () => {
+    await openMixedList();
+    await chooseFilter('Type', 'Plastic');
+
+    await press('Select');
+    await press('Select all');
+
+    expect(getControl('Move, 2 bags')).toBeOnTheScreen();
+  });
+
+  it('ends on Back', async () => {
+    const {services} = await openMixedList();
+    await longPress(/^B-003/);
+
+    await act(async () => services.backButton.press());
+
+    expect(getControl('Select')).toBeOnTheScreen();
+  });
+
+  it('ends when another tab opens', async () => {
+    await openMixedList();
+    await longPress(/^B-003/);
+
+    await openTab('Sections');
+    await openTab('Bags');
+
+    expect(getControl('Select')).toBeOnTheScreen();
+  });
+});

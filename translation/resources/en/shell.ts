@@ -6,7 +6,7 @@ export const shell = {
     unreadable: {
       title: 'Your records could not be opened',
       message:
-        'The phone may be out of storage, or the database may be damaged. Free up some space or restart the phone, then try again.',
+        'The phone may be out of storage, or the database may be damaged. Free up some space or restart the phone, then try again. If that does not help, save a copy of the database before you reinstall the app and restore a backup.',
     },
     damaged: {
       title: 'Your records are damaged',

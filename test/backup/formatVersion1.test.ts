@@ -1,0 +1,80 @@
+import expected from '../fixtures/version1/expected.json';
+import {createVersion1Services, readFixture} from '../fixtures/version1Support';
+import {
+  createTestRepository,
+  type TestRepository,
+} from '../support/testRepository';
+import {restoreArchive} from './backupSupport';
+
+function openDatabaseFixture() {
+  return createTestRepository(createVersion1Services());
+}
+
+async function restoreBackupFixture() {
+  const device = await createTestRepository();
+  await restoreArchive(device, readFixture('backup.zip'));
+  return device;
+}
+
+function expectPhotoBytes({services}: TestRepository, fileUris: string[]) {
+  const {files} = services;
+  expect(
+    fileUris.map(uri => files.readBytes(`${files.photoDirectory}/${uri}`)),
+  ).toEqual(fileUris.map(uri => readFixture(`photos/${uri}`)));
+}
+
+describe.each([
+  ['database', openDatabaseFixture],
+  ['backup', restoreBackupFixture],
+])('the version 1 %s', (_name, openFixture) => {
+  test('yields every field of every record', async () => {
+    const {repository} = await openFixture();
+
+    const eventIds = await repository.listEventIds();
+
+    // Later versions may add fields.
+    expect(
+      await Promise.all(eventIds.map(repository.getEventRecords)),
+    ).toMatchObject(expected.events);
+  });
+
+  test('yields every photo byte', async () => {
+    expectPhotoBytes(
+      await openFixture(),
+      expected.events.flatMap(({photos}) => photos.map(({fileUri}) => fileUri)),
+    );
+  });
+
+  test('yields the totals of its records', async () => {
+    const {repository} = await openFixture();
+
+    const overview = await repository.getEventOverview(
+      expected.events[0]!.event.id,
+    );
+
+    expect(overview).toMatchObject({
+      totals: {
+        handedOver: {bagCount: 3, weightTenths: 63, pieceCount: 30},
+        waiting: {bagCount: 5, weightTenths: 304, pieceCount: 260},
+        left: {bagCount: 2, weightTenths: 92, pieceCount: 70},
+        unweighedCount: 1,
+      },
+      openIssueCount: 5,
+    });
+  });
+});
+
+test('the version 1 database yields its settings', async () => {
+  const {repository} = await openDatabaseFixture();
+
+  expect(await repository.getSettings()).toMatchObject(expected.settings);
+});
+
+test('the version 1 database yields its draft with the photo', async () => {
+  const device = await openDatabaseFixture();
+
+  expect(await device.repository.getLatestDraft()).toMatchObject(
+    expected.draft,
+  );
+  expectPhotoBytes(device, expected.draft.fileUris);
+});

@@ -132,5 +132,5 @@ export function BagFilterBar({filter, sections, onChange}: BagFilterBarProps) {
 const styles = StyleSheet.create({
   chips: {flexDirection: 'row', flexWrap: 'wrap', gap: 8},
   searchChip: {gap: 0},
-  filterChip: {gap: 2, paddingHorizontal: 8},
+  filterChip: {gap: 2, maxWidth: '80%', paddingHorizontal: 8},
 });

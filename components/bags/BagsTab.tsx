@@ -61,6 +61,7 @@ export function BagsTab(props: TabProps<'Bags'>) {
         )
       }
       floatingButton={
+        hasBags &&
         addAction &&
         !isSelecting && <Button variant="floating" {...addAction} />
       }>

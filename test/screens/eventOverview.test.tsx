@@ -1,0 +1,148 @@
+import {act, screen, within} from '@testing-library/react-native';
+import {DeviceEventEmitter, Dimensions} from 'react-native';
+
+import {getControl, launchAtEvent, openTab, press} from '../support/app';
+import {
+  createActiveCleanup,
+  createTestRepository,
+} from '../support/testRepository';
+
+function setWindow(width: number, height: number, fontScale = 1) {
+  const window = {width, height, fontScale, scale: 2};
+  Dimensions.set({window, screen: window});
+}
+
+function emitKeyboardEvent(eventName: 'keyboardDidShow' | 'keyboardDidHide') {
+  const endCoordinates = {screenX: 0, screenY: 544, width: 390, height: 300};
+  return act(async () => DeviceEventEmitter.emit(eventName, {endCoordinates}));
+}
+
+function queryTabLabel(name: string) {
+  return within(screen.getByRole('tab', {name})).queryByText(name);
+}
+
+beforeEach(() => setWindow(390, 844));
+
+describe('event header', () => {
+  it('shows the totals without bags left uncollected', async () => {
+    const {services, event, section, addBag, markLeft} =
+      await createActiveCleanup();
+    await addBag(section, {weightTenths: 35, pieceCount: 1200});
+    const leftBag = await addBag(section);
+    await markLeft(event.id, {bagIds: [leftBag.id]});
+
+    await launchAtEvent(services);
+
+    for (const figure of ['3.5 kg', '1 bag', '1,200 pieces', '1 open issue']) {
+      expect(screen.getByLabelText(figure)).toBeOnTheScreen();
+    }
+  });
+
+  it('collapses the totals and keeps the action on a short screen', async () => {
+    setWindow(360, 640);
+    const {services} = await createActiveCleanup();
+
+    await launchAtEvent(services);
+
+    expect(screen.queryByLabelText('0 pieces')).toBeNull();
+    expect(screen.getByText('0.0 kg · 0 bags')).toBeOnTheScreen();
+    expect(getControl('Finish collection')).toBeOnTheScreen();
+  });
+
+  it('keeps the action in the menu while the keyboard is open', async () => {
+    const {services} = await createActiveCleanup();
+    await launchAtEvent(services);
+    await emitKeyboardEvent('keyboardDidShow');
+    expect(screen.queryByText('Finish collection')).toBeNull();
+
+    await press('More actions');
+
+    expect(getControl('Finish collection')).toBeOnTheScreen();
+  });
+
+  it('shows the place and notes under Details', async () => {
+    const {services, addEvent} = await createTestRepository();
+    await addEvent({place: 'Gull Bay', notes: 'Low tide at {{count}}'});
+    await launchAtEvent(services);
+    await press('More actions');
+
+    await press('Details');
+
+    expect(screen.getByText('Gull Bay')).toBeOnTheScreen();
+    expect(screen.getByText('Low tide at {{count}}')).toBeOnTheScreen();
+  });
+
+  it('opens Compare from the menu', async () => {
+    const {services} = await createActiveCleanup();
+    await launchAtEvent(services);
+    await press('More actions');
+
+    await press('Compare');
+
+    expect(screen.getByRole('heading', {name: 'Compare'})).toBeOnTheScreen();
+  });
+
+  it('returns to the events list from any tab', async () => {
+    const {services} = await createActiveCleanup();
+    await launchAtEvent(services, 'Bags');
+
+    await press('Back');
+
+    expect(screen.getByLabelText('Search cleanups')).toBeOnTheScreen();
+  });
+});
+
+describe('tab bar', () => {
+  it('marks only the open tab as selected', async () => {
+    const {services} = await createActiveCleanup();
+    await launchAtEvent(services);
+
+    await openTab('Dangerous items');
+
+    expect(screen.getByRole('tab', {selected: true})).toHaveAccessibleName(
+      'Dangerous items',
+    );
+  });
+
+  it('includes the issue count in the name of the Issues tab', async () => {
+    const {services, section, addHazard} = await createActiveCleanup();
+    await addHazard(section, {secured: false});
+
+    await launchAtEvent(services);
+
+    expect(
+      screen.getByRole('tab', {name: 'Issues, 1 open issue'}),
+    ).toBeOnTheScreen();
+  });
+
+  it('shows labels at a width of 360 dp', async () => {
+    setWindow(360, 640);
+    const {services} = await createActiveCleanup();
+
+    await launchAtEvent(services);
+
+    expect(queryTabLabel('Handover')).toBeOnTheScreen();
+    expect(screen.queryByRole('heading', {name: 'Sections'})).toBeNull();
+  });
+
+  it('replaces the labels with a tab title at a font scale of 2', async () => {
+    setWindow(390, 844, 2);
+    const {services} = await createActiveCleanup();
+
+    await launchAtEvent(services);
+
+    expect(queryTabLabel('Handover')).toBeNull();
+    expect(screen.getByRole('heading', {name: 'Sections'})).toBeOnTheScreen();
+  });
+
+  it('is hidden while the keyboard is open', async () => {
+    const {services} = await createActiveCleanup();
+    await launchAtEvent(services);
+
+    await emitKeyboardEvent('keyboardDidShow');
+    expect(screen.queryAllByRole('tab')).toHaveLength(0);
+    await emitKeyboardEvent('keyboardDidHide');
+
+    expect(screen.getAllByRole('tab')).toHaveLength(6);
+  });
+});

@@ -1,0 +1,174 @@
+import {screen} from '@testing-library/react-native';
+
+import {getControl, launchAtEvent, press} from '../support/app';
+import type {FakeServices} from '../support/fakeServices';
+import {createActiveCleanup} from '../support/testRepository';
+
+async function launchAtSection(services: FakeServices) {
+  await launchAtEvent(services);
+  await press('North cove');
+}
+
+describe('section screen', () => {
+  it('offers the inspection only after Mark cleaned', async () => {
+    const {services} = await createActiveCleanup();
+    await launchAtSection(services);
+    expect(screen.queryByText('Start follow-up inspection')).toBeNull();
+
+    await press('Mark cleaned');
+
+    expect(getControl('Start follow-up inspection')).toBeOnTheScreen();
+  });
+
+  it('reverts Mark cleaned', async () => {
+    const {services} = await createActiveCleanup();
+    await launchAtSection(services);
+    await press('Mark cleaned');
+
+    await press('Mark as not cleaned');
+
+    expect(screen.getByText('Not started')).toBeOnTheScreen();
+  });
+
+  it('does not offer to revert Mark cleaned after an inspection', async () => {
+    const {services, section, addInspection} = await createActiveCleanup();
+    await addInspection(section.id, {result: 'needs_recleaning'});
+
+    await launchAtSection(services);
+
+    expect(getControl('Start follow-up inspection')).toBeOnTheScreen();
+    expect(screen.queryByText('Mark as not cleaned')).toBeNull();
+  });
+
+  it('tags a new photo as after once the section is cleaned', async () => {
+    const {services} = await createActiveCleanup();
+    await launchAtSection(services);
+    await press('Mark cleaned');
+
+    await press('Add photo');
+    await press('Take photo');
+
+    expect(getControl(/^After photo/)).toBeOnTheScreen();
+  });
+
+  it.each(['Add bag', 'Add dangerous item'])(
+    'preselects the section for "%s"',
+    async button => {
+      const {services, event, addSection, addBag} = await createActiveCleanup();
+      await addBag(await addSection(event.id, {name: 'Pier'}));
+      await launchAtSection(services);
+
+      await press(button);
+
+      expect(getControl('Section, North cove')).toBeOnTheScreen();
+    },
+  );
+
+  it('lists the newest bags and links to the filtered list', async () => {
+    const {services, event, section, addSection, addBag} =
+      await createActiveCleanup();
+    for (let index = 0; index < 5; index += 1) {
+      await addBag(section);
+    }
+    await addBag(await addSection(event.id, {name: 'Pier'}));
+    await launchAtSection(services);
+    expect(screen.queryByText('B-001')).toBeNull();
+
+    await press('Show all 5 bags');
+
+    expect(screen.getByText('B-001')).toBeOnTheScreen();
+    expect(screen.queryByText('B-006')).toBeNull();
+  });
+
+  it('has no edit controls in a closed event', async () => {
+    const {services, event, closeEvent} = await createActiveCleanup();
+    await closeEvent(event.id);
+
+    await launchAtSection(services);
+
+    const controls = screen.getAllByRole('button');
+    expect(controls).toEqual([getControl('Back'), getControl('Compare')]);
+  });
+});
+
+describe('section deletion', () => {
+  it('counts the inspections and photos, and deletes the files', async () => {
+    const context = await createActiveCleanup();
+    await context.addPhoto(context.section.id);
+    await context.addInspection(context.section.id);
+    await launchAtSection(context.services);
+    await press('Delete section');
+    expect(screen.getByText(/1 inspection • 1 photo$/)).toBeOnTheScreen();
+
+    await press('Delete');
+
+    expect(screen.getByText('No sections yet')).toBeOnTheScreen();
+    expect(context.listPhotoFiles()).toEqual([]);
+  });
+
+  it('continues after the blocking items are moved', async () => {
+    const {services, event, section, addSection, addBag, addHazard} =
+      await createActiveCleanup();
+    await addSection(event.id, {name: 'Pier'});
+    await addBag(section);
+    await addHazard(section);
+    await launchAtSection(services);
+    await press('Delete section');
+    expect(screen.getByText(/has 1 bag, 1 dangerous item/)).toBeOnTheScreen();
+
+    await press('Move items to another section');
+    await press('Pier');
+    await press('Delete');
+
+    expect(screen.queryByText('North cove')).toBeNull();
+    expect(getControl('Pier')).toHaveTextContent(/1 bag/);
+  });
+
+  it('leads to the selection mode of the bag list', async () => {
+    const {services, event, section, addSection, addBag} =
+      await createActiveCleanup();
+    await addSection(event.id, {name: 'Pier'});
+    await addBag(section);
+    await launchAtSection(services);
+    await press('Delete section');
+
+    await press('Choose bags to move');
+
+    expect(screen.getByRole('checkbox', {name: 'B-001'})).toBeOnTheScreen();
+  });
+
+  it('offers Add section when there is no destination', async () => {
+    const {services, section, addBag} = await createActiveCleanup();
+    await addBag(section);
+    await launchAtSection(services);
+    await press('Delete section');
+
+    await press('Add section');
+
+    expect(screen.getByText('New section')).toBeOnTheScreen();
+  });
+
+  it('names handed-over items as the cause and leads to Handover', async () => {
+    const {services, event, section, addSection, addBag, addHandover} =
+      await createActiveCleanup();
+    await addSection(event.id, {name: 'Pier'});
+    await addHandover(event.id, {bagIds: [(await addBag(section)).id]});
+    await launchAtSection(services);
+    await press('Delete section');
+    expect(screen.queryByText('Move items to another section')).toBeNull();
+
+    await press('1 item is handed over');
+
+    expect(screen.getByRole('tab', {name: 'Handover'})).toBeSelected();
+  });
+
+  it('shows an error when the contents cannot be read', async () => {
+    const {services} = await createActiveCleanup();
+    await launchAtSection(services);
+    services.database.failStatement(/SELECT/);
+
+    await press('Delete section');
+
+    expect(screen.getByText('That did not work')).toBeOnTheScreen();
+  });
+});

@@ -1,0 +1,152 @@
+import {screen} from '@testing-library/react-native';
+import {TextInput} from 'react-native';
+
+import {
+  enterText,
+  getControl,
+  getInput,
+  launchAtEvent,
+  press,
+} from '../support/app';
+import {createActiveCleanup} from '../support/testRepository';
+
+/** Reads the stored order, because FlashList recycles rows out of tree order. */
+async function listSectionNames({
+  repository,
+  event,
+}: Awaited<ReturnType<typeof createActiveCleanup>>) {
+  return (await repository.listSections(event.id)).map(({name}) => name);
+}
+
+async function launchAtNewSection() {
+  const context = await createActiveCleanup();
+  await launchAtEvent(context.services);
+  await press('Add section');
+  return context;
+}
+
+describe('sections tab', () => {
+  it('shows the pollution level, status and totals of a section', async () => {
+    const {services, event, addSection, addBag} = await createActiveCleanup();
+    await addBag(await addSection(event.id, {name: 'Pier', pollutionLevel: 4}));
+
+    await launchAtEvent(services);
+
+    expect(getControl('Pier')).toHaveTextContent(
+      /Cleaning.*Heavy.*1 bag · 3\.5\skg/,
+    );
+  });
+
+  it.each(['Move Pier up', 'Move North cove down'])(
+    'swaps two sections with "%s"',
+    async button => {
+      const context = await createActiveCleanup();
+      await context.addSection(context.event.id, {name: 'Pier'});
+      await launchAtEvent(context.services);
+      await press('Reorder');
+
+      await press(button);
+
+      expect(getControl('Move Pier up')).toBeDisabled();
+      expect(await listSectionNames(context)).toEqual(['Pier', 'North cove']);
+    },
+  );
+
+  it('has no edit controls in a closed event', async () => {
+    const {services, event, addSection, closeEvent} =
+      await createActiveCleanup();
+    await addSection(event.id, {name: 'Pier'});
+    await closeEvent(event.id);
+
+    await launchAtEvent(services);
+
+    expect(screen.getByText('This cleanup is closed')).toBeOnTheScreen();
+    expect(screen.queryByText(/Add section|Reorder/)).toBeNull();
+  });
+});
+
+describe('section form', () => {
+  it('saves every field and a before photo', async () => {
+    await launchAtNewSection();
+    await enterText('Name', 'Pier');
+    await press('Severe');
+    await enterText('Starting condition', 'Storm debris');
+    await enterText('Access notes', 'Low tide only');
+    await enterText('Hazard notes', 'Slippery weed');
+    await press('Add photo');
+    await press('Take photo');
+
+    await press('Save');
+    await press('Pier');
+
+    expect(
+      screen.getAllByText(/Severe|Storm debris|Low tide only|Slippery weed/),
+    ).toHaveLength(4);
+    expect(getControl(/^Before photo/)).toBeOnTheScreen();
+  });
+
+  it('clears the pollution level on a second tap', async () => {
+    await launchAtNewSection();
+
+    await press('Heavy');
+    await press('Heavy');
+
+    expect(screen.queryByRole('radio', {checked: true})).toBeNull();
+  });
+
+  it('inserts a section at the chosen order', async () => {
+    const context = await launchAtNewSection();
+    await enterText('Name', 'Pier');
+    await press(/^Order/);
+    await press('1 · First');
+
+    await press('Save');
+
+    expect(await listSectionNames(context)).toEqual(['Pier', 'North cove']);
+  });
+
+  it('appends consecutive sections with Save and new', async () => {
+    const context = await launchAtNewSection();
+
+    for (const name of ['Pier', 'Dunes', 'Slipway']) {
+      await enterText('Name', name);
+      await press('Save and new');
+    }
+
+    expect(await listSectionNames(context)).toEqual([
+      'North cove',
+      'Pier',
+      'Dunes',
+      'Slipway',
+    ]);
+  });
+
+  it('empties the form and focuses Name after Save and new', async () => {
+    await launchAtNewSection();
+    await enterText('Name', 'Pier');
+    await press('Heavy');
+    const focusInput = jest.mocked(TextInput.prototype.focus).mockClear();
+
+    await press('Save and new');
+
+    expect(getInput('Name')).toHaveDisplayValue('');
+    expect(getControl('Heavy')).not.toBeChecked();
+    expect(focusInput.mock.contexts).toMatchObject([
+      {props: {'aria-label': 'Name'}},
+    ]);
+  });
+
+  it('edits a section without changing its other fields', async () => {
+    const {services, event, addSection} = await createActiveCleanup();
+    await addSection(event.id, {name: 'Pier', accessNotes: 'Low tide only'});
+    await launchAtEvent(services);
+    await press('Pier');
+    await press('Edit');
+    await enterText('Name', 'Old pier');
+
+    await press('Save');
+
+    expect(screen.getByRole('heading', {name: 'Old pier'})).toBeOnTheScreen();
+    expect(screen.getByText('Low tide only')).toBeOnTheScreen();
+  });
+});

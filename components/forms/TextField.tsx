@@ -89,6 +89,7 @@ export function TextField<Values extends FieldValues, Output>(
           style={[
             styles.input,
             styles[kind],
+            !field.value && styles.empty,
             {paddingTop: LABEL_TOP + LABEL_HEIGHT * fontScale + 2},
           ]}
         />
@@ -131,6 +132,8 @@ const useStyles = createThemedStyles(colors => ({
   },
   line: {fontFamily: FONTS.semiBold, fontSize: 17},
   multiline: {fontFamily: FONTS.regular, fontSize: 16, minHeight: 88},
+  // A placeholder must not look like a value.
+  empty: {fontFamily: FONTS.regular},
   decimal: numberInput,
   integer: numberInput,
   label: {

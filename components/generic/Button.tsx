@@ -54,7 +54,9 @@ export function Button({
         <AppText
           variant={isText ? 'detailStrong' : 'rowTitle'}
           color={color}
-          align="center">
+          align="center"
+          // A floating button must not outgrow the lists' bottom clearance.
+          maxFontSizeMultiplier={variant === 'floating' ? 1.3 : undefined}>
           {label}
         </AppText>
         {detail ? (

@@ -1,22 +1,27 @@
-import {Children, type ReactNode} from 'react';
-import {StyleSheet, useWindowDimensions, View} from 'react-native';
+import {Children, cloneElement, isValidElement, type ReactNode} from 'react';
+import {
+  StyleSheet,
+  useWindowDimensions,
+  View,
+  type ViewProps,
+} from 'react-native';
 
 const MAX_SIDE_BY_SIDE_FONT_SCALE = 1.3;
 
-/** Puts buttons side by side, or stacks them at large font sizes. */
+/** Puts buttons side by side at equal height, or stacks them at large font sizes. */
 export function ButtonRow({children}: {children: ReactNode}) {
   const {fontScale} = useWindowDimensions();
   if (fontScale > MAX_SIDE_BY_SIDE_FONT_SCALE) {
     return <View style={styles.column}>{children}</View>;
   }
-  const buttons = Children.toArray(children);
+  const buttons = Children.toArray(children).filter(isValidElement<ViewProps>);
   return (
     <View style={styles.row}>
       {buttons.map((button, index) => (
         <View
           key={index}
           style={index === buttons.length - 1 ? styles.lastCell : styles.cell}>
-          {button}
+          {cloneElement(button, {style: styles.button})}
         </View>
       ))}
     </View>
@@ -25,7 +30,8 @@ export function ButtonRow({children}: {children: ReactNode}) {
 
 const styles = StyleSheet.create({
   column: {gap: 8},
-  row: {flexDirection: 'row', alignItems: 'center', gap: 10},
+  row: {flexDirection: 'row', gap: 10},
   cell: {flex: 3},
   lastCell: {flex: 4},
+  button: {flexGrow: 1},
 });

@@ -14,20 +14,19 @@ import {FormScreen} from '../forms/FormScreen';
 import {TextField} from '../forms/TextField';
 import {AppText} from '../generic/AppText';
 import {Button} from '../generic/Button';
-import {Card} from '../generic/Card';
 import {GroupHeading} from '../generic/GroupHeading';
 import {Notice} from '../generic/Notice';
 import {QueryScreen} from '../generic/QueryView';
 import {PhotoField} from '../photos/PhotoField';
-import {SavedPhotos} from '../photos/SavedPhotos';
 import type {StackProps} from '../routes';
 import {EarlierSpotsField} from './EarlierSpotsField';
+import {InspectedSectionRow} from './InspectedSectionRow';
 import {SpotFields} from './SpotFields';
 import {useInspectionForm} from './useInspectionForm';
 
 interface InspectedSection {
   section: Section;
-  beforePhotos: Photo[];
+  beforePhoto: Photo | undefined;
   unresolvedSpots: RemainingSpot[];
 }
 
@@ -42,7 +41,7 @@ async function readInspectedSection(
   ]);
   return {
     section,
-    beforePhotos: photos.filter(photo => photo.kind === 'before'),
+    beforePhoto: photos.find(photo => photo.kind === 'before'),
     unresolvedSpots: inspections
       .flatMap(inspection => inspection.spots)
       .filter(spot => !spot.resolved),
@@ -51,7 +50,7 @@ async function readInspectedSection(
 
 function InspectionFields({
   section,
-  beforePhotos,
+  beforePhoto,
   unresolvedSpots,
   onSaved,
 }: InspectedSection & {onSaved(): void}) {
@@ -89,12 +88,7 @@ function InspectionFields({
       title={t('inspections.title')}
       saveError={form.saveError}
       buttons={<Button label={t('common.save')} onPress={saveInspection} />}>
-      <Card>
-        <AppText role="heading" variant="header">
-          {section.name}
-        </AppText>
-        <SavedPhotos photos={beforePhotos} />
-      </Card>
+      <InspectedSectionRow section={section} beforePhoto={beforePhoto} />
       {section.hazardNotes ? (
         <Notice
           tone="warning"

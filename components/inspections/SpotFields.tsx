@@ -2,6 +2,7 @@ import {View} from 'react-native';
 
 import {SPOT_TYPES} from '../../models/inspection';
 import {useLocalization} from '../../state/contexts';
+import {CARD_RADIUS} from '../../stylesheets/metrics';
 import {createThemedStyles} from '../../stylesheets/theme';
 import {ChoiceField} from '../forms/ChoiceField';
 import {TextField} from '../forms/TextField';
@@ -59,9 +60,10 @@ export function SpotFields({form, index, onRemove}: SpotFieldsProps) {
 const useStyles = createThemedStyles(colors => ({
   spot: {
     gap: 10,
-    paddingLeft: 12,
-    borderLeftWidth: 3,
-    borderLeftColor: colors.barWarning,
+    paddingHorizontal: 10,
+    paddingVertical: 4,
+    borderRadius: CARD_RADIUS,
+    backgroundColor: colors.neutralContainer,
   },
   remove: {alignSelf: 'flex-end'},
 }));

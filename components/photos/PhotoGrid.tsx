@@ -1,8 +1,13 @@
-import {ActivityIndicator, View} from 'react-native';
+import {
+  ActivityIndicator,
+  StyleSheet,
+  useWindowDimensions,
+  View,
+} from 'react-native';
 
 import type {NewPhoto} from '../../models/photo';
 import {useLocalization} from '../../state/contexts';
-import {TILE_RADIUS} from '../../stylesheets/metrics';
+import {BUTTON_HEIGHT, TILE_RADIUS} from '../../stylesheets/metrics';
 import {createThemedStyles, useColors} from '../../stylesheets/theme';
 import {AppText} from '../generic/AppText';
 import {Icon} from '../generic/Icon';
@@ -10,7 +15,8 @@ import {Touchable} from '../generic/Touchable';
 import {PhotoCaption} from './PhotoCaption';
 import {PhotoImage} from './PhotoImage';
 
-const TILE_SIZE = 104;
+const GAP = 8;
+const WIDE_WINDOW_WIDTH = 600;
 
 interface PhotoGridProps {
   photos: NewPhoto[];
@@ -29,55 +35,75 @@ export function PhotoGrid({
   const styles = useStyles();
   const colors = useColors();
   const {t, format} = useLocalization();
+  const columnCount = useWindowDimensions().width < WIDE_WINDOW_WIDTH ? 3 : 5;
+  // Just under 100%, so that floating-point error cannot wrap a full row.
+  const cellStyle = [styles.cell, {width: `${99.9 / columnCount}%` as const}];
   return (
     <View style={styles.grid}>
       {photos.map(photo => (
-        <Touchable
-          key={photo.id}
-          aria-label={t(`photos.name.${photo.kind}`, {
-            time: format.time(photo.takenAt),
-          })}
-          onPress={() => onOpenPhoto(photo)}
-          style={styles.tile}>
-          <PhotoImage fileUri={photo.fileUri} isThumbnail style={styles.tile} />
-          <PhotoCaption text={t(`photoKind.${photo.kind}`)} />
-        </Touchable>
+        <View key={photo.id} style={cellStyle}>
+          <Touchable
+            aria-label={t(`photos.name.${photo.kind}`, {
+              time: format.time(photo.takenAt),
+            })}
+            onPress={() => onOpenPhoto(photo)}
+            style={styles.tile}>
+            <PhotoImage
+              fileUri={photo.fileUri}
+              isThumbnail
+              style={StyleSheet.absoluteFill}
+            />
+            <PhotoCaption text={t(`photoKind.${photo.kind}`)} />
+          </Touchable>
+        </View>
       ))}
       {isImporting && (
-        <View style={styles.actionTile}>
-          <ActivityIndicator
-            aria-label={t('photos.saving')}
-            color={colors.primary}
-          />
+        <View style={cellStyle}>
+          <View style={[styles.tile, styles.action]}>
+            <ActivityIndicator
+              aria-label={t('photos.saving')}
+              color={colors.primary}
+            />
+          </View>
         </View>
       )}
       {onAddPhoto && (
-        <Touchable
-          aria-label={t('photos.add')}
-          onPress={onAddPhoto}
-          style={styles.actionTile}>
-          <Icon name="camera-plus-outline" size={28} color="primary" />
-          <AppText variant="captionStrong" color="primary" align="center">
-            {t('photos.add')}
-          </AppText>
-        </Touchable>
+        <View style={[styles.cell, styles.addCell]}>
+          <Touchable
+            aria-label={t('photos.add')}
+            onPress={onAddPhoto}
+            style={[styles.action, styles.addButton]}>
+            <Icon name="camera-plus-outline" color="primary" />
+            <AppText
+              variant="detailStrong"
+              color="primary"
+              align="center"
+              style={styles.addLabel}>
+              {t('photos.add')}
+            </AppText>
+          </Touchable>
+        </View>
       )}
     </View>
   );
 }
 
 const useStyles = createThemedStyles(colors => ({
-  grid: {flexDirection: 'row', flexWrap: 'wrap', gap: 8},
-  tile: {width: TILE_SIZE, height: TILE_SIZE, borderRadius: TILE_RADIUS},
-  actionTile: {
+  grid: {flexDirection: 'row', flexWrap: 'wrap', margin: -GAP / 2},
+  cell: {padding: GAP / 2},
+  tile: {aspectRatio: 1, borderRadius: TILE_RADIUS},
+  action: {
     alignItems: 'center',
     justifyContent: 'center',
-    gap: 4,
-    minWidth: TILE_SIZE,
-    minHeight: TILE_SIZE,
-    maxWidth: '100%',
-    padding: 6,
     borderRadius: TILE_RADIUS,
     backgroundColor: colors.primaryContainer,
   },
+  addCell: {width: '100%'},
+  addButton: {
+    flexDirection: 'row',
+    gap: 8,
+    minHeight: BUTTON_HEIGHT,
+    padding: 8,
+  },
+  addLabel: {flexShrink: 1},
 }));

@@ -67,7 +67,7 @@ export function HandoverActions({
   function confirmHandover() {
     form.submitForm({
       save: (repository, input) =>
-        repository.confirmHandover({...input, ...selection.itemIds}),
+        repository.confirmHandover({...input, ...selection.getItemIds()}),
       onSaved: ({id: handoverId, recipientName}) => {
         form.clearForm();
         showToast({

@@ -71,7 +71,7 @@ export function HandoverFields({form, recipients}: HandoverFieldsProps) {
         )}
       </ScrollView>
       {notes.value ? (
-        <View>
+        <View ref={notes.containerRef} collapsable={false}>
           <PickerBox
             label={t('common.notes')}
             value={notes.value}

@@ -1,6 +1,6 @@
 import {useScrollToTop} from '@react-navigation/native';
 import type {FlashListRef} from '@shopify/flash-list';
-import {useMemo, useRef, type ReactNode} from 'react';
+import {useMemo, useRef, type ReactNode, type RefObject} from 'react';
 import {StyleSheet, View} from 'react-native';
 
 import type {HandoverChecklist, HandoverRow} from '../../models/handover';
@@ -45,6 +45,7 @@ export function HandoverList({
 }: HandoverListProps) {
   const {t} = useLocalization();
   const list = useRef<FlashListRef<Entry>>(null);
+  const headerView = useRef<View>(null);
   useScrollToTop(list);
   const entries = useMemo(
     () => createEntries(checklist, handovers),
@@ -53,6 +54,17 @@ export function HandoverList({
   const links = (['hazards', 'pastHandovers'] as const)
     .map(group => ({group, index: entries.findIndex(({key}) => key === group)}))
     .filter(link => link.index > MAX_UNLINKED_INDEX);
+
+  function revealField(field: RefObject<View | null>) {
+    if (headerView.current) {
+      field.current?.measureLayout(headerView.current, (_left, top) =>
+        list.current?.scrollToOffset({
+          offset: top - SCREEN_MARGIN,
+          animated: false,
+        }),
+      );
+    }
+  }
 
   function renderEntry({item: entry}: {item: Entry}) {
     switch (entry.type) {
@@ -105,10 +117,8 @@ export function HandoverList({
       data={entries}
       renderItem={renderEntry}
       ListHeaderComponent={
-        <View style={styles.header}>
-          <RevealFieldContext value={() => list.current?.scrollToTop()}>
-            {header}
-          </RevealFieldContext>
+        <View ref={headerView} collapsable={false} style={styles.header}>
+          <RevealFieldContext value={revealField}>{header}</RevealFieldContext>
           <View style={styles.links}>
             {links.map(({group, index}) => (
               <Button

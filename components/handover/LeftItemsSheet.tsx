@@ -43,7 +43,7 @@ export function LeftItemsSheet({
     form.submitForm({
       save: (repository, {leftReason}) =>
         repository.markLeftUncollected({
-          ...selection.itemIds,
+          ...selection.getItemIds(),
           eventId,
           leftReason,
         }),

@@ -28,10 +28,10 @@ export function useChecklistSelection(
       hasItem: (item: {id: string}) => idSet.has(item.id),
       isEmpty: bags.length + hazards.length === 0,
       amount: sumItems({bags, hazards}),
-      itemIds: {
+      getItemIds: () => ({
         bagIds: bags.map(bag => bag.id),
         hazardIds: hazards.map(hazard => hazard.id),
-      },
+      }),
     };
   }, [checklist, bagIds, hazardIds]);
 

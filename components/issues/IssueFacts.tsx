@@ -9,6 +9,7 @@ import {Card} from '../generic/Card';
 import {LabeledValue} from '../generic/LabeledValue';
 import {Pill} from '../generic/Pill';
 import {NotSecuredPill} from '../generic/StatusPills';
+import {useIsNarrow} from '../generic/useIsNarrow';
 import {SavedPhotos} from '../photos/SavedPhotos';
 import {IssueTile} from './IssueTile';
 
@@ -27,11 +28,12 @@ function IssuePill({issue}: {issue: Issue}) {
 /** What the issue is, where it is and how to get there. */
 export function IssueFacts({issue, photos}: {issue: Issue; photos: Photo[]}) {
   const {t, format} = useLocalization();
+  const isNarrow = useIsNarrow();
   return (
     <Card>
-      <View style={styles.titleRow}>
+      <View style={isNarrow ? styles.titleColumn : styles.titleRow}>
         <IssueTile issue={issue} />
-        <View style={styles.title}>
+        <View style={[styles.title, !isNarrow && styles.fill]}>
           <AppText role="heading" variant="header" style={styles.titleText}>
             {getIssueTitle(t, issue)}
           </AppText>
@@ -68,6 +70,8 @@ export function IssueFacts({issue, photos}: {issue: Issue; photos: Photo[]}) {
 
 const styles = StyleSheet.create({
   titleRow: {flexDirection: 'row', alignItems: 'center', gap: 12},
-  title: {flex: 1, alignItems: 'flex-start', gap: 4},
+  titleColumn: {gap: 8},
+  fill: {flex: 1},
+  title: {alignItems: 'flex-start', gap: 4},
   titleText: {maxWidth: '100%'},
 });

@@ -17,7 +17,7 @@ export const issues = {
   viewHazard: 'View dangerous item',
   viewSection: 'View section',
   note: 'Resolution note',
-  notePlaceholder: 'For example: the council will fetch it',
+  notePlaceholder: 'How was it resolved?',
   leftHint:
     'Resolving closes this issue. The item stays left uncollected, and no total changes. If it was collected after all, hand it over instead.',
   unsecuredHint: 'Mark this resolved once the item is safely contained.',

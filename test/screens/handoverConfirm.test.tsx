@@ -12,18 +12,9 @@ import {
   openTab,
   press,
 } from '../support/app';
-import {
-  createActiveCleanup,
-  createTestRepository,
-  type TestRepository,
-} from '../support/testRepository';
+import {createActiveCleanup} from '../support/testRepository';
 
 const CONFIRM = /^Confirm handover/;
-
-async function readHandovers({services}: TestRepository, eventId: string) {
-  const {repository} = await createTestRepository(services);
-  return repository.listHandovers(eventId);
-}
 
 /** Opens the tab with B-001 ticked, B-002 unticked and a recipient typed. */
 async function fillHandoverForm() {
@@ -52,7 +43,7 @@ describe('with 140 ready bags', () => {
   }
 
   test('hands them over in at most 4 presses', async () => {
-    const cleanup = await launchWithManyBags();
+    const {repository, event} = await launchWithManyBags();
     const pressSpy = jest.spyOn(fireEvent, 'press');
 
     await press('Select all ready');
@@ -61,7 +52,7 @@ describe('with 140 ready bags', () => {
 
     expect(pressSpy.mock.calls.length).toBeLessThanOrEqual(4);
     pressSpy.mockRestore();
-    expect((await readHandovers(cleanup, cleanup.event.id))[0]).toMatchObject({
+    expect((await repository.listHandovers(event.id))[0]).toMatchObject({
       recipientName: 'Municipal crew',
       recipientRole: 'Waste services',
       bagCount: 140,
@@ -86,7 +77,7 @@ test('moves the ticked items to a past handover and clears the form', async () =
 });
 
 test('stores the role, time and notes', async () => {
-  const cleanup = await fillHandoverForm();
+  const {repository, event} = await fillHandoverForm();
   await enterText('Role', 'Port authority');
   await press('Time, Now');
   await enterText('Notes', 'Second truck');
@@ -98,7 +89,7 @@ test('stores the role, time and notes', async () => {
 
   await press(CONFIRM);
 
-  expect(await readHandovers(cleanup, cleanup.event.id)).toMatchObject([
+  expect(await repository.listHandovers(event.id)).toMatchObject([
     {
       recipientRole: 'Port authority',
       handedAt: '2026-04-18T08:15:00.000+02:00',
@@ -110,7 +101,7 @@ test('stores the role, time and notes', async () => {
 test.each([0, 100])(
   'a second tap after %i ms creates no second handover and no error',
   async delay => {
-    const cleanup = await fillHandoverForm();
+    const {repository, event} = await fillHandoverForm();
     const button = getControl(CONFIRM);
 
     fireEvent.press(button);
@@ -121,19 +112,19 @@ test.each([0, 100])(
     await flushUpdates();
 
     expect(screen.queryByRole('alert')).toBeNull();
-    expect(await readHandovers(cleanup, cleanup.event.id)).toHaveLength(1);
+    expect(await repository.listHandovers(event.id)).toHaveLength(1);
   },
 );
 
 test('stores two handovers in a row separately', async () => {
-  const cleanup = await fillHandoverForm();
+  const {repository, event} = await fillHandoverForm();
   await press(CONFIRM);
 
   await press('B-002');
   await enterText('Recipient', 'Second truck');
   await press(CONFIRM);
 
-  expect(await readHandovers(cleanup, cleanup.event.id)).toHaveLength(2);
+  expect(await repository.listHandovers(event.id)).toHaveLength(2);
 });
 
 test('requires a recipient', async () => {
@@ -157,20 +148,20 @@ test('requires a ticked item until one is ticked', async () => {
 });
 
 test('keeps the values after a failed write, and a retry stores one handover', async () => {
-  const cleanup = await fillHandoverForm();
-  cleanup.services.database.failStatement(/INSERT INTO handovers/);
+  const {services, repository, event} = await fillHandoverForm();
+  services.database.failStatement(/INSERT INTO handovers/);
 
   await press(CONFIRM);
   expect(screen.getByText('Not saved')).toBeOnTheScreen();
 
   await press(CONFIRM);
-  expect(await readHandovers(cleanup, cleanup.event.id)).toMatchObject([
+  expect(await repository.listHandovers(event.id)).toMatchObject([
     {recipientName: 'Harbour office', bagCount: 1},
   ]);
 });
 
 test('ignores a ticked bag that has been deleted since', async () => {
-  const cleanup = await fillHandoverForm();
+  const {repository, event} = await fillHandoverForm();
   await press('B-002');
   await openTab('Bags');
   await press('B-002');
@@ -180,7 +171,7 @@ test('ignores a ticked bag that has been deleted since', async () => {
 
   await press('Confirm handover, 1 bag · 3.5 kg');
 
-  expect(await readHandovers(cleanup, cleanup.event.id)).toMatchObject([
+  expect(await repository.listHandovers(event.id)).toMatchObject([
     {bagCount: 1},
   ]);
 });

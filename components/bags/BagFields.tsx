@@ -8,7 +8,13 @@ import {TextField} from '../forms/TextField';
 import {WASTE_TYPE_ICONS} from '../generic/recordIcons';
 import type {BagForm} from './useBagForm';
 
-export function MeasurementFields({form}: {form: BagForm}) {
+interface MeasurementFieldsProps {
+  form: BagForm;
+  /** Focuses Weight natively, which also works during the screen transition. */
+  autoFocus?: boolean;
+}
+
+export function MeasurementFields({form, autoFocus}: MeasurementFieldsProps) {
   const {t} = useLocalization();
   return (
     <FieldRow>
@@ -17,6 +23,7 @@ export function MeasurementFields({form}: {form: BagForm}) {
         name="weightTenths"
         label={t('bags.weight')}
         kind="decimal"
+        autoFocus={autoFocus}
         unit={t('common.kg')}
         onNext={() => form.methods.setFocus('pieceCount')}
       />
@@ -30,12 +37,11 @@ export function MeasurementFields({form}: {form: BagForm}) {
   );
 }
 
-interface BagFieldsProps {
-  form: BagForm;
+interface BagFieldsProps extends MeasurementFieldsProps {
   sections: Section[];
 }
 
-export function BagFields({form, sections}: BagFieldsProps) {
+export function BagFields({form, sections, autoFocus}: BagFieldsProps) {
   const {t} = useLocalization();
   const {control} = form;
   return (
@@ -51,7 +57,7 @@ export function BagFields({form, sections}: BagFieldsProps) {
         />
         <SectionField control={control} name="sectionId" sections={sections} />
       </FieldRow>
-      <MeasurementFields form={form} />
+      <MeasurementFields form={form} autoFocus={autoFocus} />
       <ChoiceField
         control={control}
         name="wasteType"

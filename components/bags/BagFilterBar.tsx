@@ -4,6 +4,7 @@ import {StyleSheet, View} from 'react-native';
 import {BAG_STATUSES, WASTE_TYPES, type BagFilter} from '../../models/bag';
 import type {Section} from '../../models/section';
 import {useLocalization} from '../../state/contexts';
+import {useIsKeyboardVisible} from '../events/useIsKeyboardVisible';
 import type {Choice} from '../forms/ChoiceGroup';
 import {Chip} from '../generic/Chip';
 import {MenuSheet} from '../generic/MenuSheet';
@@ -62,6 +63,8 @@ export function BagFilterBar({filter, sections, onChange}: BagFilterBarProps) {
   const {t} = useLocalization();
   const [isSearchOpened, setIsSearchOpened] = useState(false);
   const isSearchVisible = isSearchOpened || filter.search !== '';
+  // The results need the height that the keyboard leaves.
+  const areChipsHidden = useIsKeyboardVisible() && isSearchVisible;
 
   function toggleSearch() {
     setIsSearchOpened(!isSearchVisible);
@@ -70,7 +73,7 @@ export function BagFilterBar({filter, sections, onChange}: BagFilterBarProps) {
 
   return (
     <>
-      <View style={styles.chips}>
+      <View style={[styles.chips, areChipsHidden && styles.hidden]}>
         <Chip
           label=""
           accessibilityLabel={t(
@@ -131,6 +134,7 @@ export function BagFilterBar({filter, sections, onChange}: BagFilterBarProps) {
 
 const styles = StyleSheet.create({
   chips: {flexDirection: 'row', flexWrap: 'wrap', gap: 8},
+  hidden: {display: 'none'},
   searchChip: {gap: 0},
   filterChip: {gap: 2, maxWidth: '80%', paddingHorizontal: 8},
 });

@@ -6,6 +6,7 @@ import {useLocalization} from '../../state/contexts';
 import {useEventOverview} from '../../state/currentEvent';
 import {useRepositoryQuery} from '../../state/queries';
 import {usePagedLimit} from '../../state/usePagedLimit';
+import {useIsKeyboardVisible} from '../events/useIsKeyboardVisible';
 import {Button} from '../generic/Button';
 import {EmptyState} from '../generic/EmptyState';
 import {QueryView} from '../generic/QueryView';
@@ -51,6 +52,8 @@ export function BagsTab(props: TabProps<'Bags'>) {
     filter.sectionId ?? undefined,
   );
   const hasBags = totals.collected.bagCount + totals.left.bagCount > 0;
+  const isKeyboardVisible = useIsKeyboardVisible();
+  const hasFloatingButton = hasBags && !isSelecting && !isKeyboardVisible;
 
   return (
     <ScreenBody
@@ -61,9 +64,8 @@ export function BagsTab(props: TabProps<'Bags'>) {
         )
       }
       floatingButton={
-        hasBags &&
-        addAction &&
-        !isSelecting && <Button variant="floating" {...addAction} />
+        hasFloatingButton &&
+        addAction && <Button variant="floating" {...addAction} />
       }>
       {hasBags ? (
         <QueryView query={query}>

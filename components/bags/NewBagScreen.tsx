@@ -67,7 +67,7 @@ function NewBagForm({sections, defaults, route, navigation}: NewBagFormProps) {
           action={{label: t('bags.undo.discardUndone'), onPress: showQueuedBag}}
         />
       )}
-      <BagFields form={form} sections={sections} />
+      <BagFields form={form} sections={sections} autoFocus />
     </FormScreen>
   );
 }

@@ -133,7 +133,10 @@ export function WeighBagsForm({
           />
         }
       />
-      <MeasurementFields form={form} />
+      <MeasurementFields
+        form={form}
+        autoFocus={firstBag.weightTenths === null}
+      />
     </FormScreen>
   );
 }

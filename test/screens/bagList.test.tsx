@@ -1,4 +1,5 @@
 import {act, fireEvent, screen} from '@testing-library/react-native';
+import {DeviceEventEmitter} from 'react-native';
 
 import {
   enterText,
@@ -70,6 +71,20 @@ describe('the list', () => {
     expect(listVisibleLabels()).toEqual(['B-003']);
   });
 
+  it('hides the filters and the add button while the keyboard is open', async () => {
+    await openMixedList();
+    await press('Search bags');
+
+    await act(async () =>
+      DeviceEventEmitter.emit('keyboardDidShow', {
+        endCoordinates: {screenY: 340, height: 300},
+      }),
+    );
+
+    expect(screen.getByRole('searchbox')).toBeOnTheScreen();
+    expect(screen.queryByText(/^(Status|Add bag)$/)).toBeNull();
+  });
+
   it('offers to clear a filter without matches', async () => {
     await openMixedList();
     await chooseFilter('Type', 'Wood');
@@ -81,16 +96,14 @@ describe('the list', () => {
   });
 
   it('ignores the filter of a deleted section', async () => {
-    const {services, event, section, addSection, addBag} =
+    const {services, repository, event, section, addSection, addBag} =
       await createActiveCleanup();
     await addBag(section);
-    await addSection(event.id, {name: 'Pier'});
+    const pier = await addSection(event.id, {name: 'Pier'});
     await launchAtEvent(services, 'Bags');
     await chooseFilter('Section', 'Pier');
 
-    await services.database.executeSql(
-      "DELETE FROM sections WHERE name = 'Pier'",
-    );
+    await repository.deleteSection(pier.id);
     await press('Finish collection');
 
     expect(listVisibleLabels()).toEqual(['B-001']);

@@ -1,5 +1,5 @@
 import type {ReactNode} from 'react';
-import {View} from 'react-native';
+import {useWindowDimensions, View} from 'react-native';
 
 import {CARD_RADIUS} from '../../stylesheets/metrics';
 import {createThemedStyles} from '../../stylesheets/theme';
@@ -17,6 +17,9 @@ export interface RowPosition {
 export function getRowPosition(index: number, rowCount: number): RowPosition {
   return {isFirst: index === 0, isLast: index === rowCount - 1};
 }
+
+/** Below this width at font scale 1, long words need the tile's room. */
+const MIN_DECORATED_WIDTH = 200;
 
 const CHECK_ICONS = {
   checkbox: {checked: 'checkbox-marked', unchecked: 'checkbox-blank-outline'},
@@ -55,6 +58,8 @@ export function ListRow({
 }: ListRowProps) {
   const styles = useStyles();
   const isNarrow = useIsNarrow();
+  const {width, fontScale} = useWindowDimensions();
+  const hasDecoration = width / fontScale >= MIN_DECORATED_WIDTH;
   const isCheckable = isChecked !== undefined;
   const style = [
     styles.row,
@@ -70,7 +75,7 @@ export function ListRow({
           color={isChecked ? 'primary' : 'secondaryText'}
         />
       ) : (
-        leading
+        hasDecoration && leading
       )}
       <View style={styles.text}>
         <View style={styles.titleLine}>
@@ -93,7 +98,9 @@ export function ListRow({
       {trailing && !isNarrow ? (
         <View style={styles.trailing}>{trailing}</View>
       ) : null}
-      {hasChevron && <Icon name="chevron-right" color="secondaryText" />}
+      {hasChevron && hasDecoration && (
+        <Icon name="chevron-right" color="secondaryText" />
+      )}
     </>
   );
 
@@ -136,7 +143,7 @@ const useStyles = createThemedStyles(colors => ({
     columnGap: 6,
     rowGap: 2,
   },
-  title: {flexShrink: 1},
+  title: {flexShrink: 1, maxWidth: '100%'},
   trailing: {alignItems: 'flex-end', gap: 2, maxWidth: '48%'},
   trailingBelow: {
     flexDirection: 'row',

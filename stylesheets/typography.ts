@@ -12,7 +12,13 @@ function createTextStyle(
   fontSize: number,
   lineHeight: number,
 ): TextStyle {
-  return {fontFamily, fontSize, lineHeight, fontVariant: ['tabular-nums']};
+  return {
+    fontFamily,
+    fontSize,
+    lineHeight,
+    fontVariant: ['tabular-nums'],
+    minWidth: 0,
+  };
 }
 
 export const textStyles = StyleSheet.create({

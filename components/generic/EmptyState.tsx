@@ -55,6 +55,7 @@ const styles = StyleSheet.create({
     justifyContent: 'center',
     gap: 12,
     padding: 24,
+    paddingBottom: 80,
   },
   title: {maxWidth: '100%', marginTop: 8},
   message: {width: '100%', maxWidth: 380, marginBottom: 4},

@@ -52,9 +52,8 @@ export function EventsScreen({navigation}: StackProps<'Events'>) {
         <EmptyState
           illustration={<BeachIllustration />}
           title={t('events.emptyTitle')}
-          message={t('events.emptyMessage')}>
-          <View style={styles.buttonClearance} />
-        </EmptyState>
+          message={t('events.emptyMessage')}
+        />
       );
     }
     if (list.eventCount === 0) {
@@ -69,7 +68,6 @@ export function EventsScreen({navigation}: StackProps<'Events'>) {
             label={t('events.showAll')}
             onPress={() => setSearch('')}
           />
-          <View style={styles.buttonClearance} />
         </EmptyState>
       );
     }
@@ -113,5 +111,4 @@ export function EventsScreen({navigation}: StackProps<'Events'>) {
 const styles = StyleSheet.create({
   search: {padding: SCREEN_MARGIN, paddingBottom: 4},
   wideButton: {alignSelf: 'stretch'},
-  buttonClearance: {height: 48},
 });

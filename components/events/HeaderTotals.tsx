@@ -4,18 +4,8 @@ import type {EventOverview} from '../../models/summary';
 import {useLocalization} from '../../state/contexts';
 import {AppText} from '../generic/AppText';
 
-function Figure({value, unit}: {value: string; unit: string}) {
-  return (
-    <View accessible role="group" aria-label={`${value} ${unit}`}>
-      <AppText variant="title" color="onBar">
-        {value}
-      </AppText>
-      <AppText variant="caption" color="onBarSecondary">
-        {unit}
-      </AppText>
-    </View>
-  );
-}
+/** The characters of all figures that fit one line at the large size. */
+const MAX_LARGE_CHARACTER_COUNT = 16;
 
 export function HeaderTotals({overview}: {overview: EventOverview}) {
   const {t, format} = useLocalization();
@@ -25,15 +15,31 @@ export function HeaderTotals({overview}: {overview: EventOverview}) {
     ['pieces', pieceCount],
     ['openIssues', overview.openIssueCount],
   ] as const;
+  const figures = [
+    {value: format.weightNumber(weightTenths), unit: t('common.kg')},
+    ...counts.map(([key, count]) => ({
+      value: format.integer(count),
+      unit: t(`events.unit.${key}`, {count}),
+    })),
+  ];
+  const characterCount = figures.map(({value}) => value).join('').length;
+  const variant =
+    characterCount > MAX_LARGE_CHARACTER_COUNT ? 'header' : 'title';
   return (
     <View style={styles.totals}>
-      <Figure value={format.weightNumber(weightTenths)} unit={t('common.kg')} />
-      {counts.map(([key, count]) => (
-        <Figure
-          key={key}
-          value={format.integer(count)}
-          unit={t(`events.unit.${key}`, {count})}
-        />
+      {figures.map(({value, unit}) => (
+        <View
+          key={unit}
+          accessible
+          role="group"
+          aria-label={`${value} ${unit}`}>
+          <AppText variant={variant} color="onBar">
+            {value}
+          </AppText>
+          <AppText variant="caption" color="onBarSecondary">
+            {unit}
+          </AppText>
+        </View>
       ))}
     </View>
   );

@@ -17,6 +17,13 @@ const define = {
   'process.env.EXPO_OS': '"web"',
 };
 
+const libraryCompatibility = {
+  // React Native libraries publish JSX in `.js` files.
+  moduleTypes: {'.js': 'jsx'},
+  // expo-modules-core re-exports types as if they were values.
+  shimMissingExports: true,
+} as const;
+
 /** Servers that share a dependency cache invalidate each other's modules. */
 const cachePerPortPlugin: Plugin = {
   name: 'cache-per-port',
@@ -34,11 +41,14 @@ export default defineConfig({
     rolldownOptions: {
       resolve: {extensions},
       transform: {define},
-      // React Native libraries publish JSX in `.js` files.
-      moduleTypes: {'.js': 'jsx'},
-      // expo-modules-core re-exports types as if they were values.
-      shimMissingExports: true,
+      ...libraryCompatibility,
     },
+  },
+  // The browser tests load one bundle, which is faster than separate modules.
+  build: {
+    rolldownOptions: libraryCompatibility,
+    minify: false,
+    chunkSizeWarningLimit: Infinity,
   },
   server: {host: '127.0.0.1', port: 5173},
 });

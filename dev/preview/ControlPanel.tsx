@@ -39,6 +39,14 @@ const CONTROLS: Control[] = [
     ],
   },
   {
+    name: 'forms',
+    label: 'New forms',
+    choices: [
+      ['', 'Working'],
+      ['renderError', 'Crash'],
+    ],
+  },
+  {
     name: 'fontScale',
     label: 'Text size',
     choices: [

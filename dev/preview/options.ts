@@ -1,10 +1,11 @@
 /** The preview's query parameters and their values. */
 export interface PreviewOptions {
   appOnly: '1';
-  sampleData: '1';
+  sampleData: '1' | 'longNames';
   camera: 'denied' | 'unavailable';
   storage: 'full';
   database: 'failedOpen' | 'slowReads' | 'failedReads' | 'failedWrites';
+  forms: 'renderError';
   fontScale: `${number}`;
 }
 
@@ -13,7 +14,7 @@ export function getOption<Name extends keyof PreviewOptions>(
   name: Name,
 ): PreviewOptions[Name] | null {
   const value = new URLSearchParams(location.search).get(name);
-  return value as PreviewOptions[Name] | null;
+  return (value || null) as PreviewOptions[Name] | null;
 }
 
 /** An empty `value` removes the option. */

@@ -77,6 +77,13 @@ export function addSimulatedFaults(services: Services): Services {
     camera: addCameraFaults(services.camera),
     files: addStorageFaults(services.files),
     database: addDatabaseFaults(services.database, () => hasAppStarted),
+    // A new record's form generates its ID while it renders.
+    generateId() {
+      if (getOption('forms') === 'renderError') {
+        throw new Error('Simulated render error');
+      }
+      return services.generateId();
+    },
     hideLaunchScreen() {
       hasAppStarted = true;
     },

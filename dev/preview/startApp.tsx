@@ -12,8 +12,9 @@ export async function startApp(root: Root): Promise<void> {
     createBrowserServices(),
     ...[...document.fonts].map(font => font.load()),
   ]);
-  if (getOption('sampleData') === '1') {
-    await loadSampleData(services);
+  const sampleData = getOption('sampleData');
+  if (sampleData) {
+    await loadSampleData(services, {hasLongNames: sampleData === 'longNames'});
   }
   const fontScale = Number(getOption('fontScale'));
   if (fontScale > 0) {

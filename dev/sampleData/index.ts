@@ -1,5 +1,6 @@
 import {openRepository} from '../../services/repository';
 import type {BrowserServices} from '../standIns/browserServices';
+import {withLongNames} from './longNames';
 import {closedCleanup, collectedCleanup, plannedCleanup} from './otherCleanups';
 import {createSampleClock} from './sampleClock';
 import {createSampleWriter} from './sampleWriter';
@@ -13,9 +14,15 @@ const SAMPLE_EVENTS = [
 ];
 
 /** Adds the sample events that do not exist yet, and skips the disclaimer. */
-export async function loadSampleData(services: BrowserServices): Promise<void> {
+export async function loadSampleData(
+  services: BrowserServices,
+  {hasLongNames}: {hasLongNames: boolean},
+): Promise<void> {
   const clock = createSampleClock();
-  const repository = await openRepository({...services, clock});
+  const baseRepository = await openRepository({...services, clock});
+  const repository = hasLongNames
+    ? withLongNames(baseRepository)
+    : baseRepository;
   const existingIds = await repository.listEventIds();
   for (const {event, writeRecords} of SAMPLE_EVENTS) {
     if (!existingIds.includes(event.id)) {

@@ -48,6 +48,7 @@ export function createSampleWriter(
   const eventId = event.id;
   const random = createRandom(event.name);
   let sectionCount = 0;
+  let bagCount = 0;
 
   async function storePhoto(
     kind: PhotoKind,
@@ -79,14 +80,14 @@ export function createSampleWriter(
     fields: Partial<BagInput>,
   ): Promise<string> {
     const id = generateId();
-    const {label, wasteType} = await repository.getNewBagDefaults(eventId);
+    bagCount += 1;
     clock.advanceMinutes(MINUTES_PER_BAG);
     await repository.saveBag({
       id,
       eventId,
       sectionId: section.id,
-      label,
-      wasteType,
+      label: `B-${String(bagCount).padStart(3, '0')}`,
+      wasteType: 'plastic',
       weightTenths: null,
       pieceCount: null,
       condition: 'intact',
@@ -138,9 +139,9 @@ export function createSampleWriter(
       }
     },
 
-    async addTypicalBags(section: SampleSection, bagCount: number) {
+    async addTypicalBags(section: SampleSection, addedCount: number) {
       const bagIds: string[] = [];
-      while (bagIds.length < bagCount) {
+      while (bagIds.length < addedCount) {
         const {wasteType, kg, pieces} = pickRandom(random, TYPICAL_BAGS);
         const bagId = await addBag(section, {
           wasteType,

@@ -1,27 +1,14 @@
-import {existsSync} from 'node:fs';
 import {mkdtemp, rm} from 'node:fs/promises';
 import {tmpdir} from 'node:os';
-import {delimiter, join} from 'node:path';
+import {join} from 'node:path';
 
 import {chromium} from 'playwright-core';
-import {createServer} from 'vite';
+import {build, createServer, preview} from 'vite';
 
-const CHROMIUM_NAMES = ['chromium', 'chromium-browser', 'google-chrome'];
-const TIMEOUT_MILLISECONDS = 60_000;
+import {findChromium} from '../../../dev/findChromium.mjs';
 
-function findChromium() {
-  const executablePath =
-    process.env.CHROMIUM_PATH ??
-    process.env.PATH.split(delimiter)
-      .flatMap(directory => CHROMIUM_NAMES.map(name => join(directory, name)))
-      .find(existsSync);
-  if (!executablePath) {
-    throw new Error(
-      'Chromium is not on PATH. Install it or set CHROMIUM_PATH.',
-    );
-  }
-  return executablePath;
-}
+const CONFIG_FILE = 'dev/vite.config.mts';
+export const TIMEOUT_MILLISECONDS = 60_000;
 
 /** Collects console warnings and errors, and blocks requests to other hosts. */
 async function collectProblems(context, origin) {
@@ -44,17 +31,38 @@ async function collectProblems(context, origin) {
   return problems;
 }
 
-/** Starts Chromium and the preview, on a free port and without hot reload. */
-export async function startPreview() {
-  const browser = await chromium.launch({executablePath: findChromium()});
-  const cacheDir = await mkdtemp(join(tmpdir(), 'strandline-vite-'));
-  const server = await createServer({
-    configFile: 'dev/vite.config.mts',
+function startDevServer(cacheDir) {
+  return createServer({
+    configFile: CONFIG_FILE,
     cacheDir,
     logLevel: 'warn',
     server: {port: 0, hmr: false, watch: null, forwardConsole: false},
-  });
-  await server.listen();
+  }).then(server => server.listen());
+}
+
+async function startBundleServer(outDir) {
+  // Vite otherwise bundles React's production build, which logs no warnings.
+  process.env.NODE_ENV = 'development';
+  const config = {
+    configFile: CONFIG_FILE,
+    logLevel: 'error',
+    build: {outDir},
+    preview: {port: 0},
+  };
+  await build(config);
+  return preview(config);
+}
+
+/**
+ * Starts Chromium and the preview on a free port. With `isBundled`, pages load
+ * faster than from the server of `npm run dev`.
+ */
+export async function startPreview({isBundled = false} = {}) {
+  const executablePath = findChromium();
+  const directory = await mkdtemp(join(tmpdir(), 'strandline-vite-'));
+  const startServer = isBundled ? startBundleServer : startDevServer;
+  const server = await startServer(directory);
+  const browser = await chromium.launch({executablePath});
   const {origin} = new URL(server.resolvedUrls.local[0]);
 
   return {
@@ -79,7 +87,7 @@ export async function startPreview() {
     async stop() {
       await browser.close();
       await server.close();
-      await rm(cacheDir, {recursive: true, force: true});
+      await rm(directory, {recursive: true, force: true});
     },
   };
 }

@@ -1,0 +1,41 @@
+import {setPreviewOption} from '../support/pageState.mjs';
+
+// Each step is a function of the driver in support/appDriver.mjs.
+
+export const press = (key, values) => app => app.press(key, values);
+
+/** Presses the control that shows a text which starts with `prefix`. */
+export const pressRecord = prefix => app => app.press({text: `${prefix}*`});
+
+export const openTab = name => app =>
+  app.openTab(name === 'Hazards' ? 'hazards.listTitle' : `events.tab.${name}`);
+
+export const enterText = (key, text) => app => app.enterText(key, text);
+
+export const chooseFile = (key, path) => app => app.chooseFile(key, path);
+
+/** Uses a JPEG of the current screen as the photo. */
+export const choosePhoto = key => async app =>
+  app.chooseFile(key, {
+    name: 'photo.jpg',
+    mimeType: 'image/jpeg',
+    buffer: await app.page.screenshot({type: 'jpeg'}),
+  });
+
+export const waitForText = (key, values) => app => app.waitForText(key, values);
+
+export const setOption = (name, value) => async app => {
+  await app.waitUntilIdle();
+  await setPreviewOption(app.page, name, value);
+};
+
+export const goBack = app => app.goBack();
+
+export const dismissSheet = press('common.dismiss');
+
+export const discardForm = async app => {
+  await app.press('common.close');
+  await app.press('form.discard');
+};
+
+export const openActiveEvent = pressRecord('Spring cleanup');

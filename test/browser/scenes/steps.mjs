@@ -14,13 +14,7 @@ export const enterText = (key, text) => app => app.enterText(key, text);
 
 export const chooseFile = (key, path) => app => app.chooseFile(key, path);
 
-/** Uses a JPEG of the current screen as the photo. */
-export const choosePhoto = key => async app =>
-  app.chooseFile(key, {
-    name: 'photo.jpg',
-    mimeType: 'image/jpeg',
-    buffer: await app.page.screenshot({type: 'jpeg'}),
-  });
+export const choosePhoto = key => app => app.choosePhoto(key);
 
 export const waitForText = (key, values) => app => app.waitForText(key, values);
 

@@ -62,6 +62,14 @@ export async function openApp(preview, profile, query = {}) {
     await (await findControl(label, values)).click();
   }
 
+  async function chooseFile(label, file) {
+    const [chooser] = await Promise.all([
+      page.waitForEvent('filechooser'),
+      press(label),
+    ]);
+    await chooser.setFiles(file);
+  }
+
   return {
     page,
     problems,
@@ -74,12 +82,15 @@ export async function openApp(preview, profile, query = {}) {
     async enterText(label, text) {
       await (await findField(label)).fill(text);
     },
-    async chooseFile(label, file) {
-      const [chooser] = await Promise.all([
-        page.waitForEvent('filechooser'),
-        press(label),
-      ]);
-      await chooser.setFiles(file);
+    chooseFile,
+    /** Uses a JPEG of the current screen as the photo. */
+    async choosePhoto(label) {
+      const buffer = await page.screenshot({type: 'jpeg'});
+      await chooseFile(label, {
+        name: 'photo.jpg',
+        mimeType: 'image/jpeg',
+        buffer,
+      });
     },
     async goBack() {
       await waitForStableLayout(page);

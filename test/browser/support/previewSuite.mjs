@@ -1,27 +1,44 @@
 import assert from 'node:assert/strict';
 import {after, before} from 'node:test';
 
+import {openApp} from './appDriver.mjs';
 import {startPreview} from './preview.mjs';
+import {PROFILES} from './profiles.mjs';
 
-/**
- * Runs the preview for the tests of one file. Returns `withPage(options, run)`,
- * which passes a fresh install to `run` and then fails on any console warning,
- * console error or request to another host.
- */
-export function setUpPreview() {
+/** Runs the preview for the tests of one suite. Returns a getter for it. */
+export function setUpServer(options) {
   let preview;
   before(async () => {
-    preview = await startPreview();
+    preview = await startPreview(options);
   });
   after(() => preview?.stop());
+  return () => preview;
+}
 
+/** Fails on any console warning, console error or request to another host. */
+async function runAndClose({page, problems}, run) {
+  try {
+    await run();
+  } finally {
+    await page.context().close();
+    assert.deepEqual(problems, []);
+  }
+}
+
+/** Returns `withPage(options, run)`, which opens the server of `npm run dev`. */
+export function setUpPreview() {
+  const getPreview = setUpServer();
   return async function withPage(options, run) {
-    const {page, problems} = await preview.openPage(options);
-    try {
-      await run(page);
-    } finally {
-      await page.context().close();
-      assert.deepEqual(problems, []);
-    }
+    const session = await getPreview().openPage(options);
+    await runAndClose(session, () => run(session.page));
+  };
+}
+
+/** Returns `withApp(query, run)`, which passes a fresh install's driver. */
+export function setUpApp() {
+  const getPreview = setUpServer({isBundled: true});
+  return async function withApp(query, run) {
+    const app = await openApp(getPreview(), PROFILES.light, query);
+    await runAndClose(app, () => run(app));
   };
 }

@@ -1,0 +1,113 @@
+import assert from 'node:assert/strict';
+import {describe, it} from 'node:test';
+
+import {setUpApp} from './support/previewSuite.mjs';
+
+async function createEvent(app) {
+  await app.press('shell.acceptDisclaimer');
+  await app.press('events.create');
+  await app.enterText('common.name', 'Autumn cleanup');
+  await app.press('common.date');
+  await app.page.locator('input[type=date]').fill('2026-10-03');
+  await app.press('common.done');
+  await app.enterText('events.place', 'Gull Bay');
+  await app.press('common.save');
+}
+
+async function addSectionWithPhoto(app) {
+  await app.press('sections.add');
+  await app.enterText('common.name', 'North cove');
+  await app.press('photos.add');
+  await app.choosePhoto('photos.take');
+  await app.findControl('photos.name.before', {time: '*'});
+  await app.press('common.save');
+}
+
+async function logItems(app) {
+  await app.press('eventTransition.start');
+  await app.openTab('events.tab.Bags');
+  await app.press('bags.add');
+  await app.enterText('bags.weight', '3,5');
+  await app.enterText('bags.pieces', '40');
+  await app.press('bags.saveAndNew');
+  await app.waitForText('common.saved', {name: 'B-001'});
+  await app.enterText('bags.weight', '4');
+  await app.enterText('bags.pieces', '25');
+  await app.press('common.save');
+
+  await app.openTab('hazards.listTitle');
+  await app.press('hazards.add');
+  await app.press('hazardCategory.sharps');
+  await app.enterText('hazards.count', '2');
+  await app.press('common.secured');
+  await app.press('common.save');
+}
+
+async function handOverItems(app) {
+  await app.openTab('events.tab.Handover');
+  await app.enterText('handover.recipient', 'Municipal crew');
+  await app.press('handover.selectAllReady');
+  await app.press({text: 'Sharps × 2'});
+  await app.press('handover.confirm');
+  await app.waitForText('handover.allHandedOverTitle');
+}
+
+async function inspectSection(app) {
+  await app.openTab('events.tab.Sections');
+  await app.press({text: 'North cove'});
+  await app.press('sections.markCleaned');
+  await app.press('sections.startInspection');
+  await app.press('inspectionResult.clean');
+  await app.press('common.save');
+  await app.waitForText('sectionStatus.inspected_clean');
+  await app.press('common.back');
+}
+
+async function shareTextReport(app) {
+  await app.openTab('events.tab.Summary');
+  await app.press('summary.export.title');
+  await app.press('summary.export.text');
+  const dialog = app.page.getByRole('dialog', {name: 'Shared text'});
+  const report = await dialog.locator('pre').textContent();
+  await dialog.getByRole('button').click();
+  return report;
+}
+
+describe('a complete cleanup', () => {
+  const withApp = setUpApp();
+
+  it('runs from the first launch to Close and persists across a reload', () =>
+    withApp({sampleData: ''}, async app => {
+      await createEvent(app);
+      await addSectionWithPhoto(app);
+      await logItems(app);
+      await handOverItems(app);
+      await inspectSection(app);
+      await app.press('eventTransition.finish');
+      const report = await shareTextReport(app);
+      await app.press('eventTransition.close');
+      await app.waitForText('eventStatus.closed');
+
+      await app.page.reload();
+
+      for (const expected of [
+        /Gull Bay/,
+        /3 Oct(ober)? 2026/,
+        /7\.5\skg/,
+        /Municipal crew/,
+      ]) {
+        assert.match(report, expected);
+      }
+      await app.press({
+        text: 'Autumn cleanup, Gull Bay, 3 Oct 2026, Closed, 0 open issues, 7.5*kg',
+      });
+      await app.press({text: 'North cove'});
+      await app.waitForText('sectionStatus.inspected_clean');
+      const photo = await app.findControl('photos.name.before', {time: '*'});
+      const photoWidth = await photo.locator('img').evaluate(async image => {
+        await image.decode();
+        return image.naturalWidth;
+      });
+      assert.equal(photoWidth, app.page.viewportSize().width);
+    }));
+});

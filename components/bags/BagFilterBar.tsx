@@ -4,7 +4,7 @@ import {StyleSheet, View} from 'react-native';
 import {BAG_STATUSES, WASTE_TYPES, type BagFilter} from '../../models/bag';
 import type {Section} from '../../models/section';
 import {useLocalization} from '../../state/contexts';
-import {useIsKeyboardVisible} from '../events/useIsKeyboardVisible';
+import {useIsKeyboardVisible} from '../generic/useIsKeyboardVisible';
 import type {Choice} from '../forms/ChoiceGroup';
 import {Chip} from '../generic/Chip';
 import {MenuSheet} from '../generic/MenuSheet';
@@ -107,7 +107,7 @@ export function BagFilterBar({filter, sections, onChange}: BagFilterBarProps) {
           label={t('common.status')}
           allLabel={t('bags.filter.allStatuses')}
           choices={[
-            {value: 'waiting', label: t('bags.filter.waiting')},
+            {value: 'waiting', label: t('itemStatus.waiting')},
             ...BAG_STATUSES.map(value => ({
               value,
               label: t(`itemStatus.${value}`),

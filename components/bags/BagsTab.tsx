@@ -6,7 +6,7 @@ import {useLocalization} from '../../state/contexts';
 import {useEventOverview} from '../../state/currentEvent';
 import {useRepositoryQuery} from '../../state/queries';
 import {usePagedLimit} from '../../state/usePagedLimit';
-import {useIsKeyboardVisible} from '../events/useIsKeyboardVisible';
+import {useIsKeyboardVisible} from '../generic/useIsKeyboardVisible';
 import {Button} from '../generic/Button';
 import {EmptyState} from '../generic/EmptyState';
 import {QueryView} from '../generic/QueryView';

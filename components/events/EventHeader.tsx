@@ -16,7 +16,7 @@ import {CloseBlockedSheet} from './CloseBlockedSheet';
 import {EventDetailsSheet} from './EventDetailsSheet';
 import {HeaderStatus} from './HeaderStatus';
 import {useEventMenuItems} from './useEventMenuItems';
-import {useIsKeyboardVisible} from './useIsKeyboardVisible';
+import {useIsKeyboardVisible} from '../generic/useIsKeyboardVisible';
 import {useStatusChange} from './useStatusChange';
 
 const TRANSITION_ICONS: Record<EventTransition, IconName> = {

@@ -17,7 +17,7 @@ import {
   useHasTabLabels,
   type TabName,
 } from './tabLabels';
-import {useIsKeyboardVisible} from './useIsKeyboardVisible';
+import {useIsKeyboardVisible} from '../generic/useIsKeyboardVisible';
 
 const BADGE_SIZE = 20;
 const MAX_BADGE_COUNT = 99;
@@ -49,17 +49,6 @@ function Tab({name, isSelected, hasLabel, onPress}: TabProps) {
           name={TAB_ICONS[name]}
           color={isSelected ? 'onBarIndicator' : 'onBarSecondary'}
         />
-        {hasBadge && (
-          <Badge
-            aria-hidden
-            size={BADGE_SIZE}
-            allowFontScaling={false}
-            style={styles.badge}>
-            {count > MAX_BADGE_COUNT
-              ? `${format.integer(MAX_BADGE_COUNT)}+`
-              : format.integer(count)}
-          </Badge>
-        )}
       </View>
       {hasLabel && (
         <AppText
@@ -69,6 +58,17 @@ function Tab({name, isSelected, hasLabel, onPress}: TabProps) {
           style={styles.label}>
           {t(`events.tab.${name}`)}
         </AppText>
+      )}
+      {hasBadge && (
+        <Badge
+          aria-hidden
+          size={BADGE_SIZE}
+          allowFontScaling={false}
+          style={styles.badge}>
+          {count > MAX_BADGE_COUNT
+            ? `${format.integer(MAX_BADGE_COUNT)}+`
+            : format.integer(count)}
+        </Badge>
       )}
     </Touchable>
   );
@@ -142,8 +142,9 @@ const useStyles = createThemedStyles(colors => ({
   selected: {backgroundColor: colors.barIndicator},
   badge: {
     position: 'absolute',
-    top: -4,
-    right: 0,
+    top: 4,
+    right: '50%',
+    marginRight: -TAB_INDICATOR_WIDTH / 2,
     fontFamily: FONTS.bold,
     fontSize: 12,
     lineHeight: BADGE_SIZE,

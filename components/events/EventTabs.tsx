@@ -18,7 +18,7 @@ import {SectionsTab} from '../sections/SectionsTab';
 import {SummaryTab} from '../summary/SummaryTab';
 import {EventTabBar} from './EventTabBar';
 import {getTabTitle, useHasTabLabels, type TabName} from './tabLabels';
-import {useIsKeyboardVisible} from './useIsKeyboardVisible';
+import {useIsKeyboardVisible} from '../generic/useIsKeyboardVisible';
 
 const Tabs = createBottomTabNavigator<EventTabRoutes>();
 

@@ -7,8 +7,8 @@ import {
 } from '../../state/feedbackStore';
 import {useAction} from '../../state/useAction';
 import {useBackup} from '../settings/useBackup';
-import {describeDeletion} from './deletionText';
-import {useRead} from './useRead';
+import {describeDeletion} from '../generic/deletionText';
+import {useRead} from '../../state/useRead';
 
 /** Returns a function that asks, deletes, and resolves with whether it did. */
 export function useDeleteEvent() {

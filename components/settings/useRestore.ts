@@ -13,7 +13,7 @@ import {
   useServices,
 } from '../../state/contexts';
 import {useRepositoryWrite} from '../../state/queries';
-import {runWithProgress} from './progressStore';
+import {runWithProgress} from '../../state/progressStore';
 
 export interface OpenBackupState {
   /** A `failed` restore can be repeated. */

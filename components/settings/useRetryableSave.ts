@@ -2,7 +2,7 @@ import type {ProgressListener} from '../../services/types';
 import {useLocalization} from '../../state/contexts';
 import {useDialogs} from '../../state/useDialogs';
 import {describeSaveError} from './backupErrorText';
-import {runWithProgress} from './progressStore';
+import {runWithProgress} from '../../state/progressStore';
 
 interface RetryableSave<Result> {
   progressTitle: string;

@@ -1,7 +1,7 @@
 import {Component, createContext, type ReactNode} from 'react';
 
 import {AppFrame} from '../AppFrame';
-import {ProgressOutlet} from '../settings/ProgressOutlet';
+import {ProgressOutlet} from '../generic/ProgressOutlet';
 import {RecoveryScreen} from './RecoveryScreen';
 
 /** True once the app has continued after a render error. */

@@ -4,7 +4,7 @@ import {useServices} from '../../state/contexts';
 import type {Session, Startup} from '../../state/useStartup';
 import {AppNavigator} from '..';
 import {LoadingState} from '../generic/QueryView';
-import {ProgressOutlet} from '../settings/ProgressOutlet';
+import {ProgressOutlet} from '../generic/ProgressOutlet';
 import {DatabaseFailureScreen} from './DatabaseFailureScreen';
 import {DisclaimerScreen} from './DisclaimerScreen';
 import {HasRecoveredContext} from './RecoveryBoundary';

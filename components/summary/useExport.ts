@@ -2,7 +2,7 @@ import type {ExportFile} from '../../services/export/exportFile';
 import type {ProgressListener} from '../../services/types';
 import {useLocalization, useServices} from '../../state/contexts';
 import {useDialogs} from '../../state/useDialogs';
-import {runWithProgress} from '../settings/progressStore';
+import {runWithProgress} from '../../state/progressStore';
 
 /** Resolves with a text or a file to share. */
 type DocumentFactory = (

@@ -1,6 +1,6 @@
 import {useLocalization} from '../../state/contexts';
-import {ProgressSheet} from '../generic/ProgressSheet';
-import {useProgressStore} from './progressStore';
+import {ProgressSheet} from './ProgressSheet';
+import {useProgressStore} from '../../state/progressStore';
 
 /** Renders the task that `runWithProgress` started. */
 export function ProgressOutlet() {

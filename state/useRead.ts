@@ -1,6 +1,6 @@
-import {useLocalization, useRepository} from '../../state/contexts';
-import type {RepositoryCall} from '../../state/queries';
-import {useDialogs} from '../../state/useDialogs';
+import {useLocalization, useRepository} from './contexts';
+import type {RepositoryCall} from './queries';
+import {useDialogs} from './useDialogs';
 
 /**
  * Returns a function for a read that a button needs before it acts. It shows a

@@ -1,6 +1,6 @@
 import {create} from 'zustand';
 
-import type {ProgressListener} from '../../services/types';
+import type {ProgressListener} from '../services/types';
 
 interface ProgressState {
   /** Null while no task is running. */

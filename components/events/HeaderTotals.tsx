@@ -19,7 +19,7 @@ export function HeaderTotals({overview}: {overview: EventOverview}) {
     {value: format.weightNumber(weightTenths), unit: t('common.kg')},
     ...counts.map(([key, count]) => ({
       value: format.integer(count),
-      unit: t(`events.unit.${key}`, {count}),
+      unit: t(`unit.${key}`, {count}),
     })),
   ];
   const characterCount = figures.map(({value}) => value).join('').length;

@@ -48,7 +48,7 @@ export function HandoverActions({
           ? t('handover.unmeasuredMessageWithMore', {labels, count})
           : t('handover.unmeasuredMessage', {labels}),
       buttons: [
-        {label: t('handover.weighNow'), value: 'weigh', variant: 'primary'},
+        {label: t('bags.list.weighNow'), value: 'weigh', variant: 'primary'},
         {
           label: t('handover.untickBags', {count: bags.length}),
           value: 'deselect',
@@ -71,7 +71,7 @@ export function HandoverActions({
       onSaved: ({id: handoverId, recipientName}) => {
         form.clearForm();
         showToast({
-          message: t('handover.confirmed', {name: recipientName}),
+          message: t('handover.handedOverTo', {name: recipientName}),
           action: {
             label: t('handover.view'),
             onPress: () =>

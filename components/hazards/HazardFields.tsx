@@ -57,14 +57,14 @@ export function HazardFields({form, sections, savedPhotos}: HazardFieldsProps) {
       <TextField
         control={control}
         name="description"
-        label={t('hazards.description')}
+        label={t('common.description')}
         placeholder={t('hazards.descriptionPlaceholder')}
         kind="multiline"
       />
       <PhotoField
         form={form}
         name="newPhotos"
-        label={t('hazards.photo')}
+        label={t('photos.title')}
         kind="spot"
         isKindFixed
         savedPhotos={savedPhotos}

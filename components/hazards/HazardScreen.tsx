@@ -89,7 +89,7 @@ function HazardCard({hazard, photos}: HazardProps) {
       <LabeledValue label={t('hazards.containment')}>
         {t(hazard.secured ? 'common.secured' : 'common.notSecured')}
       </LabeledValue>
-      <LabeledValue label={t('hazards.description')}>
+      <LabeledValue label={t('common.description')}>
         {hazard.description}
       </LabeledValue>
       <SavedPhotos photos={photos} />

@@ -33,9 +33,7 @@ export function EarlierSpotsField({form, spots}: EarlierSpotsFieldProps) {
             title={t(`spotType.${spot.type}`)}
             subtitle={spot.description}
             badge={
-              isResolved && (
-                <Pill tone="success" label={t('inspections.resolved')} />
-              )
+              isResolved && <Pill tone="success" label={t('issues.resolved')} />
             }
             isChecked={isResolved}
             position={getRowPosition(index, spots.length)}

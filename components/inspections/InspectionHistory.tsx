@@ -82,7 +82,7 @@ function InspectionCard({
           subtitle={spot.description}
           badge={
             spot.resolved && (
-              <Pill tone="success" label={t('inspections.resolved')} />
+              <Pill tone="success" label={t('issues.resolved')} />
             )
           }
           leading={

@@ -93,7 +93,7 @@ function InspectionFields({
         <Notice
           tone="warning"
           icon="alert"
-          title={t('inspections.hazardNotes')}
+          title={t('sections.hazardNotes')}
           message={section.hazardNotes}
         />
       ) : null}

@@ -37,7 +37,7 @@ export function SpotFields({form, index, onRemove}: SpotFieldsProps) {
       <TextField
         control={form.control}
         name={`spots.${index}.description`}
-        label={t('inspections.spotDescription')}
+        label={t('common.description')}
         placeholder={t('inspections.spotPlaceholder')}
       />
       <PhotoField

@@ -53,14 +53,14 @@ export function IssueFacts({issue, photos}: {issue: Issue; photos: Photo[]}) {
           )}
         </LabeledValue>
       ) : (
-        <LabeledValue label={t('issues.description')}>
+        <LabeledValue label={t('common.description')}>
           {issue.description}
         </LabeledValue>
       )}
       <LabeledValue label={t('common.section')}>
         {issue.sectionName}
       </LabeledValue>
-      <LabeledValue label={t('issues.accessNotes')}>
+      <LabeledValue label={t('sections.accessNotes')}>
         {issue.accessNotes}
       </LabeledValue>
       <SavedPhotos photos={photos} />

@@ -44,7 +44,7 @@ function HandoverNotice({item, eventStatus}: ItemDetailProps) {
     <Notice
       tone="success"
       icon="truck-outline"
-      title={t('bags.item.handedOverTitle', {name: item.recipientName})}
+      title={t('handover.handedOverTo', {name: item.recipientName})}
       message={
         isEventEditable(eventStatus) ? t('bags.item.handedOverMessage') : null
       }

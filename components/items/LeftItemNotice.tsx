@@ -44,7 +44,7 @@ export function LeftItemNotice({
         <Notice
           tone="success"
           icon="check-circle-outline"
-          title={t('bags.item.resolved')}
+          title={t('issues.resolved')}
           message={item.resolutionNote}
         />
       )}

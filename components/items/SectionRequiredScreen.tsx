@@ -24,7 +24,7 @@ export function SectionRequiredScreen({
       footer={
         <Button
           icon="plus"
-          label={t('bags.item.addSection')}
+          label={t('sections.add')}
           onPress={() => navigation.navigate('SectionForm', {eventId})}
         />
       }>

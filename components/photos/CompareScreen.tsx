@@ -48,12 +48,12 @@ function SectionFacts({section}: {section: SectionRow}) {
   return (
     <Card>
       {pollutionLevel || startCondition ? (
-        <LabeledValue label={t('photos.startCondition')}>
+        <LabeledValue label={t('sections.startCondition')}>
           {pollutionLevel && <PollutionMeter level={pollutionLevel} />}
           {startCondition ? <AppText>{startCondition}</AppText> : null}
         </LabeledValue>
       ) : null}
-      <LabeledValue label={t('photos.collectedHere')}>
+      <LabeledValue label={t('sections.collectedHere')}>
         <AppText variant="bodyStrong">
           {joinDetails(
             t('count.bags', {count: section.bagCount}),

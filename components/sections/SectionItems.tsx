@@ -57,7 +57,7 @@ export function SectionItems({
     <>
       <ItemGroup
         title={t('events.tab.Bags')}
-        emptyText={t('sections.noBags')}
+        emptyText={t('bags.list.emptyTitle')}
         addAction={addBagAction}
         showAllAction={
           bagList.matchCount > RECENT_ITEM_COUNT && {
@@ -76,7 +76,7 @@ export function SectionItems({
       <ItemGroup
         title={t('hazards.listTitle')}
         color="warning"
-        emptyText={t('sections.noHazards')}
+        emptyText={t('hazards.emptyTitle')}
         addAction={addHazardAction}
         showAllAction={
           hazards.length > RECENT_ITEM_COUNT && {

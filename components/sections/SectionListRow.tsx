@@ -38,7 +38,7 @@ export function SectionListRow({
           {pollutionLevel && <PollutionMeter level={pollutionLevel} />}
           <AppText variant="detail" color="secondaryText" style={endStyle}>
             {bagCount === 0
-              ? t('sections.noBags')
+              ? t('bags.list.emptyTitle')
               : joinDetails(
                   t('count.bags', {count: bagCount}),
                   format.weight(weightTenths),

@@ -27,7 +27,7 @@ export function HazardsCard({
           variant="bodyStrong"
           color={color}
           style={styles.title}>
-          {t('report.hazards')}
+          {t('hazards.listTitle')}
         </AppText>
       </View>
       {isEmpty ? (

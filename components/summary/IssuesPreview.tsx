@@ -27,7 +27,7 @@ export function IssuesPreview({summary, onShowAll}: IssuesPreviewProps) {
       {sections.length > 0 && (
         <View>
           <GroupHeading
-            title={t('report.notFullyCleaned')}
+            title={t('issues.notFullyCleaned')}
             trailing={format.integer(sections.length)}
           />
           {sections.slice(0, MAX_ROW_COUNT).map((section, index, rows) => (
@@ -42,7 +42,7 @@ export function IssuesPreview({summary, onShowAll}: IssuesPreviewProps) {
       {openIssues.length > 0 ? (
         <View>
           <GroupHeading
-            title={t('report.openIssues')}
+            title={t('issues.openIssues')}
             trailing={format.integer(openIssues.length)}
           />
           {openIssues.slice(0, MAX_ROW_COUNT).map((issue, index, rows) => (
@@ -57,7 +57,7 @@ export function IssuesPreview({summary, onShowAll}: IssuesPreviewProps) {
         <Notice
           tone="success"
           icon="check-circle-outline"
-          title={t('summary.noOpenIssues')}
+          title={t('issues.allClearTitle')}
         />
       )}
       {Math.max(sections.length, openIssues.length) > MAX_ROW_COUNT && (

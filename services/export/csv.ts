@@ -46,14 +46,14 @@ function createCsv<Item extends Bag | HazardItem>(
   const columns: Column<Item>[] = [
     [t('report.event'), () => event.name],
     [t('common.date'), () => event.date],
-    [t('report.place'), () => event.place],
+    [t('events.place'), () => event.place],
     [t('common.section'), context.getSectionName],
     ...ownColumns,
     [
       t('common.status'),
       (item: Bag | HazardItem) => t(`itemStatus.${item.status}`),
     ],
-    [t('report.column.recipient'), item => getHandover(item)?.recipientName],
+    [t('handover.recipient'), item => getHandover(item)?.recipientName],
     [t('report.column.role'), item => getHandover(item)?.recipientRole],
     [t('report.column.handedAt'), formatHandoverTime],
     [t('report.column.leftReason'), item => item.leftReason],
@@ -76,24 +76,24 @@ function createCsv<Item extends Bag | HazardItem>(
 function createBagsCsv(context: ReportContext): string {
   const {t, format, records} = context;
   return createCsv(context, records.bags, [
-    [t('report.column.label'), bag => bag.label],
-    [t('report.column.wasteType'), bag => t(`wasteType.${bag.wasteType}`)],
+    [t('bags.label'), bag => bag.label],
+    [t('bags.wasteType'), bag => t(`wasteType.${bag.wasteType}`)],
     [
       t('report.column.weight'),
       ({weightTenths}) =>
         weightTenths === null ? null : format.weightNumber(weightTenths),
     ],
-    [t('report.column.pieces'), bag => bag.pieceCount],
-    [t('report.column.condition'), bag => t(`bagCondition.${bag.condition}`)],
+    [t('bags.pieces'), bag => bag.pieceCount],
+    [t('bags.condition'), bag => t(`bagCondition.${bag.condition}`)],
   ]);
 }
 
 function createHazardsCsv(context: ReportContext): string {
   const {t, records} = context;
   return createCsv(context, records.hazards, [
-    [t('report.column.category'), item => t(`hazardCategory.${item.category}`)],
-    [t('report.column.count'), item => item.count],
-    [t('report.column.description'), item => item.description],
+    [t('hazards.category'), item => t(`hazardCategory.${item.category}`)],
+    [t('hazards.count'), item => item.count],
+    [t('common.description'), item => item.description],
     [t('common.secured'), item => t(item.secured ? 'report.yes' : 'report.no')],
   ]);
 }

@@ -33,17 +33,17 @@ export function describeHazard(
       context.getSectionName(hazard),
       t(hazard.secured ? 'common.secured' : 'common.notSecured'),
       handover
-        ? t('report.handedOverTo', {name: handover.recipientName})
+        ? t('handover.handedOverTo', {name: handover.recipientName})
         : t(
             hazard.status === 'recorded'
-              ? 'report.waiting'
+              ? 'itemStatus.waiting'
               : 'itemStatus.left_uncollected',
           ),
     ),
     fields: [
-      {label: t('report.column.description'), value: hazard.description},
+      {label: t('common.description'), value: hazard.description},
       {label: t('report.column.leftReason'), value: hazard.leftReason},
-      {label: t('report.resolved'), value: hazard.resolutionNote},
+      {label: t('issues.resolved'), value: hazard.resolutionNote},
       {label: t('common.notes'), value: hazard.notes},
     ],
   };
@@ -65,7 +65,7 @@ export function describeHandover(
       handover.bagCount > 0 && formatAmount(context, handover),
     ),
     fields: [
-      {label: t('report.hazards'), value: hazardTitles},
+      {label: t('hazards.listTitle'), value: hazardTitles},
       {label: t('report.bags'), value: labels},
       {label: t('common.notes'), value: handover.notes},
     ],
@@ -88,7 +88,7 @@ export function describeInspection(
         label: t(`spotType.${spot.type}`),
         value: joinDetails(
           spot.description,
-          t(spot.resolved ? 'report.resolved' : 'report.unresolved'),
+          t(spot.resolved ? 'issues.resolved' : 'report.unresolved'),
         ),
       })),
     ],
@@ -101,7 +101,7 @@ export function listStartFields(
 ): Field[] {
   return [
     {
-      label: t('report.pollutionLevel'),
+      label: t('sections.pollutionLevel'),
       value:
         pollutionLevel &&
         t('report.pollutionValue', {
@@ -109,7 +109,7 @@ export function listStartFields(
           level: pollutionLevel,
         }),
     },
-    {label: t('report.startCondition'), value: startCondition},
+    {label: t('sections.startCondition'), value: startCondition},
   ];
 }
 

@@ -39,7 +39,7 @@ function describeLeftBags(
     title: t('report.bagsLeft', {count: bags.length}),
     details: '',
     fields: [
-      {label: t('report.reason'), value: reason},
+      {label: t('handover.leftReason'), value: reason},
       {label: t('report.bags'), value: descriptions},
     ],
   };
@@ -56,7 +56,11 @@ function describeIssue(context: ReportContext, issue: Issue): Entry {
     issue.kind === 'left_bag'
       ? joinDetails(...listBagDetails(context, issue))
       : joinDetails(issue.description);
-  return {title, details, fields: [{label: t('report.reason'), value: reason}]};
+  return {
+    title,
+    details,
+    fields: [{label: t('handover.leftReason'), value: reason}],
+  };
 }
 
 /** Dangerous items come first. Bags left for one reason share one entry. */
@@ -101,7 +105,7 @@ export function describeRemainingWaste(context: ReportContext): RemainingWaste {
         : [];
     }),
     incompleteSections: {
-      label: t('report.notFullyCleaned'),
+      label: t('issues.notFullyCleaned'),
       value: summary.sections
         .filter(isIncompletelyCleaned)
         .map(section => section.name),

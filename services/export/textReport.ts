@@ -84,7 +84,7 @@ function createEventBlock(context: ReportContext): TextBlock {
   const {t, format} = context;
   const {event} = context.summary;
   const facts = formatFields(context, [
-    {label: t('report.place'), value: event.place},
+    {label: t('events.place'), value: event.place},
     {label: t('common.date'), value: format.longDate(event.date)},
     {label: t('common.status'), value: t(`eventStatus.${event.status}`)},
   ]);
@@ -102,7 +102,7 @@ function createTotalsBlock(context: ReportContext): TextBlock {
   const {totals, openIssueCount} = context.summary;
   const parts = [
     {label: t('itemStatus.handed_over'), amount: totals.handedOver},
-    {label: t('report.waiting'), amount: totals.waiting},
+    {label: t('itemStatus.waiting'), amount: totals.waiting},
     {label: t('itemStatus.left_uncollected'), amount: totals.left},
   ].filter(part => part.amount.bagCount > 0);
   const texts = formatFields(
@@ -119,7 +119,7 @@ function createTotalsBlock(context: ReportContext): TextBlock {
   }
   texts.push(
     ...formatFields(context, [
-      {label: t('report.openIssues'), value: format.integer(openIssueCount)},
+      {label: t('issues.openIssues'), value: format.integer(openIssueCount)},
     ]),
   );
   return createBlock(
@@ -158,7 +158,7 @@ function createHazardsBlock(context: ReportContext): TextBlock {
   );
   return createBlock(
     context,
-    t('report.hazards'),
+    t('hazards.listTitle'),
     [
       ...toLines(PRIORITY.totals, formatFields(context, categoryFields)),
       ...toLines(PRIORITY.hazards, entries),

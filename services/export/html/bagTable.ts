@@ -31,7 +31,7 @@ function listColumns(
   };
   return [
     {
-      header: t('report.column.label'),
+      header: t('bags.label'),
       widthPercent: 12,
       total: t(hasStatusColumn ? 'report.collected' : 'report.total'),
       getCell: bag => bag.label,
@@ -42,12 +42,12 @@ function listColumns(
       getCell: context.getSectionName,
     },
     {
-      header: t('report.column.wasteType'),
+      header: t('bags.wasteType'),
       widthPercent: 15,
       getCell: bag => t(`wasteType.${bag.wasteType}`),
     },
     {
-      header: t('report.column.condition'),
+      header: t('bags.condition'),
       widthPercent: 11,
       getCell: bag => t(`bagCondition.${bag.condition}`),
     },
@@ -62,7 +62,7 @@ function listColumns(
           : format.weightNumber(weightTenths),
     },
     {
-      header: t('report.column.pieces'),
+      header: t('bags.pieces'),
       widthPercent: 9,
       isNumber: true,
       total: format.integer(total.pieceCount),

@@ -81,11 +81,11 @@ export function renderKeyFigures(
     {value: format.weightNumber(amount.weightTenths), unit: t('common.kg')},
     {
       value: format.integer(amount.bagCount),
-      unit: t('report.unit.bags', {count: amount.bagCount}),
+      unit: t('unit.bags', {count: amount.bagCount}),
     },
     {
       value: format.integer(amount.pieceCount),
-      unit: t('report.unit.pieces', {count: amount.pieceCount}),
+      unit: t('unit.pieces', {count: amount.pieceCount}),
     },
     lastFigure,
   ];

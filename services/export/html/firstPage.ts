@@ -17,7 +17,7 @@ function renderTotals(context: ReportContext): Markup {
   const {event, totals, openIssueCount} = context.summary;
   const keyFigures = renderKeyFigures(context, totals.collected, {
     value: format.integer(openIssueCount),
-    unit: t('report.unit.openIssues', {count: openIssueCount}),
+    unit: t('unit.openIssues', {count: openIssueCount}),
     isWarning: openIssueCount > 0,
   });
   const status = t('report.labelled', {
@@ -59,7 +59,7 @@ function renderWasteTypeChart({t, format, summary}: ReportContext): Markup {
 }
 
 function renderHazardCategories({t, format, summary}: ReportContext): Markup {
-  const heading = html`<h2>${t('report.hazards')}</h2>`;
+  const heading = html`<h2>${t('hazards.listTitle')}</h2>`;
   if (summary.hazardCategories.length === 0) {
     return html`${heading}
       <div class="card">${t('report.noHazards')}</div>`;

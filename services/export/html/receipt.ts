@@ -50,7 +50,9 @@ export function renderReceipt(
   const {t, format} = context;
   const {hazardPieceCount} = handover;
   return renderDocument(context, t('report.receipt.title'), [
-    html`<h2>${t('report.handedOverTo', {name: handover.recipientName})}</h2>`,
+    html`<h2>
+      ${t('handover.handedOverTo', {name: handover.recipientName})}
+    </h2>`,
     renderFields(context, [
       {label: t('report.column.role'), value: handover.recipientRole},
       {
@@ -61,11 +63,11 @@ export function renderReceipt(
     ]),
     renderKeyFigures(context, handover, {
       value: format.integer(hazardPieceCount),
-      unit: t('report.unit.hazards', {count: hazardPieceCount}),
+      unit: t('unit.hazards', {count: hazardPieceCount}),
       isWarning: hazardPieceCount > 0,
     }),
     renderChapter(
-      t('report.hazards'),
+      t('hazards.listTitle'),
       context
         .listHazards(handover.id)
         .map(hazard => renderEntry(context, describeHazard(context, hazard))),

@@ -18,7 +18,7 @@ function describeBagNotes({t}: ReportContext, bag: Bag): Entry {
         label: t('report.column.leftReason'),
         value: bag.resolvedAt && bag.leftReason,
       },
-      {label: t('report.resolved'), value: bag.resolutionNote},
+      {label: t('issues.resolved'), value: bag.resolutionNote},
     ],
   };
 }
@@ -40,7 +40,7 @@ export function renderReport(
       renderChapter(t('common.notes'), [html`<p>${event.notes}</p>`]),
     renderSectionResults(context, photos),
     renderChapter(
-      t('report.hazards'),
+      t('hazards.listTitle'),
       renderEntries(records.hazards.map(row => describeHazard(context, row))),
     ),
     renderChapter(

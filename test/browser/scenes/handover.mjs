@@ -27,7 +27,7 @@ export const HANDOVER_FLOWS = [
       ],
       'handover-blocked-dialog': [
         press('handover.confirm'),
-        waitForText('handover.weighNow'),
+        waitForText('bags.list.weighNow'),
       ],
       'handover-left-sheet': [
         press('handover.untickBags', {count: 1}),

@@ -17,7 +17,7 @@ export const ITEM_FLOWS = [
       'bags-section-filter-sheet': [press('common.section')],
       'bags-type-filter-sheet': [dismissSheet, press('bags.filter.type')],
       'bags-status-filter-sheet': [dismissSheet, press('common.status')],
-      'bags-filtered': [press('bags.filter.waiting')],
+      'bags-filtered': [press('itemStatus.waiting')],
       'bags-no-match': [
         press('bags.filter.openSearch'),
         enterText('bags.filter.search', 'zzz'),

@@ -48,7 +48,7 @@ export const STARTUP_FLOWS = [
       ],
       'bags-empty': [openTab('Bags')],
       'bag-form-no-section': [press('bags.add')],
-      'section-form': [press('bags.item.addSection')],
+      'section-form': [press('sections.add')],
       'section-form-invalid': [
         press('common.save'),
         waitForText('fieldError.required'),

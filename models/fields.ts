@@ -1,14 +1,24 @@
 import * as z from 'zod';
 
 import {encodeFieldError} from './fieldError';
+import {
+  removeInvisibleCharacters,
+  removeUnstorableCharacters,
+} from './hiddenCharacters';
 
-export const MAX_NOTES_LENGTH = 5000;
+const MAX_NOTES_LENGTH = 5000;
+
+/** Text without a visible character becomes empty. */
+function cleanText(text: string): string {
+  const storableText = removeUnstorableCharacters(text).trim();
+  return removeInvisibleCharacters(storableText).trim() ? storableText : '';
+}
 
 /** Counts code points, as SQLite's `length()` does. */
 function createTextSchema(maxLength: number) {
   return z
     .string()
-    .trim()
+    .overwrite(cleanText)
     .refine(
       text => text.length <= maxLength || [...text].length <= maxLength,
       encodeFieldError({code: 'tooLong', maxLength}),

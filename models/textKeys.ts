@@ -1,3 +1,5 @@
+import {removeInvisibleCharacters} from './hiddenCharacters';
+
 const COMBINING_MARKS = /[\u0300-\u036f]/g;
 
 /** Letters that Unicode normalization does not decompose. */
@@ -13,12 +15,15 @@ const LETTER_TRANSLITERATIONS: Record<string, string> = {
 
 /** Returns the key under which a bag label is unique within its event. */
 export function toLabelKey(label: string): string {
-  return label.normalize('NFKC').trim().toLowerCase();
+  return removeInvisibleCharacters(label)
+    .normalize('NFKC')
+    .trim()
+    .toLowerCase();
 }
 
 /** Folds case, diacritics, apostrophe style and whitespace for searching. */
 export function toSearchKey(text: string): string {
-  return text
+  return removeInvisibleCharacters(text)
     .normalize('NFKD')
     .toLowerCase()
     .replace(COMBINING_MARKS, '')

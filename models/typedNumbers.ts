@@ -1,6 +1,7 @@
 import * as z from 'zod';
 
 import {encodeFieldError, type FieldError} from './fieldError';
+import {removeInvisibleCharacters} from './hiddenCharacters';
 
 export const MAX_WEIGHT_TENTHS = 500;
 
@@ -56,6 +57,7 @@ function parseCount(text: string): number | FieldError {
 function createNumberTextSchema(parse: (text: string) => number | FieldError) {
   return z
     .string()
+    .overwrite(removeInvisibleCharacters)
     .trim()
     .transform((text, context) => {
       const result = text ? parse(text.replace(/./g, toAsciiDigit)) : null;

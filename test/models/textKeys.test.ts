@@ -7,6 +7,7 @@ test('a label key keeps accents apart', () => {
 test.each([
   ['Tràigh  Mhòr ', 'traigh mhor'],
   ['Straße', 'strasse'],
+  ['Nord\u00adstrand', 'nordstrand'],
   ['Ærø', 'aero'],
   ['İzmir', 'izmir'],
   ['L’Anse\nNord', "l'anse nord"],

@@ -23,6 +23,7 @@ describe('weight', () => {
     ['3,5KG', 35],
     ['٣٫٥', 35],
     ['３．５', 35],
+    ['\u200e3.5\u200f', 35],
     ['.5', 5],
     ['3.', 30],
     ['0.1', 1],
@@ -108,6 +109,22 @@ describe('text', () => {
 
   test('rejects a name of spaces only as missing', () => {
     expect(parseName(' \u00a0 ')).toEqual({code: 'required'});
+  });
+
+  test.each(['\u200b', '\u200e \u2060', '\0'])(
+    'rejects a name without a visible character as missing (%#)',
+    text => {
+      expect(parseName(text)).toEqual({code: 'required'});
+    },
+  );
+
+  test('removes NUL and unpaired surrogates', () => {
+    expect(parseNotes('\0 a\0b\udc22🐢\ud83d')).toBe('ab🐢');
+  });
+
+  test('keeps the joiners and variation selectors of emoji', () => {
+    const text = '🏴\u200d☠\ufe0f';
+    expect(parseName(text)).toBe(text);
   });
 
   test('counts an emoji as one character', () => {

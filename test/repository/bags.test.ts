@@ -53,6 +53,7 @@ describe('label', () => {
     ['Ä-1', 'ä-1'],
     ['Ä-1', 'A\u0308-1'],
     ['B-1', 'Ｂ-１'],
+    ['B-001', 'B-\u200b001'],
   ])('%p blocks %p', async (storedLabel, label) => {
     const {section, addBag} = await createActiveCleanup();
     await addBag(section, {label: storedLabel});

@@ -48,21 +48,24 @@ export async function listEvents(
   limit: number,
 ): Promise<EventList> {
   const searchKey = toSearchKey(search);
+  // iOS may bind an empty string as NULL, which would match no event.
+  const condition = searchKey ? 'instr(searchKey, ?) > 0' : '1';
+  const parameters = searchKey ? [searchKey] : [];
   const rows = await selectRows<EventRow>(
     database,
     `SELECT ${EVENT_COLUMNS}, ${OPEN_ISSUE_COUNT_COLUMN},
        ${COLLECTED_WEIGHT} AS weightTenths,
        (SELECT COUNT(*) FROM sections WHERE eventId = events.id) AS sectionCount
-     FROM events WHERE instr(searchKey, ?) > 0
+     FROM events WHERE ${condition}
      ORDER BY ${NEWEST_FIRST} LIMIT CAST(? AS INTEGER)`,
-    [searchKey, limit],
+    [...parameters, limit],
   );
   const totals = await selectRow<Omit<EventList, 'rows'>>(
     database,
     `SELECT COUNT(*) AS eventCount,
        COALESCE(SUM(${COLLECTED_WEIGHT}), 0) AS weightTenths
-     FROM events WHERE instr(searchKey, ?) > 0`,
-    [searchKey],
+     FROM events WHERE ${condition}`,
+    parameters,
   );
   return {rows, ...totals};
 }

@@ -82,6 +82,14 @@ describe('listEvents', () => {
     expect(await listEventNames(repository, search)).toEqual(expectedNames);
   });
 
+  test('binds no empty string for a blank search', async () => {
+    const {repository, services} = await createActiveCleanup();
+    expect(await listEventNames(repository, ' ')).toHaveLength(1);
+    expect(
+      services.database.statements.flatMap(({parameters}) => parameters),
+    ).not.toContain('');
+  });
+
   test('finds an event by its edited name', async () => {
     const {repository, event} = await createActiveCleanup();
     await repository.saveEvent({...event, name: 'Autumn'});

@@ -1,6 +1,7 @@
 import * as z from 'zod';
 
 import {createRequiredTextSchema, idSchema, notesSchema} from './fields';
+import type {Inspection} from './inspection';
 import {newPhotoSchema} from './photo';
 import type {Timestamp} from './time';
 
@@ -22,6 +23,20 @@ export function canMarkCleaned(status: SectionStatus): boolean {
 
 export function canInspect(status: SectionStatus): boolean {
   return status === 'cleaned' || status === 'needs_recleaning';
+}
+
+export function isInspected(status: SectionStatus): boolean {
+  return status === 'inspected_clean' || status === 'needs_recleaning';
+}
+
+/** The status of a cleaned section with `latest` as its latest inspection. */
+export function getCleanedStatus(
+  latest?: Pick<Inspection, 'result'>,
+): SectionStatus {
+  if (!latest) {
+    return 'cleaned';
+  }
+  return latest.result === 'clean' ? 'inspected_clean' : 'needs_recleaning';
 }
 
 const sectionFieldsSchema = z.object({

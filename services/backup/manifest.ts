@@ -11,6 +11,7 @@ import {
   type ManifestPath,
 } from './fieldLocation';
 import {findBrokenReference, findDuplicateValue} from './references';
+import {findStatusConflict} from './statusConflicts';
 
 const FORMAT_NAME = 'strandline-backup';
 const FORMAT_VERSION = 1;
@@ -22,6 +23,12 @@ const manifestSchema = z.object({
   events: z.array(eventRecordsSchema),
 });
 export type Manifest = z.output<typeof manifestSchema>;
+
+const CROSS_RECORD_CHECKS = [
+  {code: 'duplicateValue', findPath: findDuplicateValue},
+  {code: 'brokenReference', findPath: findBrokenReference},
+  {code: 'invalidField', findPath: findStatusConflict},
+] as const;
 
 function createFieldError(json: unknown, path: ManifestPath): BackupError {
   const value = getValueAtPath(json, path);
@@ -50,15 +57,11 @@ export function parseManifest(json: unknown): Manifest {
   if (error) {
     throw createFieldError(json, error.issues[0]?.path ?? []);
   }
-  const duplicatePath = findDuplicateValue(manifest.events);
-  if (duplicatePath) {
-    const location = getFieldLocation(manifest, duplicatePath);
-    throw new BackupError({code: 'duplicateValue', location});
-  }
-  const referencePath = findBrokenReference(manifest.events);
-  if (referencePath) {
-    const location = getFieldLocation(manifest, referencePath);
-    throw new BackupError({code: 'brokenReference', location});
+  for (const {code, findPath} of CROSS_RECORD_CHECKS) {
+    const path = findPath(manifest.events);
+    if (path) {
+      throw new BackupError({code, location: getFieldLocation(manifest, path)});
+    }
   }
   return manifest;
 }

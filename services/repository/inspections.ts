@@ -8,7 +8,7 @@ import {
   type RemainingSpot,
 } from '../../models/inspection';
 import {RuleError} from '../../models/ruleError';
-import {canInspect, type SectionStatus} from '../../models/section';
+import {canInspect, getCleanedStatus} from '../../models/section';
 import type {Transaction} from './database';
 import {deleteFormDraft, deleteRecordWithDrafts} from './drafts';
 import {getEditableSection, parseInput} from './guards';
@@ -56,13 +56,6 @@ export async function listInspections(
     ...inspection,
     spots: spots.filter(spot => spot.inspectionId === inspection.id),
   }));
-}
-
-function getSectionStatus(latest?: Pick<Inspection, 'result'>): SectionStatus {
-  if (!latest) {
-    return 'cleaned';
-  }
-  return latest.result === 'clean' ? 'inspected_clean' : 'needs_recleaning';
 }
 
 async function resolveEarlierSpots(
@@ -114,7 +107,7 @@ async function insertInspection(
       spotPhotos,
     );
   }
-  await setSectionStatus(transaction, sectionId, getSectionStatus(inspection));
+  await setSectionStatus(transaction, sectionId, getCleanedStatus(inspection));
 }
 
 export async function saveInspection(
@@ -150,5 +143,5 @@ export async function deleteInspection(
     await deleteRecordWithDrafts(transaction, 'spots', spot.id);
   }
   await deleteRecordWithDrafts(transaction, 'inspections', inspectionId);
-  await setSectionStatus(transaction, sectionId, getSectionStatus(previous));
+  await setSectionStatus(transaction, sectionId, getCleanedStatus(previous));
 }

@@ -2,6 +2,7 @@ import fc from 'fast-check';
 
 import {getViolation} from '../../../models/ruleError';
 import {isIncompletelyCleaned} from '../../../models/section';
+import {createManifest} from '../../../services/backup/manifest';
 import {createActiveCleanup} from '../../support/testRepository';
 import {EVENT_OPERATIONS} from './eventOperations';
 import {ITEM_OPERATIONS} from './itemOperations';
@@ -50,6 +51,8 @@ function pickAmount({bagCount, weightTenths, pieceCount}) {
 async function readActualState(repository, eventId) {
   const {summary, handovers, records} =
     await repository.getEventReport(eventId);
+  // Throws if the operations have reached a state that a backup would refuse.
+  createManifest([records], records.event.createdAt);
   const {rows} = await repository.listEvents(summary.event.name, 1);
   return {
     status: summary.event.status,

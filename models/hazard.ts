@@ -58,4 +58,6 @@ export const hazardSchema = hazardFieldsSchema.extend({
 });
 export type HazardItem = z.output<typeof hazardSchema>;
 
-export type HazardRow = HazardItem & ItemRowNames;
+export interface HazardRow extends HazardItem, ItemRowNames {
+  isUnsecuredIssueOpen: boolean;
+}

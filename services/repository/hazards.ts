@@ -9,6 +9,7 @@ import type {EventSummary} from '../../models/summary';
 import type {Transaction} from './database';
 import {deleteFormDraft} from './drafts';
 import {parseInput} from './guards';
+import {buildOpenIssueCondition} from './issues';
 import {checkItemSave, deleteItem, listItemNameColumns} from './items';
 import {insertPhotos} from './photos';
 import {markSectionStarted} from './sections';
@@ -23,34 +24,32 @@ import {
 
 const HAZARD_COLUMNS = listColumns('hazards', hazardSchema);
 
-async function selectHazards<Row extends HazardItem>(
-  database: Queryable,
-  sql: string,
-  parameters: string[],
-): Promise<Row[]> {
-  const rows = await selectRows<Row>(database, sql, parameters);
-  return rows.map(row => ({...row, secured: Boolean(row.secured)}));
-}
-
-export function selectHazardRows(
+export async function selectHazardRows(
   database: Queryable,
   clauses: string,
   parameters: string[],
-) {
-  return selectHazards<HazardRow>(
+): Promise<HazardRow[]> {
+  const rows = await selectRows<HazardRow>(
     database,
-    `SELECT ${HAZARD_COLUMNS}, ${listItemNameColumns('hazards')}
+    `SELECT ${HAZARD_COLUMNS}, ${listItemNameColumns('hazards')},
+       ${buildOpenIssueCondition('unsecured_hazard')} AS isUnsecuredIssueOpen
      FROM hazards ${clauses}`,
     parameters,
   );
+  return rows.map(row => ({
+    ...row,
+    secured: Boolean(row.secured),
+    isUnsecuredIssueOpen: Boolean(row.isUnsecuredIssueOpen),
+  }));
 }
 
-export function listHazardRecords(database: Queryable, eventId: string) {
-  return selectHazards<HazardItem>(
+export async function listHazardRecords(database: Queryable, eventId: string) {
+  const rows = await selectRows<HazardItem>(
     database,
     `SELECT ${HAZARD_COLUMNS} FROM hazards WHERE eventId = ? ORDER BY rowid`,
     [eventId],
   );
+  return rows.map(row => ({...row, secured: Boolean(row.secured)}));
 }
 
 export function listHazards(

@@ -10,7 +10,13 @@ import type {Timestamp} from '../../models/time';
 import type {Transaction} from './database';
 import {deleteFormDraft} from './drafts';
 import {assertEventEditable, getEventStatus, parseInput} from './guards';
-import {requireRow, selectRows, updateRows, type Queryable} from './sql';
+import {
+  requireRow,
+  selectIds,
+  selectRows,
+  updateRows,
+  type Queryable,
+} from './sql';
 
 interface IssueSource {
   table: string;
@@ -51,11 +57,16 @@ const ISSUE_SOURCES: Record<IssueKind, IssueSource> = {
 
 const ISSUE_KINDS = Object.keys(ISSUE_SOURCES) as IssueKind[];
 
+/** Returns a condition that holds for a row with an open issue of `kind`. */
+export function buildOpenIssueCondition(kind: IssueKind): string {
+  const {condition, resolvedAtColumn} = ISSUE_SOURCES[kind];
+  return `${condition} AND ${resolvedAtColumn} IS NULL`;
+}
+
 /** Returns a subquery that counts the open issues of `kind` within `scope`. */
 export function buildOpenIssueCount(kind: IssueKind, scope: string): string {
-  const {table, condition, resolvedAtColumn} = ISSUE_SOURCES[kind];
-  return `(SELECT COUNT(*) FROM ${table}
-    WHERE ${scope} AND ${condition} AND ${resolvedAtColumn} IS NULL)`;
+  return `(SELECT COUNT(*) FROM ${ISSUE_SOURCES[kind].table}
+    WHERE ${scope} AND ${buildOpenIssueCondition(kind)})`;
 }
 
 /** A result column for a query on `events`. */
@@ -114,7 +125,7 @@ export async function writeResolution(
     await transaction.execute(
       `UPDATE hazards
        SET unsecuredResolvedAt = ?,
-         secured = ? AND (secured OR status <> 'handed_over')
+         secured = CASE status WHEN 'handed_over' THEN secured ELSE ? END
        WHERE id = ?`,
       [resolvedAt, Number(resolved), recordId],
     );
@@ -143,7 +154,25 @@ export async function resolveIssue(
   await deleteFormDraft(transaction, 'issue', key.recordId);
 }
 
+/** Reopening clears `secured`, which a handover has made read-only. */
+async function assertNotHandedOverSecured(
+  database: Queryable,
+  hazardId: string,
+) {
+  const hazardIds = await selectIds(
+    database,
+    "SELECT id FROM hazards WHERE id = ? AND secured AND status = 'handed_over'",
+    [hazardId],
+  );
+  if (hazardIds.length > 0) {
+    throw new RuleError({code: 'itemHandedOver'});
+  }
+}
+
 export async function reopenIssue(transaction: Transaction, key: IssueKey) {
   await getEditableIssue(transaction, key);
+  if (key.kind === 'unsecured_hazard') {
+    await assertNotHandedOverSecured(transaction, key.recordId);
+  }
   await writeResolution(transaction, key, null, null);
 }

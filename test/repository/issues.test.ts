@@ -108,6 +108,7 @@ describe('an unsecured item', () => {
       hazard,
       handOver: () => addHandover(event.id, {hazardIds: [hazard.id]}),
       resolve: () => repository.resolveIssue(keys.unsecured_hazard, null),
+      reopen: () => repository.reopenIssue(keys.unsecured_hazard),
       getIssue: () => repository.getIssue(keys.unsecured_hazard),
       getHazard: () => repository.getHazard(hazard.id),
     };
@@ -136,6 +137,29 @@ describe('an unsecured item', () => {
       secured: false,
       unsecuredResolvedAt: expect.any(String),
     });
+  });
+
+  test('can be reopened if it was handed over unsecured', async () => {
+    const {handOver, resolve, reopen, getIssue} = await createUnsecuredItem();
+    await handOver();
+    await resolve();
+    await reopen();
+    expect((await getIssue()).resolvedAt).toBeNull();
+  });
+
+  test('cannot be reopened if it was handed over secured', async () => {
+    const {handOver, resolve, reopen} = await createUnsecuredItem();
+    await resolve();
+    await handOver();
+    await expectViolation(reopen(), 'itemHandedOver');
+  });
+
+  test('is flagged in its row until it is resolved', async () => {
+    const {handOver, resolve, getHazard} = await createUnsecuredItem();
+    await handOver();
+    expect((await getHazard()).isUnsecuredIssueOpen).toBe(true);
+    await resolve();
+    expect((await getHazard()).isUnsecuredIssueOpen).toBe(false);
   });
 
   test('is open again when that handover is undone', async () => {

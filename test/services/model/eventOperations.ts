@@ -21,7 +21,7 @@ function setResolved({kind, record}, isResolved) {
     record.isLeftResolved = isResolved;
   } else {
     record.isUnsecuredResolved = isResolved;
-    if (!isResolved || record.state !== 'handed') {
+    if (record.state !== 'handed') {
       record.secured = isResolved;
     }
   }
@@ -37,6 +37,10 @@ function defineIssueOperation(isResolving) {
     return {
       violations: {
         eventClosed: model.status === 'closed',
+        itemHandedOver:
+          !isResolving &&
+          issue.record.state === 'handed' &&
+          issue.record.secured,
         resolutionNoteRequired:
           isResolving && !flag && issue.kind.startsWith('left_'),
       },

@@ -30,7 +30,6 @@ export const WASTE_TYPES = [
 export type WasteType = (typeof WASTE_TYPES)[number];
 
 export const BAG_CONDITIONS = ['intact', 'torn', 'wet', 'overfilled'] as const;
-export type BagCondition = (typeof BAG_CONDITIONS)[number];
 
 export const BAG_STATUSES = [
   'open',

@@ -10,8 +10,7 @@ import {
 } from './fields';
 import {newPhotoSchema} from './photo';
 
-export const INSPECTION_RESULTS = ['clean', 'needs_recleaning'] as const;
-export type InspectionResult = (typeof INSPECTION_RESULTS)[number];
+const INSPECTION_RESULTS = ['clean', 'needs_recleaning'] as const;
 
 export const SPOT_TYPES = [
   'remaining_point',

@@ -11,7 +11,6 @@ export const PHOTO_OWNER_TYPES = [
   'inspection',
   'spot',
 ] as const;
-export type PhotoOwnerType = (typeof PHOTO_OWNER_TYPES)[number];
 
 /** A photo whose file is stored and whose row is not. */
 export const newPhotoSchema = z.object({

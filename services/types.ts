@@ -33,10 +33,11 @@ export interface FileSystem {
   getFileSize(path: string): Promise<number | null>;
   /** Returns the available storage in bytes. */
   getFreeSpace(): Promise<number>;
-  /** Leaves no partial file after a failure. */
+  /** Replaces an existing file. Leaves no partial file after a failure. */
   copyFile(sourcePath: string, destinationPath: string): Promise<void>;
   /** Deletes a file or a directory tree. A missing path is not an error. */
   deletePath(path: string): Promise<void>;
+  /** Rejects invalid UTF-8, and keeps a byte-order mark. */
   readText(path: string): Promise<string>;
   readBase64(path: string): Promise<string>;
   writeText(path: string, text: string): Promise<void>;

@@ -11,7 +11,7 @@ export const MAX_ENTRY_COUNT = 50_000;
 export const MAX_UNPACKED_BYTES = 4 * BYTES_PER_GIGABYTE;
 export const MAX_MANIFEST_BYTES = 50 * BYTES_PER_MEGABYTE;
 
-export interface ArchiveLayout {
+interface ArchiveLayout {
   /** The directory of the manifest: empty, or ending in `/`. */
   rootPrefix: string;
   /** Sizes in bytes by path, relative to `rootPrefix`. */

@@ -25,7 +25,6 @@ async function writePdf(
 ): Promise<number> {
   const printedPath = await printer.printToPdf(html);
   try {
-    await files.deletePath(outputPath);
     await files.copyFile(printedPath, outputPath);
   } finally {
     await files.deletePath(printedPath);

@@ -16,7 +16,7 @@ import {
 import type {Camera, CameraPermission} from '../types';
 import {toFilePath} from './fileUris';
 
-function getPhotoPath(response: ImagePickerResponse): string | null {
+function getAssetPath(response: ImagePickerResponse): string | null {
   if (response.didCancel) {
     return null;
   }
@@ -55,7 +55,7 @@ export function createCamera(): Camera {
     }
     isPickerOpen = true;
     try {
-      return getPhotoPath(await launchPicker());
+      return getAssetPath(await launchPicker());
     } finally {
       isPickerOpen = false;
     }

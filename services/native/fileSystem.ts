@@ -4,8 +4,6 @@ import RNFS from 'react-native-fs';
 import type {FileSystem} from '../types';
 import {encodePath, toFileUri} from './fileUris';
 
-const BYTE_ORDER_MARK = /^\uFEFF/;
-
 /**
  * On Android, react-native-fs parses the path of a read, write or copy as a
  * URI, where `%`, `#`, `?` and `:` are syntax. Its other calls do not.
@@ -45,11 +43,6 @@ async function getFileSize(path: string): Promise<number | null> {
   return (await RNFS.exists(path)) ? (await RNFS.stat(path)).size : null;
 }
 
-async function readText(path: string): Promise<string> {
-  const text = await RNFS.readFile(toStreamPath(path), 'utf8');
-  return text.replace(BYTE_ORDER_MARK, '');
-}
-
 export const fileSystem: FileSystem = {
   photoDirectory: `${RNFS.DocumentDirectoryPath}/photos`,
   temporaryDirectory: `${RNFS.CachesDirectoryPath}/strandline`,
@@ -60,7 +53,7 @@ export const fileSystem: FileSystem = {
   getFreeSpace: async () => (await RNFS.getFSInfo()).freeSpace,
   copyFile,
   deletePath,
-  readText,
+  readText: path => RNFS.readFile(toStreamPath(path), 'utf8'),
   readBase64: path => RNFS.readFile(toStreamPath(path), 'base64'),
   writeText: (path, text) => RNFS.writeFile(toStreamPath(path), text, 'utf8'),
 };

@@ -14,7 +14,7 @@ import {listHazardRecords} from './hazards';
 import {INSPECTION_COLUMNS, selectSpots} from './inspections';
 import {PHOTO_COLUMNS, toPhotoColumns} from './photos';
 import {listSections} from './sections';
-import {insertRows, selectRows, type Queryable} from './sql';
+import {insertRows, selectRows, type ColumnValues, type Queryable} from './sql';
 
 /** Android reports no error codes, so only the message identifies the cause. */
 const CONSTRAINT_ERROR_PATTERN = /constraint/i;
@@ -62,7 +62,9 @@ function toTableRows({event, ...records}: EventRecords) {
 
 /** Rejects with `invalidInput` and the table name if a constraint fails. */
 async function insertCheckedRows(
-  ...[transaction, table, rows]: Parameters<typeof insertRows>
+  transaction: Transaction,
+  table: string,
+  rows: ColumnValues[],
 ) {
   try {
     await insertRows(transaction, table, rows);

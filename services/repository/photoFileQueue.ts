@@ -3,11 +3,10 @@ import {Mutex} from 'async-mutex';
 import {newPhotoSchema} from '../../models/photo';
 import {RuleError} from '../../models/ruleError';
 import {getPhotoPath} from '../photoFiles';
-import type {FileSystem} from '../types';
+import type {FileSystem, ProgressListener} from '../types';
 import type {Database, Transaction} from './database';
 import {parseInput} from './guards';
 import {executeWithInList, insertRows, selectRows, type Queryable} from './sql';
-import type {Repository} from './types';
 
 const fileUrisSchema = newPhotoSchema.shape.fileUri.array();
 
@@ -91,7 +90,8 @@ export function createPhotoFileQueue(database: Database, files: FileSystem) {
   }
 
   async function storePhotoFiles(
-    ...[photoFiles, onProgress]: Parameters<Repository['storePhotoFiles']>
+    photoFiles: {sourcePath: string; fileUri: string}[],
+    onProgress?: ProgressListener,
   ) {
     const fileUris = photoFiles.map(file => file.fileUri);
     await mutex.runExclusive(() =>
@@ -101,10 +101,7 @@ export function createPhotoFileQueue(database: Database, files: FileSystem) {
     );
     try {
       for (const [index, {sourcePath, fileUri}] of photoFiles.entries()) {
-        const path = getPhotoPath(files, fileUri);
-        // iOS rejects a copy onto a file that an earlier deletion left behind.
-        await files.deletePath(path);
-        await files.copyFile(sourcePath, path);
+        await files.copyFile(sourcePath, getPhotoPath(files, fileUri));
         onProgress?.((index + 1) / photoFiles.length);
       }
     } catch (error) {

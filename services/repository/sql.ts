@@ -5,7 +5,7 @@ import type {SqlConnection, SqlValue} from '../types';
 export type Queryable = Pick<SqlConnection, 'execute'>;
 
 /** Column values by column name. Booleans are stored as 0 and 1. */
-type ColumnValues = Record<string, SqlValue | boolean>;
+export type ColumnValues = Record<string, SqlValue | boolean>;
 
 /** SQLite 3.9 binds at most 999 parameters in one statement. */
 const MAX_PARAMETER_COUNT = 999;

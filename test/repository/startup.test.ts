@@ -57,17 +57,13 @@ describe('fails as', () => {
     await expectOpenFailure(services, 'unreadable');
   });
 
-  test('damaged or unreadable when the schema is corrupt', async () => {
+  test('damaged when the schema is corrupt', async () => {
     const {services} = await createInstall();
     await services.database.executeSql('PRAGMA writable_schema = ON');
     await services.database.executeSql(
       "UPDATE sqlite_master SET sql = 'CREATE TABLE (' WHERE name = 'bags'",
     );
-    // Android reads the schema while opening and reports no cause.
-    await expectOpenFailure(
-      services,
-      expect.stringMatching(/^(damaged|unreadable)$/),
-    );
+    await expectOpenFailure(services, 'damaged');
   });
 
   test('damaged when a page is corrupt', async () => {

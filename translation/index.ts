@@ -12,8 +12,8 @@ import {createInstance, type i18n, type TFunction} from 'i18next';
 import type {Language} from '../models/settings';
 import {createFormatters, type Formatters} from './formatters';
 import type {AppLocale} from './locale';
-import {de} from './resources/de';
-import {en} from './resources/en';
+import {RESOURCES} from './resources';
+import type {en} from './resources/en';
 
 declare module 'i18next' {
   interface CustomTypeOptions {
@@ -35,7 +35,7 @@ export function createLocalization(locale: AppLocale): Localization {
   const instance = createInstance({
     lng: locale.languageTag,
     fallbackLng: 'en',
-    resources: {en: {translation: en}, de: {translation: de}},
+    resources: RESOURCES,
     initAsync: false,
     // React Native renders text verbatim, and the HTML reports escape it.
     interpolation: {escapeValue: false},

@@ -5,7 +5,7 @@ import type {SectionRow} from '../../models/section';
 import type {Localization} from '../../translation';
 import {getHazardTitle, joinDetails} from '../../translation/recordText';
 import type {ReportContext} from './reportContext';
-import {formatAmount} from './totalsText';
+import {formatAmount} from '../../translation/totalsText';
 
 /** A labelled value. Renderers skip a field whose value is empty. */
 export interface Field {

@@ -18,7 +18,7 @@ import {
   type TextBlock,
   type TextLine,
 } from './textLimit';
-import {formatAmount} from './totalsText';
+import {formatAmount} from '../../translation/totalsText';
 
 /** `Share.share` fails on Android as a message approaches 1 MB. */
 const MAX_LENGTH = 99_999;

@@ -2,7 +2,10 @@ import {joinDetails} from '../../../translation/recordText';
 import {listAccessFields} from '../entries';
 import {describeRemainingWaste} from '../remainingWaste';
 import type {ReportContext} from '../reportContext';
-import {formatHandoverSplit, listExclusions} from '../totalsText';
+import {
+  formatHandoverSplit,
+  listExclusions,
+} from '../../../translation/totalsText';
 import {
   renderBlocks,
   renderEntry,

@@ -9,7 +9,7 @@ import {
 import {groupBy} from '../groupBy';
 import type {ReportContext} from '../reportContext';
 import type {ReportPhoto} from '../reportPhotos';
-import {formatAmount} from '../totalsText';
+import {formatAmount} from '../../../translation/totalsText';
 import {renderBlocks, renderEntry, renderFields, renderPill} from './blocks';
 import {html, type Content, type Markup} from './markup';
 

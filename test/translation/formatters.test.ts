@@ -53,3 +53,13 @@ test("follows the device's 12-hour or 24-hour clock", () => {
   expect(createFormat('en-US', true).time(timestamp)).toBe('00:05');
   expect(createFormat('en-US', false).time(timestamp)).toMatch(/^12:05\sAM$/);
 });
+
+test.each([
+  ['de', 'Samstag, 18. April 2026'],
+  ['es', 'sábado, 18 de abril de 2026'],
+  ['fr', 'samedi 18 avril 2026'],
+  ['it', 'sabato 18 aprile 2026'],
+  ['nl', 'zaterdag 18 april 2026'],
+])('formats a long date in %s', (languageTag, expected) => {
+  expect(createFormat(languageTag).longDate('2026-04-18')).toBe(expected);
+});

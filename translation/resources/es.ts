@@ -610,7 +610,7 @@ export const es: typeof en = {
     notFullyCleaned: 'Sin limpiar del todo',
     openIssues: 'Incidencias abiertas',
     resolvedCount: 'Resueltas ({{total, number}})',
-    inspectedAtTime: 'revisado hoy, {{time}}',
+    inspectedAtTime: 'revisado a las {{time}}',
     inspectedOnDate: 'revisado el {{date}}',
     allClearTitle: 'Sin incidencias abiertas',
     allClearMessage:

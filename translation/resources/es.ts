@@ -557,7 +557,7 @@ export const es: typeof en = {
       'No se ha entregado nada. Completa los datos que faltan de: {{labels}} y {{count, number}} bolsas más',
     untickBags_one: 'Desmarcar esta bolsa',
     untickBags_other: 'Desmarcar estas bolsas',
-    markLeft: 'Marcar como sin recoger',
+    markLeft: 'Dejar sin recoger',
     leftTitle: '¿Por qué se queda aquí?',
     leftReason: 'Motivo',
     leftReasonPlaceholder: 'p. ej., pesa demasiado',

@@ -565,7 +565,7 @@ export const fr: typeof en = {
       'Rien n’a été remis. Complétez les valeurs manquantes pour\u00a0: {{labels}} et {{count, number}} autres sacs',
     untickBags_one: 'Décocher ce sac',
     untickBags_other: 'Décocher ces sacs',
-    markLeft: 'Marquer laissé sur place',
+    markLeft: 'Laisser sur place',
     leftTitle: 'Pourquoi le laisser sur place\u00a0?',
     leftReason: 'Motif',
     leftReasonPlaceholder: 'ex. trop lourd à porter',

@@ -560,7 +560,7 @@ export const it: typeof en = {
       'Non è stato consegnato nulla. Inserisci i valori mancanti per: {{labels}} e altri {{count, number}} sacchi',
     untickBags_one: 'Deseleziona questo sacco',
     untickBags_other: 'Deseleziona questi sacchi',
-    markLeft: 'Segna come lasciato sul posto',
+    markLeft: 'Lascia sul posto',
     leftTitle: 'Perché resta qui?',
     leftReason: 'Motivo',
     leftReasonPlaceholder: 'es. troppo pesante da portare',

@@ -564,7 +564,7 @@ export const nl: typeof en = {
       'Er is niets overgedragen. Vul de ontbrekende waarden in voor: {{labels}} en nog {{count, number}} zakken',
     untickBags_one: 'Deze zak uitvinken',
     untickBags_other: 'Deze zakken uitvinken',
-    markLeft: 'Markeer als achtergelaten',
+    markLeft: 'Laten liggen',
     leftTitle: 'Waarom blijft dit liggen?',
     leftReason: 'Reden',
     leftReasonPlaceholder: 'bijv. te zwaar om te dragen',

@@ -21,6 +21,7 @@ import {
 import {buildOpenIssueCount} from './issues';
 import {insertPhotos, OLDEST_PHOTO_FIRST} from './photos';
 import {
+  executeWithInList,
   hasRow,
   insertRows,
   listColumns,
@@ -103,10 +104,17 @@ async function renumberSections(
     const index = sections.findIndex(section => section.id === moved.id);
     sections.splice(moved.sortOrder - 1, 0, ...sections.splice(index, 1));
   }
-  for (const [index, {id, sortOrder}] of sections.entries()) {
-    if (sortOrder !== index + 1) {
-      await updateRows(transaction, 'sections', [id], {sortOrder: index + 1});
-    }
+  // Adjacent sections move by the same offset, so they share one statement.
+  const changes = sections
+    .map(({id, sortOrder}, index) => ({id, offset: index + 1 - sortOrder}))
+    .filter(change => change.offset !== 0);
+  for (const offset of new Set(changes.map(change => change.offset))) {
+    await executeWithInList(
+      transaction,
+      'UPDATE sections SET sortOrder = sortOrder + ? WHERE id IN',
+      [offset],
+      changes.filter(change => change.offset === offset).map(({id}) => id),
+    );
   }
 }
 

@@ -57,3 +57,16 @@ test('hands over 2,000 bags with at most 25 statements', async () => {
   const {totals} = await repository.getEventOverview(event.id);
   expect(totals.handedOver.bagCount).toBe(2000);
 });
+
+test('inserts a first section with as many statements before 30 sections as before 2', async () => {
+  async function countInsertStatements(sectionCount) {
+    const {services, event, addSection} = await createActiveCleanup();
+    for (let sortOrder = 2; sortOrder <= sectionCount; sortOrder += 1) {
+      await addSection(event.id, {sortOrder});
+    }
+    services.database.statements.length = 0;
+    await addSection(event.id, {sortOrder: 1});
+    return services.database.statements.length;
+  }
+  expect(await countInsertStatements(30)).toBe(await countInsertStatements(2));
+});

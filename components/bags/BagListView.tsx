@@ -1,4 +1,5 @@
 import {FlashList, type ListRenderItemInfo} from '@shopify/flash-list';
+import {useCallback} from 'react';
 import {StyleSheet, View} from 'react-native';
 
 import type {BagFilter, BagList, BagRow} from '../../models/bag';
@@ -75,29 +76,46 @@ export function BagListView({
   const {t, format} = useLocalization();
   const {event} = useEventOverview();
   const {rows, matchCount, leftCount} = list;
-  const {isSelecting, selectedIds} = selection;
+  const {isSelecting, selectedIds, toggleBag} = selection;
   const canMoveBags = isEventEditable(event.status) && sections.length > 1;
 
-  function toggleBag(bag: BagRow) {
-    if (isItemEditable(bag, event.status)) {
-      selection.toggleBag(bag.id);
-    } else {
-      showToast({message: t('bags.selection.handedOverHint'), tone: 'warning'});
-    }
-  }
+  const renderRow = useCallback(
+    ({item: bag, index}: ListRenderItemInfo<BagRow>) => {
+      const isEditable = isItemEditable(bag, event.status);
 
-  function renderRow({item: bag, index}: ListRenderItemInfo<BagRow>) {
-    const isCheckable = isSelecting && isItemEditable(bag, event.status);
-    return (
-      <BagListRow
-        bag={bag}
-        position={getRowPosition(index, rows.length)}
-        isChecked={isCheckable ? selectedIds.has(bag.id) : undefined}
-        onPress={isSelecting ? () => toggleBag(bag) : undefined}
-        onLongPress={canMoveBags ? () => toggleBag(bag) : undefined}
-      />
-    );
-  }
+      function handleToggle() {
+        if (isEditable) {
+          toggleBag(bag.id);
+        } else {
+          showToast({
+            message: t('bags.selection.handedOverHint'),
+            tone: 'warning',
+          });
+        }
+      }
+
+      return (
+        <BagListRow
+          bag={bag}
+          position={getRowPosition(index, rows.length)}
+          isChecked={
+            isSelecting && isEditable ? selectedIds.has(bag.id) : undefined
+          }
+          onPress={isSelecting ? handleToggle : undefined}
+          onLongPress={canMoveBags ? handleToggle : undefined}
+        />
+      );
+    },
+    [
+      canMoveBags,
+      event.status,
+      isSelecting,
+      rows.length,
+      selectedIds,
+      t,
+      toggleBag,
+    ],
+  );
 
   return (
     <FlashList

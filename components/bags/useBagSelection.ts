@@ -1,4 +1,4 @@
-import {useEffect, useEffectEvent, useState} from 'react';
+import {useCallback, useEffect, useEffectEvent, useState} from 'react';
 
 import {useServices} from '../../state/contexts';
 import type {TabProps} from '../routes';
@@ -14,18 +14,24 @@ export function useBagSelection({route, navigation}: TabProps<'Bags'>) {
   const isSelecting = route.params?.isSelecting === true;
 
   /** Also starts the selection mode. */
-  function selectBags(bagIds: string[]) {
-    setSelectedIds(new Set(bagIds));
-    navigation.setParams({isSelecting: true});
-  }
+  const selectBags = useCallback(
+    (bagIds: string[]) => {
+      setSelectedIds(new Set(bagIds));
+      navigation.setParams({isSelecting: true});
+    },
+    [navigation],
+  );
 
-  function toggleBag(bagId: string) {
-    selectBags(
-      selectedIds.has(bagId)
-        ? [...selectedIds].filter(id => id !== bagId)
-        : [...selectedIds, bagId],
-    );
-  }
+  const toggleBag = useCallback(
+    (bagId: string) => {
+      selectBags(
+        selectedIds.has(bagId)
+          ? [...selectedIds].filter(id => id !== bagId)
+          : [...selectedIds, bagId],
+      );
+    },
+    [selectBags, selectedIds],
+  );
 
   function endSelection() {
     setSelectedIds(new Set());

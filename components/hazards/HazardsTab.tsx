@@ -1,4 +1,5 @@
 import {FlashList} from '@shopify/flash-list';
+import {memo} from 'react';
 import {StyleSheet} from 'react-native';
 
 import {isEventEditable} from '../../models/event';
@@ -19,7 +20,7 @@ import {QueryView} from '../generic/QueryView';
 import {ScreenBody} from '../generic/ScreenBody';
 import {ListTotals} from '../items/ListTotals';
 import {useAddItemAction} from '../items/useAddItemAction';
-import {HazardListRow, isUnsecuredIssueOpen} from './HazardListRow';
+import {HazardListRow} from './HazardListRow';
 
 function sumByCategory(hazards: HazardRow[]) {
   return HAZARD_CATEGORIES.map(category => ({
@@ -32,7 +33,9 @@ function sumByCategory(hazards: HazardRow[]) {
 
 function HazardList({hazards}: {hazards: HazardRow[]}) {
   const {t} = useLocalization();
-  const unsecuredCount = hazards.filter(isUnsecuredIssueOpen).length;
+  const unsecuredCount = hazards.filter(
+    hazard => hazard.isUnsecuredIssueOpen,
+  ).length;
   return (
     <FlashList
       data={hazards}
@@ -69,6 +72,9 @@ function HazardList({hazards}: {hazards: HazardRow[]}) {
   );
 }
 
+// The tab renders after every write, also while it is hidden.
+const MemoizedHazardList = memo(HazardList);
+
 export function HazardsTab() {
   const {t} = useLocalization();
   const {event} = useEventOverview();
@@ -86,7 +92,7 @@ export function HazardsTab() {
       <QueryView query={query}>
         {hazards =>
           hasHazards ? (
-            <HazardList hazards={hazards} />
+            <MemoizedHazardList hazards={hazards} />
           ) : (
             <EmptyState
               icon="alert-outline"

@@ -1,4 +1,4 @@
-import {useState} from 'react';
+import {memo, useState} from 'react';
 import {StyleSheet, View} from 'react-native';
 
 import type {Issue} from '../../models/issue';
@@ -106,6 +106,9 @@ function IssueList({sections, issues}: IssueListProps) {
   return <GroupedList data={entries} renderItem={renderEntry} />;
 }
 
+// The tab renders after every write, also while it is hidden.
+const MemoizedIssueList = memo(IssueList);
+
 export function IssuesTab() {
   const {t} = useLocalization();
   const {event} = useEventOverview();
@@ -123,7 +126,7 @@ export function IssuesTab() {
       <QueryView query={query}>
         {({sections, issues}) =>
           sections.length + issues.length > 0 ? (
-            <IssueList sections={sections} issues={issues} />
+            <MemoizedIssueList sections={sections} issues={issues} />
           ) : (
             <EmptyState
               icon="flag-checkered"

@@ -1,5 +1,5 @@
 import {FlashList} from '@shopify/flash-list';
-import {useState} from 'react';
+import {useCallback, useState} from 'react';
 import {StyleSheet, View} from 'react-native';
 
 import {isEventEditable} from '../../models/event';
@@ -56,26 +56,29 @@ export function SectionsTab({navigation}: TabProps<'Sections'>) {
     onPress: () => setIsReorderRequested(false),
   } as const;
 
-  function renderRow({item, index}: {item: SectionRow; index: number}) {
-    const position = getRowPosition(index, sectionCount);
-    return isReordering ? (
-      <SectionOrderRow
-        section={item}
-        position={position}
-        onMove={sortOrder =>
-          runAction(repository => repository.moveSection(item.id, sortOrder))
-        }
-      />
-    ) : (
-      <SectionListRow
-        section={item}
-        position={position}
-        onPress={() =>
-          navigation.navigate('Section', {eventId, sectionId: item.id})
-        }
-      />
-    );
-  }
+  const renderRow = useCallback(
+    ({item, index}: {item: SectionRow; index: number}) => {
+      const position = getRowPosition(index, sectionCount);
+      return isReordering ? (
+        <SectionOrderRow
+          section={item}
+          position={position}
+          onMove={sortOrder =>
+            runAction(repository => repository.moveSection(item.id, sortOrder))
+          }
+        />
+      ) : (
+        <SectionListRow
+          section={item}
+          position={position}
+          onPress={() =>
+            navigation.navigate('Section', {eventId, sectionId: item.id})
+          }
+        />
+      );
+    },
+    [eventId, isReordering, navigation, runAction, sectionCount],
+  );
 
   function renderSections(sections: SectionRow[]) {
     if (sections.length === 0) {

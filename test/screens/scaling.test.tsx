@@ -1,0 +1,96 @@
+import {screen} from '@testing-library/react-native';
+
+import {createSeedRecords} from '../../dev/benchmark/seedRecords';
+import {launchApp, openTab, press} from '../support/app';
+import {createTestRepository} from '../support/testRepository';
+
+// Without a layout, every row measures 0 px and FlashList mounts all of them.
+jest.mock('@shopify/flash-list/dist/recyclerview/utils/measureLayout', () => {
+  const measureWindow = () => ({x: 0, y: 0, width: 390, height: 844});
+  return {
+    ...jest.requireActual(
+      '@shopify/flash-list/dist/recyclerview/utils/measureLayout',
+    ),
+    measureParentSize: measureWindow,
+    measureFirstChildLayout: measureWindow,
+    measureItemLayout: () => ({x: 0, y: 0, width: 390, height: 64}),
+  };
+});
+
+const MAX_MOUNTED_ROWS = 40;
+const OTHER_TABS = ['Bags', 'Dangerous items', 'Handover', 'Issues', 'Summary'];
+
+/** At scale 1 the event has 10 sections, 200 bags and 20 dangerous items. */
+async function launchWithSeedData(scale) {
+  const {services, repository} = await createTestRepository();
+  const events = createSeedRecords({seed: 'test', scale, issueShare: 0.2});
+  await repository.insertEventRecords(events);
+  await launchApp(services);
+
+  async function countStatements(action) {
+    services.database.statements.length = 0;
+    await action();
+    return services.database.statements.length;
+  }
+
+  return {countStatements};
+}
+
+function openEvent() {
+  return press(/^Open cleanup/);
+}
+
+function expectFewRows(rowText) {
+  expect(screen.getAllByText(rowText).length).toBeLessThanOrEqual(
+    MAX_MOUNTED_ROWS,
+  );
+}
+
+test('opens each tab with as many statements at 1,000 bags as at 200', async () => {
+  async function countTabStatements(scale) {
+    const {countStatements} = await launchWithSeedData(scale);
+    const statementCounts = [await countStatements(openEvent)];
+    for (const tabName of OTHER_TABS) {
+      statementCounts.push(await countStatements(() => openTab(tabName)));
+    }
+    screen.unmount();
+    return statementCounts;
+  }
+  expect(await countTabStatements(5)).toEqual(await countTabStatements(1));
+});
+
+test('does not refetch hidden tabs after a write', async () => {
+  async function countWriteStatements(visitedTabs) {
+    const {countStatements} = await launchWithSeedData(1);
+    await openEvent();
+    for (const tabName of [...visitedTabs, 'Sections']) {
+      await openTab(tabName);
+    }
+    const count = await countStatements(() => press('Finish collection'));
+    screen.unmount();
+    return count;
+  }
+  expect(await countWriteStatements(OTHER_TABS)).toBe(
+    await countWriteStatements([]),
+  );
+});
+
+describe('mounts at most 40 rows', () => {
+  beforeEach(() => launchWithSeedData(5));
+
+  test('in the events list', () => {
+    expectFewRows(/^Past cleanup/);
+  });
+
+  test.each([
+    ['Sections', /^Shore \d+$/],
+    ['Bags', /^B-\d+$/],
+    ['Dangerous items', /seaweed/],
+    ['Handover', /^B-\d+$/],
+    ['Issues', /Shore \d+/],
+  ])('in the %s tab', async (tabName, rowText) => {
+    await openEvent();
+    await openTab(tabName);
+    expectFewRows(rowText);
+  });
+});

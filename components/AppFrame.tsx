@@ -18,7 +18,7 @@ import {DialogOutlet} from './generic/DialogOutlet';
 import {useToastLifetime} from './generic/useToastLifetime';
 
 function ScreenLayer({children}: {children: ReactNode}) {
-  const isCovered = useFeedbackStore(state => state.overlayCount > 0);
+  const isCovered = useFeedbackStore(state => state.overlayIds.length > 0);
   useToastLifetime();
   return (
     <View aria-hidden={isCovered} collapsable={false} style={styles.fill}>

@@ -1,6 +1,6 @@
 import {NavigationContainer, type InitialState} from '@react-navigation/native';
 import {createNativeStackNavigator} from '@react-navigation/native-stack';
-import {useMemo} from 'react';
+import {useMemo, type ReactNode} from 'react';
 
 import {createNavigationTheme, useAppColorScheme} from '../stylesheets/theme';
 import {BagScreen} from './bags/BagScreen';
@@ -9,6 +9,8 @@ import {WeighBagsScreen} from './bags/WeighBagsScreen';
 import {EventFormScreen} from './events/EventFormScreen';
 import {EventScreen} from './events/EventScreen';
 import {EventsScreen} from './events/EventsScreen';
+import {StackScreenLayout} from './generic/StackScreenLayout';
+import {useReducedMotion} from './generic/useReducedMotion';
 import {HandoverCorrectionScreen} from './handover/HandoverCorrectionScreen';
 import {PastHandoverScreen} from './handover/PastHandoverScreen';
 import {HazardScreen} from './hazards/HazardScreen';
@@ -21,10 +23,13 @@ import {SectionFormScreen} from './sections/SectionFormScreen';
 import {SectionScreen} from './sections/SectionScreen';
 import {RestoreScreen} from './settings/RestoreScreen';
 import {SettingsScreen} from './settings/SettingsScreen';
-import {useReducedMotion} from './generic/useReducedMotion';
 import type {StackRoutes} from './routes';
 
 const Stack = createNativeStackNavigator<StackRoutes>();
+
+function renderScreen({children}: {children: ReactNode}) {
+  return <StackScreenLayout>{children}</StackScreenLayout>;
+}
 
 export function AppNavigator({initialState}: {initialState?: InitialState}) {
   const scheme = useAppColorScheme();
@@ -35,7 +40,9 @@ export function AppNavigator({initialState}: {initialState?: InitialState}) {
       theme={theme}
       initialState={initialState}
       documentTitle={{enabled: false}}>
-      <Stack.Navigator screenOptions={{headerShown: false, animation}}>
+      <Stack.Navigator
+        screenLayout={renderScreen}
+        screenOptions={{headerShown: false, animation}}>
         <Stack.Screen name="Events" component={EventsScreen} />
         <Stack.Screen name="EventForm" component={EventFormScreen} />
         <Stack.Screen name="Event" component={EventScreen} />
@@ -54,7 +61,12 @@ export function AppNavigator({initialState}: {initialState?: InitialState}) {
         <Stack.Screen name="Inspection" component={InspectionScreen} />
         <Stack.Screen name="Issue" component={IssueScreen} />
         <Stack.Screen name="Photo" component={PhotoScreen} />
-        <Stack.Screen name="Compare" component={CompareScreen} />
+        <Stack.Screen
+          name="Compare"
+          component={CompareScreen}
+          // From iOS 26, dragging the divider would otherwise also swipe back.
+          options={{fullScreenGestureEnabled: false}}
+        />
         <Stack.Screen name="Settings" component={SettingsScreen} />
         <Stack.Screen name="Restore" component={RestoreScreen} />
       </Stack.Navigator>

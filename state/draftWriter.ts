@@ -4,8 +4,6 @@ import type {Repository} from '../services/repository/types';
 /** Throttled, not debounced, so that continuous typing is stored too. */
 const WRITE_INTERVAL_MS = 300;
 
-export type DraftWriter = ReturnType<typeof createDraftWriter>;
-
 /**
  * Keeps the draft row of one form up to date. A failed write is not reported:
  * the values are still in the form, and Save reports a storage failure.

@@ -1,6 +1,6 @@
 import {create} from 'zustand';
 
-export interface Toast {
+interface Toast {
   message: string;
   tone?: 'success' | 'warning';
   action?: {label: string; onPress(): void};
@@ -29,14 +29,14 @@ interface OpenDialog extends DialogRequest<unknown> {
 interface FeedbackState {
   toast: Toast | null;
   dialog: OpenDialog | null;
-  /** While above zero, the screens are hidden from screen readers. */
-  overlayCount: number;
+  /** From bottom to top. Screen readers reach only the top layer. */
+  overlayIds: string[];
 }
 
 export const useFeedbackStore = create<FeedbackState>(() => ({
   toast: null,
   dialog: null,
-  overlayCount: 0,
+  overlayIds: [],
 }));
 
 export function showToast(toast: Toast) {
@@ -60,8 +60,13 @@ export function showDialog<T>(request: DialogRequest<T>): Promise<T | null> {
   });
 }
 
-export function changeOverlayCount(delta: 1 | -1) {
-  useFeedbackStore.setState(state => ({
-    overlayCount: state.overlayCount + delta,
+/** Returns the function that removes the overlay again. */
+export function addOverlay(overlayId: string): () => void {
+  useFeedbackStore.setState(({overlayIds}) => ({
+    overlayIds: [...overlayIds, overlayId],
   }));
+  return () =>
+    useFeedbackStore.setState(({overlayIds}) => ({
+      overlayIds: overlayIds.filter(id => id !== overlayId),
+    }));
 }

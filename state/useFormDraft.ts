@@ -30,14 +30,22 @@ function serializeEntries(values: FormValues): string {
   return JSON.stringify({...values, id: null});
 }
 
-/** Drops the screens above the one that is, or contains, `routeKey`. */
-function truncateStack(state: NavigationState, routeKey: string) {
+/**
+ * Drops the screens above the one that is, or contains, `routeKey`. It also
+ * drops the `screen` parameter of a link to a tab, which on restore would
+ * override the stored state of the tabs.
+ */
+function getRestorableState(state: NavigationState, routeKey: string) {
   const index = state.routes.findIndex(
     route =>
       route.key === routeKey ||
       route.state?.routes.some(tabRoute => tabRoute.key === routeKey),
   );
-  return {index, routes: state.routes.slice(0, index + 1)};
+  const routes = state.routes.slice(0, index + 1).map(route => ({
+    ...route,
+    params: route.params && {...route.params, screen: undefined},
+  }));
+  return {index, routes};
 }
 
 /** Stores a form's unsaved values, and restores them when it mounts again. */
@@ -64,7 +72,7 @@ export function useFormDraft<Values extends FormValues, Output>(
         recordId: values.id,
         valuesJson: JSON.stringify(values),
         navigationStateJson: JSON.stringify(
-          rootState ? truncateStack(rootState, routeKey) : null,
+          rootState ? getRestorableState(rootState, routeKey) : null,
         ),
         fileUris: getPhotos(values).map(photo => photo.fileUri),
       };
@@ -108,12 +116,13 @@ export function useFormDraft<Values extends FormValues, Output>(
     methods.reset({...methods.getValues(), ...JSON.parse(draft.valuesJson)});
     if (checkHasChanges()) {
       setHasChanges(true);
+      writer.writeDraft();
       showToast({message: t('form.draftRestored')});
     }
   });
 
   const handleUnmount = useEffectEvent(() => {
-    // A form unmounts with changes only after a crash; its draft must stay.
+    // The user has not discarded these changes, so their draft must stay.
     if (checkHasChanges()) {
       writer.cancelWrite();
     } else {

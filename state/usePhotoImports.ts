@@ -1,4 +1,4 @@
-import {useEffect, useRef} from 'react';
+import {useEffect, useRef, useState} from 'react';
 
 import type {NewPhoto, PhotoKind} from '../models/photo';
 import {importPhoto} from '../services/importPhoto';
@@ -17,6 +17,9 @@ export function usePhotoImports() {
   const {t} = useLocalization();
   const imports = useRef<Promise<boolean>[]>([]).current;
   const fileUris = useRef<string[]>([]).current;
+  const pendingCount = useRef(0);
+  const hasLatestFailed = useRef(false);
+  const [isImporting, setIsImporting] = useState(false);
 
   useEffect(
     () => () => {
@@ -31,19 +34,29 @@ export function usePhotoImports() {
     showToast({message: t('photos.notSaved'), tone: 'warning'});
   }
 
+  function changePendingCount(delta: 1 | -1) {
+    pendingCount.current += delta;
+    setIsImporting(pendingCount.current > 0);
+  }
+
   async function runImport(
     sourcePath: string,
     kind: PhotoKind,
     attachPhoto: AttachPhoto,
   ): Promise<boolean> {
+    changePendingCount(1);
+    hasLatestFailed.current = false;
     try {
       const photo = await importPhoto(services, repository, sourcePath, kind);
       fileUris.push(photo.fileUri);
       await attachPhoto(photo);
       return true;
     } catch {
+      hasLatestFailed.current = true;
       showFailure();
       return false;
+    } finally {
+      changePendingCount(-1);
     }
   }
 
@@ -58,11 +71,20 @@ export function usePhotoImports() {
     return photoImport;
   }
 
-  /** Resolves with false if the latest import failed. */
-  async function waitForImports(): Promise<boolean> {
-    const results = await Promise.all(imports);
-    return results.at(-1) ?? true;
+  /** Replaces the toast of a save with the failure of its latest import, once. */
+  function repeatFailure() {
+    if (hasLatestFailed.current) {
+      hasLatestFailed.current = false;
+      showFailure();
+    }
   }
 
-  return {addPhoto, waitForImports, showFailure};
+  return {
+    isImporting,
+    /** Unlike `isImporting`, this is current before the next render. */
+    checkIsImporting: () => pendingCount.current > 0,
+    addPhoto,
+    waitForImports: () => Promise.all(imports),
+    repeatFailure,
+  };
 }

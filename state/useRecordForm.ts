@@ -65,10 +65,14 @@ export function useRecordForm<Values extends FormValues, Output>({
   const isSubmitting = useRef(false);
   const lastSaveTime = useRef(0);
 
+  function checkHasUnsavedInput(): boolean {
+    return draft.checkHasChanges() || photoImports.checkIsImporting();
+  }
+
   /** Resolves with whether the form may close, and then drops its draft. */
   async function confirmDiscard(): Promise<boolean> {
     const isConfirmed =
-      !draft.checkHasChanges() ||
+      !checkHasUnsavedInput() ||
       (await confirmAction({
         title: t('form.discardTitle'),
         message: t('form.discardMessage'),
@@ -85,10 +89,14 @@ export function useRecordForm<Values extends FormValues, Output>({
   /** Lets the form close without a question. */
   function discardChanges() {
     draft.resetValues(methods.getValues());
+    setSaveError(null);
   }
 
-  usePreventRemove(draft.hasChanges, async ({data}) => {
-    if (await confirmDiscard()) {
+  const hasUnsavedInput = draft.hasChanges || photoImports.isImporting;
+  usePreventRemove(hasUnsavedInput, async ({data}) => {
+    // Input that is being saved can no longer be discarded.
+    const isSaving = isSubmitting.current && checkHasUnsavedInput();
+    if (!isSaving && (await confirmDiscard())) {
       navigation.dispatch(data.action);
     }
   });
@@ -108,7 +116,7 @@ export function useRecordForm<Values extends FormValues, Output>({
   async function saveInput<Result>(
     input: Output,
     {save, onSaved, onViolation}: SubmitOptions<Output, Result>,
-  ): Promise<boolean> {
+  ) {
     let result: Result;
     try {
       result = await draft.runSave(() =>
@@ -119,12 +127,12 @@ export function useRecordForm<Values extends FormValues, Output>({
       if (!violation || !onViolation?.(violation)) {
         setSaveError(describeWriteError(t, error));
       }
-      return false;
+      return;
     }
     lastSaveTime.current = getTime();
     discardChanges();
     onSaved(input, result);
-    return true;
+    photoImports.repeatFailure();
   }
 
   async function submitForm<Result>(options: SubmitOptions<Output, Result>) {
@@ -134,15 +142,14 @@ export function useRecordForm<Values extends FormValues, Output>({
     isSubmitting.current = true;
     setSaveError(null);
     try {
-      const arePhotosSaved = await photoImports.waitForImports();
+      await photoImports.waitForImports();
+      // The save runs after `handleSubmit`, which sets the form state last.
       let validInput: {input: Output} | undefined;
       await methods.handleSubmit(input => {
         validInput = {input};
       }, options.onInvalid)();
-      const isSaved =
-        validInput && (await saveInput(validInput.input, options));
-      if (isSaved && !arePhotosSaved) {
-        photoImports.showFailure();
+      if (validInput) {
+        await saveInput(validInput.input, options);
       }
     } finally {
       isSubmitting.current = false;

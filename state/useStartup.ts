@@ -18,13 +18,23 @@ export type Startup =
   | {status: 'failed'; error: unknown}
   | {status: 'ready'; session: Session};
 
-/** An unreadable draft must not block every launch. */
-async function readNavigationState(
+/**
+ * Returns the screens of the latest draft, once: a form that restores the draft
+ * stores them again. A draft that is unreadable, or whose form no longer
+ * appears, must not affect every launch.
+ */
+async function consumeNavigationState(
   repository: Repository,
 ): Promise<InitialState | undefined> {
   try {
     const draft = await repository.getLatestDraft();
-    return JSON.parse(draft?.navigationStateJson ?? 'null') ?? undefined;
+    if (!draft) {
+      return undefined;
+    }
+    await Promise.allSettled([
+      repository.saveDraft({...draft, navigationStateJson: 'null'}),
+    ]);
+    return JSON.parse(draft.navigationStateJson) ?? undefined;
   } catch {
     return undefined;
   }
@@ -36,7 +46,7 @@ async function openSession(services: Services): Promise<Session> {
     const [settings, navigationState, isDisclaimerAccepted] = await Promise.all(
       [
         repository.getSettings(),
-        readNavigationState(repository),
+        consumeNavigationState(repository),
         services.disclaimerFlag.isSet().catch(() => false),
       ],
     );

@@ -1,11 +1,10 @@
-import {useNavigation} from '@react-navigation/native';
-
 import type {BagRow} from '../../models/bag';
 import {getEditDraftKey} from '../../models/draft';
 import type {Section} from '../../models/section';
 import {useLocalization} from '../../state/contexts';
 import {showToast} from '../../state/feedbackStore';
 import {useRepositoryQuery} from '../../state/queries';
+import {useCloseScreen} from '../../state/useCloseScreen';
 import {FieldRow} from '../forms/FieldRow';
 import {FormScreen} from '../forms/FormScreen';
 import {AppText} from '../generic/AppText';
@@ -23,7 +22,7 @@ import {showLabelViolation, toBagFormValues, useBagForm} from './useBagForm';
 
 function BagEditForm({bag, sections}: {bag: BagRow; sections: Section[]}) {
   const {t, format} = useLocalization();
-  const navigation = useNavigation();
+  const closeScreen = useCloseScreen();
   const form = useBagForm(bag.eventId, getEditDraftKey('bag', bag.id), () =>
     toBagFormValues(bag, format),
   );
@@ -40,7 +39,7 @@ function BagEditForm({bag, sections}: {bag: BagRow; sections: Section[]}) {
       onViolation: violation => showLabelViolation(form, violation),
       onSaved: ({label}) => {
         showToast({message: t('common.saved', {name: label})});
-        navigation.goBack();
+        closeScreen();
       },
     });
   }

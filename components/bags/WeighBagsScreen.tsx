@@ -2,10 +2,11 @@ import {useState} from 'react';
 
 import {useLocalization} from '../../state/contexts';
 import {useRepositoryQuery} from '../../state/queries';
+import {useCloseScreen} from '../../state/useCloseScreen';
 import {Button} from '../generic/Button';
 import {EmptyState} from '../generic/EmptyState';
 import {LoadingState, QueryScreen} from '../generic/QueryView';
-import {Screen, useBackAction} from '../generic/Screen';
+import {Screen} from '../generic/Screen';
 import type {StackProps} from '../routes';
 import {WeighBagsForm} from './WeighBagsForm';
 
@@ -43,7 +44,7 @@ function WeighingResult({remainingCount, onRestart}: WeighingResultProps) {
 export function WeighBagsScreen({route}: StackProps<'WeighBags'>) {
   const {eventId, bagIds: requestedIds} = route.params;
   const {t} = useLocalization();
-  const closeScreen = useBackAction().onPress;
+  const closeScreen = useCloseScreen();
   const [isFinished, setIsFinished] = useState(false);
   const query = useRepositoryQuery(
     ['weighBags', eventId, requestedIds],

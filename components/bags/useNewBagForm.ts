@@ -1,4 +1,4 @@
-import {useFocusEffect, useNavigation} from '@react-navigation/native';
+import {useFocusEffect} from '@react-navigation/native';
 import {useCallback} from 'react';
 import {useWatch} from 'react-hook-form';
 
@@ -11,6 +11,7 @@ import {
   useFeedbackStore,
 } from '../../state/feedbackStore';
 import {useAction} from '../../state/useAction';
+import {useCloseScreen} from '../../state/useCloseScreen';
 import {showLabelViolation, useBagForm, type BagEntry} from './useBagForm';
 
 /** Undo needs the form, so it is withdrawn when the form is not visible. */
@@ -24,7 +25,7 @@ function hideUndoToast() {
 export function useNewBagForm(eventId: string, defaults: NewBagDefaults) {
   const {t} = useLocalization();
   const {generateId, haptics} = useServices();
-  const navigation = useNavigation();
+  const closeScreen = useCloseScreen();
   const runAction = useAction();
 
   function createBlankValues({
@@ -105,7 +106,7 @@ export function useNewBagForm(eventId: string, defaults: NewBagDefaults) {
           startNextBag(label, nextDefaults?.label ?? '');
         } else {
           showToast({message: t('common.saved', {name: label})});
-          navigation.goBack();
+          closeScreen();
         }
       },
     });

@@ -4,6 +4,7 @@ import {getCalendarDate} from '../../models/time';
 import {useLocalization, useServices} from '../../state/contexts';
 import {showToast} from '../../state/feedbackStore';
 import {useRepositoryQuery} from '../../state/queries';
+import {useCloseScreen} from '../../state/useCloseScreen';
 import {useRecordForm} from '../../state/useRecordForm';
 import {DateField} from '../forms/DateFields';
 import {FormScreen} from '../forms/FormScreen';
@@ -23,6 +24,7 @@ function EventForm({title, sourceEvent, route, navigation}: EventFormProps) {
   const {eventId, repeatedEventId} = route.params;
   const {t} = useLocalization();
   const {clock, generateId} = useServices();
+  const closeScreen = useCloseScreen();
   const editedEvent = eventId ? sourceEvent : null;
   const form = useRecordForm({
     schema: eventInputSchema,
@@ -52,7 +54,7 @@ function EventForm({title, sourceEvent, route, navigation}: EventFormProps) {
       onSaved: ({id, name}) => {
         showToast({message: t('common.saved', {name})});
         if (eventId) {
-          navigation.goBack();
+          closeScreen();
         } else {
           navigation.replace('Event', {eventId: id});
         }

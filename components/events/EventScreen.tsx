@@ -4,14 +4,16 @@ import {EVENT_TRANSITIONS} from '../../models/event';
 import {useLocalization} from '../../state/contexts';
 import {EventOverviewContext} from '../../state/currentEvent';
 import {useRepositoryQuery} from '../../state/queries';
+import {useCloseScreen} from '../../state/useCloseScreen';
 import {QueryScreen} from '../generic/QueryView';
 import type {StackProps} from '../routes';
 import {EventHeader} from './EventHeader';
 import {EventTabs} from './EventTabs';
 
-export function EventScreen({route, navigation}: StackProps<'Event'>) {
+export function EventScreen({route}: StackProps<'Event'>) {
   const {eventId} = route.params;
   const {t} = useLocalization();
+  const closeScreen = useCloseScreen();
   const [isDeleted, setIsDeleted] = useState(false);
   const query = useRepositoryQuery(['event', eventId], async repository => {
     const overview = await repository.getEventOverview(eventId);
@@ -25,9 +27,9 @@ export function EventScreen({route, navigation}: StackProps<'Event'>) {
   // The tabs unmount first, or a changed handover form would prevent the pop.
   useEffect(() => {
     if (isDeleted) {
-      navigation.goBack();
+      closeScreen();
     }
-  }, [isDeleted, navigation]);
+  }, [isDeleted, closeScreen]);
 
   return (
     <QueryScreen title={t('common.appName')} query={query} hasForm>

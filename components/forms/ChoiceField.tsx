@@ -9,15 +9,12 @@ import {useField, type FieldProps} from './useField';
 interface ChoiceFieldProps<Values extends FieldValues, Output, Value>
   extends
     FieldProps<Values, Output, NoInfer<Value> | null>,
-    Pick<ChoiceGroupProps<Value>, 'choices' | 'layout'> {
-  /** Tapping the selected choice again clears it. */
-  isOptional?: boolean;
-}
+    Pick<ChoiceGroupProps<Value>, 'choices' | 'layout'> {}
 
 export function ChoiceField<Values extends FieldValues, Output, Value>(
   props: ChoiceFieldProps<Values, Output, Value>,
 ) {
-  const {label, choices, layout, isOptional} = props;
+  const {label, choices, layout} = props;
   const field = useField<Values, Output, Value | null>(props);
   return (
     <View ref={field.containerRef} collapsable={false}>
@@ -27,9 +24,7 @@ export function ChoiceField<Values extends FieldValues, Output, Value>(
         choices={choices}
         layout={layout}
         value={field.value}
-        onChange={value =>
-          field.setValue(isOptional && value === field.value ? null : value)
-        }
+        onChange={field.setValue}
       />
       <FieldError message={field.error} />
     </View>

@@ -10,6 +10,7 @@ export function DialogOutlet() {
   }
   return (
     <Sheet
+      key={dialog.title}
       title={dialog.title}
       message={dialog.message}
       onDismiss={() => dialog.close(null)}>

@@ -1,9 +1,10 @@
-import {useEffectEvent, useLayoutEffect, type ReactNode} from 'react';
+import {useEffectEvent, useId, useLayoutEffect, type ReactNode} from 'react';
 import {Keyboard, StyleSheet, View} from 'react-native';
 import {Portal} from 'react-native-paper';
 
 import {useServices} from '../../state/contexts';
-import {changeOverlayCount} from '../../state/feedbackStore';
+import {addOverlay, useFeedbackStore} from '../../state/feedbackStore';
+import {DoubleTapGuard} from './DoubleTapGuard';
 
 interface OverlayProps {
   /** The accessible name. */
@@ -19,27 +20,32 @@ interface OverlayProps {
  */
 export function Overlay({label, onDismiss, children}: OverlayProps) {
   const {backButton} = useServices();
+  const id = useId();
+  const isCovered = useFeedbackStore(state => state.overlayIds.at(-1) !== id);
   const handleBack = useEffectEvent(onDismiss);
 
   useLayoutEffect(() => {
     Keyboard.dismiss();
-    changeOverlayCount(1);
+    const removeOverlay = addOverlay(id);
     const removeListener = backButton.addListener(() => handleBack());
     return () => {
       removeListener();
-      changeOverlayCount(-1);
+      removeOverlay();
     };
-  }, [backButton]);
+  }, [backButton, id]);
 
   return (
     <Portal>
       <View
         role="dialog"
         aria-modal
+        aria-hidden={isCovered}
         aria-label={label}
         onAccessibilityEscape={onDismiss}
         style={StyleSheet.absoluteFill}>
-        {children}
+        <DoubleTapGuard style={StyleSheet.absoluteFill}>
+          {children}
+        </DoubleTapGuard>
       </View>
     </Portal>
   );

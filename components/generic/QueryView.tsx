@@ -61,10 +61,14 @@ interface QueryViewProps<T> {
   children(data: T): ReactNode;
 }
 
-/** A screen that is closing keeps its content, even if its record is deleted. */
 function useVisibleData<T>({query, hasForm}: QueryViewProps<T>): T | undefined {
   const isFocused = useIsFocused();
-  return query.isError && isFocused && !hasForm ? undefined : query.data;
+  if (hasForm) {
+    // A form reads its record on mount, so another record needs a remount.
+    return query.isPlaceholderData ? undefined : query.data;
+  }
+  // A screen that is closing keeps its content, even if its record is deleted.
+  return query.isError && isFocused ? undefined : query.data;
 }
 
 /** Renders the loading and error states of `query`, or else its data. */

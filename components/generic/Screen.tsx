@@ -1,6 +1,5 @@
-import {useNavigation} from '@react-navigation/native';
-
 import {useLocalization} from '../../state/contexts';
+import {useCloseScreen} from '../../state/useCloseScreen';
 import {Header, type HeaderAction} from './Header';
 import {ScreenBody, type ScreenBodyProps} from './ScreenBody';
 
@@ -15,16 +14,11 @@ export function useBackAction(
   backIcon: ScreenProps['backIcon'] = 'back',
 ): HeaderAction {
   const {t} = useLocalization();
-  const navigation = useNavigation();
+  const closeScreen = useCloseScreen();
   return {
     icon: backIcon === 'close' ? 'close' : 'arrow-left',
     label: t(`common.${backIcon}`),
-    onPress: () => {
-      // A second tap during the transition must not close the screen beneath.
-      if (navigation.isFocused()) {
-        navigation.goBack();
-      }
-    },
+    onPress: closeScreen,
   };
 }
 

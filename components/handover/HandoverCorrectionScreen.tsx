@@ -3,6 +3,7 @@ import {handoverCorrectionSchema, type Handover} from '../../models/handover';
 import {useLocalization} from '../../state/contexts';
 import {showToast} from '../../state/feedbackStore';
 import {useRepositoryQuery} from '../../state/queries';
+import {useCloseScreen} from '../../state/useCloseScreen';
 import {useRecordForm} from '../../state/useRecordForm';
 import {TimestampField} from '../forms/DateFields';
 import {FormScreen} from '../forms/FormScreen';
@@ -12,13 +13,9 @@ import {Button} from '../generic/Button';
 import {QueryScreen} from '../generic/QueryView';
 import type {StackProps} from '../routes';
 
-interface CorrectionFormProps {
-  handover: Handover;
-  onSaved(): void;
-}
-
-function CorrectionForm({handover, onSaved}: CorrectionFormProps) {
+function CorrectionForm({handover}: {handover: Handover}) {
   const {t} = useLocalization();
+  const closeScreen = useCloseScreen();
   const form = useRecordForm({
     schema: handoverCorrectionSchema,
     getDefaultValues: () => ({
@@ -41,7 +38,7 @@ function CorrectionForm({handover, onSaved}: CorrectionFormProps) {
       save: (repository, correction) => repository.correctHandover(correction),
       onSaved: () => {
         showToast({message: t('handover.corrected')});
-        onSaved();
+        closeScreen();
       },
     });
   }
@@ -80,7 +77,6 @@ function CorrectionForm({handover, onSaved}: CorrectionFormProps) {
 
 export function HandoverCorrectionScreen({
   route,
-  navigation,
 }: StackProps<'HandoverCorrection'>) {
   const {handoverId} = route.params;
   const {t} = useLocalization();
@@ -90,9 +86,7 @@ export function HandoverCorrectionScreen({
   );
   return (
     <QueryScreen title={t('handover.correct')} query={query} hasForm>
-      {({handover}) => (
-        <CorrectionForm handover={handover} onSaved={navigation.goBack} />
-      )}
+      {({handover}) => <CorrectionForm handover={handover} />}
     </QueryScreen>
   );
 }

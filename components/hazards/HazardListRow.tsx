@@ -14,16 +14,12 @@ interface HazardListRowProps {
   position?: RowPosition;
 }
 
-export function isUnsecuredIssueOpen(hazard: HazardRow): boolean {
-  return !hazard.secured && hazard.unsecuredResolvedAt === null;
-}
-
 /** Opens the dangerous item when pressed. */
 export function HazardListRow({hazard, position}: HazardListRowProps) {
   const {t} = useLocalization();
   const navigation = useNavigation();
   const {id: hazardId, eventId, status} = hazard;
-  const isUnsecured = isUnsecuredIssueOpen(hazard);
+  const isUnsecured = hazard.isUnsecuredIssueOpen;
   return (
     <ListRow
       position={position}

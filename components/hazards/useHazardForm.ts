@@ -1,8 +1,7 @@
-import {useNavigation} from '@react-navigation/native';
-
 import {hazardFormSchema, type HazardFormValues} from '../../models/hazard';
 import {useLocalization, useServices} from '../../state/contexts';
 import {showToast} from '../../state/feedbackStore';
+import {useCloseScreen} from '../../state/useCloseScreen';
 import {useRecordForm} from '../../state/useRecordForm';
 import {getHazardTitle} from '../../translation/recordText';
 
@@ -20,7 +19,7 @@ export function useHazardForm({
 }: HazardFormOptions) {
   const {t} = useLocalization();
   const {haptics} = useServices();
-  const navigation = useNavigation();
+  const closeScreen = useCloseScreen();
   const form = useRecordForm({
     schema: hazardFormSchema,
     getDefaultValues,
@@ -36,7 +35,7 @@ export function useHazardForm({
         showToast({
           message: t('common.saved', {name: getHazardTitle(t, hazard)}),
         });
-        navigation.goBack();
+        closeScreen();
       },
     });
   }

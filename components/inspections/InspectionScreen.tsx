@@ -8,6 +8,7 @@ import type {Repository} from '../../services/repository/types';
 import {useLocalization, useServices} from '../../state/contexts';
 import {showToast} from '../../state/feedbackStore';
 import {useRepositoryQuery} from '../../state/queries';
+import {useCloseScreen} from '../../state/useCloseScreen';
 import {ChoiceField} from '../forms/ChoiceField';
 import {TimestampField} from '../forms/DateFields';
 import {FormScreen} from '../forms/FormScreen';
@@ -52,10 +53,10 @@ function InspectionFields({
   section,
   beforePhoto,
   unresolvedSpots,
-  onSaved,
-}: InspectedSection & {onSaved(): void}) {
+}: InspectedSection) {
   const {t} = useLocalization();
   const {generateId} = useServices();
+  const closeScreen = useCloseScreen();
   const form = useInspectionForm(section);
   const spots = useFieldArray({control: form.control, name: 'spots'});
   const hasSpots = spots.fields.length > 0;
@@ -78,7 +79,7 @@ function InspectionFields({
       save: (repository, input) => repository.saveInspection(input),
       onSaved: () => {
         showToast({message: t('inspections.saved')});
-        onSaved();
+        closeScreen();
       },
     });
   }
@@ -158,10 +159,7 @@ function InspectionFields({
   );
 }
 
-export function InspectionScreen({
-  route,
-  navigation,
-}: StackProps<'Inspection'>) {
+export function InspectionScreen({route}: StackProps<'Inspection'>) {
   const {sectionId} = route.params;
   const {t} = useLocalization();
   const query = useRepositoryQuery(['inspectionForm', sectionId], repository =>
@@ -169,7 +167,7 @@ export function InspectionScreen({
   );
   return (
     <QueryScreen title={t('inspections.title')} query={query} hasForm>
-      {data => <InspectionFields {...data} onSaved={navigation.goBack} />}
+      {data => <InspectionFields {...data} />}
     </QueryScreen>
   );
 }

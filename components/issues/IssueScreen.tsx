@@ -8,6 +8,7 @@ import {getViolation} from '../../models/ruleError';
 import {useLocalization} from '../../state/contexts';
 import {showToast} from '../../state/feedbackStore';
 import {useRepositoryQuery} from '../../state/queries';
+import {useCloseScreen} from '../../state/useCloseScreen';
 import {useRecordForm} from '../../state/useRecordForm';
 import {getHazardTitle} from '../../translation/recordText';
 import {SaveError} from '../forms/SaveError';
@@ -28,6 +29,7 @@ import {ResolutionNotice} from './ResolutionNotice';
 export function IssueScreen({route, navigation}: StackProps<'Issue'>) {
   const {eventId, kind, recordId} = route.params;
   const {t} = useLocalization();
+  const closeScreen = useCloseScreen();
   const unmarkLeft = useUnmarkLeft();
   const isLeftItem = requiresResolutionNote(kind);
   const query = useRepositoryQuery(
@@ -58,7 +60,7 @@ export function IssueScreen({route, navigation}: StackProps<'Issue'>) {
         repository.resolveIssue({kind, recordId}, note),
       onSaved: () => {
         showToast({message: t('issues.resolvedToast')});
-        navigation.goBack();
+        closeScreen();
       },
     });
   }
@@ -67,7 +69,7 @@ export function IssueScreen({route, navigation}: StackProps<'Issue'>) {
     const itemType = kind === 'left_bag' ? 'bag' : 'hazard';
     if (await unmarkLeft(itemType, recordId, itemName)) {
       form.discardChanges();
-      navigation.goBack();
+      closeScreen();
     }
   }
 

@@ -10,6 +10,7 @@ import type {HazardRow} from '../../models/hazard';
 import type {ItemType} from '../../models/item';
 import {useLocalization} from '../../state/contexts';
 import {showToast} from '../../state/feedbackStore';
+import {useCloseScreen} from '../../state/useCloseScreen';
 import {useRecordForm} from '../../state/useRecordForm';
 import {FormScreen} from '../forms/FormScreen';
 import {TextField} from '../forms/TextField';
@@ -60,7 +61,7 @@ function HandoverNotice({item, eventStatus}: ItemDetailProps) {
 function ItemNotesForm(props: ItemDetailProps) {
   const {itemType, item, name, children} = props;
   const {t} = useLocalization();
-  const navigation = useNavigation();
+  const closeScreen = useCloseScreen();
   const form = useRecordForm({
     schema: notesFormSchema,
     getDefaultValues: () => ({id: item.id, notes: item.notes ?? ''}),
@@ -78,7 +79,7 @@ function ItemNotesForm(props: ItemDetailProps) {
         repository.saveItemNotes(itemType, id, notes),
       onSaved: () => {
         showToast({message: t('common.saved', {name})});
-        navigation.goBack();
+        closeScreen();
       },
     });
   }
@@ -105,7 +106,8 @@ export function ItemDetailScreen(props: ItemDetailProps) {
   const {itemType, item, name, eventStatus, children} = props;
   const {t} = useLocalization();
   if (isEventEditable(eventStatus)) {
-    return <ItemNotesForm {...props} />;
+    // A second form for the same item can save notes while this one is hidden.
+    return <ItemNotesForm key={item.notes} {...props} />;
   }
   return (
     <Screen title={name}>

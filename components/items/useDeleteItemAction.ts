@@ -1,9 +1,8 @@
-import {useNavigation} from '@react-navigation/native';
-
 import type {ItemType} from '../../models/item';
 import {useLocalization} from '../../state/contexts';
 import {showToast} from '../../state/feedbackStore';
 import {useAction} from '../../state/useAction';
+import {useCloseScreen} from '../../state/useCloseScreen';
 import {useDialogs} from '../../state/useDialogs';
 import type {HeaderAction} from '../generic/Header';
 
@@ -23,7 +22,7 @@ export function useDeleteItemAction({
   discardChanges,
 }: DeleteItemOptions): HeaderAction {
   const {t} = useLocalization();
-  const navigation = useNavigation();
+  const closeScreen = useCloseScreen();
   const runAction = useAction();
   const {confirmAction} = useDialogs();
   const isBag = itemType === 'bag';
@@ -43,7 +42,7 @@ export function useDeleteItemAction({
     if (isDeleted) {
       discardChanges();
       showToast({message: t('common.deleted', {name})});
-      navigation.goBack();
+      closeScreen();
     }
   }
 

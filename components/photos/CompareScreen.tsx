@@ -42,7 +42,7 @@ async function readComparison(
   return {sections, section, photos, isEditable: isEventEditable(event.status)};
 }
 
-function SectionFacts({section}: {section: SectionRow}) {
+function ComparisonFacts({section}: {section: SectionRow}) {
   const {t, format} = useLocalization();
   const {pollutionLevel, startCondition} = section;
   return (
@@ -100,7 +100,7 @@ function SectionComparison({
           photos={photos}
           onCapture={isEditable ? startCapture : undefined}
         />
-        <SectionFacts section={section} />
+        <ComparisonFacts section={section} />
       </ScrollBody>
       {captureSheet}
     </Screen>

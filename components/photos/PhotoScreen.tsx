@@ -1,4 +1,3 @@
-import {useNavigation} from '@react-navigation/native';
 import {StyleSheet, View} from 'react-native';
 
 import type {PhotoDetail} from '../../models/photo';
@@ -7,6 +6,7 @@ import {useLocalization, useServices} from '../../state/contexts';
 import {showToast} from '../../state/feedbackStore';
 import {useRepositoryQuery} from '../../state/queries';
 import {useAction} from '../../state/useAction';
+import {useCloseScreen} from '../../state/useCloseScreen';
 import {useDialogs} from '../../state/useDialogs';
 import {joinDetails} from '../../translation/recordText';
 import {AppText} from '../generic/AppText';
@@ -21,7 +21,7 @@ function PhotoViewer({photo}: {photo: PhotoDetail}) {
   const localization = useLocalization();
   const {t, format} = localization;
   const services = useServices();
-  const navigation = useNavigation();
+  const closeScreen = useCloseScreen();
   const runAction = useAction();
   const {confirmAction, showMessage} = useDialogs();
 
@@ -37,7 +37,7 @@ function PhotoViewer({photo}: {photo: PhotoDetail}) {
       (await runAction(repository => repository.deletePhoto(photo.id)))
     ) {
       showToast({message: t('photos.deleted')});
-      navigation.goBack();
+      closeScreen();
     }
   }
 

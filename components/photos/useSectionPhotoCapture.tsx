@@ -11,17 +11,14 @@ import {PhotoCaptureSheet} from './PhotoCaptureSheet';
 export function useSectionPhotoCapture(sectionId: string) {
   const {t} = useLocalization();
   const runWrite = useRepositoryWrite();
-  const {addPhoto} = usePhotoImports();
+  const {addPhoto, isImporting} = usePhotoImports();
   // Null while the sheet is closed.
   const [initialKind, setInitialKind] = useState<PhotoKind | null>(null);
-  const [importCount, setImportCount] = useState(0);
 
   async function savePhoto(sourcePath: string, kind: PhotoKind) {
-    setImportCount(count => count + 1);
     const isSaved = await addPhoto(sourcePath, kind, photo =>
       runWrite(repository => repository.addSectionPhoto(sectionId, photo)),
     );
-    setImportCount(count => count - 1);
     if (isSaved) {
       showToast({message: t('photos.saved')});
     }
@@ -29,7 +26,7 @@ export function useSectionPhotoCapture(sectionId: string) {
 
   return {
     startCapture: (kind: PhotoKind) => setInitialKind(kind),
-    isImporting: importCount > 0,
+    isImporting,
     captureSheet: initialKind && (
       <PhotoCaptureSheet
         initialKind={initialKind}

@@ -1,4 +1,3 @@
-import {useNavigation} from '@react-navigation/native';
 import {useState} from 'react';
 
 import {EMPTY_BAG_FILTER} from '../../models/bag';
@@ -7,6 +6,7 @@ import type {Repository} from '../../services/repository/types';
 import {useLocalization} from '../../state/contexts';
 import {showToast} from '../../state/feedbackStore';
 import {useAction} from '../../state/useAction';
+import {useCloseScreen} from '../../state/useCloseScreen';
 import {useDialogs} from '../../state/useDialogs';
 import {describeDeletion} from '../generic/deletionText';
 import {useRead} from '../../state/useRead';
@@ -44,7 +44,7 @@ interface OpenSheet {
 
 export function DeleteSectionButton({section}: {section: Section}) {
   const {t} = useLocalization();
-  const navigation = useNavigation();
+  const closeScreen = useCloseScreen();
   const runRead = useRead();
   const runAction = useAction();
   const {confirmAction} = useDialogs();
@@ -73,7 +73,7 @@ export function DeleteSectionButton({section}: {section: Section}) {
       (await runAction(repository => repository.deleteSection(section.id)))
     ) {
       showToast({message: t('common.deleted', {name})});
-      navigation.goBack();
+      closeScreen();
     }
   }
 

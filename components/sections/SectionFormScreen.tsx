@@ -11,6 +11,7 @@ import {
 import {useLocalization, useServices} from '../../state/contexts';
 import {showToast} from '../../state/feedbackStore';
 import {useRepositoryQuery} from '../../state/queries';
+import {useCloseScreen} from '../../state/useCloseScreen';
 import {useRecordForm} from '../../state/useRecordForm';
 import {FormScreen} from '../forms/FormScreen';
 import {TextField} from '../forms/TextField';
@@ -31,10 +32,11 @@ interface SectionFormProps extends StackProps<'SectionForm'> {
 }
 
 function SectionForm(props: SectionFormProps) {
-  const {title, sections, savedPhotos, route, navigation} = props;
+  const {title, sections, savedPhotos, route} = props;
   const {eventId, sectionId} = route.params;
   const {t} = useLocalization();
   const {generateId} = useServices();
+  const closeScreen = useCloseScreen();
   const [addedCount, setAddedCount] = useState(0);
   const section = sections.find(({id}) => id === sectionId);
 
@@ -98,7 +100,7 @@ function SectionForm(props: SectionFormProps) {
           <Button
             variant={sectionId ? 'primary' : 'secondary'}
             label={t('common.save')}
-            onPress={() => saveSection(() => navigation.goBack())}
+            onPress={() => saveSection(closeScreen)}
           />
           {!sectionId && (
             <Button
@@ -127,6 +129,7 @@ function SectionForm(props: SectionFormProps) {
         label={t('sections.pollutionLevel')}
       />
       <PhotoField
+        key={addedCount}
         form={form}
         name="newPhotos"
         label={t('photos.heading')}

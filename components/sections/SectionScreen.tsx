@@ -5,6 +5,7 @@ import {showToast} from '../../state/feedbackStore';
 import {useAction} from '../../state/useAction';
 import {Button} from '../generic/Button';
 import {ClosedEventNotice} from '../generic/ClosedEventNotice';
+import {DoubleTapGuard} from '../generic/DoubleTapGuard';
 import type {HeaderAction} from '../generic/Header';
 import {Notice} from '../generic/Notice';
 import {QueryScreen} from '../generic/QueryView';
@@ -70,11 +71,19 @@ function SectionView({
     );
   }
 
+  const nextAction = renderNextAction();
   return (
     <Screen
       title={section.name}
       rightActions={isEditable ? [editAction] : []}
-      footer={isEditable && renderNextAction()}>
+      footer={
+        isEditable &&
+        nextAction && (
+          <DoubleTapGuard contentKey={section.status}>
+            {nextAction}
+          </DoubleTapGuard>
+        )
+      }>
       <ScrollBody>
         {!isEditable && <ClosedEventNotice />}
         {section.hazardNotes ? (

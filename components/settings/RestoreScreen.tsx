@@ -1,5 +1,6 @@
 import {useLocalization} from '../../state/contexts';
 import {Button} from '../generic/Button';
+import {DoubleTapGuard} from '../generic/DoubleTapGuard';
 import {EmptyState} from '../generic/EmptyState';
 import {Screen} from '../generic/Screen';
 import {useAnnouncement} from '../generic/useAnnouncement';
@@ -63,7 +64,13 @@ export function RestoreScreen({navigation}: StackProps<'Restore'>) {
   }
 
   return (
-    <Screen title={t('backup.restore.title')} footer={renderButton()}>
+    <Screen
+      title={t('backup.restore.title')}
+      footer={
+        <DoubleTapGuard contentKey={state.status}>
+          {renderButton()}
+        </DoubleTapGuard>
+      }>
       {state.status === 'initial' && (
         <EmptyState
           icon="backup-restore"

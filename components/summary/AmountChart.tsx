@@ -1,7 +1,7 @@
 import {View} from 'react-native';
 
 import type {BagAmount} from '../../models/summary';
-import {formatAmount, formatCounts} from '../../services/export/totalsText';
+import {formatAmount, formatCounts} from '../../translation/totalsText';
 import {useLocalization} from '../../state/contexts';
 import {createThemedStyles} from '../../stylesheets/theme';
 import {AppText} from '../generic/AppText';

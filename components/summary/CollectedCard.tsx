@@ -5,7 +5,7 @@ import {
   formatCounts,
   formatHandoverSplit,
   listExclusions,
-} from '../../services/export/totalsText';
+} from '../../translation/totalsText';
 import {useLocalization} from '../../state/contexts';
 import {createThemedStyles} from '../../stylesheets/theme';
 import {textStyles} from '../../stylesheets/typography';

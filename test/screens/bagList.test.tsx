@@ -1,14 +1,14 @@
-import {act, fireEvent, screen} from '@testing-library/react-native';
+import {act, screen} from '@testing-library/react-native';
 import {DeviceEventEmitter} from 'react-native';
 
 import {
   enterText,
-  flushUpdates,
   getControl,
   launchAtEvent,
   longPress,
   openTab,
   press,
+  pressElement,
 } from '../support/app';
 import {
   createActiveCleanup,
@@ -34,8 +34,7 @@ async function openMixedList() {
 
 async function chooseFilter(filterName: string, choiceName: string) {
   await press(filterName);
-  fireEvent.press(screen.getByRole('radio', {name: choiceName}));
-  await flushUpdates();
+  await pressElement(screen.getByRole('radio', {name: choiceName}));
 }
 
 describe('the list', () => {

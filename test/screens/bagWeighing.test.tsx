@@ -119,3 +119,29 @@ it('retries a failed read of the next bag', async () => {
 
   expect(screen.getByText('Weigh B-003')).toBeOnTheScreen();
 });
+
+it('steps only through the bags that a handover names', async () => {
+  const {services, section, addBag} = await createActiveCleanup();
+  await addBag(section, {weightTenths: null});
+  await addBag(section, {weightTenths: null});
+  await launchAtEvent(services, 'Handover');
+  await press('B-002');
+  await enterText('Recipient', 'Harbour office');
+  await press(/^Confirm handover/);
+
+  await press('Weigh now');
+
+  expect(screen.getByText('Weigh B-002')).toBeOnTheScreen();
+  expect(screen.getByText('1 of 1')).toBeOnTheScreen();
+});
+
+it('does not show a failed save on the next bag', async () => {
+  const services = await startWeighing();
+  services.database.failStatement(/^COMMIT/);
+  await press('Save and next');
+  expect(screen.getByText('Not saved')).toBeOnTheScreen();
+
+  await press('Skip');
+
+  expect(screen.queryByText('Not saved')).toBeNull();
+});

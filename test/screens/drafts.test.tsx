@@ -1,21 +1,21 @@
-import {act, fireEvent, screen} from '@testing-library/react-native';
+import {act, screen} from '@testing-library/react-native';
 import {BackHandler} from 'react-native';
 
 import {
   advanceTime,
+  DRAFT_DEADLINE_MS,
   changeAppState,
   enterText,
-  flushUpdates,
   getControl,
   getInput,
   killApp,
   launchApp,
   launchAtEvent,
+  openTab,
   press,
+  pressElement,
 } from '../support/app';
 import {createActiveCleanup} from '../support/testRepository';
-
-const DRAFT_DEADLINE_MS = 500;
 
 async function relaunchApp(services) {
   await killApp(services);
@@ -38,8 +38,7 @@ async function startInspectionWithSpotPhoto() {
   await press('Start follow-up inspection');
   await press('Add spot');
   await enterText('Description', 'Rope');
-  fireEvent.press(screen.getAllByRole('button', {name: 'Add photo'})[0]);
-  await flushUpdates();
+  await pressElement(screen.getAllByRole('button', {name: 'Add photo'})[0]);
   await press('Take photo');
   await advanceTime(DRAFT_DEADLINE_MS);
   return context;
@@ -195,4 +194,49 @@ test('Android Back on a changed form asks before discarding', async () => {
   await act(async () => addListener.mock.lastCall[1]());
 
   expect(screen.getByText('Discard your changes?')).toBeOnTheScreen();
+});
+
+test('returns to the tab of the draft, not to a tab that a link opened earlier', async () => {
+  const {services, section, addBag} = await createActiveCleanup();
+  for (let count = 0; count < 5; count += 1) {
+    await addBag(section);
+  }
+  await launchAtEvent(services);
+  await press('North cove');
+  await press(/^Show all/);
+  await openTab('Handover');
+  await enterText('Recipient', 'Harbour office');
+  await advanceTime(DRAFT_DEADLINE_MS);
+
+  await relaunchApp(services);
+
+  expect(getInput('Recipient')).toHaveDisplayValue('Harbour office');
+});
+
+test('returns to a restored form after a second kill', async () => {
+  const {services} = await openNewBagForm();
+  await enterText('Weight', '4.2');
+  await advanceTime(DRAFT_DEADLINE_MS);
+  await relaunchApp(services);
+
+  await relaunchApp(services);
+
+  expect(getInput('Weight')).toHaveDisplayValue('4.2');
+});
+
+test('a draft whose form no longer appears redirects only one launch', async () => {
+  const {services, event, section, addBag, addHandover} =
+    await createActiveCleanup();
+  const bag = await addBag(section);
+  await launchAtEvent(services, 'Bags');
+  await press('B-001');
+  await enterText('Weight', '4.2');
+  await advanceTime(DRAFT_DEADLINE_MS);
+  await killApp(services);
+  await addHandover(event.id, {bagIds: [bag.id]});
+  await launchApp(services);
+
+  await relaunchApp(services);
+
+  expect(getControl(/^Spring cleanup/)).toBeOnTheScreen();
 });

@@ -6,6 +6,7 @@ import {
   getControl,
   launchAtEvent,
   press,
+  waitUntilTouchable,
 } from '../support/app';
 import {buildSpot} from '../support/builders';
 import {
@@ -48,6 +49,7 @@ describe('status action', () => {
   it('ignores a second tap during the write', async () => {
     await launchAtPlannedEvent();
 
+    await waitUntilTouchable(getControl('Start cleaning'));
     fireEvent.press(getControl('Start cleaning'));
     fireEvent.press(getControl('Start cleaning'));
     await flushUpdates();

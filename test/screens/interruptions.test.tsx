@@ -2,6 +2,7 @@ import {fireEvent, screen} from '@testing-library/react-native';
 
 import {
   advanceTime,
+  DRAFT_DEADLINE_MS,
   enterText,
   flushUpdates,
   getControl,
@@ -10,10 +11,9 @@ import {
   launchApp,
   launchAtEvent,
   press,
+  waitUntilTouchable,
 } from '../support/app';
 import {createActiveCleanup} from '../support/testRepository';
-
-const DRAFT_DEADLINE_MS = 500;
 
 async function createCleanup() {
   const context = await createActiveCleanup();
@@ -142,6 +142,7 @@ describe.each(FORMS)('$form form', formCase => {
   test('saves once on a double tap and leaves no draft', async () => {
     const context = await fillForm();
     const saveButton = getControl(save);
+    await waitUntilTouchable(saveButton);
 
     fireEvent.press(saveButton);
     fireEvent.press(saveButton);

@@ -1,7 +1,8 @@
 import {act, fireEvent, render, screen} from '@testing-library/react-native';
-import {AppState} from 'react-native';
+import {AppState, StyleSheet} from 'react-native';
 
 import {App} from '../../App';
+import {DOUBLE_TAP_GUARD_MS} from '../../components/generic/DoubleTapGuard';
 import {useBagFilterStore} from '../../state/bagFilterStore';
 import {useFeedbackStore} from '../../state/feedbackStore';
 import {useSettingsStore} from '../../state/settingsStore';
@@ -10,7 +11,10 @@ import type {FakeServices} from './fakeServices';
 import {createTestRepository} from './testRepository';
 
 type Name = string | RegExp;
+type Element = ReturnType<typeof screen.getByRole>;
 
+/** Typed values are stored as a draft within this time. */
+export const DRAFT_DEADLINE_MS = 500;
 const PRESSABLE_ROLES = /^(button|tab|radio|checkbox)$/;
 
 /** Each round lets one level of nested queries load and render. */
@@ -80,9 +84,29 @@ export function getControl(name: Name) {
   return screen.getByRole(PRESSABLE_ROLES, {name});
 }
 
-export async function press(name: Name) {
-  fireEvent.press(getControl(name));
+function isGuarded(element: Element | null): boolean {
+  return (
+    element !== null &&
+    (StyleSheet.flatten(element.props.style)?.pointerEvents === 'box-only' ||
+      isGuarded(element.parent))
+  );
+}
+
+/** Waits, as a user does, until the double-tap guard around `element` ends. */
+export async function waitUntilTouchable(element: Element) {
+  if (isGuarded(element)) {
+    await advanceTime(DOUBLE_TAP_GUARD_MS);
+  }
+}
+
+export async function pressElement(element: Element) {
+  await waitUntilTouchable(element);
+  fireEvent.press(element);
   await flushUpdates();
+}
+
+export async function press(name: Name) {
+  await pressElement(getControl(name));
 }
 
 export async function longPress(name: Name) {
@@ -107,8 +131,7 @@ export async function enterText(label: Name, text: string) {
 }
 
 export async function openTab(name: string) {
-  fireEvent.press(screen.getByRole('tab', {name: new RegExp(`^${name}`)}));
-  await flushUpdates();
+  await pressElement(screen.getByRole('tab', {name: new RegExp(`^${name}`)}));
 }
 
 /** Launches the app and opens the event that the builders create by default. */

@@ -1,10 +1,10 @@
-import {View} from 'react-native';
-
 import type {Tone} from '../../stylesheets/colors';
+import {AppText} from './AppText';
 import type {IconName} from './Icon';
 import {IconTile} from './IconTile';
-import {getRowPosition, ListRow} from './ListRow';
+import {ListRow} from './ListRow';
 import {Sheet} from './Sheet';
+import {SheetRows} from './SheetRows';
 
 export interface MenuItem {
   label: string;
@@ -26,15 +26,20 @@ interface MenuSheetProps {
 
 /** Dismisses itself before it runs the pressed item. */
 export function MenuSheet({items, onDismiss, ...content}: MenuSheetProps) {
-  const visibleItems = items.filter(item => item !== false);
   return (
     <Sheet {...content} onDismiss={onDismiss}>
-      <View>
-        {visibleItems.map((item, index) => (
+      <SheetRows
+        rows={items.filter(item => item !== false)}
+        renderRow={(item, position) => (
           <ListRow
-            key={index}
             title={item.label}
-            subtitle={item.detail}
+            subtitle={
+              item.detail ? (
+                <AppText variant="detail" color="secondaryText">
+                  {item.detail}
+                </AppText>
+              ) : null
+            }
             leading={
               item.icon && (
                 <IconTile icon={item.icon} tone={item.tone} size={40} />
@@ -42,14 +47,14 @@ export function MenuSheet({items, onDismiss, ...content}: MenuSheetProps) {
             }
             isChecked={item.isSelected}
             checkRole="radio"
-            position={getRowPosition(index, visibleItems.length)}
+            position={position}
             onPress={() => {
               onDismiss();
               item.onPress();
             }}
           />
-        ))}
-      </View>
+        )}
+      />
     </Sheet>
   );
 }

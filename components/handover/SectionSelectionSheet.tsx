@@ -1,11 +1,10 @@
-import {View} from 'react-native';
-
 import type {ChecklistBag} from '../../models/handover';
 import type {Section} from '../../models/section';
 import {useLocalization} from '../../state/contexts';
 import {Button} from '../generic/Button';
-import {getRowPosition, ListRow} from '../generic/ListRow';
+import {ListRow} from '../generic/ListRow';
 import {Sheet} from '../generic/Sheet';
+import {SheetRows} from '../generic/SheetRows';
 import {describeAmount, sumItems} from './itemAmounts';
 import type {ChecklistSelection} from './useChecklistSelection';
 
@@ -36,22 +35,22 @@ export function SectionSelectionSheet({
       title={t('handover.bySectionTitle')}
       message={t('handover.bySectionMessage')}
       onDismiss={onDismiss}>
-      <View>
-        {groups.map(({section, bags}, index) => {
+      <SheetRows
+        rows={groups}
+        renderRow={({section, bags}, position) => {
           const isChecked = bags.every(selection.hasItem);
           const amount = sumItems({bags, hazards: []});
           return (
             <ListRow
-              key={section.id}
               title={section.name}
               subtitle={describeAmount(localization, amount)}
               isChecked={isChecked}
-              position={getRowPosition(index, groups.length)}
+              position={position}
               onPress={() => selection.setSelected('bagIds', bags, !isChecked)}
             />
           );
-        })}
-      </View>
+        }}
+      />
       <Button
         variant="text"
         label={t('handover.clearSelection')}

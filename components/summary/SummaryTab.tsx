@@ -1,12 +1,10 @@
-import {useState} from 'react';
 import {View} from 'react-native';
 
-import {isIncompletelyCleaned, type SectionRow} from '../../models/section';
+import {isIncompletelyCleaned} from '../../models/section';
 import type {EventSummary} from '../../models/summary';
 import {useLocalization} from '../../state/contexts';
 import {useEventOverview} from '../../state/currentEvent';
 import {useRepositoryQuery} from '../../state/queries';
-import {Button} from '../generic/Button';
 import {EmptyState} from '../generic/EmptyState';
 import {GroupHeading} from '../generic/GroupHeading';
 import {QueryView} from '../generic/QueryView';
@@ -18,8 +16,7 @@ import {CollectedCard} from './CollectedCard';
 import {ExportButton} from './ExportButton';
 import {HazardsCard} from './HazardsCard';
 import {IssuesPreview} from './IssuesPreview';
-
-const INITIAL_SECTION_COUNT = 15;
+import {SectionChart} from './SectionChart';
 
 function isSummaryEmpty(summary: EventSummary): boolean {
   const {totals, hazardCategories, sections} = summary;
@@ -41,24 +38,6 @@ function WasteTypeChart({wasteTypes}: Pick<EventSummary, 'wasteTypes'>) {
           name: t(`wasteType.${row.wasteType}`),
         }))}
       />
-    </View>
-  );
-}
-
-function SectionChart({sections}: {sections: SectionRow[]}) {
-  const {t} = useLocalization();
-  const [rowLimit, setRowLimit] = useState(INITIAL_SECTION_COUNT);
-  return (
-    <View>
-      <GroupHeading title={t('report.bySection')} />
-      <AmountChart rows={sections.slice(0, rowLimit)} />
-      {sections.length > rowLimit && (
-        <Button
-          variant="text"
-          label={t('summary.showAllSections', {total: sections.length})}
-          onPress={() => setRowLimit(Infinity)}
-        />
-      )}
     </View>
   );
 }

@@ -93,4 +93,15 @@ describe('mounts at most 40 rows', () => {
     await openTab(tabName);
     expectFewRows(rowText);
   });
+
+  test.each([
+    ['Bags', /^Section$/],
+    ['Handover', 'By section'],
+    ['Summary', 'Show all 50 sections'],
+  ])('in the section sheet of the %s tab', async (tabName, buttonName) => {
+    await openEvent();
+    await openTab(tabName);
+    await press(buttonName);
+    expectFewRows(/^Shore \d+$/);
+  });
 });

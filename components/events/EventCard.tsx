@@ -27,38 +27,26 @@ export function EventCard({event, onOpen, onOpenMenu}: EventCardProps) {
     ? t('count.sections', {count: event.sectionCount})
     : format.weight(event.weightTenths);
   const openIssues = t('count.openIssues', {count: event.openIssueCount});
-  const labelParts = [
-    event.name,
-    event.place,
-    format.date(event.date),
-    t(`eventStatus.${event.status}`),
-    openIssues,
-    figure,
-  ];
 
   // The menu button is a sibling, since screen readers skip nested controls.
   return (
     <View>
-      <Touchable
-        aria-label={labelParts.filter(Boolean).join(', ')}
-        onPress={onOpen}
-        onLongPress={onOpenMenu}
-        style={styles.card}>
+      <Touchable onPress={onOpen} onLongPress={onOpenMenu} style={styles.card}>
         <View style={styles.top}>
-          {!isNarrow && <DateTile date={event.date} />}
           <View style={styles.names}>
-            {isNarrow && (
-              <AppText variant="detailStrong" color="primary">
-                {format.date(event.date)}
-              </AppText>
-            )}
             <AppText variant="rowTitle">{event.name}</AppText>
             {event.place ? (
               <AppText variant="detail" color="secondaryText" numberOfLines={2}>
                 {event.place}
               </AppText>
             ) : null}
+            {isNarrow && (
+              <AppText variant="detailStrong" color="primary">
+                {format.date(event.date)}
+              </AppText>
+            )}
           </View>
+          {!isNarrow && <DateTile date={event.date} />}
         </View>
         <View style={styles.bottom}>
           <EventStatusPill status={event.status} />
@@ -87,7 +75,8 @@ export function EventCard({event, onOpen, onOpenMenu}: EventCardProps) {
 const useStyles = createThemedStyles(colors => ({
   card: {borderRadius: CARD_RADIUS, backgroundColor: colors.surface},
   top: {
-    flexDirection: 'row',
+    // The accessible name must start with the event's name, not with the date.
+    flexDirection: 'row-reverse',
     alignItems: 'center',
     gap: 12,
     padding: 14,

@@ -9,6 +9,9 @@ import {AppText} from './AppText';
 import {Icon} from './Icon';
 import {Touchable} from './Touchable';
 
+/** Above this, three lines beside an action hold too few words. */
+const MAX_FONT_SCALE = 1.5;
+
 function CurrentToast() {
   const styles = useStyles();
   const toast = useFeedbackStore(state => state.toast);
@@ -24,7 +27,11 @@ function CurrentToast() {
         size={18}
         color={isWarning ? 'barWarning' : 'barSuccess'}
       />
-      <AppText color="onOverlay" numberOfLines={3} style={styles.message}>
+      <AppText
+        color="onOverlay"
+        numberOfLines={3}
+        maxFontSizeMultiplier={MAX_FONT_SCALE}
+        style={styles.message}>
         {message}
       </AppText>
       {action && (
@@ -34,7 +41,10 @@ function CurrentToast() {
             hideToast();
             action.onPress();
           }}>
-          <AppText variant="bodyStrong" color="overlayAction">
+          <AppText
+            variant="bodyStrong"
+            color="overlayAction"
+            maxFontSizeMultiplier={MAX_FONT_SCALE}>
             {action.label}
           </AppText>
         </Touchable>

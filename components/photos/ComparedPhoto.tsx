@@ -51,14 +51,17 @@ export function ComparedPhoto({
       </View>
     );
   }
-  const time = format.time(photo.takenAt);
+  const caption = joinDetails(
+    t(`photoKind.${side}`),
+    format.time(photo.takenAt),
+  );
   return (
     <Touchable
-      aria-label={t(`photos.name.${side}`, {time})}
+      aria-label={`${caption}, ${t('photos.title')}`}
       onPress={() => navigation.navigate('Photo', {photoId: photo.id})}
       style={[styles.frame, style]}>
       <PhotoImage fileUri={photo.fileUri} style={styles.photo} />
-      <PhotoCaption text={joinDetails(t(`photoKind.${side}`), time)} />
+      <PhotoCaption text={caption} />
     </Touchable>
   );
 }

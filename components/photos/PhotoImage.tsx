@@ -48,7 +48,7 @@ export function PhotoImage({
     <View style={[styles.frame, style]}>
       <Image
         source={{uri: files.getUri(getPhotoPath(files, fileUri))}}
-        alt=""
+        accessibilityLabel=""
         contentFit={fit}
         // The default disk cache would keep a copy of a deleted photo.
         cachePolicy="memory"

@@ -36,12 +36,12 @@ test('check 10: Compare shows both photos, and reports a deleted one as missing'
   await press('North cove');
 
   await press('Compare');
-  expect(getControl(/^Before photo/)).toBeOnTheScreen();
-  await press(/^After photo/);
+  expect(getControl(/^Before · /)).toBeOnTheScreen();
+  await press(/^After · /);
   await press('Delete photo');
   await press('Delete');
 
-  expect(getControl(/^Before photo/)).toBeOnTheScreen();
+  expect(getControl(/^Before · /)).toBeOnTheScreen();
   expect(screen.getByText('After photo missing')).toBeOnTheScreen();
   expect(getControl('Add after photo')).toBeOnTheScreen();
 });

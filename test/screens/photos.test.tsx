@@ -223,7 +223,7 @@ describe('comparison', () => {
 
     await press('Compare');
 
-    expect(getControl(/^After photo/)).toBeOnTheScreen();
+    expect(getControl(/^After · /)).toBeOnTheScreen();
   });
 
   test('captures the missing side', async () => {
@@ -233,7 +233,7 @@ describe('comparison', () => {
     await press('Add after photo');
     await press('Take photo');
 
-    expect(getControl(/^After photo,/)).toBeOnTheScreen();
+    expect(getControl(/^After · /)).toBeOnTheScreen();
   });
 
   test('the swipe divider moves with an accessibility action', async () => {

@@ -35,6 +35,15 @@ body,
   flex-direction: column;
 }
 
+/*
+ * A covered screen keeps its layout on a phone. The navigator's browser
+ * build sets `display: none`, so its list rows would measure 0 px.
+ */
+#root [aria-hidden='true'][style*='display: none'] {
+  display: flex !important;
+  visibility: hidden;
+}
+
 /* A phone's scroll indicators take no width and its inputs have no outline. */
 #root * {
   scrollbar-width: none;

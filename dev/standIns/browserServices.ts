@@ -24,7 +24,9 @@ function clickHeaderBackButton(): void {
   const buttons = document.querySelectorAll<HTMLElement>(
     '[data-testid="header-back"] button',
   );
-  [...buttons].findLast(button => button.checkVisibility())?.click();
+  [...buttons]
+    .findLast(button => button.checkVisibility({visibilityProperty: true}))
+    ?.click();
 }
 
 function createEscapeBackButton(): BackButton {

@@ -67,7 +67,7 @@ describe('preview stand-ins', () => {
       await app.press('backup.restore.confirm', {count: 4});
       await app.press('backup.restore.showEvents');
 
-      await app.press({text: 'Spring cleanup, *199.2*kg'});
+      await app.press({text: '199.2*kg'});
       const row = await app.findControl({text: 'North cove'});
       await row.locator('img').evaluate(image => image.decode());
     });

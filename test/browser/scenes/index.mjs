@@ -33,15 +33,15 @@ async function showScene(app, name, steps) {
 }
 
 /**
- * Calls `visitScene(app, name)` for each scene of `flow` that matches
- * `namePattern`. Rejects on a console warning or error.
+ * Calls `visitScene(app, name)` for each scene of `flow` whose name satisfies
+ * `isSelected`. Rejects on a console warning or error.
  */
 export async function runFlow(
-  {preview, profile, flow, namePattern = /./},
+  {preview, profile, flow, isSelected},
   visitScene,
 ) {
   const scenes = Object.entries(flow.scenes);
-  const lastIndex = scenes.findLastIndex(([name]) => namePattern.test(name));
+  const lastIndex = scenes.findLastIndex(([name]) => isSelected(name));
   if (lastIndex === -1) {
     return;
   }
@@ -49,7 +49,7 @@ export async function runFlow(
   try {
     for (const [name, steps] of scenes.slice(0, lastIndex + 1)) {
       await showScene(app, name, steps);
-      if (namePattern.test(name)) {
+      if (isSelected(name)) {
         await visitScene(app, name);
       }
     }

@@ -13,6 +13,11 @@ export function waitForStableLayout(page) {
     });
     while (stableFrameCount < 3) {
       await new Promise(requestAnimationFrame);
+      // Paper's browser build fades colours with CSS transitions.
+      document
+        .getAnimations()
+        .filter(animation => animation.transitionProperty)
+        .forEach(transition => transition.finish());
       const isLoaded = [...document.images].every(image => image.complete);
       stableFrameCount = isLoaded ? stableFrameCount + 1 : 0;
     }

@@ -40,9 +40,8 @@ function startDevServer(cacheDir) {
   }).then(server => server.listen());
 }
 
-async function startBundleServer(outDir) {
-  // Vite otherwise bundles React's production build, which logs no warnings.
-  process.env.NODE_ENV = 'development';
+async function startBundleServer(outDir, bundleMode) {
+  process.env.NODE_ENV = bundleMode;
   const config = {
     configFile: CONFIG_FILE,
     logLevel: 'error',
@@ -54,14 +53,15 @@ async function startBundleServer(outDir) {
 }
 
 /**
- * Starts Chromium and the preview on a free port. With `isBundled`, pages load
- * faster than from the server of `npm run dev`.
+ * Starts Chromium and the preview on a free port. Without `bundleMode`, this
+ * is the server of `npm run dev`. A 'development' bundle loads faster, and a
+ * 'production' bundle also renders faster but omits React's warnings.
  */
-export async function startPreview({isBundled = false} = {}) {
+export async function startPreview({bundleMode} = {}) {
   const executablePath = findChromium();
   const directory = await mkdtemp(join(tmpdir(), 'strandline-vite-'));
-  const startServer = isBundled ? startBundleServer : startDevServer;
-  const server = await startServer(directory);
+  const startServer = bundleMode ? startBundleServer : startDevServer;
+  const server = await startServer(directory, bundleMode);
   const browser = await chromium.launch({executablePath});
   const {origin} = new URL(server.resolvedUrls.local[0]);
 

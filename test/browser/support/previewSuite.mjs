@@ -36,7 +36,7 @@ export function setUpPreview() {
 
 /** Returns `withApp(query, run)`, which passes a fresh install's driver. */
 export function setUpApp() {
-  const getPreview = setUpServer({isBundled: true});
+  const getPreview = setUpServer({bundleMode: 'development'});
   return async function withApp(query, run) {
     const app = await openApp(getPreview(), PROFILES.light, query);
     await runAndClose(app, () => run(app));

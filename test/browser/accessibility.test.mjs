@@ -1,0 +1,61 @@
+import {describe} from 'node:test';
+
+import {findAxeViolations} from './support/axe.mjs';
+import {waitForStableLayout} from './support/pageState.mjs';
+import {setUpServer} from './support/previewSuite.mjs';
+import {PROFILES} from './support/profiles.mjs';
+import {checkScenes, SUITE_OPTIONS} from './support/sceneSuite.mjs';
+
+/** Each main screen, and one scene for each kind of sheet, notice and toast. */
+const SCENE_NAMES = [
+  'disclaimer',
+  'events-empty',
+  'event-form-invalid',
+  'settings',
+  'settings-language-sheet',
+  'restore-contents',
+  'startup-failure',
+  'events',
+  'events-delete-dialog',
+  'summary',
+  'bags-error',
+  'sections',
+  'section',
+  'section-form-edit',
+  'photo',
+  'compare',
+  'compare-swipe',
+  'inspection-form-repeat',
+  'bags',
+  'bags-selection',
+  'bag-handed-over',
+  'weighing-form',
+  'hazards',
+  'hazard-form',
+  'bag-form',
+  'bag-form-saved',
+  'handover-selected',
+  'past-handover',
+  'issues',
+  'issue-left',
+];
+
+async function setColorScheme(page, colorScheme) {
+  await page.emulateMedia({colorScheme});
+  await waitForStableLayout(page);
+}
+
+describe('no axe violation in light or dark', SUITE_OPTIONS, () => {
+  const getPreview = setUpServer({bundleMode: 'development'});
+
+  checkScenes(
+    {getPreview, profile: PROFILES.light, sceneNames: SCENE_NAMES},
+    async ({page}) => {
+      const violations = await findAxeViolations(page);
+      await setColorScheme(page, 'dark');
+      const darkViolations = await findAxeViolations(page, ['color-contrast']);
+      await setColorScheme(page, 'light');
+      return [...violations, ...darkViolations.map(text => `dark: ${text}`)];
+    },
+  );
+});

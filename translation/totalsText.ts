@@ -21,6 +21,18 @@ export function formatAmount(
   );
 }
 
+/** `2 bags · 7.5 kg · 40 pieces`, as lists and sections show it. */
+export function formatBagTotals(
+  {t, format}: Localization,
+  amount: BagAmount,
+): string {
+  return joinDetails(
+    t('count.bags', {count: amount.bagCount}),
+    format.weight(amount.weightTenths),
+    t('count.pieces', {count: amount.pieceCount}),
+  );
+}
+
 /** `3.5 kg handed over · 4.0 kg waiting` */
 export function formatHandoverSplit(
   {t, format}: Localization,

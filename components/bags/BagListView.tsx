@@ -13,7 +13,7 @@ import {
   FLOATING_BUTTON_CLEARANCE,
   SCREEN_MARGIN,
 } from '../../stylesheets/metrics';
-import {joinDetails} from '../../translation/recordText';
+import {formatBagTotals} from '../../translation/totalsText';
 import {Button} from '../generic/Button';
 import {EmptyState} from '../generic/EmptyState';
 import {GroupHeading} from '../generic/GroupHeading';
@@ -73,7 +73,8 @@ export function BagListView({
   selection,
   onEndReached,
 }: BagListViewProps) {
-  const {t, format} = useLocalization();
+  const localization = useLocalization();
+  const {t} = localization;
   const {event} = useEventOverview();
   const {rows, matchCount, leftCount} = list;
   const {isSelecting, selectedIds, toggleBag} = selection;
@@ -169,11 +170,10 @@ export function BagListView({
       ListFooterComponent={
         matchCount > leftCount ? (
           <ListTotals
-            totals={joinDetails(
-              t('count.bags', {count: matchCount - leftCount}),
-              format.weight(list.weightTenths),
-              t('count.pieces', {count: list.pieceCount}),
-            )}
+            totals={formatBagTotals(localization, {
+              ...list,
+              bagCount: matchCount - leftCount,
+            })}
             note={
               leftCount > 0
                 ? t('bags.list.excludesLeft', {count: leftCount})

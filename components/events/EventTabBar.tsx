@@ -1,5 +1,5 @@
 import type {BottomTabBarProps} from '@react-navigation/bottom-tabs';
-import {View} from 'react-native';
+import {Platform, View} from 'react-native';
 import {Badge} from 'react-native-paper';
 
 import {useLocalization} from '../../state/contexts';
@@ -21,6 +21,11 @@ import {useIsKeyboardVisible} from '../generic/useIsKeyboardVisible';
 
 const BADGE_SIZE = 20;
 const MAX_BADGE_COUNT = 99;
+/** iOS maps neither `tablist` nor `tab`; it announces the items of a `tabbar`. */
+const TAB_LIST_ROLE =
+  Platform.OS === 'ios'
+    ? ({accessibilityRole: 'tabbar', collapsable: false} as const)
+    : ({role: 'tablist'} as const);
 
 interface TabProps {
   name: TabName;
@@ -90,7 +95,7 @@ export function EventTabBar({state, navigation, insets}: BottomTabBarProps) {
           paddingRight: insets.right,
         },
       ]}>
-      <View role="tablist" style={styles.tabs}>
+      <View {...TAB_LIST_ROLE} style={styles.tabs}>
         {state.routes.map((route, index) => (
           <Tab
             key={route.key}

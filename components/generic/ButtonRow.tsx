@@ -8,7 +8,10 @@ import {
 
 const MAX_SIDE_BY_SIDE_FONT_SCALE = 1.3;
 
-/** Puts buttons side by side at equal height, or stacks them at large font sizes. */
+/**
+ * Puts buttons side by side at equal height, or stacks them at large font
+ * sizes. Each child must pass its `style` prop on to its `Button`.
+ */
 export function ButtonRow({children}: {children: ReactNode}) {
   const {fontScale} = useWindowDimensions();
   if (fontScale > MAX_SIDE_BY_SIDE_FONT_SCALE) {
@@ -33,5 +36,5 @@ const styles = StyleSheet.create({
   row: {flexDirection: 'row', gap: 10},
   cell: {flex: 3},
   lastCell: {flex: 4},
-  button: {flexGrow: 1},
+  button: {flexGrow: 1, paddingHorizontal: 8},
 });

@@ -33,6 +33,7 @@ export function RecentRecipients({form, recipients}: RecentRecipientsProps) {
     return (
       <Chip
         key={index}
+        role="radio"
         icon="history"
         label={isNameAmbiguous ? description : recipientName}
         accessibilityLabel={description}

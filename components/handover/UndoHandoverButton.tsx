@@ -1,4 +1,5 @@
 import {useNavigation} from '@react-navigation/native';
+import type {ViewProps} from 'react-native';
 
 import type {HandoverRow} from '../../models/handover';
 import {useLocalization} from '../../state/contexts';
@@ -10,7 +11,11 @@ import {Button} from '../generic/Button';
 import type {StackProps} from '../routes';
 import {describeAmount} from './itemAmounts';
 
-export function UndoHandoverButton({handover}: {handover: HandoverRow}) {
+interface UndoHandoverButtonProps extends Pick<ViewProps, 'style'> {
+  handover: HandoverRow;
+}
+
+export function UndoHandoverButton({handover, style}: UndoHandoverButtonProps) {
   const localization = useLocalization();
   const {t} = localization;
   const navigation = useNavigation<StackProps<'PastHandover'>['navigation']>();
@@ -47,6 +52,7 @@ export function UndoHandoverButton({handover}: {handover: HandoverRow}) {
       label={t('common.undo')}
       accessibilityLabel={t('handover.undo')}
       onPress={undoHandover}
+      style={style}
     />
   );
 }

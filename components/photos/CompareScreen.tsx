@@ -4,7 +4,7 @@ import type {SectionRow} from '../../models/section';
 import type {Repository} from '../../services/repository/types';
 import {useLocalization} from '../../state/contexts';
 import {useRepositoryQuery} from '../../state/queries';
-import {joinDetails} from '../../translation/recordText';
+import {formatBagTotals} from '../../translation/totalsText';
 import {SectionPicker} from '../forms/SectionPicker';
 import {AppText} from '../generic/AppText';
 import {Card} from '../generic/Card';
@@ -43,7 +43,8 @@ async function readComparison(
 }
 
 function ComparisonFacts({section}: {section: SectionRow}) {
-  const {t, format} = useLocalization();
+  const localization = useLocalization();
+  const {t} = localization;
   const {pollutionLevel, startCondition} = section;
   return (
     <Card>
@@ -55,11 +56,7 @@ function ComparisonFacts({section}: {section: SectionRow}) {
       ) : null}
       <LabeledValue label={t('sections.collectedHere')}>
         <AppText variant="bodyStrong">
-          {joinDetails(
-            t('count.bags', {count: section.bagCount}),
-            format.weight(section.weightTenths),
-            t('count.pieces', {count: section.pieceCount}),
-          )}
+          {formatBagTotals(localization, section)}
         </AppText>
       </LabeledValue>
     </Card>

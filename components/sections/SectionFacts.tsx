@@ -3,7 +3,7 @@ import {StyleSheet, View} from 'react-native';
 
 import type {SectionRow} from '../../models/section';
 import {useLocalization} from '../../state/contexts';
-import {joinDetails} from '../../translation/recordText';
+import {formatBagTotals} from '../../translation/totalsText';
 import {AppText} from '../generic/AppText';
 import {Card} from '../generic/Card';
 import {LabeledValue} from '../generic/LabeledValue';
@@ -18,7 +18,8 @@ interface SectionFactsProps {
 }
 
 export function SectionFacts({section, statusAction}: SectionFactsProps) {
-  const {t, format} = useLocalization();
+  const localization = useLocalization();
+  const {t} = localization;
   const {pollutionLevel, unresolvedSpotCount, bagCount} = section;
   return (
     <Card>
@@ -36,11 +37,7 @@ export function SectionFacts({section, statusAction}: SectionFactsProps) {
       {bagCount > 0 && (
         <LabeledValue label={t('sections.collectedHere')}>
           <AppText variant="bodyStrong">
-            {joinDetails(
-              t('count.bags', {count: bagCount}),
-              format.weight(section.weightTenths),
-              t('count.pieces', {count: section.pieceCount}),
-            )}
+            {formatBagTotals(localization, section)}
           </AppText>
         </LabeledValue>
       )}

@@ -1,3 +1,5 @@
+import type {ViewProps} from 'react-native';
+
 import {exportReceipt} from '../../services/export/pdf';
 import {
   useLocalization,
@@ -7,7 +9,14 @@ import {
 import {Button} from '../generic/Button';
 import {useExport} from './useExport';
 
-export function ShareReceiptButton({handoverId}: {handoverId: string}) {
+interface ShareReceiptButtonProps extends Pick<ViewProps, 'style'> {
+  handoverId: string;
+}
+
+export function ShareReceiptButton({
+  handoverId,
+  style,
+}: ShareReceiptButtonProps) {
   const localization = useLocalization();
   const services = useServices();
   const repository = useRepository();
@@ -24,6 +33,7 @@ export function ShareReceiptButton({handoverId}: {handoverId: string}) {
       icon="export-variant"
       label={localization.t('summary.export.receipt')}
       onPress={() => runExport(createReceipt)}
+      style={style}
     />
   );
 }

@@ -11,6 +11,7 @@ import {
   launchAtEvent,
   openTab,
   press,
+  pressElement,
   waitUntilTouchable,
 } from '../support/app';
 import {createActiveCleanup} from '../support/testRepository';
@@ -96,6 +97,18 @@ test('stores the role, time and notes', async () => {
       notes: 'Second truck',
     },
   ]);
+});
+
+test('marks a chosen recent recipient as checked', async () => {
+  const {services, event, section, addBag, addHandover} =
+    await createActiveCleanup();
+  await addHandover(event.id, {bagIds: [(await addBag(section)).id]});
+  await addBag(section);
+  await launchAtEvent(services, 'Handover');
+
+  await pressElement(screen.getByRole('radio', {name: 'Municipal crew'}));
+
+  expect(screen.getByRole('radio', {name: 'Municipal crew'})).toBeChecked();
 });
 
 test.each([0, 100])(

@@ -48,7 +48,6 @@ export function UndoHandoverButton({handover, style}: UndoHandoverButtonProps) {
   return (
     <Button
       variant="secondary"
-      icon="undo"
       label={t('common.undo')}
       accessibilityLabel={t('handover.undo')}
       onPress={undoHandover}

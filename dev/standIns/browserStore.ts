@@ -2,7 +2,7 @@ const DATABASE_NAME = 'strandline-preview';
 const STORE_NAME = 'files';
 
 /** File contents by path, in IndexedDB. Writes resolve once committed. */
-export interface BrowserStore {
+interface BrowserStore {
   readAll(): Promise<{path: string; bytes: Uint8Array}[]>;
   write(path: string, bytes: Uint8Array): Promise<void>;
   delete(path: string): Promise<void>;

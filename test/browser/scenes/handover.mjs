@@ -41,6 +41,15 @@ export const HANDOVER_FLOWS = [
       'past-handover': [press('handover.view')],
       'past-handover-undo-dialog': [press('handover.undo')],
       'handover-correction-form': [dismissSheet, press('handover.correct')],
+      'handover-queued': [
+        goBack,
+        goBack,
+        enterText('handover.recipient', 'Dave'),
+        press({text: '*kg*Council truck*'}),
+        press('handover.undo'),
+        press('handover.undo'),
+        waitForText('handover.queuedMessage'),
+      ],
     },
   },
   {

@@ -59,6 +59,10 @@ export const ITEM_FLOWS = [
       'hazard-delete-dialog': [press('hazards.delete')],
       'hazard-handed-over': [dismissSheet, goBack, press({text: '*× 14'})],
       'hazard-form': [goBack, press('hazards.add')],
+      'hazard-form-invalid': [
+        press('common.save'),
+        waitForText('fieldError.categoryRequired'),
+      ],
       'bag-form': [goBack, openTab('Bags'), press('bags.add')],
       'bag-form-section-sheet': [press('common.section')],
       'bag-form-invalid': [

@@ -65,7 +65,11 @@ export const SECTION_FLOWS = [
         dismissSheet,
         press('sections.startInspection'),
       ],
-      'section-inspected': [goBack, goBack, pressRecord('Pier')],
+      'inspection-form-open-spots': [
+        press('inspectionResult.clean'),
+        waitForText('inspections.spotsStayOpen', {count: 2}),
+      ],
+      'section-inspected': [discardForm, goBack, pressRecord('Pier')],
       'inspection-form': [
         goBack,
         pressRecord('Rock pools'),

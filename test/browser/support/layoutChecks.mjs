@@ -1,6 +1,7 @@
 /* eslint-env browser */
 
 const MIN_TARGET_SIZE = 48;
+const VISIBILITY_TIMEOUT_MILLISECONDS = 20_000;
 
 /** Runs in the page, so it can use nothing outside of its own body. */
 function measureElements() {
@@ -38,6 +39,17 @@ function measureElements() {
     return false;
   }
 
+  function hasBrokenWord({firstChild: node}) {
+    const range = document.createRange();
+    return [...(node?.data ?? '').matchAll(/\p{L}+/gu)].some(
+      ({0: word, index}) => {
+        range.setStart(node, index);
+        range.setEnd(node, index + word.length);
+        return range.getClientRects().length > 1;
+      },
+    );
+  }
+
   const targets = listElements(
     'input, textarea, [role=button], [role=tab], [role=radio], [role=checkbox], [role=slider]',
   ).map(element => ({
@@ -56,6 +68,8 @@ function measureElements() {
     .filter(({textStyle}) => !textStyle.fontFamily.includes('Icons'))
     .map(({element, textStyle}) => ({
       text: element.textContent,
+      isBroken:
+        !!element.closest('button, [role=radio]') && hasBrokenWord(element),
       hasEllipsis: textStyle.textOverflow === 'ellipsis',
       isClipped:
         element.scrollWidth - element.clientWidth > TOLERANCE ||
@@ -72,7 +86,8 @@ function measureElements() {
 
 /**
  * Lists targets under 48 dp, horizontal overflow and clipped text. A record's
- * text may end in an ellipsis, but a text that satisfies `isLabel` may not.
+ * text may end in an ellipsis, or wrap inside a word in a control, but a text
+ * that satisfies `isLabel` may not.
  */
 export async function findLayoutProblems(page, isLabel) {
   const {targets, texts} = await page.evaluate(measureElements);
@@ -81,44 +96,41 @@ export async function findLayoutProblems(page, isLabel) {
       size < MIN_TARGET_SIZE && `target of ${size} dp: ${name}`,
       isOverflowing && `control overflows: ${name}`,
     ]),
-    ...texts.flatMap(({text, hasEllipsis, isClipped, isOverflowing}) => [
-      isClipped &&
-        (!hasEllipsis || isLabel(text)) &&
-        `text is clipped: ${text}`,
-      isOverflowing && `text overflows: ${text}`,
-    ]),
+    ...texts.flatMap(
+      ({text, isBroken, hasEllipsis, isClipped, isOverflowing}) => [
+        isClipped &&
+          (!hasEllipsis || isLabel(text)) &&
+          `text is clipped: ${text}`,
+        isBroken && isLabel(text) && `label wraps inside a word: ${text}`,
+        isOverflowing && `text overflows: ${text}`,
+      ],
+    ),
   ].filter(Boolean);
 }
 
-/** Whether the element is inside the window, with nothing over its edges. */
-export function isFullyVisible(locator) {
-  return locator.evaluate(element => {
-    const {x, y, width, height} = element.getBoundingClientRect();
-    return [
-      [x + width / 2, y + 1],
-      [x + width / 2, y + height - 1],
-      [x + 1, y + height / 2],
-      [x + width - 1, y + height / 2],
-    ].every(point => element.contains(document.elementFromPoint(...point)));
-  });
+function isFullyVisible(element) {
+  const {x, y, width, height} = element.getBoundingClientRect();
+  return [
+    [x + width / 2, y + 1],
+    [x + width / 2, y + height - 1],
+    [x + 1, y + height / 2],
+    [x + width - 1, y + height / 2],
+  ].every(point => element.contains(document.elementFromPoint(...point)));
 }
 
-/** Lists the words inside `locator` that wrap in their middle. */
-export function findBrokenWords(locator) {
-  return locator.evaluate(element => {
-    const brokenWords = [];
-    const walker = document.createTreeWalker(element, NodeFilter.SHOW_TEXT);
-    while (walker.nextNode()) {
-      const node = walker.currentNode;
-      for (const {0: word, index} of node.data.matchAll(/\p{L}+/gu)) {
-        const range = document.createRange();
-        range.setStart(node, index);
-        range.setEnd(node, index + word.length);
-        if (range.getClientRects().length > 1) {
-          brokenWords.push(word);
-        }
-      }
-    }
-    return brokenWords;
-  });
+/**
+ * Resolves with whether each edge of `locator` is inside the window and can be
+ * touched. It polls, since a new screen ignores touches at first.
+ */
+export async function checkFullyVisible(locator) {
+  const element = await locator.elementHandle();
+  return locator
+    .page()
+    .waitForFunction(isFullyVisible, element, {
+      timeout: VISIBILITY_TIMEOUT_MILLISECONDS,
+    })
+    .then(
+      () => true,
+      () => false,
+    );
 }

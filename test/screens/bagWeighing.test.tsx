@@ -35,7 +35,7 @@ it('offers weighing for a bag that lacks only a piece count', async () => {
 
   await launchAtEvent(services, 'Bags');
 
-  expect(screen.getByText('1 bag not counted')).toBeOnTheScreen();
+  expect(screen.getByText('1 bag without a piece count')).toBeOnTheScreen();
   expect(getControl('Weigh now')).toBeOnTheScreen();
 });
 

@@ -158,10 +158,12 @@ export const de: typeof en = {
   fieldError: {
     required: 'Fülle dieses Feld aus',
     sectionRequired: 'Wähle einen Abschnitt',
+    categoryRequired: 'Wähle eine Kategorie',
     tooLong: 'Höchstens {{maxLength, number}} Zeichen',
     duplicateLabel: 'Kennung in dieser Aktion schon vergeben',
     weightFormat: 'Gib das Gewicht in kg als Zahl ein, etwa {{example}}',
-    weightRange: 'Erlaubt sind mehr als 0 bis 50 kg',
+    weightRange:
+      'Erlaubt sind mehr als 0 bis 50 kg. Teile eine schwerere Last auf oder lass das Gewicht leer und schreib eine Notiz.',
     weightPrecision: 'Nur eine Nachkommastelle, etwa {{example}}',
     countFormat: 'Gib eine ganze Zahl ein',
     countRange: 'Gib eine Zahl von {{min, number}} bis {{max, number}} ein',
@@ -446,8 +448,8 @@ export const de: typeof en = {
       clearFilters: 'Alle Säcke zeigen',
       excludesLeft_one: 'Ohne {{count, number}} zurückgelassenen Sack',
       excludesLeft_other: 'Ohne {{count, number}} zurückgelassene Säcke',
-      uncounted_one: '{{count, number}} Sack nicht gezählt',
-      uncounted_other: '{{count, number}} Säcke nicht gezählt',
+      uncounted_one: '{{count, number}} Sack ohne Stückzahl',
+      uncounted_other: '{{count, number}} Säcke ohne Stückzahl',
       weighNow: 'Jetzt wiegen',
     },
     filter: {
@@ -500,7 +502,8 @@ export const de: typeof en = {
       noSectionTitle: 'Lege zuerst einen Abschnitt an',
       noSectionMessage:
         'Jeder Sack und jeder Gefahrenfund gehört zu dem Abschnitt, aus dem er stammt.',
-      handedOverMessage: 'Nur die Notizen lassen sich noch ändern.',
+      handedOverMessage:
+        'Nur die Notizen lassen sich noch ändern. Für andere Korrekturen mache die Übergabe rückgängig.',
       viewHandover: 'Übergabe ansehen',
       unmarkLeft: 'Widerrufen',
       unmarkLeftTitle: '„Zurückgelassen“ widerrufen?',
@@ -587,7 +590,12 @@ export const de: typeof en = {
     undoMessage:
       'Alles daraus wartet dann wieder auf die Übergabe ({{items}}). Empfänger und Auswahl werden wieder ins Formular eingetragen.',
     undone: 'Übergabe rückgängig gemacht',
-    undoLaterFirst: 'Mache zuerst die späteren Übergaben rückgängig.',
+    undoLaterFirst:
+      'Mache zuerst die späteren Übergaben rückgängig. Ihre Eingaben bleiben erhalten, sodass du sie erneut bestätigen kannst.',
+    queuedTitle_one: '{{count, number}} weitere Übergabe bleibt erhalten',
+    queuedTitle_other: '{{count, number}} weitere Übergaben bleiben erhalten',
+    queuedMessage: 'Die nächste erscheint, wenn du diese bestätigst.',
+    discardCurrent: 'Übergabe unten verwerfen',
     handedOverTo: 'Übergeben an {{name}}',
   },
   inspections: {
@@ -595,6 +603,8 @@ export const de: typeof en = {
     heading: 'Kontrollen',
     earlierSpots: 'Frühere Stellen',
     tickResolved: 'Hake an, was erledigt ist',
+    spotsStayOpen_one: '{{count, number}} frühere Stelle bleibt offen',
+    spotsStayOpen_other: '{{count, number}} frühere Stellen bleiben offen',
     result: 'Ergebnis',
     addSpot: 'Stelle hinzufügen',
     spotTitle: 'Stelle {{number}}',
@@ -687,6 +697,9 @@ export const de: typeof en = {
     bagNotes: 'Notizen zu Säcken',
     noHazards: 'Keine Gefahrenfunde erfasst.',
     hazardsNotCounted: 'Getrennt von Gewicht und Teilen der Säcke gezählt.',
+    unsecuredHazards: 'Ungesicherte Gefahrenfunde',
+    withHandedOver_one: '{{text}} ({{count, number}} übergeben)',
+    withHandedOver_other: '{{text}} ({{count, number}} übergeben)',
     unsecuredCount_one: '{{count, number}} Eintrag ist ungesichert',
     unsecuredCount_other: '{{count, number}} Einträge sind ungesichert',
     stillOnBeach: 'Noch am Strand',

@@ -157,10 +157,12 @@ export const en = {
   fieldError: {
     required: 'Fill in this field',
     sectionRequired: 'Choose a section',
+    categoryRequired: 'Choose a category',
     tooLong: 'Use at most {{maxLength, number}} characters',
     duplicateLabel: 'Label already used in this event',
     weightFormat: 'Enter the weight in kg as a number, such as {{example}}',
-    weightRange: 'Weight must be in the 0–50 kg range, and over 0',
+    weightRange:
+      'Weight must be in the 0–50 kg range, and over 0. Split a heavier load, or leave the weight empty and add a note.',
     weightPrecision: 'Use one decimal place, such as {{example}}',
     countFormat: 'Enter a whole number',
     countRange: 'Enter a number from {{min, number}} to {{max, number}}',
@@ -437,8 +439,8 @@ export const en = {
       excludesLeft_one: 'Not counting {{count, number}} bag left uncollected',
       excludesLeft_other:
         'Not counting {{count, number}} bags left uncollected',
-      uncounted_one: '{{count, number}} bag not counted',
-      uncounted_other: '{{count, number}} bags not counted',
+      uncounted_one: '{{count, number}} bag without a piece count',
+      uncounted_other: '{{count, number}} bags without a piece count',
       weighNow: 'Weigh now',
     },
     filter: {
@@ -491,7 +493,8 @@ export const en = {
       noSectionTitle: 'Add a section first',
       noSectionMessage:
         'Every bag and dangerous item belongs to the stretch of shore where it was found.',
-      handedOverMessage: 'Only the notes can be changed.',
+      handedOverMessage:
+        'Only the notes can be changed. To correct anything else, undo the handover.',
       viewHandover: 'View handover',
       unmarkLeft: 'Take back',
       unmarkLeftTitle: 'Take back “Left uncollected”?',
@@ -577,7 +580,12 @@ export const en = {
     undoMessage:
       'Its items will count as waiting again ({{items}}). The handover form will be refilled with this recipient and these items.',
     undone: 'Handover undone',
-    undoLaterFirst: 'To undo this one, undo the later ones first.',
+    undoLaterFirst:
+      'To undo this one, undo the later ones first. Their entries are kept, so that you can confirm them again.',
+    queuedTitle_one: '{{count, number}} more handover is kept',
+    queuedTitle_other: '{{count, number}} more handovers are kept',
+    queuedMessage: 'The next one returns when you confirm this one.',
+    discardCurrent: 'Discard the handover below',
     handedOverTo: 'Handed over to {{name}}',
   },
   inspections: {
@@ -585,6 +593,8 @@ export const en = {
     heading: 'Inspections',
     earlierSpots: 'Earlier spots',
     tickResolved: 'Tick those that are resolved',
+    spotsStayOpen_one: '{{count, number}} earlier spot stays open',
+    spotsStayOpen_other: '{{count, number}} earlier spots stay open',
     result: 'Result',
     addSpot: 'Add spot',
     spotTitle: 'Spot {{number}}',
@@ -677,6 +687,9 @@ export const en = {
     bagNotes: 'Notes on bags',
     noHazards: 'No dangerous items recorded.',
     hazardsNotCounted: 'Counted apart from the weights and pieces of the bags.',
+    unsecuredHazards: 'Dangerous items not secured',
+    withHandedOver_one: '{{text}} ({{count, number}} handed over)',
+    withHandedOver_other: '{{text}} ({{count, number}} handed over)',
     unsecuredCount_one: '{{count, number}} entry is not secured',
     unsecuredCount_other: '{{count, number}} entries are not secured',
     stillOnBeach: 'Still on the beach',

@@ -158,10 +158,12 @@ export const es: typeof en = {
   fieldError: {
     required: 'Rellena este campo',
     sectionRequired: 'Elige un tramo',
+    categoryRequired: 'Elige una categoría',
     tooLong: 'Usa como máximo {{maxLength, number}} caracteres',
     duplicateLabel: 'Etiqueta ya usada en esta limpieza',
     weightFormat: 'Escribe el peso en kg con un número, como {{example}}',
-    weightRange: 'El peso debe ser mayor que 0 y no pasar de 50 kg',
+    weightRange:
+      'El peso debe ser mayor que 0 y no pasar de 50 kg. Divide una carga más pesada, o deja el peso vacío y añade una nota.',
     weightPrecision: 'Usa un solo decimal, como {{example}}',
     countFormat: 'Escribe un número entero',
     countRange: 'Escribe un número del {{min, number}} al {{max, number}}',
@@ -440,8 +442,8 @@ export const es: typeof en = {
       clearFilters: 'Ver todas las bolsas',
       excludesLeft_one: 'No incluye {{count, number}} bolsa sin recoger',
       excludesLeft_other: 'No incluye {{count, number}} bolsas sin recoger',
-      uncounted_one: '{{count, number}} bolsa sin contar',
-      uncounted_other: '{{count, number}} bolsas sin contar',
+      uncounted_one: '{{count, number}} bolsa sin número de piezas',
+      uncounted_other: '{{count, number}} bolsas sin número de piezas',
       weighNow: 'Pesar ahora',
     },
     filter: {
@@ -494,7 +496,8 @@ export const es: typeof en = {
       noSectionTitle: 'Añade primero un tramo',
       noSectionMessage:
         'Cada bolsa y objeto peligroso pertenece al tramo donde se encontró.',
-      handedOverMessage: 'Solo se pueden cambiar las notas.',
+      handedOverMessage:
+        'Solo se pueden cambiar las notas. Para corregir lo demás, deshaz la entrega.',
       viewHandover: 'Ver entrega',
       unmarkLeft: 'Anular',
       unmarkLeftTitle: '¿Anular «Sin recoger»?',
@@ -582,7 +585,12 @@ export const es: typeof en = {
     undoMessage:
       'Su contenido volverá a estar pendiente ({{items}}). El formulario de entrega se rellenará con este receptor y este contenido.',
     undone: 'Entrega deshecha',
-    undoLaterFirst: 'Para deshacer esta, deshaz antes las posteriores.',
+    undoLaterFirst:
+      'Para deshacer esta, deshaz antes las posteriores. Sus datos se conservan para que puedas confirmarlas de nuevo.',
+    queuedTitle_one: '{{count, number}} entrega más se conserva',
+    queuedTitle_other: '{{count, number}} entregas más se conservan',
+    queuedMessage: 'La siguiente volverá cuando confirmes esta.',
+    discardCurrent: 'Descartar la entrega de abajo',
     handedOverTo: 'Entregado a {{name}}',
   },
   inspections: {
@@ -590,6 +598,8 @@ export const es: typeof en = {
     heading: 'Revisiones',
     earlierSpots: 'Puntos anteriores',
     tickResolved: 'Marca los que estén resueltos',
+    spotsStayOpen_one: '{{count, number}} punto anterior sigue abierto',
+    spotsStayOpen_other: '{{count, number}} puntos anteriores siguen abiertos',
     result: 'Resultado',
     addSpot: 'Añadir punto',
     spotTitle: 'Punto {{number}}',
@@ -683,6 +693,9 @@ export const es: typeof en = {
     bagNotes: 'Notas sobre las bolsas',
     noHazards: 'No hay objetos peligrosos registrados.',
     hazardsNotCounted: 'Se cuentan aparte del peso y las piezas de las bolsas.',
+    unsecuredHazards: 'Objetos peligrosos sin asegurar',
+    withHandedOver_one: '{{text}} ({{count, number}} entregado)',
+    withHandedOver_other: '{{text}} ({{count, number}} entregados)',
     unsecuredCount_one: '{{count, number}} registro sin asegurar',
     unsecuredCount_other: '{{count, number}} registros sin asegurar',
     stillOnBeach: 'Aún en la playa',

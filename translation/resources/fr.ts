@@ -158,11 +158,13 @@ export const fr: typeof en = {
   fieldError: {
     required: 'Remplissez ce champ',
     sectionRequired: 'Choisissez un secteur',
+    categoryRequired: 'Choisissez une catégorie',
     tooLong: '{{maxLength, number}} caractères au maximum',
     duplicateLabel: 'Étiquette déjà utilisée dans ce nettoyage',
     weightFormat:
       'Saisissez le poids en kg, en chiffres, par exemple {{example}}',
-    weightRange: 'Le poids doit être supérieur à 0, sans dépasser 50 kg',
+    weightRange:
+      'Le poids doit être supérieur à 0, sans dépasser 50 kg. Répartissez une charge plus lourde, ou laissez le poids vide et ajoutez une note.',
     weightPrecision: 'Une seule décimale, par exemple {{example}}',
     countFormat: 'Saisissez un nombre entier',
     countRange: 'Saisissez un nombre de {{min, number}} à {{max, number}}',
@@ -447,8 +449,8 @@ export const fr: typeof en = {
       clearFilters: 'Voir tous les sacs',
       excludesLeft_one: 'Hors {{count, number}} sac laissé sur place',
       excludesLeft_other: 'Hors {{count, number}} sacs laissés sur place',
-      uncounted_one: '{{count, number}} sac non compté',
-      uncounted_other: '{{count, number}} sacs non comptés',
+      uncounted_one: '{{count, number}} sac sans nombre de pièces',
+      uncounted_other: '{{count, number}} sacs sans nombre de pièces',
       weighNow: 'Peser',
     },
     filter: {
@@ -501,7 +503,8 @@ export const fr: typeof en = {
       noSectionTitle: 'Ajoutez d’abord un secteur',
       noSectionMessage:
         'Chaque sac et chaque objet dangereux est rattaché au secteur d’où il vient.',
-      handedOverMessage: 'Seules les notes sont modifiables.',
+      handedOverMessage:
+        'Seules les notes sont modifiables. Pour corriger le reste, annulez la remise.',
       viewHandover: 'Voir la remise',
       unmarkLeft: 'Retirer la mention',
       unmarkLeftTitle:
@@ -589,7 +592,12 @@ export const fr: typeof en = {
     undoMessage:
       'Son contenu sera de nouveau à remettre ({{items}}). Le formulaire sera prérempli avec ce destinataire et ces éléments.',
     undone: 'Remise annulée',
-    undoLaterFirst: 'Pour annuler celle-ci, annulez d’abord les suivantes.',
+    undoLaterFirst:
+      'Pour annuler celle-ci, annulez d’abord les suivantes. Leur saisie est conservée pour que vous puissiez les confirmer de nouveau.',
+    queuedTitle_one: '{{count, number}} autre remise est conservée',
+    queuedTitle_other: '{{count, number}} autres remises sont conservées',
+    queuedMessage: 'La suivante reviendra quand vous confirmerez celle-ci.',
+    discardCurrent: 'Abandonner la remise ci-dessous',
     handedOverTo: 'Remis à {{name}}',
   },
   inspections: {
@@ -597,6 +605,8 @@ export const fr: typeof en = {
     heading: 'Contrôles',
     earlierSpots: 'Points précédents',
     tickResolved: 'Cochez ceux qui sont réglés',
+    spotsStayOpen_one: '{{count, number}} point précédent reste ouvert',
+    spotsStayOpen_other: '{{count, number}} points précédents restent ouverts',
     result: 'Résultat',
     addSpot: 'Ajouter un point',
     spotTitle: 'Point {{number}}',
@@ -689,6 +699,9 @@ export const fr: typeof en = {
     bagNotes: 'Notes sur les sacs',
     noHazards: 'Aucun objet dangereux enregistré.',
     hazardsNotCounted: 'Comptés à part du poids et des pièces des sacs.',
+    unsecuredHazards: 'Objets dangereux non sécurisés',
+    withHandedOver_one: '{{text}} ({{count, number}} remis)',
+    withHandedOver_other: '{{text}} ({{count, number}} remis)',
     unsecuredCount_one: '{{count, number}} signalement non sécurisé',
     unsecuredCount_other: '{{count, number}} signalements non sécurisés',
     stillOnBeach: 'Encore sur la plage',

@@ -158,10 +158,12 @@ export const it: typeof en = {
   fieldError: {
     required: 'Compila questo campo',
     sectionRequired: 'Scegli un tratto',
+    categoryRequired: 'Scegli una categoria',
     tooLong: 'Usa al massimo {{maxLength, number}} caratteri',
     duplicateLabel: 'Etichetta già usata in questa pulizia',
     weightFormat: 'Inserisci il peso in kg come numero, ad esempio {{example}}',
-    weightRange: 'Il peso deve essere maggiore di 0 e non superare 50 kg',
+    weightRange:
+      'Il peso deve essere maggiore di 0 e non superare 50 kg. Dividi un carico più pesante, oppure lascia vuoto il peso e aggiungi una nota.',
     weightPrecision: 'Usa un solo decimale, ad esempio {{example}}',
     countFormat: 'Inserisci un numero intero',
     countRange: 'Inserisci un numero da {{min, number}} a {{max, number}}',
@@ -443,8 +445,8 @@ export const it: typeof en = {
         'Senza contare {{count, number}} sacco lasciato sul posto',
       excludesLeft_other:
         'Senza contare {{count, number}} sacchi lasciati sul posto',
-      uncounted_one: '{{count, number}} sacco da contare',
-      uncounted_other: '{{count, number}} sacchi da contare',
+      uncounted_one: '{{count, number}} sacco senza numero di pezzi',
+      uncounted_other: '{{count, number}} sacchi senza numero di pezzi',
       weighNow: 'Pesa ora',
     },
     filter: {
@@ -497,7 +499,8 @@ export const it: typeof en = {
       noSectionTitle: 'Prima aggiungi un tratto',
       noSectionMessage:
         'Ogni sacco e oggetto pericoloso appartiene al tratto da cui proviene.',
-      handedOverMessage: 'Puoi modificare solo le note.',
+      handedOverMessage:
+        'Puoi modificare solo le note. Per correggere il resto, annulla la consegna.',
       viewHandover: 'Vedi consegna',
       unmarkLeft: 'Revoca',
       unmarkLeftTitle: 'Revocare «Lasciato sul posto»?',
@@ -584,7 +587,12 @@ export const it: typeof en = {
     undoMessage:
       'Il contenuto sarà di nuovo da consegnare ({{items}}). Il modulo verrà ricompilato con questo destinatario e questi elementi.',
     undone: 'Consegna annullata',
-    undoLaterFirst: 'Per annullare questa, annulla prima le successive.',
+    undoLaterFirst:
+      'Per annullare questa, annulla prima le successive. I loro dati sono conservati, così puoi confermarle di nuovo.',
+    queuedTitle_one: '{{count, number}} altra consegna è conservata',
+    queuedTitle_other: '{{count, number}} altre consegne sono conservate',
+    queuedMessage: 'La successiva ricompare quando confermi questa.',
+    discardCurrent: 'Scarta la consegna qui sotto',
     handedOverTo: 'Consegnato a {{name}}',
   },
   inspections: {
@@ -592,6 +600,8 @@ export const it: typeof en = {
     heading: 'Controlli',
     earlierSpots: 'Punti precedenti',
     tickResolved: 'Spunta quelli risolti',
+    spotsStayOpen_one: '{{count, number}} punto precedente resta aperto',
+    spotsStayOpen_other: '{{count, number}} punti precedenti restano aperti',
     result: 'Esito',
     addSpot: 'Aggiungi punto',
     spotTitle: 'Punto {{number}}',
@@ -684,6 +694,9 @@ export const it: typeof en = {
     bagNotes: 'Note sui sacchi',
     noHazards: 'Nessun oggetto pericoloso registrato.',
     hazardsNotCounted: 'Contati a parte rispetto a peso e pezzi dei sacchi.',
+    unsecuredHazards: 'Oggetti pericolosi non in sicurezza',
+    withHandedOver_one: '{{text}} ({{count, number}} consegnato)',
+    withHandedOver_other: '{{text}} ({{count, number}} consegnati)',
     unsecuredCount_one: '{{count, number}} voce non in sicurezza',
     unsecuredCount_other: '{{count, number}} voci non in sicurezza',
     stillOnBeach: 'Ancora in spiaggia',

@@ -158,10 +158,12 @@ export const nl: typeof en = {
   fieldError: {
     required: 'Vul dit veld in',
     sectionRequired: 'Kies een vak',
+    categoryRequired: 'Kies een categorie',
     tooLong: 'Gebruik maximaal {{maxLength, number}} tekens',
     duplicateLabel: 'Label al gebruikt in deze actie',
     weightFormat: 'Vul het gewicht in kg in als getal, zoals {{example}}',
-    weightRange: 'Het gewicht moet meer dan 0 en hoogstens 50 kg zijn',
+    weightRange:
+      'Het gewicht moet meer dan 0 en hoogstens 50 kg zijn. Verdeel een zwaardere last, of laat het gewicht leeg en voeg een notitie toe.',
     weightPrecision: 'Gebruik één decimaal, zoals {{example}}',
     countFormat: 'Vul een heel getal in',
     countRange:
@@ -447,8 +449,8 @@ export const nl: typeof en = {
       clearFilters: 'Toon alle zakken',
       excludesLeft_one: 'Zonder {{count, number}} achtergelaten zak',
       excludesLeft_other: 'Zonder {{count, number}} achtergelaten zakken',
-      uncounted_one: '{{count, number}} zak niet geteld',
-      uncounted_other: '{{count, number}} zakken niet geteld',
+      uncounted_one: '{{count, number}} zak zonder aantal stuks',
+      uncounted_other: '{{count, number}} zakken zonder aantal stuks',
       weighNow: 'Nu wegen',
     },
     filter: {
@@ -501,7 +503,8 @@ export const nl: typeof en = {
       noSectionTitle: 'Voeg eerst een vak toe',
       noSectionMessage:
         'Elke zak en gevaarlijke vondst hoort bij het vak waar die vandaan komt.',
-      handedOverMessage: 'Je kunt alleen de notities wijzigen.',
+      handedOverMessage:
+        'Je kunt alleen de notities wijzigen. Draai de overdracht terug om iets anders te corrigeren.',
       viewHandover: 'Bekijk overdracht',
       unmarkLeft: 'Intrekken',
       unmarkLeftTitle: '‘Achtergelaten’ intrekken?',
@@ -588,7 +591,12 @@ export const nl: typeof en = {
     undoMessage:
       'De inhoud wacht dan weer op overdracht ({{items}}). Het formulier wordt opnieuw ingevuld met deze ontvanger en deze items.',
     undone: 'Overdracht teruggedraaid',
-    undoLaterFirst: 'Draai eerst de latere overdrachten terug.',
+    undoLaterFirst:
+      'Draai eerst de latere overdrachten terug. De invoer blijft bewaard, zodat je ze opnieuw kunt bevestigen.',
+    queuedTitle_one: '{{count, number}} andere overdracht blijft bewaard',
+    queuedTitle_other: '{{count, number}} andere overdrachten blijven bewaard',
+    queuedMessage: 'De volgende komt terug als je deze bevestigt.',
+    discardCurrent: 'Overdracht hieronder weggooien',
     handedOverTo: 'Overgedragen aan {{name}}',
   },
   inspections: {
@@ -596,6 +604,8 @@ export const nl: typeof en = {
     heading: 'Controles',
     earlierSpots: 'Eerdere plekken',
     tickResolved: 'Vink aan wat is opgelost',
+    spotsStayOpen_one: '{{count, number}} eerdere plek blijft open',
+    spotsStayOpen_other: '{{count, number}} eerdere plekken blijven open',
     result: 'Resultaat',
     addSpot: 'Plek toevoegen',
     spotTitle: 'Plek {{number}}',
@@ -690,6 +700,9 @@ export const nl: typeof en = {
     noHazards: 'Geen gevaarlijke vondsten vastgelegd.',
     hazardsNotCounted:
       'Apart geteld van het gewicht en de stuks van de zakken.',
+    unsecuredHazards: 'Niet veiliggestelde gevaarlijke vondsten',
+    withHandedOver_one: '{{text}} ({{count, number}} overgedragen)',
+    withHandedOver_other: '{{text}} ({{count, number}} overgedragen)',
     unsecuredCount_one: '{{count, number}} melding is niet veiliggesteld',
     unsecuredCount_other: '{{count, number}} meldingen zijn niet veiliggesteld',
     stillOnBeach: 'Nog op het strand',

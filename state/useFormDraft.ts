@@ -60,6 +60,7 @@ export function useFormDraft<Values extends FormValues, Output>(
   const container = useContext(NavigationContainerRefContext);
   const routeKey = useRoute().key;
   const [hasChanges, setHasChanges] = useState(false);
+  const draftRestoration = useRef(Promise.resolve());
   const savedEntries = useRef('');
   savedEntries.current ||= serializeEntries(methods.getValues());
 
@@ -131,7 +132,9 @@ export function useFormDraft<Values extends FormValues, Output>(
   });
 
   useEffect(() => {
-    writer.readDraft().then(draft => restoreDraft(draft));
+    draftRestoration.current = writer
+      .readDraft()
+      .then(draft => restoreDraft(draft));
     const subscription = methods.watch(() => handleValuesChange());
     return () => {
       subscription.unsubscribe();
@@ -152,6 +155,8 @@ export function useFormDraft<Values extends FormValues, Output>(
     checkHasChanges,
     fillValues,
     resetValues,
+    /** Resolves once a stored draft, if there is one, is in the form. */
+    waitForDraft: () => draftRestoration.current,
     writeDraft: writer.writeDraft,
     runSave: writer.runSave,
   };

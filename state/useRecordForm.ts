@@ -166,6 +166,7 @@ export function useRecordForm<Values extends FormValues, Output>({
     resetValues: draft.resetValues,
     discardChanges,
     confirmDiscard,
+    waitForDraft: draft.waitForDraft,
     writeDraft: draft.writeDraft,
     addPhoto: photoImports.addPhoto,
   };

@@ -15,11 +15,19 @@ interface SheetProps {
   message?: string;
   /** Omit for work in progress that cannot be cancelled. */
   onDismiss?(): void;
+  /** Stays visible while `children` scroll. */
+  footer?: ReactNode;
   children?: ReactNode;
 }
 
 /** Every dialog and menu: a bottom sheet within reach of one thumb. */
-export function Sheet({title, message, onDismiss, children}: SheetProps) {
+export function Sheet({
+  title,
+  message,
+  onDismiss,
+  footer,
+  children,
+}: SheetProps) {
   const styles = useStyles();
   const {t} = useLocalization();
   const insets = useSafeAreaInsets();
@@ -59,6 +67,7 @@ export function Sheet({title, message, onDismiss, children}: SheetProps) {
             </View>
             {children}
           </ScrollView>
+          {footer && <View style={styles.footer}>{footer}</View>}
         </View>
       </View>
     </Overlay>
@@ -84,6 +93,12 @@ const useStyles = createThemedStyles(colors => ({
     backgroundColor: colors.background,
   },
   content: {gap: 10, padding: SCREEN_MARGIN, paddingTop: 8},
+  footer: {
+    padding: SCREEN_MARGIN,
+    paddingTop: 10,
+    borderTopWidth: 1,
+    borderColor: colors.divider,
+  },
   titleRow: {flexDirection: 'row', marginRight: -8},
   title: {flex: 1, paddingVertical: 12, paddingLeft: 2},
   message: {paddingHorizontal: 2, paddingBottom: 8},

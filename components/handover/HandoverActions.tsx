@@ -7,6 +7,7 @@ import {useLocalization} from '../../state/contexts';
 import {showDialog, showToast} from '../../state/feedbackStore';
 import {FieldError} from '../forms/FieldError';
 import {SaveError} from '../forms/SaveError';
+import {DoubleTapGuard} from '../generic/DoubleTapGuard';
 import {HandoverButtons} from './HandoverButtons';
 import {describeAmount} from './itemAmounts';
 import {LeftItemsSheet} from './LeftItemsSheet';
@@ -32,6 +33,7 @@ export function HandoverActions({
   const navigation = useNavigation();
   const {control, setValue} = form.methods;
   const isLeftSheetOpen = useWatch({control, name: 'isLeftSheetOpen'});
+  const formId = useWatch({control, name: 'id'});
   const [hasSelectionError, setHasSelectionError] = useState(false);
   if (hasSelectionError && !selection.isEmpty) {
     setHasSelectionError(false);
@@ -69,7 +71,7 @@ export function HandoverActions({
       save: (repository, input) =>
         repository.confirmHandover({...input, ...selection.getItemIds()}),
       onSaved: ({id: handoverId, recipientName}) => {
-        form.clearForm();
+        form.startNextHandover();
         showToast({
           message: t('handover.handedOverTo', {name: recipientName}),
           action: {
@@ -106,11 +108,14 @@ export function HandoverActions({
       <FieldError
         message={hasSelectionError ? t('error.noItemsSelected') : null}
       />
-      <HandoverButtons
-        selectionText={describeAmount(localization, selection.amount)}
-        onMarkLeft={openLeftSheet}
-        onConfirm={confirmHandover}
-      />
+      {/* A second tap must not confirm the queued handover that follows. */}
+      <DoubleTapGuard contentKey={formId}>
+        <HandoverButtons
+          selectionText={describeAmount(localization, selection.amount)}
+          onMarkLeft={openLeftSheet}
+          onConfirm={confirmHandover}
+        />
+      </DoubleTapGuard>
       {isLeftSheetOpen && (
         <LeftItemsSheet
           eventId={eventId}

@@ -1,4 +1,4 @@
-import {useState} from 'react';
+import {useState, type ReactNode} from 'react';
 import {useWatch} from 'react-hook-form';
 import {ScrollView, StyleSheet, View} from 'react-native';
 
@@ -10,7 +10,8 @@ import {FieldError} from '../forms/FieldError';
 import {PickerBox} from '../forms/PickerBox';
 import {useField} from '../forms/useField';
 import {AppText} from '../generic/AppText';
-import {Chip} from '../generic/Chip';
+import {Button} from '../generic/Button';
+import {QueuedHandoversNotice} from './QueuedHandoversNotice';
 import {RecentRecipients} from './RecentRecipients';
 import {RecipientFields} from './RecipientFields';
 import {TimeAndNotesSheet} from './TimeAndNotesSheet';
@@ -20,12 +21,20 @@ import type {
   HandoverFormValues,
 } from './useHandoverForm';
 
+const SCROLLER_PROPS = {
+  horizontal: true,
+  showsHorizontalScrollIndicator: false,
+  keyboardShouldPersistTaps: 'handled',
+} as const;
+
 interface HandoverFieldsProps {
   form: HandoverForm;
   recipients: Recipient[];
+  /** The list's jump links, which share a row with Add notes. */
+  links: ReactNode;
 }
 
-export function HandoverFields({form, recipients}: HandoverFieldsProps) {
+export function HandoverFields({form, recipients, links}: HandoverFieldsProps) {
   const {t, format} = useLocalization();
   const {clock} = useServices();
   const [isSheetOpen, setIsSheetOpen] = useState(false);
@@ -42,6 +51,7 @@ export function HandoverFields({form, recipients}: HandoverFieldsProps) {
 
   return (
     <View style={styles.fields}>
+      <QueuedHandoversNotice form={form} />
       <RecipientFields form={form}>
         <PickerBox
           label={t('common.time')}
@@ -55,21 +65,14 @@ export function HandoverFields({form, recipients}: HandoverFieldsProps) {
           {t('handover.recordedFor', {dateTime: format.dateTime(handedAt)})}
         </AppText>
       ) : null}
-      <ScrollView
-        horizontal
-        showsHorizontalScrollIndicator={false}
-        keyboardShouldPersistTaps="handled"
-        style={styles.chipScroller}
-        contentContainerStyle={styles.chips}>
-        <RecentRecipients form={form} recipients={recipients} />
-        {!notes.value && (
-          <Chip
-            icon="note-plus-outline"
-            label={t('handover.addNotes')}
-            onPress={openSheet}
-          />
-        )}
-      </ScrollView>
+      {recipients.length > 0 && (
+        <ScrollView
+          {...SCROLLER_PROPS}
+          style={styles.scroller}
+          contentContainerStyle={styles.chips}>
+          <RecentRecipients form={form} recipients={recipients} />
+        </ScrollView>
+      )}
       {notes.value ? (
         <View ref={notes.containerRef} collapsable={false}>
           <PickerBox
@@ -82,6 +85,20 @@ export function HandoverFields({form, recipients}: HandoverFieldsProps) {
           <FieldError message={notes.error} />
         </View>
       ) : null}
+      <ScrollView
+        {...SCROLLER_PROPS}
+        style={[styles.scroller, styles.linkScroller]}
+        contentContainerStyle={styles.links}>
+        {!notes.value && (
+          <Button
+            variant="text"
+            icon="note-plus-outline"
+            label={t('handover.addNotes')}
+            onPress={openSheet}
+          />
+        )}
+        {links}
+      </ScrollView>
       {isSheetOpen && (
         <TimeAndNotesSheet
           form={form}
@@ -94,6 +111,8 @@ export function HandoverFields({form, recipients}: HandoverFieldsProps) {
 
 const styles = StyleSheet.create({
   fields: {gap: 10},
-  chipScroller: {marginHorizontal: -SCREEN_MARGIN},
+  scroller: {marginHorizontal: -SCREEN_MARGIN},
   chips: {gap: 8, paddingHorizontal: SCREEN_MARGIN},
+  linkScroller: {marginTop: -10},
+  links: {paddingHorizontal: SCREEN_MARGIN - 12},
 });

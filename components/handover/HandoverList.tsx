@@ -29,7 +29,8 @@ function createEntries(checklist: HandoverChecklist, handovers: HandoverRow[]) {
 type Entry = ReturnType<typeof createEntries>[number];
 
 interface HandoverListProps {
-  header: ReactNode;
+  /** `links` are the buttons that scroll to the groups below the bags. */
+  renderHeader(links: ReactNode): ReactNode;
   checklist: HandoverChecklist;
   handovers: HandoverRow[];
   sections: Section[];
@@ -37,7 +38,7 @@ interface HandoverListProps {
 }
 
 export function HandoverList({
-  header,
+  renderHeader,
   checklist,
   handovers,
   sections,
@@ -53,7 +54,16 @@ export function HandoverList({
   );
   const links = (['hazards', 'pastHandovers'] as const)
     .map(group => ({group, index: entries.findIndex(({key}) => key === group)}))
-    .filter(link => link.index > MAX_UNLINKED_INDEX);
+    .filter(link => link.index > MAX_UNLINKED_INDEX)
+    .map(({group, index}) => (
+      <Button
+        key={group}
+        variant="text"
+        icon="arrow-down"
+        label={t(`handover.${group}`)}
+        onPress={() => list.current?.scrollToIndex({index})}
+      />
+    ));
 
   function revealField(field: RefObject<View | null>) {
     if (headerView.current) {
@@ -118,18 +128,9 @@ export function HandoverList({
       renderItem={renderEntry}
       ListHeaderComponent={
         <View ref={headerView} collapsable={false} style={styles.header}>
-          <RevealFieldContext value={revealField}>{header}</RevealFieldContext>
-          <View style={styles.links}>
-            {links.map(({group, index}) => (
-              <Button
-                key={group}
-                variant="text"
-                icon="arrow-down"
-                label={t(`handover.${group}`)}
-                onPress={() => list.current?.scrollToIndex({index})}
-              />
-            ))}
-          </View>
+          <RevealFieldContext value={revealField}>
+            {renderHeader(links)}
+          </RevealFieldContext>
         </View>
       }
     />
@@ -138,6 +139,5 @@ export function HandoverList({
 
 const styles = StyleSheet.create({
   header: {paddingTop: SCREEN_MARGIN},
-  links: {flexDirection: 'row', flexWrap: 'wrap', marginHorizontal: -12},
   heading: {paddingTop: 8},
 });

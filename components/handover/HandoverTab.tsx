@@ -72,9 +72,13 @@ export function HandoverTab() {
             <HandoverList
               // A cleared or refilled form starts at the top of the list.
               key={handoverId}
-              header={
+              renderHeader={links =>
                 hasItems ? (
-                  <HandoverFields form={form} recipients={recipients} />
+                  <HandoverFields
+                    form={form}
+                    recipients={recipients}
+                    links={links}
+                  />
                 ) : (
                   notice
                 )

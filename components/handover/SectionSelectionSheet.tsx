@@ -1,5 +1,6 @@
 import type {ChecklistBag} from '../../models/handover';
 import type {Section} from '../../models/section';
+import {groupBy} from '../../services/export/groupBy';
 import {useLocalization} from '../../state/contexts';
 import {Button} from '../generic/Button';
 import {ListRow} from '../generic/ListRow';
@@ -23,10 +24,11 @@ export function SectionSelectionSheet({
 }: SectionSelectionSheetProps) {
   const localization = useLocalization();
   const {t} = localization;
+  const bagsBySection = groupBy(readyBags, bag => bag.sectionId);
   const groups = sections
     .map(section => ({
       section,
-      bags: readyBags.filter(bag => bag.sectionId === section.id),
+      bags: bagsBySection.get(section.id) ?? [],
     }))
     .filter(group => group.bags.length > 0);
 
@@ -34,7 +36,14 @@ export function SectionSelectionSheet({
     <Sheet
       title={t('handover.bySectionTitle')}
       message={t('handover.bySectionMessage')}
-      onDismiss={onDismiss}>
+      onDismiss={onDismiss}
+      footer={
+        <Button
+          label={t('common.done')}
+          detail={describeAmount(localization, selection.amount)}
+          onPress={onDismiss}
+        />
+      }>
       <SheetRows
         rows={groups}
         renderRow={({section, bags}, position) => {
@@ -55,11 +64,6 @@ export function SectionSelectionSheet({
         variant="text"
         label={t('handover.clearSelection')}
         onPress={selection.clearSelection}
-      />
-      <Button
-        label={t('common.done')}
-        detail={describeAmount(localization, selection.amount)}
-        onPress={onDismiss}
       />
     </Sheet>
   );

@@ -11,7 +11,17 @@ import {
 } from '../../state/undoneHandoverStore';
 import {useRecordForm} from '../../state/useRecordForm';
 
+type HandoverEntries = Omit<
+  z.input<typeof handoverInputSchema>,
+  'id' | 'eventId'
+>;
+
 const handoverFormSchema = handoverInputSchema.extend({
+  /**
+   * The entries that each undo displaced, the next one first. They are
+   * validated only after they have returned to the form.
+   */
+  queuedHandovers: z.array(z.custom<HandoverEntries>()),
   /** A form value, so that the draft reopens the sheet after a restart. */
   isLeftSheetOpen: z.boolean(),
 });
@@ -20,22 +30,35 @@ export type HandoverFormValues = z.input<typeof handoverFormSchema>;
 export type HandoverFormOutput = z.output<typeof handoverFormSchema>;
 export type HandoverForm = ReturnType<typeof useHandoverForm>;
 
-/** The values of the next handover. Undoing a handover refills them. */
+function pickEntries(source?: HandoverEntries): HandoverEntries {
+  return {
+    recipientName: source?.recipientName ?? '',
+    recipientRole: source?.recipientRole ?? '',
+    handedAt: source?.handedAt ?? null,
+    notes: source?.notes ?? '',
+    bagIds: source?.bagIds ?? [],
+    hazardIds: source?.hazardIds ?? [],
+  };
+}
+
+/**
+ * The values of the next handover. Undoing a handover refills them, and queues
+ * the unsaved entries that it replaces.
+ */
 export function useHandoverForm(event: CleanupEvent) {
   const {generateId} = useServices();
   const undoneHandover = useUndoneHandoverStore(state => state.handover);
   const isReadOnly = !canHandOver(event.status);
 
-  function createValues(source?: HandoverInput): HandoverFormValues {
+  function createValues(
+    entries?: HandoverEntries,
+    queuedHandovers: HandoverEntries[] = [],
+  ): HandoverFormValues {
     return {
       id: generateId(),
       eventId: event.id,
-      recipientName: source?.recipientName ?? '',
-      recipientRole: source?.recipientRole ?? '',
-      handedAt: source?.handedAt ?? null,
-      notes: source?.notes ?? '',
-      bagIds: source?.bagIds ?? [],
-      hazardIds: source?.hazardIds ?? [],
+      ...pickEntries(entries),
+      queuedHandovers,
       isLeftSheetOpen: false,
     };
   }
@@ -55,6 +78,21 @@ export function useHandoverForm(event: CleanupEvent) {
     form.resetValues(createValues());
   }
 
+  /** Writes the draft at once, because no handover row holds these entries. */
+  function refillForm(entries: HandoverEntries, queue: HandoverEntries[]) {
+    form.fillValues(createValues(entries, queue));
+    form.writeDraft();
+  }
+
+  /** Replaces the entries with the first queued ones, or clears the form. */
+  function startNextHandover() {
+    const [entries, ...queue] = form.methods.getValues('queuedHandovers');
+    clearForm();
+    if (entries) {
+      refillForm(entries, queue);
+    }
+  }
+
   const handleClose = useEffectEvent(clearForm);
   useEffect(() => {
     if (isReadOnly) {
@@ -62,9 +100,17 @@ export function useHandoverForm(event: CleanupEvent) {
     }
   }, [isReadOnly]);
 
-  const handleUndo = useEffectEvent((handover: HandoverInput) => {
-    form.fillValues(createValues(handover));
+  const handleUndo = useEffectEvent(async (handover: HandoverInput) => {
     setUndoneHandover(null);
+    // The undo may have mounted this form, whose draft is then still loading.
+    await form.waitForDraft();
+    const values = form.methods.getValues();
+    refillForm(
+      handover,
+      form.checkHasChanges()
+        ? [pickEntries(values), ...values.queuedHandovers]
+        : [],
+    );
   });
   useEffect(() => {
     if (undoneHandover?.eventId === event.id) {
@@ -72,5 +118,5 @@ export function useHandoverForm(event: CleanupEvent) {
     }
   }, [undoneHandover, event.id]);
 
-  return {...form, clearForm};
+  return {...form, startNextHandover};
 }

@@ -1,12 +1,17 @@
-import {screen} from '@testing-library/react-native';
+import {fireEvent, screen} from '@testing-library/react-native';
 
+import {getNewRecordDraftKey} from '../../models/draft';
 import {
   enterText,
+  flushUpdates,
   getControl,
   getInput,
+  killApp,
+  launchApp,
   launchAtEvent,
   press,
 } from '../support/app';
+import {buildDraft} from '../support/builders';
 import {createActiveCleanup} from '../support/testRepository';
 
 const FIRST_HANDOVER = '1 bag · 3.5 kg';
@@ -119,6 +124,87 @@ describe('undo', () => {
     expect(getInput('Recipient')).toHaveDisplayValue('Municipal crew');
     expect(getControl('B-001')).toBeChecked();
     expect(getControl('B-002')).not.toBeChecked();
+  });
+});
+
+describe('entries that an undo replaces', () => {
+  async function undoBothHandovers() {
+    const cleanup = await openHandover(SECOND_HANDOVER);
+    await undoHandover();
+    await press(FIRST_HANDOVER);
+    await undoHandover();
+    return cleanup;
+  }
+
+  test('are confirmed again with their original order and values', async () => {
+    const {services, repository, event} = await createTwoHandovers();
+    const handovers = await repository.listHandovers(event.id);
+    services.clock.setTimestamp('2026-04-18T18:00:00.000+02:00');
+    await launchAtEvent(services, 'Handover');
+    for (const name of [SECOND_HANDOVER, FIRST_HANDOVER]) {
+      await press(name);
+      await undoHandover();
+    }
+
+    await press(/^Confirm handover/);
+    await press(/^Confirm handover/);
+
+    expect(await repository.listHandovers(event.id)).toEqual(
+      handovers.map(handover => ({...handover, id: expect.any(String)})),
+    );
+  });
+
+  test('survive a kill before and after the first confirmation', async () => {
+    const {services} = await undoBothHandovers();
+
+    await killApp(services);
+    await launchApp(services);
+    expect(screen.getByText('1 more handover is kept')).toBeOnTheScreen();
+    await press(/^Confirm handover/);
+    await killApp(services);
+    await launchApp(services);
+
+    expect(getInput('Recipient')).toHaveDisplayValue('Harbour office');
+  });
+
+  test('are not confirmed by a double tap', async () => {
+    const {repository, event} = await undoBothHandovers();
+
+    await press(/^Confirm handover/);
+    fireEvent.press(getControl(/^Confirm handover/));
+    await flushUpdates();
+
+    expect(await repository.listHandovers(event.id)).toHaveLength(1);
+  });
+
+  test('return when the current entries are discarded', async () => {
+    await undoBothHandovers();
+
+    await press('Discard the handover below');
+    await press(/^Discard$/);
+
+    expect(getInput('Recipient')).toHaveDisplayValue('Harbour office');
+  });
+
+  test('include a stored draft that the form had not yet loaded', async () => {
+    const {services, repository, event, section, addBag} =
+      await createTwoHandovers();
+    await addBag(section);
+    await launchAtEvent(services, 'Bags');
+    await repository.saveDraft(
+      buildDraft({
+        key: getNewRecordDraftKey('handover', event.id),
+        formName: 'handover',
+        valuesJson: JSON.stringify({recipientName: 'Dave'}),
+      }),
+    );
+    await press(/^B-002/);
+    await press('View handover');
+
+    await undoHandover();
+    await press(/^Confirm handover/);
+
+    expect(getInput('Recipient')).toHaveDisplayValue('Dave');
   });
 });
 

@@ -2,6 +2,7 @@
 export type FieldError =
   | {code: 'required'}
   | {code: 'sectionRequired'}
+  | {code: 'categoryRequired'}
   | {code: 'tooLong'; maxLength: number}
   | {code: 'duplicateLabel'}
   | {code: 'weightFormat'}

@@ -1,5 +1,6 @@
 import * as z from 'zod';
 
+import {encodeFieldError} from './fieldError';
 import {
   createCountSchema,
   idSchema,
@@ -27,13 +28,17 @@ export const HAZARD_STATUSES = [
 ] as const;
 export type HazardStatus = (typeof HAZARD_STATUSES)[number];
 
+const categorySchema = z.enum(
+  HAZARD_CATEGORIES,
+  encodeFieldError({code: 'categoryRequired'}),
+);
 const hazardCountSchema = createCountSchema(1, 999);
 
 const hazardFieldsSchema = z.object({
   id: idSchema,
   eventId: idSchema,
   sectionId: sectionIdSchema,
-  category: z.enum(HAZARD_CATEGORIES),
+  category: categorySchema,
   count: hazardCountSchema,
   description: notesSchema,
   secured: z.boolean(),
@@ -45,8 +50,9 @@ export const hazardInputSchema = hazardFieldsSchema.extend({
 });
 export type HazardInput = z.output<typeof hazardInputSchema>;
 
-/** Takes the count as typed text and outputs a `HazardInput`. */
+/** Takes the count as typed text and an unchosen category as null. */
 export const hazardFormSchema = hazardInputSchema.extend({
+  category: categorySchema.nullable().pipe(categorySchema),
   count: countTextSchema.transform(count => count ?? 0).pipe(hazardCountSchema),
 });
 export type HazardFormValues = z.input<typeof hazardFormSchema>;

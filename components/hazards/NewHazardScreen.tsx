@@ -26,7 +26,7 @@ function NewHazardForm({eventId, sectionId, sections}: NewHazardFormProps) {
       id: generateId(),
       eventId,
       sectionId: sectionId ?? '',
-      category: 'glass',
+      category: null,
       count: '1',
       description: '',
       secured: false,

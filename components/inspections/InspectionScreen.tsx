@@ -1,4 +1,4 @@
-import {useFieldArray} from 'react-hook-form';
+import {useFieldArray, useWatch} from 'react-hook-form';
 import {View} from 'react-native';
 
 import type {RemainingSpot} from '../../models/inspection';
@@ -60,6 +60,13 @@ function InspectionFields({
   const form = useInspectionForm(section);
   const spots = useFieldArray({control: form.control, name: 'spots'});
   const hasSpots = spots.fields.length > 0;
+  const [result, resolvedSpotIds] = useWatch({
+    control: form.control,
+    name: ['result', 'resolvedSpotIds'],
+  });
+  const openSpotCount = unresolvedSpots.filter(
+    spot => !resolvedSpotIds.includes(spot.id),
+  ).length;
 
   function addSpot() {
     form.methods.setValue('result', 'needs_recleaning');
@@ -119,6 +126,13 @@ function InspectionFields({
           },
         ]}
       />
+      {result === 'clean' && openSpotCount > 0 && (
+        <Notice
+          tone="warning"
+          icon="flag"
+          title={t('inspections.spotsStayOpen', {count: openSpotCount})}
+        />
+      )}
       {hasSpots && (
         <AppText variant="detail" color="secondaryText">
           {t('fieldError.cleanWithSpots')}

@@ -13,7 +13,10 @@ export function useInspectionForm(section: Section) {
     getDefaultValues: () => ({
       id: generateId(),
       sectionId: section.id,
-      result: 'clean' as const,
+      result:
+        section.status === 'needs_recleaning'
+          ? section.status
+          : ('clean' as const),
       notes: '',
       inspectedAt: null,
       newPhotos: [],

@@ -70,6 +70,14 @@ describe('a new dangerous item', () => {
     );
   });
 
+  it('requires a category', async () => {
+    await openHazardForm();
+
+    await press('Save');
+
+    expect(screen.getByRole('alert')).toHaveTextContent('Choose a category');
+  });
+
   it.each(['', '0', '1000'])('rejects the count "%s"', async count => {
     await openHazardForm();
 
@@ -82,6 +90,7 @@ describe('a new dangerous item', () => {
   it('stores its photo as a spot photo', async () => {
     const services = await openHazardForm();
 
+    await press('Sharps');
     await press('Add photo');
     expect(screen.queryByRole('radio', {name: 'Before'})).toBeNull();
     await press('Take photo');

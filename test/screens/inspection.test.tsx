@@ -93,6 +93,22 @@ test('resolves only the earlier spots that are ticked', async () => {
   expect(openIssues).toMatchObject([{description: 'Net'}]);
 });
 
+test('presets needs recleaning for a section with that status', async () => {
+  await startSecondInspection();
+
+  expect(getControl('Needs recleaning')).toBeChecked();
+  expect(screen.queryByText(/stays? open/)).toBeNull();
+});
+
+test('counts the unticked earlier spots while Clean is chosen', async () => {
+  await startSecondInspection();
+
+  await press('Clean');
+  await press('Rope');
+
+  expect(screen.getByText('1 earlier spot stays open')).toBeOnTheScreen();
+});
+
 test('shows the before photo and the hazard notes', async () => {
   const {services, repository, section, addPhoto} = await createActiveCleanup();
   await repository.saveSection({...section, hazardNotes: 'Slippery rocks'});

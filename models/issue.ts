@@ -27,13 +27,18 @@ interface HazardFields {
 
 export type Issue = IssueFields &
   (
-    | ({kind: 'unsecured_hazard'} & HazardFields)
+    | ({
+        kind: 'unsecured_hazard';
+        /** Null until the item is handed over. */
+        recipientName: string | null;
+      } & HazardFields)
     | ({kind: 'left_hazard'} & HazardFields & LeftItemFields)
     | ({
         kind: 'left_bag';
         label: string;
         wasteType: WasteType;
         weightTenths: number | null;
+        notes: string | null;
       } & LeftItemFields)
     | {kind: 'spot'; spotType: SpotType; description: string}
   );

@@ -40,6 +40,11 @@ export function IssueFacts({issue, photos}: {issue: Issue; photos: Photo[]}) {
           <IssuePill issue={issue} />
         </View>
       </View>
+      {issue.kind === 'unsecured_hazard' && issue.recipientName !== null && (
+        <LabeledValue label={t('common.status')}>
+          {t('handover.handedOverTo', {name: issue.recipientName})}
+        </LabeledValue>
+      )}
       {'leftReason' in issue && (
         <LabeledValue label={t('handover.leftReason')}>
           {issue.leftReason}

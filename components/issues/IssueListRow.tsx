@@ -27,8 +27,13 @@ export function IssueListRow({issue, position}: IssueListRowProps) {
     <ListRow
       title={getIssueTitle(t, issue)}
       subtitle={
-        kind === 'unsecured_hazard'
-          ? joinDetails(reason, issue.sectionName)
+        issue.kind === 'unsecured_hazard'
+          ? joinDetails(
+              reason,
+              issue.sectionName,
+              issue.recipientName &&
+                t('handover.handedOverTo', {name: issue.recipientName}),
+            )
           : reason
       }
       leading={<IssueTile issue={issue} />}

@@ -95,6 +95,17 @@ export function describeInspection(
   };
 }
 
+/** `Inspected clean · 1 spot left` */
+export function describeSectionStatus(
+  {t}: Localization,
+  {status, unresolvedSpotCount: count}: SectionRow,
+): string {
+  return joinDetails(
+    t(`sectionStatus.${status}`),
+    count > 0 && t('count.spotsLeft', {count}),
+  );
+}
+
 export function listStartFields(
   {t}: Localization,
   {pollutionLevel, startCondition}: SectionRow,

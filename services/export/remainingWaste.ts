@@ -41,6 +41,7 @@ function describeLeftBags(
     fields: [
       {label: t('handover.leftReason'), value: reason},
       {label: t('report.bags'), value: descriptions},
+      ...bags.map(bag => ({label: bag.label, value: bag.notes})),
     ],
   };
 }
@@ -59,7 +60,13 @@ function describeIssue(context: ReportContext, issue: Issue): Entry {
   return {
     title,
     details,
-    fields: [{label: t('handover.leftReason'), value: reason}],
+    fields: [
+      {label: t('handover.leftReason'), value: reason},
+      {
+        label: t('common.notes'),
+        value: issue.kind === 'left_bag' ? issue.notes : null,
+      },
+    ],
   };
 }
 

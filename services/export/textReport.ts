@@ -1,3 +1,4 @@
+import {isStillOnBeach} from '../../models/issue';
 import type {EventReport} from '../../models/summary';
 import type {Localization} from '../../translation';
 import {joinDetails} from '../../translation/recordText';
@@ -5,6 +6,7 @@ import {
   describeHandover,
   describeHazard,
   describeInspection,
+  describeSectionStatus,
   listAccessFields,
   listStartFields,
   type Entry,
@@ -18,6 +20,7 @@ import {
   type TextBlock,
   type TextLine,
 } from './textLimit';
+import {describeUnsecuredHazards} from './unsecuredHazards';
 import {formatAmount} from '../../translation/totalsText';
 
 /** `Share.share` fails on Android as a message approaches 1 MB. */
@@ -97,9 +100,27 @@ function createEventBlock(context: ReportContext): TextBlock {
   ]);
 }
 
-function createTotalsBlock(context: ReportContext): TextBlock {
+/** The count, and its two parts unless every issue is still on the beach. */
+function formatOpenIssues(context: ReportContext): string[] {
   const {t, format} = context;
-  const {totals, openIssueCount} = context.summary;
+  const {openIssues, openIssueCount} = context.summary;
+  const unsecuredText = describeUnsecuredHazards(context, format.integer);
+  const onBeachCount = openIssues.filter(isStillOnBeach).length;
+  const parts = [
+    {label: t('report.stillOnBeach'), value: format.integer(onBeachCount)},
+    {label: t('report.unsecuredHazards'), value: unsecuredText},
+  ];
+  return [
+    ...formatFields(context, [
+      {label: t('issues.openIssues'), value: format.integer(openIssueCount)},
+    ]),
+    ...formatFields(context, unsecuredText ? parts : [], INDENT),
+  ];
+}
+
+function createTotalsBlock(context: ReportContext): TextBlock {
+  const {t} = context;
+  const {totals} = context.summary;
   const parts = [
     {label: t('itemStatus.handed_over'), amount: totals.handedOver},
     {label: t('itemStatus.waiting'), amount: totals.waiting},
@@ -117,11 +138,7 @@ function createTotalsBlock(context: ReportContext): TextBlock {
   if (totals.unweighedCount > 0) {
     texts.push(t('count.unweighedBags', {count: totals.unweighedCount}));
   }
-  texts.push(
-    ...formatFields(context, [
-      {label: t('issues.openIssues'), value: format.integer(openIssueCount)},
-    ]),
-  );
+  texts.push(...formatOpenIssues(context));
   return createBlock(
     context,
     t('report.totals'),
@@ -190,7 +207,7 @@ function createSectionsBlock(context: ReportContext): TextBlock {
       ...formatEntry(context, {
         title: section.name,
         details: joinDetails(
-          t(`sectionStatus.${section.status}`),
+          describeSectionStatus(context, section),
           formatAmount(context, section),
         ),
         fields: listStartFields(context, section),

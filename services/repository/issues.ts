@@ -33,7 +33,9 @@ const ISSUE_SOURCES: Record<IssueKind, IssueSource> = {
     table: 'hazards',
     condition: '(secured = 0 OR unsecuredResolvedAt IS NOT NULL)',
     resolvedAtColumn: 'unsecuredResolvedAt',
-    detailColumns: 'category, count, description',
+    detailColumns: `category, count, description,
+      (SELECT recipientName FROM handovers
+       WHERE handovers.id = handoverId) AS recipientName`,
   },
   left_hazard: {
     table: 'hazards',
@@ -45,7 +47,8 @@ const ISSUE_SOURCES: Record<IssueKind, IssueSource> = {
     table: 'bags',
     condition: "bags.status = 'left_uncollected'",
     resolvedAtColumn: 'resolvedAt',
-    detailColumns: 'label, wasteType, weightTenths, leftReason, resolutionNote',
+    detailColumns:
+      'label, wasteType, weightTenths, notes, leftReason, resolutionNote',
   },
   spot: {
     table: 'spots',

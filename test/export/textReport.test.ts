@@ -61,7 +61,9 @@ describe('content', () => {
   });
 
   it('gives each section its result', () => {
-    expect(text).toContain('North cove · Needs recleaning · 7.5 kg');
+    expect(text).toContain(
+      'North cove · Needs recleaning · 1 spot left · 7.5 kg',
+    );
     expect(text).toContain('Pier · Cleaning · 4.8 kg');
   });
 
@@ -122,7 +124,9 @@ describe('length limit', () => {
     expect(getBlock(text, 'STILL ON', 'DANGEROUS')).toMatch(
       /Pellets along the tide line\n\n$/,
     );
-    expect(text).toContain('North cove · Needs recleaning · 17,500.0 kg');
+    expect(text).toContain(
+      'North cove · Needs recleaning · 1 spot left · 17,500.0 kg',
+    );
   });
 
   it('keeps totals and disclaimer when the left items alone exceed it', async () => {

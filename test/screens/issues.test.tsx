@@ -160,3 +160,18 @@ describe('left item', () => {
     ).toBeNull();
   });
 });
+
+test('names the recipient of an unsecured item that is handed over', async () => {
+  const {services, event, section, addHazard, addHandover} =
+    await createActiveCleanup();
+  const {id} = await addHazard(section, {secured: false});
+  await addHandover(event.id, {hazardIds: [id]});
+  await launchAtEvent(services, 'Issues');
+  expect(getControl(/^Sharps × 2/)).toHaveTextContent(
+    /Handed over to Municipal crew/,
+  );
+
+  await press(/^Sharps × 2/);
+
+  expect(screen.getByText('Handed over to Municipal crew')).toBeOnTheScreen();
+});

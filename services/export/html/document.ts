@@ -1,6 +1,6 @@
 import {joinDetails} from '../../../translation/recordText';
 import type {ReportContext} from '../reportContext';
-import {html, type Content} from './markup';
+import {html, type Content, type Markup} from './markup';
 import {STYLES} from './styles';
 
 const WAVES_ICON = html`<svg
@@ -14,7 +14,13 @@ const WAVES_ICON = html`<svg
   <path d="M1 4q3-3 6 0t6 0t6 0M1 9q3-3 6 0t6 0t6 0M1 14q3-3 6 0t6 0t6 0" />
 </svg>`;
 
-/** Wraps `body` in the masthead, which names the event, and the disclaimer. */
+export function renderDisclaimer({t}: ReportContext): Markup {
+  return html`<p class="disclaimer secondary unbreakable">
+    ${t('common.disclaimer')}
+  </p>`;
+}
+
+/** Puts `body` under the masthead, which names the event. */
 export function renderDocument(
   {t, format, languageTag, summary: {event}}: ReportContext,
   title: string,
@@ -39,9 +45,6 @@ export function renderDocument(
           <p>${joinDetails(event.place, format.longDate(event.date))}</p>
         </header>
         ${body}
-        <p class="disclaimer secondary unbreakable">
-          ${t('common.disclaimer')}
-        </p>
       </body>
     </html>`;
   return page.source;

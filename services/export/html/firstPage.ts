@@ -2,6 +2,7 @@ import {joinDetails} from '../../../translation/recordText';
 import {listAccessFields} from '../entries';
 import {describeRemainingWaste} from '../remainingWaste';
 import type {ReportContext} from '../reportContext';
+import {describeUnsecuredHazards} from '../unsecuredHazards';
 import {
   formatHandoverSplit,
   listExclusions,
@@ -61,15 +62,16 @@ function renderWasteTypeChart({t, format, summary}: ReportContext): Markup {
     <div class="card">${rows.length > 0 ? rows : t('report.noBags')}</div>`;
 }
 
-function renderHazardCategories({t, format, summary}: ReportContext): Markup {
+function renderHazardCategories(context: ReportContext): Markup {
+  const {t, format, summary} = context;
   const heading = html`<h2>${t('hazards.listTitle')}</h2>`;
   if (summary.hazardCategories.length === 0) {
     return html`${heading}
       <div class="card">${t('report.noHazards')}</div>`;
   }
-  const unsecuredCount = summary.openIssues.filter(
-    issue => issue.kind === 'unsecured_hazard',
-  ).length;
+  const unsecuredText = describeUnsecuredHazards(context, count =>
+    t('report.unsecuredCount', {count}),
+  );
   return html`${heading}
     <div class="card warning">
       ${summary.hazardCategories.map(
@@ -79,7 +81,7 @@ function renderHazardCategories({t, format, summary}: ReportContext): Markup {
             <strong>${format.integer(count)}</strong>
           </p>`,
       )}
-      ${unsecuredCount > 0 && html`<p class="footnote"><b>${t('report.unsecuredCount', {count: unsecuredCount})}</b></p>`}
+      ${unsecuredText && html`<p class="footnote"><b>${unsecuredText}</b></p>`}
       <p class="footnote">${t('report.hazardsNotCounted')}</p>
     </div>`;
 }

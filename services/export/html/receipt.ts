@@ -9,7 +9,7 @@ import {
   renderFields,
   renderKeyFigures,
 } from './blocks';
-import {renderDocument} from './document';
+import {renderDisclaimer, renderDocument} from './document';
 import {html, type Markup} from './markup';
 
 /** Repeats the totals, because the signatures can be on a page of their own. */
@@ -27,8 +27,9 @@ function renderSignatures(
     t('report.receipt.receivedBy'),
   ];
   return html`<p>${t('report.receipt.statement')}</p>
-    <p class="secondary">${joinDetails(summary.event.name, title)}</p>
-    <p class="secondary">${joinDetails(details, hazardTotal)}</p>
+    <p class="secondary">
+      ${joinDetails(summary.event.name, title, details, hazardTotal)}
+    </p>
     <div class="row columns split">
       ${parties.map(
         party =>
@@ -40,7 +41,8 @@ function renderSignatures(
             </p>
           </div>`,
       )}
-    </div>`;
+    </div>
+    ${renderDisclaimer(context)}`;
 }
 
 export function renderReceipt(

@@ -4,7 +4,7 @@ import type {ReportContext} from '../reportContext';
 import type {ReportPhoto} from '../reportPhotos';
 import {renderBagTables} from './bagTable';
 import {renderChapter, renderEntry} from './blocks';
-import {renderDocument} from './document';
+import {renderDisclaimer, renderDocument} from './document';
 import {renderFirstPage} from './firstPage';
 import {html} from './markup';
 import {renderSectionResults} from './sectionResults';
@@ -61,5 +61,6 @@ export function renderReport(
       t('report.bagNotes'),
       renderEntries(annotatedBags.map(bag => describeBagNotes(context, bag))),
     ),
+    renderDisclaimer(context),
   ]);
 }

@@ -3,6 +3,7 @@ import type {SectionRow, SectionStatus} from '../../../models/section';
 import {getHazardTitle, joinDetails} from '../../../translation/recordText';
 import {
   describeInspection,
+  describeSectionStatus,
   listAccessFields,
   listStartFields,
 } from '../entries';
@@ -106,10 +107,12 @@ function renderSection(
   const {t} = context;
   const {comparisonRows, spotRows} = renderPhotoRows(context, photos);
   const omittedCount = photos.storedKinds.length - photos.included.length;
+  const tone =
+    section.unresolvedSpotCount > 0 ? 'warning' : STATUS_TONES[section.status];
   const heading = html`<div class="section-start">
     <div class="row spread section-title">
       <h3>${section.name}</h3>
-      ${renderPill(STATUS_TONES[section.status], t(`sectionStatus.${section.status}`))}
+      ${renderPill(tone, describeSectionStatus(context, section))}
     </div>
     ${renderFields(context, [
       {label: t('report.collected'), value: formatAmount(context, section)},

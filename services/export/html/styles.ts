@@ -87,7 +87,7 @@ td { border-bottom: 1px solid ${colors.divider}; }
 .number + :not(.number) { padding-left: 16px; }
 .total td { border-top: 2px solid ${colors.primary}; border-bottom: 0; font-weight: 700; }
 
-.signature-line { margin-top: 40px; padding-top: 3px; border-top: 1px solid ${colors.text}; font-size: 10px; }
-.disclaimer { padding-top: 18px; font-size: 10px; }
+.signature-line { margin-top: 30px; padding-top: 3px; border-top: 1px solid ${colors.text}; font-size: 10px; }
+.disclaimer { padding-top: 10px; font-size: 10px; }
 `,
 };

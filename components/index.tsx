@@ -1,7 +1,12 @@
-import {NavigationContainer, type InitialState} from '@react-navigation/native';
+import {
+  NavigationContainer,
+  type InitialState,
+  type NavigationState,
+} from '@react-navigation/native';
 import {createNativeStackNavigator} from '@react-navigation/native-stack';
-import {useMemo, type ReactNode} from 'react';
+import {useMemo, useRef, type ReactNode} from 'react';
 
+import {hideConfirmationToast} from '../state/feedbackStore';
 import {createNavigationTheme, useAppColorScheme} from '../stylesheets/theme';
 import {BagScreen} from './bags/BagScreen';
 import {NewBagScreen} from './bags/NewBagScreen';
@@ -35,10 +40,22 @@ export function AppNavigator({initialState}: {initialState?: InitialState}) {
   const scheme = useAppColorScheme();
   const theme = useMemo(() => createNavigationTheme(scheme), [scheme]);
   const animation = useReducedMotion() ? 'none' : 'default';
+  const stackIndex = useRef(initialState?.index ?? 0);
+
+  /** A toast stays on the way back from a save, but not over a pushed screen. */
+  function handleStateChange(state: NavigationState | undefined) {
+    const index = state?.index ?? 0;
+    if (index > stackIndex.current) {
+      hideConfirmationToast();
+    }
+    stackIndex.current = index;
+  }
+
   return (
     <NavigationContainer
       theme={theme}
       initialState={initialState}
+      onStateChange={handleStateChange}
       documentTitle={{enabled: false}}>
       <Stack.Navigator
         screenLayout={renderScreen}

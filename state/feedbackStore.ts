@@ -47,6 +47,13 @@ export function hideToast() {
   useFeedbackStore.setState({toast: null});
 }
 
+/** Hides the toast unless it is a warning, which keeps its full duration. */
+export function hideConfirmationToast() {
+  if (useFeedbackStore.getState().toast?.tone !== 'warning') {
+    hideToast();
+  }
+}
+
 /** Resolves with the pressed button's value, or null when dismissed. */
 export function showDialog<T>(request: DialogRequest<T>): Promise<T | null> {
   useFeedbackStore.getState().dialog?.close(null);

@@ -45,6 +45,25 @@ function EventForm({title, sourceEvent, route, navigation}: EventFormProps) {
     },
   });
 
+  /** Leaves only the events list beneath the new event. */
+  function openNewEvent(id: string) {
+    const {index, routes} = navigation.getState();
+    if (index === 1) {
+      navigation.replace('Event', {eventId: id});
+      return;
+    }
+    // Closes first, so that the repeated event is visible if its handover form
+    // asks about unsaved input, and stays open if the user keeps that input.
+    closeScreen();
+    navigation.reset({
+      index: 1,
+      routes: [
+        {name: 'Events', key: routes[0]?.key},
+        {name: 'Event', params: {eventId: id}},
+      ],
+    });
+  }
+
   function saveEvent() {
     form.submitForm({
       save: (repository, input) =>
@@ -56,7 +75,7 @@ function EventForm({title, sourceEvent, route, navigation}: EventFormProps) {
         if (eventId) {
           closeScreen();
         } else {
-          navigation.replace('Event', {eventId: id});
+          openNewEvent(id);
         }
       },
     });

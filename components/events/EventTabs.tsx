@@ -6,6 +6,7 @@ import type {ReactElement} from 'react';
 import {View} from 'react-native';
 
 import {useLocalization} from '../../state/contexts';
+import {hideConfirmationToast} from '../../state/feedbackStore';
 import {SCREEN_MARGIN} from '../../stylesheets/metrics';
 import {createThemedStyles} from '../../stylesheets/theme';
 import {BagsTab} from '../bags/BagsTab';
@@ -63,6 +64,7 @@ export function EventTabs() {
       backBehavior="none"
       tabBar={renderTabBar}
       screenLayout={renderTab}
+      screenListeners={{tabPress: hideConfirmationToast}}
       screenOptions={{headerShown: false}}>
       <Tabs.Screen name="Sections" component={SectionsTab} />
       <Tabs.Screen name="Bags" component={BagsTab} />

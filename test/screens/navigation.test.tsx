@@ -1,0 +1,86 @@
+import {act, screen} from '@testing-library/react-native';
+
+import {showToast} from '../../state/feedbackStore';
+import {
+  enterText,
+  getControl,
+  getInput,
+  launchAtEvent,
+  openTab,
+  press,
+} from '../support/app';
+import {createActiveCleanup} from '../support/testRepository';
+
+describe('a toast', () => {
+  async function saveSection() {
+    await launchAtEvent((await createActiveCleanup()).services);
+    await press('Add section');
+    await enterText('Name', 'Pier');
+    await press('Save');
+  }
+
+  it('stays on the screen that a save returns to', async () => {
+    await saveSection();
+
+    expect(screen.getByText('Pier saved')).toBeOnTheScreen();
+  });
+
+  it.each([
+    ['screen', () => press('North cove')],
+    ['tab', () => openTab('Bags')],
+  ])('is hidden when another %s opens', async (_name, navigate) => {
+    await saveSection();
+
+    await navigate();
+
+    expect(screen.queryByText('Pier saved')).toBeNull();
+  });
+
+  it('stays on the next screen if it is a warning', async () => {
+    await launchAtEvent((await createActiveCleanup()).services);
+    act(() => showToast({message: 'Photo not saved', tone: 'warning'}));
+
+    await press('North cove');
+
+    expect(screen.getByText('Photo not saved')).toBeOnTheScreen();
+  });
+});
+
+describe('an event repeated from its overview', () => {
+  async function repeatEvent({recipientName = ''} = {}) {
+    const {services, section, addBag} = await createActiveCleanup();
+    await addBag(section);
+    await launchAtEvent(services, 'Handover');
+    await enterText('Recipient', recipientName);
+    await press('More actions');
+    await press('Repeat this cleanup');
+    await enterText('Name', 'Autumn cleanup');
+    await press('Save');
+  }
+
+  it('goes back to the events list', async () => {
+    await repeatEvent();
+    expect(screen.getByText('Autumn cleanup saved')).toBeOnTheScreen();
+
+    await press('Back');
+
+    expect(getControl(/^Spring cleanup/)).toBeOnTheScreen();
+    expect(getControl(/^Autumn cleanup/)).toBeOnTheScreen();
+  });
+
+  it('returns to an unsaved handover that the user keeps', async () => {
+    await repeatEvent({recipientName: 'Dave'});
+
+    await press('Keep editing');
+
+    expect(getInput('Recipient')).toHaveDisplayValue('Dave');
+  });
+
+  it('opens once an unsaved handover is discarded', async () => {
+    await repeatEvent({recipientName: 'Dave'});
+
+    await press('Discard');
+
+    expect(getControl('Start cleaning')).toBeOnTheScreen();
+  });
+});

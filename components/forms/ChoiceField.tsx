@@ -9,12 +9,12 @@ import {useField, type FieldProps} from './useField';
 interface ChoiceFieldProps<Values extends FieldValues, Output, Value>
   extends
     FieldProps<Values, Output, NoInfer<Value> | null>,
-    Pick<ChoiceGroupProps<Value>, 'choices' | 'layout'> {}
+    Pick<ChoiceGroupProps<Value>, 'choices' | 'layout' | 'inset'> {}
 
 export function ChoiceField<Values extends FieldValues, Output, Value>(
   props: ChoiceFieldProps<Values, Output, Value>,
 ) {
-  const {label, choices, layout} = props;
+  const {label, choices, layout, inset} = props;
   const field = useField<Values, Output, Value | null>(props);
   return (
     <View ref={field.containerRef} collapsable={false}>
@@ -23,6 +23,7 @@ export function ChoiceField<Values extends FieldValues, Output, Value>(
         label={label}
         choices={choices}
         layout={layout}
+        inset={inset}
         value={field.value}
         onChange={field.setValue}
       />

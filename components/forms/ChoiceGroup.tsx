@@ -22,14 +22,17 @@ export interface ChoiceGroupProps<Value> {
   choices: Choice<Value>[];
   /** `tile` is a grid of equal tiles; `inline` chips wrap like text. */
   layout?: 'inline' | 'tile';
+  /** The horizontal padding of an enclosing card, which narrows the tiles. */
+  inset?: number;
   value: Value;
   onChange(value: Value): void;
 }
 
 /** Picks the column count at which the longest word of any label fits. */
-function useTileWidth(labels: string[]): `${number}%` {
+function useTileWidth(labels: string[], inset: number): `${number}%` {
   const {width, fontScale} = useWindowDimensions();
-  const rowWidth = Math.min(width, MAX_CONTENT_WIDTH) - 2 * SCREEN_MARGIN + GAP;
+  const rowWidth =
+    Math.min(width, MAX_CONTENT_WIDTH) - 2 * (SCREEN_MARGIN + inset) + GAP;
   const words = labels.flatMap(label => label.split(/\s/));
   const longestWordLength = Math.max(...words.map(word => word.length));
   const tileWidth = Math.max(
@@ -47,10 +50,14 @@ export function ChoiceGroup<Value>({
   label,
   choices,
   layout = 'inline',
+  inset = 0,
   value,
   onChange,
 }: ChoiceGroupProps<Value>) {
-  const tileWidth = useTileWidth(choices.map(choice => choice.label));
+  const tileWidth = useTileWidth(
+    choices.map(choice => choice.label),
+    inset,
+  );
   return (
     <View role="radiogroup" aria-label={label} style={styles.group}>
       {choices.map(choice => (

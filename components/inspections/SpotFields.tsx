@@ -11,6 +11,8 @@ import {SPOT_TYPE_ICONS} from '../generic/recordIcons';
 import {PhotoField} from '../photos/PhotoField';
 import type {InspectionForm} from './useInspectionForm';
 
+const CARD_PADDING = 10;
+
 interface SpotFieldsProps {
   form: InspectionForm;
   index: number;
@@ -28,6 +30,7 @@ export function SpotFields({form, index, onRemove}: SpotFieldsProps) {
         name={`spots.${index}.type`}
         label={t('inspections.spotTitle', {number})}
         layout="tile"
+        inset={CARD_PADDING}
         choices={SPOT_TYPES.map(value => ({
           value,
           label: t(`spotType.${value}`),
@@ -60,7 +63,7 @@ export function SpotFields({form, index, onRemove}: SpotFieldsProps) {
 const useStyles = createThemedStyles(colors => ({
   spot: {
     gap: 10,
-    paddingHorizontal: 10,
+    paddingHorizontal: CARD_PADDING,
     paddingVertical: 4,
     borderRadius: CARD_RADIUS,
     backgroundColor: colors.neutralContainer,

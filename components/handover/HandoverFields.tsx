@@ -10,7 +10,7 @@ import {FieldError} from '../forms/FieldError';
 import {PickerBox} from '../forms/PickerBox';
 import {useField} from '../forms/useField';
 import {AppText} from '../generic/AppText';
-import {Button} from '../generic/Button';
+import {Chip} from '../generic/Chip';
 import {QueuedHandoversNotice} from './QueuedHandoversNotice';
 import {RecentRecipients} from './RecentRecipients';
 import {RecipientFields} from './RecipientFields';
@@ -21,17 +21,11 @@ import type {
   HandoverFormValues,
 } from './useHandoverForm';
 
-const SCROLLER_PROPS = {
-  horizontal: true,
-  showsHorizontalScrollIndicator: false,
-  keyboardShouldPersistTaps: 'handled',
-} as const;
-
 interface HandoverFieldsProps {
   form: HandoverForm;
   recipients: Recipient[];
-  /** The list's jump links, which share a row with Add notes. */
-  links: ReactNode;
+  /** The list's jump links, which share Add notes' row while it has room. */
+  links: ReactNode[];
 }
 
 export function HandoverFields({form, recipients, links}: HandoverFieldsProps) {
@@ -43,6 +37,7 @@ export function HandoverFields({form, recipients, links}: HandoverFieldsProps) {
   const notes = useField<HandoverFormValues, HandoverFormOutput, string | null>(
     {control, name: 'notes'},
   );
+  const hasRecipients = recipients.length > 0;
   const today = getCalendarDate(clock.getTimestamp());
 
   function openSheet() {
@@ -65,14 +60,25 @@ export function HandoverFields({form, recipients, links}: HandoverFieldsProps) {
           {t('handover.recordedFor', {dateTime: format.dateTime(handedAt)})}
         </AppText>
       ) : null}
-      {recipients.length > 0 && (
-        <ScrollView
-          {...SCROLLER_PROPS}
-          style={styles.scroller}
-          contentContainerStyle={styles.chips}>
+      <ScrollView
+        horizontal
+        showsHorizontalScrollIndicator={false}
+        keyboardShouldPersistTaps="handled"
+        style={styles.chipScroller}
+        contentContainerStyle={styles.chips}>
+        {!notes.value && (
+          <Chip
+            icon="note-plus-outline"
+            label={t('handover.addNotes')}
+            onPress={openSheet}
+          />
+        )}
+        {hasRecipients ? (
           <RecentRecipients form={form} recipients={recipients} />
-        </ScrollView>
-      )}
+        ) : (
+          links
+        )}
+      </ScrollView>
       {notes.value ? (
         <View ref={notes.containerRef} collapsable={false}>
           <PickerBox
@@ -85,20 +91,9 @@ export function HandoverFields({form, recipients, links}: HandoverFieldsProps) {
           <FieldError message={notes.error} />
         </View>
       ) : null}
-      <ScrollView
-        {...SCROLLER_PROPS}
-        style={[styles.scroller, styles.linkScroller]}
-        contentContainerStyle={styles.links}>
-        {!notes.value && (
-          <Button
-            variant="text"
-            icon="note-plus-outline"
-            label={t('handover.addNotes')}
-            onPress={openSheet}
-          />
-        )}
-        {links}
-      </ScrollView>
+      {hasRecipients && links.length > 0 && (
+        <View style={styles.links}>{links}</View>
+      )}
       {isSheetOpen && (
         <TimeAndNotesSheet
           form={form}
@@ -111,8 +106,12 @@ export function HandoverFields({form, recipients, links}: HandoverFieldsProps) {
 
 const styles = StyleSheet.create({
   fields: {gap: 10},
-  scroller: {marginHorizontal: -SCREEN_MARGIN},
+  chipScroller: {marginHorizontal: -SCREEN_MARGIN},
   chips: {gap: 8, paddingHorizontal: SCREEN_MARGIN},
-  linkScroller: {marginTop: -10},
-  links: {paddingHorizontal: SCREEN_MARGIN - 12},
+  links: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    marginTop: -10,
+    marginHorizontal: -12,
+  },
 });

@@ -30,7 +30,7 @@ type Entry = ReturnType<typeof createEntries>[number];
 
 interface HandoverListProps {
   /** `links` are the buttons that scroll to the groups below the bags. */
-  renderHeader(links: ReactNode): ReactNode;
+  renderHeader(links: ReactNode[]): ReactNode;
   checklist: HandoverChecklist;
   handovers: HandoverRow[];
   sections: Section[];

@@ -35,7 +35,7 @@ export function createGroupEntries<Group extends string, Row>(
 
 interface GroupedListProps<Entry> extends Pick<
   FlashListProps<Entry>,
-  'data' | 'renderItem' | 'ListHeaderComponent'
+  'data' | 'renderItem' | 'ListHeaderComponent' | 'onEndReached'
 > {
   ref?: Ref<FlashListRef<Entry>>;
 }

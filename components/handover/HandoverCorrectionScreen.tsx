@@ -82,11 +82,11 @@ export function HandoverCorrectionScreen({
   const {t} = useLocalization();
   const query = useRepositoryQuery(
     ['handoverCorrection', handoverId],
-    repository => repository.getHandoverDetail(handoverId),
+    repository => repository.getHandover(handoverId),
   );
   return (
     <QueryScreen title={t('handover.correct')} query={query} hasForm>
-      {({handover}) => <CorrectionForm handover={handover} />}
+      {handover => <CorrectionForm handover={handover} />}
     </QueryScreen>
   );
 }

@@ -4,6 +4,7 @@ import {canHandOver} from '../../models/event';
 import type {HandoverDetail} from '../../models/handover';
 import {useLocalization} from '../../state/contexts';
 import {useRepositoryQuery} from '../../state/queries';
+import {usePagedLimit} from '../../state/usePagedLimit';
 import {SCREEN_MARGIN} from '../../stylesheets/metrics';
 import {BagListRow} from '../bags/BagListRow';
 import {ButtonRow} from '../generic/ButtonRow';
@@ -22,9 +23,10 @@ import {UndoHandoverButton} from './UndoHandoverButton';
 interface HandoverItemsProps {
   detail: HandoverDetail;
   isEditable: boolean;
+  onEndReached(): void;
 }
 
-function HandoverItems({detail, isEditable}: HandoverItemsProps) {
+function HandoverItems({detail, isEditable, onEndReached}: HandoverItemsProps) {
   const {handover, bags, hazards} = detail;
   const {t} = useLocalization();
   // Dangerous items come first, where a long list of bags cannot hide them.
@@ -69,6 +71,7 @@ function HandoverItems({detail, isEditable}: HandoverItemsProps) {
     <GroupedList
       data={entries}
       renderItem={renderEntry}
+      onEndReached={onEndReached}
       ListHeaderComponent={
         <View style={styles.header}>
           {!isEditable && <ClosedEventNotice />}
@@ -93,10 +96,11 @@ export function PastHandoverScreen({
 }: StackProps<'PastHandover'>) {
   const {eventId, handoverId} = route.params;
   const {t} = useLocalization();
+  const {limit, loadNextPage} = usePagedLimit(handoverId);
   const query = useRepositoryQuery(
-    ['pastHandover', handoverId],
+    ['pastHandover', handoverId, limit],
     async repository => ({
-      detail: await repository.getHandoverDetail(handoverId),
+      detail: await repository.getHandoverDetail(handoverId, limit),
       isEditable: canHandOver((await repository.getEvent(eventId)).status),
     }),
   );
@@ -120,7 +124,11 @@ export function PastHandoverScreen({
               <ShareReceiptButton handoverId={handoverId} />
             </ButtonRow>
           }>
-          <HandoverItems detail={detail} isEditable={isEditable} />
+          <HandoverItems
+            detail={detail}
+            isEditable={isEditable}
+            onEndReached={() => loadNextPage(detail.bags.length)}
+          />
         </Screen>
       )}
     </QueryScreen>

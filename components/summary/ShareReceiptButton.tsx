@@ -23,7 +23,7 @@ export function ShareReceiptButton({
   const runExport = useExport();
 
   async function createReceipt() {
-    const {handover} = await repository.getHandoverDetail(handoverId);
+    const handover = await repository.getHandover(handoverId);
     const report = await repository.getEventReport(handover.eventId);
     return exportReceipt(services, localization, report, handover);
   }

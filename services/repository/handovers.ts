@@ -63,7 +63,7 @@ export function listHandovers(database: Queryable, eventId: string) {
   return selectHandoverRows(database, 'eventId', eventId);
 }
 
-async function getHandoverRow(database: Queryable, handoverId: string) {
+export async function getHandover(database: Queryable, handoverId: string) {
   const [handover] = await selectHandoverRows(database, 'id', handoverId);
   return requireRow(handover);
 }
@@ -71,16 +71,17 @@ async function getHandoverRow(database: Queryable, handoverId: string) {
 export async function getHandoverDetail(
   database: Queryable,
   handoverId: string,
+  bagLimit: number,
 ): Promise<HandoverDetail> {
-  const handover = await getHandoverRow(database, handoverId);
+  const handover = await getHandover(database, handoverId);
   const clauses = `WHERE ${IN_HANDOVER} ORDER BY rowid`;
   const parameters = [handover.eventId, handoverId];
   return {
     handover,
     bags: await selectRows<BagRow>(
       database,
-      `${SELECT_BAG_ROWS} ${clauses}`,
-      parameters,
+      `${SELECT_BAG_ROWS} ${clauses} LIMIT CAST(? AS INTEGER)`,
+      [...parameters, bagLimit],
     ),
     hazards: await selectHazardRows(database, clauses, parameters),
   };
@@ -164,7 +165,7 @@ export async function confirmHandover(
 }
 
 async function getEditableHandover(database: Queryable, handoverId: string) {
-  const handover = await getHandoverRow(database, handoverId);
+  const handover = await getHandover(database, handoverId);
   assertCanHandOver(await getEventStatus(database, handover.eventId));
   return handover;
 }

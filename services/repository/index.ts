@@ -99,6 +99,7 @@ export async function openRepository(
 
     getHandoverChecklist: bindRead(handovers.getHandoverChecklist),
     listHandovers: bindRead(handovers.listHandovers),
+    getHandover: bindRead(handovers.getHandover),
     getHandoverDetail: bindRead(handovers.getHandoverDetail),
     listRecentRecipients: bindRead(handovers.listRecentRecipients),
     confirmHandover: bindWrite(handovers.confirmHandover),

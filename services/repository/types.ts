@@ -105,8 +105,12 @@ interface HandoverMethods {
   getHandoverChecklist(eventId: string): Promise<HandoverChecklist>;
   /** Most recent first. */
   listHandovers(eventId: string): Promise<HandoverRow[]>;
+  getHandover(handoverId: string): Promise<HandoverRow>;
   /** Items are oldest first. */
-  getHandoverDetail(handoverId: string): Promise<HandoverDetail>;
+  getHandoverDetail(
+    handoverId: string,
+    bagLimit: number,
+  ): Promise<HandoverDetail>;
   /** Distinct recipients across all events, most recent first. */
   listRecentRecipients(limit: number): Promise<Recipient[]>;
   confirmHandover(input: HandoverInput): Promise<void>;

@@ -29,7 +29,7 @@ describe('confirmHandover', () => {
       handedAt: SYDNEY_TIME,
     });
     const handedOver = {status: 'handed_over', recipientName: 'Municipal crew'};
-    expect(await repository.getHandoverDetail(id)).toMatchObject({
+    expect(await repository.getHandoverDetail(id, 40)).toMatchObject({
       handover: {
         handedAt: SYDNEY_TIME,
         bagCount: 1,
@@ -155,7 +155,7 @@ test('correctHandover changes the details and keeps the items', async () => {
     notes: 'Corrected',
   };
   await repository.correctHandover({...correction, bagIds: []});
-  const {handover} = await repository.getHandoverDetail(correction.id);
+  const handover = await repository.getHandover(correction.id);
   expect(handover).toMatchObject({...correction, bagCount: 1});
 });
 

@@ -1,7 +1,8 @@
-import {screen} from '@testing-library/react-native';
+import {act, screen} from '@testing-library/react-native';
 
+import {GroupedList} from '../../components/generic/GroupedList';
 import {createSeedRecords} from '../../dev/benchmark/seedRecords';
-import {launchApp, openTab, press} from '../support/app';
+import {flushUpdates, launchApp, openTab, press} from '../support/app';
 import {createTestRepository} from '../support/testRepository';
 
 // Without a layout, every row measures 0 px and FlashList mounts all of them.
@@ -73,6 +74,24 @@ test('does not refetch hidden tabs after a write', async () => {
   expect(await countWriteStatements(OTHER_TABS)).toBe(
     await countWriteStatements([]),
   );
+});
+
+test('loads the bags of a past handover one page at a time', async () => {
+  await launchWithSeedData(1);
+  await openEvent();
+  await openTab('Handover');
+  await press('Select all ready');
+  await press('Municipal crew');
+  await press('Confirm handover');
+  await press('View');
+  const getList = () => screen.UNSAFE_getAllByType(GroupedList).at(-1);
+  const countLoadedBags = () =>
+    getList().props.data.filter(entry => entry.type === 'bags').length;
+
+  expect(countLoadedBags()).toBe(40);
+  await act(async () => getList().props.onEndReached());
+  await flushUpdates();
+  expect(countLoadedBags()).toBe(80);
 });
 
 describe('mounts at most 40 rows', () => {

@@ -80,7 +80,7 @@ h2 + div .section-start { padding-top: 0; }
 .caption { padding-top: 3px; font-size: 10px; }
 
 table { width: 100%; margin-bottom: 8px; border-collapse: collapse; table-layout: fixed; font-size: 11px; line-height: 14px; }
-th, td { padding: 3px 6px; text-align: left; vertical-align: top; }
+th, td { padding: 2px 6px; text-align: left; vertical-align: top; }
 th { background: ${colors.primaryContainer}; color: ${colors.primary}; }
 td { border-bottom: 1px solid ${colors.divider}; }
 .number { text-align: right; }

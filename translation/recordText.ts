@@ -10,6 +10,16 @@ export function joinDetails(
   return parts.filter(Boolean).join(' · ');
 }
 
+/** The name that follows a count: `1 Battery`, `3 Batteries`. */
+export function getCountedCategoryName(
+  t: TFunction,
+  {category, count}: Pick<HazardItem, 'category' | 'count'>,
+): string {
+  return t(
+    count === 1 ? `singleHazard.${category}` : `hazardCategory.${category}`,
+  );
+}
+
 /** `Sharps × 2` */
 export function getHazardTitle(
   t: TFunction,

@@ -1,3 +1,5 @@
+import {useFormState} from 'react-hook-form';
+
 import {BAG_CONDITIONS, WASTE_TYPES} from '../../models/bag';
 import type {Section} from '../../models/section';
 import {useLocalization} from '../../state/contexts';
@@ -16,8 +18,9 @@ interface MeasurementFieldsProps {
 
 export function MeasurementFields({form, autoFocus}: MeasurementFieldsProps) {
   const {t} = useLocalization();
+  const {errors} = useFormState({control: form.control});
   return (
-    <FieldRow>
+    <FieldRow hasError={'weightTenths' in errors}>
       <TextField
         control={form.control}
         name="weightTenths"
@@ -44,9 +47,10 @@ interface BagFieldsProps extends MeasurementFieldsProps {
 export function BagFields({form, sections, autoFocus}: BagFieldsProps) {
   const {t} = useLocalization();
   const {control} = form;
+  const {errors} = useFormState({control});
   return (
     <>
-      <FieldRow weights={[5, 7]}>
+      <FieldRow weights={[5, 7]} hasError={'label' in errors}>
         <TextField
           control={control}
           name="label"

@@ -84,7 +84,6 @@ export function BagFilterBar({filter, sections, onChange}: BagFilterBarProps) {
           icon="magnify"
           isSelected={isSearchVisible}
           onPress={toggleSearch}
-          style={styles.searchChip}
         />
         <FilterChip
           label={t('common.section')}
@@ -135,6 +134,5 @@ export function BagFilterBar({filter, sections, onChange}: BagFilterBarProps) {
 const styles = StyleSheet.create({
   chips: {flexDirection: 'row', flexWrap: 'wrap', gap: 8},
   hidden: {display: 'none'},
-  searchChip: {gap: 0},
   filterChip: {gap: 2, maxWidth: '80%', paddingHorizontal: 8},
 });

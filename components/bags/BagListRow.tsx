@@ -4,6 +4,7 @@ import type {BagRow} from '../../models/bag';
 import {useLocalization} from '../../state/contexts';
 import {joinDetails} from '../../translation/recordText';
 import {AppText} from '../generic/AppText';
+import {Icon} from '../generic/Icon';
 import {IconTile} from '../generic/IconTile';
 import {ListRow, type RowPosition} from '../generic/ListRow';
 import {WASTE_TYPE_ICONS} from '../generic/recordIcons';
@@ -25,12 +26,19 @@ interface BagListRowProps {
   position?: RowPosition;
   /** Makes the row a checkbox. */
   isChecked?: boolean;
+  /** Shows a lock where the other rows of a selection have their checkbox. */
+  isLocked?: boolean;
   /** Opens the bag by default. */
   onPress?(): void;
   onLongPress?(): void;
 }
 
-export function BagListRow({bag, onPress, ...rowProps}: BagListRowProps) {
+export function BagListRow({
+  bag,
+  isLocked,
+  onPress,
+  ...rowProps
+}: BagListRowProps) {
   const {t, format} = useLocalization();
   const navigation = useNavigation();
   const {weightTenths, pieceCount} = bag;
@@ -44,7 +52,13 @@ export function BagListRow({bag, onPress, ...rowProps}: BagListRowProps) {
       {...rowProps}
       title={bag.label}
       badge={<ItemStatusPill status={bag.status} />}
-      leading={<IconTile icon={WASTE_TYPE_ICONS[bag.wasteType]} />}
+      leading={
+        isLocked ? (
+          <Icon name="lock-outline" size={28} color="secondaryText" />
+        ) : (
+          <IconTile icon={WASTE_TYPE_ICONS[bag.wasteType]} />
+        )
+      }
       subtitle={
         <ItemRowDetails
           details={joinDetails(

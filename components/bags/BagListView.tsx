@@ -13,6 +13,7 @@ import {
   FLOATING_BUTTON_CLEARANCE,
   SCREEN_MARGIN,
 } from '../../stylesheets/metrics';
+import {joinDetails} from '../../translation/recordText';
 import {formatBagTotals} from '../../translation/totalsText';
 import {Button} from '../generic/Button';
 import {EmptyState} from '../generic/EmptyState';
@@ -102,6 +103,7 @@ export function BagListView({
           isChecked={
             isSelecting && isEditable ? selectedIds.has(bag.id) : undefined
           }
+          isLocked={isSelecting && !isEditable}
           onPress={isSelecting ? handleToggle : undefined}
           onLongPress={canMoveBags ? handleToggle : undefined}
         />
@@ -141,7 +143,11 @@ export function BagListView({
           </View>
           {matchCount > 0 && (
             <GroupHeading
-              title={t('count.bags', {count: matchCount})}
+              title={joinDetails(
+                t('count.bags', {count: matchCount}),
+                leftCount > 0 &&
+                  t('bags.list.includesLeft', {count: leftCount}),
+              )}
               trailing={
                 canMoveBags && (
                   <SelectionButton

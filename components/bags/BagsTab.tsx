@@ -53,7 +53,9 @@ export function BagsTab(props: TabProps<'Bags'>) {
   );
   const hasBags = totals.collected.bagCount + totals.left.bagCount > 0;
   const isKeyboardVisible = useIsKeyboardVisible();
-  const hasFloatingButton = hasBags && !isSelecting && !isKeyboardVisible;
+  const isSearching = isKeyboardVisible || filter.search !== '';
+  const hasFloatingButton =
+    hasBags && !query.isError && !isSelecting && !isSearching;
 
   return (
     <ScreenBody

@@ -29,6 +29,7 @@ export function EventsScreen({navigation}: StackProps<'Events'>) {
   );
   const hasNoEvents = query.data?.hasNoEvents;
   const isSearchable = hasNoEvents === false || search !== '';
+  const hasCreateButton = hasNoEvents || Boolean(query.data?.list.eventCount);
 
   function createEvent() {
     // The new event must be listed on return, whatever its name.
@@ -92,7 +93,9 @@ export function EventsScreen({navigation}: StackProps<'Events'>) {
           },
         ]}
       />
-      <ScreenBody hasBottomInset floatingButton={query.data && createButton}>
+      <ScreenBody
+        hasBottomInset
+        floatingButton={hasCreateButton && createButton}>
         {isSearchable && (
           <View style={styles.search}>
             <SearchField

@@ -1,5 +1,5 @@
 import type {FieldValues} from 'react-hook-form';
-import {View} from 'react-native';
+import {StyleSheet, View} from 'react-native';
 
 import {GroupHeading} from '../generic/GroupHeading';
 import {ChoiceGroup, type ChoiceGroupProps} from './ChoiceGroup';
@@ -19,6 +19,10 @@ export function ChoiceField<Values extends FieldValues, Output, Value>(
   return (
     <View ref={field.containerRef} collapsable={false}>
       <GroupHeading title={label} />
+      {/* Above the choices, which can be taller than the screen. */}
+      <View style={field.error !== null && styles.error}>
+        <FieldError message={field.error} />
+      </View>
       <ChoiceGroup<Value | null>
         label={label}
         choices={choices}
@@ -27,7 +31,8 @@ export function ChoiceField<Values extends FieldValues, Output, Value>(
         value={field.value}
         onChange={field.setValue}
       />
-      <FieldError message={field.error} />
     </View>
   );
 }
+
+const styles = StyleSheet.create({error: {marginTop: -8, marginBottom: 8}});

@@ -7,6 +7,7 @@ import {Icon, type IconName} from './Icon';
 import {Touchable} from './Touchable';
 
 interface ChipProps {
+  /** Empty for a chip that shows only its icon. */
   label: string;
   /** Must start with `label`. */
   accessibilityLabel?: string;
@@ -51,13 +52,15 @@ export function Chip({
         style,
       ]}>
       {icon && <Icon name={icon} size={isTile ? 26 : 18} color={color} />}
-      <AppText
-        variant={isTile ? 'captionStrong' : 'bodyMedium'}
-        color={color}
-        align="center"
-        style={styles.label}>
-        {label}
-      </AppText>
+      {label !== '' && (
+        <AppText
+          variant={isTile ? 'captionStrong' : 'bodyMedium'}
+          color={color}
+          align="center"
+          style={styles.label}>
+          {label}
+        </AppText>
+      )}
       {trailingIcon && <Icon name={trailingIcon} size={18} color={color} />}
     </Touchable>
   );

@@ -34,6 +34,7 @@ export function EmptyState({
       <AppText
         role="heading"
         variant="title"
+        maxFontSizeMultiplier={1.5}
         align="center"
         style={styles.title}>
         {title}
@@ -55,7 +56,7 @@ const styles = StyleSheet.create({
     justifyContent: 'center',
     gap: 12,
     padding: 24,
-    paddingBottom: 80,
+    paddingBottom: 72,
   },
   title: {maxWidth: '100%', marginTop: 8},
   message: {width: '100%', maxWidth: 380, marginBottom: 4},

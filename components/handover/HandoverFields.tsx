@@ -69,7 +69,9 @@ export function HandoverFields({form, recipients, links}: HandoverFieldsProps) {
         {!notes.value && (
           <Chip
             icon="note-plus-outline"
-            label={t('handover.addNotes')}
+            // The recipients are tapped more often and need the width.
+            label={hasRecipients ? '' : t('handover.addNotes')}
+            accessibilityLabel={t('handover.addNotes')}
             onPress={openSheet}
           />
         )}

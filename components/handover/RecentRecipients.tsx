@@ -1,9 +1,13 @@
 import {useWatch} from 'react-hook-form';
+import {useWindowDimensions} from 'react-native';
 
 import type {Recipient} from '../../models/handover';
 import {joinDetails} from '../../translation/recordText';
 import {Chip} from '../generic/Chip';
 import type {HandoverForm} from './useHandoverForm';
+
+/** A long name wraps, so that the next chip stays in view. */
+const MAX_CHIP_WIDTH_FRACTION = 0.7;
 
 interface RecentRecipientsProps {
   form: HandoverForm;
@@ -12,6 +16,7 @@ interface RecentRecipientsProps {
 
 /** One chip per recipient, which fills in the name and the role. */
 export function RecentRecipients({form, recipients}: RecentRecipientsProps) {
+  const {width} = useWindowDimensions();
   const {control, setValue, clearErrors} = form.methods;
   const [name, role] = useWatch({
     control,
@@ -39,6 +44,7 @@ export function RecentRecipients({form, recipients}: RecentRecipientsProps) {
         accessibilityLabel={description}
         isSelected={name === recipientName && role === (recipientRole ?? '')}
         onPress={() => selectRecipient(recipient)}
+        style={{maxWidth: width * MAX_CHIP_WIDTH_FRACTION}}
       />
     );
   });

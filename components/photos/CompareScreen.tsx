@@ -7,6 +7,7 @@ import {useRepositoryQuery} from '../../state/queries';
 import {formatBagTotals} from '../../translation/totalsText';
 import {SectionPicker} from '../forms/SectionPicker';
 import {AppText} from '../generic/AppText';
+import {Button} from '../generic/Button';
 import {Card} from '../generic/Card';
 import {EmptyState} from '../generic/EmptyState';
 import {LabeledValue} from '../generic/LabeledValue';
@@ -26,19 +27,16 @@ interface Comparison {
   isEditable: boolean;
 }
 
-/** Returns null for an event without sections. */
+/** `section` is undefined for an event without sections. */
 async function readComparison(
   repository: Repository,
   eventId: string,
   sectionId: string | undefined,
-): Promise<Comparison | null> {
+) {
   const event = await repository.getEvent(eventId);
   const sections = await repository.listSectionRows(eventId);
   const section = sections.find(({id}) => id === sectionId) ?? sections[0];
-  if (!section) {
-    return null;
-  }
-  const photos = await repository.listSectionPhotos(section.id);
+  const photos = section ? await repository.listSectionPhotos(section.id) : [];
   return {sections, section, photos, isEditable: isEventEditable(event.status)};
 }
 
@@ -114,10 +112,11 @@ export function CompareScreen({route, navigation}: StackProps<'Compare'>) {
   );
   return (
     <QueryScreen title={title} query={query}>
-      {comparison =>
-        comparison ? (
+      {({section, ...comparison}) =>
+        section ? (
           <SectionComparison
             {...comparison}
+            section={section}
             onChangeSection={id => navigation.setParams({sectionId: id})}
           />
         ) : (
@@ -125,8 +124,15 @@ export function CompareScreen({route, navigation}: StackProps<'Compare'>) {
             <EmptyState
               icon="compare"
               title={t('photos.noSectionsTitle')}
-              message={t('photos.noSectionsMessage')}
-            />
+              message={t('photos.noSectionsMessage')}>
+              {comparison.isEditable && (
+                <Button
+                  icon="plus"
+                  label={t('sections.add')}
+                  onPress={() => navigation.navigate('SectionForm', {eventId})}
+                />
+              )}
+            </EmptyState>
           </Screen>
         )
       }

@@ -44,6 +44,6 @@ export function PollutionField<Values extends FieldValues, Output>(
 }
 
 const styles = StyleSheet.create({
-  scale: {flexDirection: 'row', flexWrap: 'wrap', gap: 6},
-  chip: {flexGrow: 1, minWidth: 56, paddingHorizontal: 4},
+  scale: {flexDirection: 'row', flexWrap: 'wrap', gap: 4},
+  chip: {flexGrow: 1, minWidth: 52, paddingHorizontal: 2},
 });

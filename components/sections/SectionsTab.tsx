@@ -88,8 +88,9 @@ export function SectionsTab({navigation}: TabProps<'Sections'>) {
           title={t('sections.emptyTitle')}
           message={t(
             isEditable ? 'sections.emptyMessage' : 'error.eventClosed',
-          )}
-        />
+          )}>
+          {isEditable && <Button {...addAction} />}
+        </EmptyState>
       );
     }
     return (
@@ -125,7 +126,7 @@ export function SectionsTab({navigation}: TabProps<'Sections'>) {
       hasBottomInset={false}
       floatingButton={
         isEditable &&
-        query.data && (
+        sectionCount > 0 && (
           <Button
             variant="floating"
             {...(isReordering ? doneAction : addAction)}

@@ -4,6 +4,7 @@ import type {EventSummary} from '../../models/summary';
 import {useLocalization} from '../../state/contexts';
 import {createThemedStyles} from '../../stylesheets/theme';
 import {textStyles} from '../../stylesheets/typography';
+import {getCountedCategoryName} from '../../translation/recordText';
 import {AppText} from '../generic/AppText';
 import {Card} from '../generic/Card';
 import {Icon} from '../generic/Icon';
@@ -47,7 +48,7 @@ export function HazardsCard({
                 variant="detail"
                 color={color}
                 style={styles.categoryName}>
-                {t(`hazardCategory.${category}`)}
+                {getCountedCategoryName(t, {category, count})}
               </AppText>
             </AppText>
           ))}

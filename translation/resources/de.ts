@@ -133,6 +133,13 @@ export const de: typeof en = {
     chemical_container: 'Chemie-Behälter',
     other: 'Sonstiges',
   },
+  singleHazard: {
+    glass: 'Glas',
+    sharps: 'Spitzes',
+    battery: 'Batterie',
+    chemical_container: 'Chemie-Behälter',
+    other: 'Sonstiges',
+  },
   inspectionResult: {
     clean: 'Sauber',
     needs_recleaning: 'Erneut reinigen',
@@ -446,6 +453,8 @@ export const de: typeof en = {
       noMatchTitle: 'Kein passender Sack',
       noMatchMessage: 'Prüfe die Kennung oder lockere die Filter.',
       clearFilters: 'Alle Säcke zeigen',
+      includesLeft_one: '{{count, number}} zurückgelassen',
+      includesLeft_other: '{{count, number}} zurückgelassen',
       excludesLeft_one: 'Ohne {{count, number}} zurückgelassenen Sack',
       excludesLeft_other: 'Ohne {{count, number}} zurückgelassene Säcke',
       uncounted_one: '{{count, number}} Sack ohne Stückzahl',

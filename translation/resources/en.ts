@@ -132,6 +132,13 @@ export const en = {
     chemical_container: 'Chemical containers',
     other: 'Other',
   },
+  singleHazard: {
+    glass: 'Glass',
+    sharps: 'Sharp item',
+    battery: 'Battery',
+    chemical_container: 'Chemical container',
+    other: 'Other',
+  },
   inspectionResult: {
     clean: 'Clean',
     needs_recleaning: 'Needs recleaning',
@@ -436,6 +443,8 @@ export const en = {
       noMatchTitle: 'No bags match',
       noMatchMessage: 'Check the label, or widen the filters.',
       clearFilters: 'Show all bags',
+      includesLeft_one: '{{count, number}} left uncollected',
+      includesLeft_other: '{{count, number}} left uncollected',
       excludesLeft_one: 'Not counting {{count, number}} bag left uncollected',
       excludesLeft_other:
         'Not counting {{count, number}} bags left uncollected',

@@ -133,6 +133,13 @@ export const es: typeof en = {
     chemical_container: 'Envases químicos',
     other: 'Otros',
   },
+  singleHazard: {
+    glass: 'Vidrio',
+    sharps: 'Punzante',
+    battery: 'Pila o batería',
+    chemical_container: 'Envase químico',
+    other: 'Otro',
+  },
   inspectionResult: {
     clean: 'Limpio',
     needs_recleaning: 'Hay que repasar',
@@ -440,6 +447,8 @@ export const es: typeof en = {
       noMatchTitle: 'Ninguna bolsa coincide',
       noMatchMessage: 'Revisa la etiqueta o amplía los filtros.',
       clearFilters: 'Ver todas las bolsas',
+      includesLeft_one: '{{count, number}} sin recoger',
+      includesLeft_other: '{{count, number}} sin recoger',
       excludesLeft_one: 'No incluye {{count, number}} bolsa sin recoger',
       excludesLeft_other: 'No incluye {{count, number}} bolsas sin recoger',
       uncounted_one: '{{count, number}} bolsa sin número de piezas',

@@ -133,6 +133,13 @@ export const fr: typeof en = {
     chemical_container: 'Bidons chimiques',
     other: 'Autre',
   },
+  singleHazard: {
+    glass: 'Verre',
+    sharps: 'Piquant, coupant',
+    battery: 'Pile, batterie',
+    chemical_container: 'Bidon chimique',
+    other: 'Autre',
+  },
   inspectionResult: {
     clean: 'Propre',
     needs_recleaning: 'À renettoyer',
@@ -447,6 +454,8 @@ export const fr: typeof en = {
       noMatchTitle: 'Aucun sac trouvé',
       noMatchMessage: 'Vérifiez l’étiquette ou élargissez les filtres.',
       clearFilters: 'Voir tous les sacs',
+      includesLeft_one: '{{count, number}} laissé',
+      includesLeft_other: '{{count, number}} laissés',
       excludesLeft_one: 'Hors {{count, number}} sac laissé sur place',
       excludesLeft_other: 'Hors {{count, number}} sacs laissés sur place',
       uncounted_one: '{{count, number}} sac sans nombre de pièces',

@@ -133,6 +133,13 @@ export const it: typeof en = {
     chemical_container: 'Contenitori chimici',
     other: 'Altro',
   },
+  singleHazard: {
+    glass: 'Vetro',
+    sharps: 'Ago o lama',
+    battery: 'Batteria',
+    chemical_container: 'Contenitore chimico',
+    other: 'Altro',
+  },
   inspectionResult: {
     clean: 'Pulito',
     needs_recleaning: 'Da ripulire',
@@ -441,6 +448,8 @@ export const it: typeof en = {
       noMatchTitle: 'Nessun sacco trovato',
       noMatchMessage: 'Controlla l’etichetta o allarga i filtri.',
       clearFilters: 'Mostra tutti i sacchi',
+      includesLeft_one: '{{count, number}} lasciato',
+      includesLeft_other: '{{count, number}} lasciati',
       excludesLeft_one:
         'Senza contare {{count, number}} sacco lasciato sul posto',
       excludesLeft_other:

@@ -133,6 +133,13 @@ export const nl: typeof en = {
     chemical_container: 'Chemische verpakking',
     other: 'Overig',
   },
+  singleHazard: {
+    glass: 'Glas',
+    sharps: 'Scherp afval',
+    battery: 'Batterij',
+    chemical_container: 'Chemische verpakking',
+    other: 'Overig',
+  },
   inspectionResult: {
     clean: 'Schoon',
     needs_recleaning: 'Moet opnieuw',
@@ -447,6 +454,8 @@ export const nl: typeof en = {
       noMatchTitle: 'Geen zakken gevonden',
       noMatchMessage: 'Controleer het label of verruim de filters.',
       clearFilters: 'Toon alle zakken',
+      includesLeft_one: '{{count, number}} achtergelaten',
+      includesLeft_other: '{{count, number}} achtergelaten',
       excludesLeft_one: 'Zonder {{count, number}} achtergelaten zak',
       excludesLeft_other: 'Zonder {{count, number}} achtergelaten zakken',
       uncounted_one: '{{count, number}} zak zonder aantal stuks',

@@ -22,7 +22,7 @@ export const fr: typeof en = {
     name: 'Nom',
     date: 'Date',
     time: 'Heure',
-    now: 'Maintenant',
+    now: 'Actuelle',
     today: 'Aujourd’hui',
     description: 'Description',
     notes: 'Notes',

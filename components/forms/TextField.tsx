@@ -18,11 +18,13 @@ import {useField, type FieldProps} from './useField';
 const LABEL_TOP = 8;
 const LABEL_HEIGHT = textStyles.caption.lineHeight ?? 0;
 
+// No `selectTextOnFocus`: Android applies it at the next layout, which can come
+// after the first digit, so that the second digit replaces the first.
 const INPUT_PROPS = {
   line: {enterKeyHint: 'done'},
   multiline: {multiline: true, textAlignVertical: 'top'},
-  decimal: {inputMode: 'decimal', selectTextOnFocus: true},
-  integer: {inputMode: 'numeric', selectTextOnFocus: true},
+  decimal: {inputMode: 'decimal'},
+  integer: {inputMode: 'numeric'},
 } satisfies Record<string, TextInputProps>;
 
 interface TextFieldProps<Values extends FieldValues, Output>
@@ -89,7 +91,7 @@ export function TextField<Values extends FieldValues, Output>(
           style={[
             styles.input,
             styles[kind],
-            !field.value && styles.empty,
+            Boolean(props.placeholder) && !field.value && styles.empty,
             {paddingTop: LABEL_TOP + LABEL_HEIGHT * fontScale + 2},
           ]}
         />

@@ -15,7 +15,7 @@ import {FieldError} from './FieldError';
 import {useFieldStyles} from './fieldStyles';
 import {useField, type FieldProps} from './useField';
 
-const LABEL_TOP = 8;
+const LABEL_TOP = 9;
 const LABEL_HEIGHT = textStyles.caption.lineHeight ?? 0;
 
 // No `selectTextOnFocus`: Android applies it at the next layout, which can come
@@ -92,7 +92,7 @@ export function TextField<Values extends FieldValues, Output>(
             styles.input,
             styles[kind],
             Boolean(props.placeholder) && !field.value && styles.empty,
-            {paddingTop: LABEL_TOP + LABEL_HEIGHT * fontScale + 2},
+            {paddingTop: LABEL_TOP + LABEL_HEIGHT * fontScale + 1},
           ]}
         />
         <View aria-hidden style={styles.label}>

@@ -5,6 +5,7 @@ import {useRepositoryQuery} from '../../state/queries';
 import {FormScreen} from '../forms/FormScreen';
 import {Button} from '../generic/Button';
 import {ButtonRow} from '../generic/ButtonRow';
+import {DoubleTapGuard} from '../generic/DoubleTapGuard';
 import {Notice} from '../generic/Notice';
 import {QueryScreen} from '../generic/QueryView';
 import {SectionRequiredScreen} from '../items/SectionRequiredScreen';
@@ -46,17 +47,20 @@ function NewBagForm({sections, defaults, route, navigation}: NewBagFormProps) {
       ]}
       saveError={form.saveError}
       buttons={
-        <ButtonRow>
-          <Button
-            variant="secondary"
-            label={t('common.save')}
-            onPress={() => saveBag('close')}
-          />
-          <Button
-            label={t('bags.saveAndNew')}
-            onPress={() => saveBag('continue')}
-          />
-        </ButtonRow>
+        // A second tap must not save the queued bag that follows.
+        <DoubleTapGuard contentKey={queuedBag?.id}>
+          <ButtonRow>
+            <Button
+              variant="secondary"
+              label={t('common.save')}
+              onPress={() => saveBag('close')}
+            />
+            <Button
+              label={t('bags.saveAndNew')}
+              onPress={() => saveBag('continue')}
+            />
+          </ButtonRow>
+        </DoubleTapGuard>
       }>
       {queuedBag && (
         <Notice

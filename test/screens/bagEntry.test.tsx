@@ -1,9 +1,10 @@
-import {screen} from '@testing-library/react-native';
+import {fireEvent, screen} from '@testing-library/react-native';
 import {Keyboard, TextInput} from 'react-native';
 
 import {
   advanceTime,
   enterText,
+  flushUpdates,
   getControl,
   getInput,
   killApp,
@@ -156,6 +157,19 @@ describe('Undo', () => {
       expect(getInput('Label')).toHaveDisplayValue('B-002');
       expect(getInput('Weight')).toHaveDisplayValue('7');
       expect(screen.queryByText('Discard the bag below')).toBeNull();
+    },
+  );
+
+  it.each(['Save', 'Save and new'])(
+    'does not save the started bag on a double tap of %s',
+    async buttonLabel => {
+      const context = await undoWithNextBagStarted();
+
+      await press(buttonLabel);
+      fireEvent.press(getControl(buttonLabel));
+      await flushUpdates();
+
+      expect(await listStoredBags(context)).toMatchObject([{label: 'B-001'}]);
     },
   );
 

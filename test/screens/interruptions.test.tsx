@@ -31,6 +31,7 @@ async function createCleanup() {
 
 /** `steps` opens the form from `tab`; `text` goes into the input `label`. */
 const FORMS = [
+  {form: 'new event', steps: ['Back', 'Create'], label: 'Name'},
   {form: 'event', steps: ['More actions', 'Edit'], label: 'Name'},
   {form: 'new section', steps: ['Add section'], label: 'Name'},
   {form: 'section', steps: ['North cove', 'Edit'], label: 'Name'},
@@ -115,8 +116,9 @@ describe.each(FORMS)('$form form', formCase => {
     return context;
   }
 
-  async function countStoredValues({repository, event}) {
-    const records = await repository.getEventRecords(event.id);
+  async function countStoredValues({repository}) {
+    const eventIds = await repository.listEventIds();
+    const records = await Promise.all(eventIds.map(repository.getEventRecords));
     return JSON.stringify(records).split(storedValue).length - 1;
   }
 

@@ -9,7 +9,7 @@ import {
   timestampSchema,
 } from './fields';
 
-export const EVENT_STATUSES = [
+const EVENT_STATUSES = [
   'planned',
   'active',
   'collection_done',
@@ -53,7 +53,7 @@ export const eventSchema = eventInputSchema.extend({
   updatedAt: timestampSchema,
 });
 
-/** The specification's Event; `Event` is a global type. */
+/** Not named `Event`, which is a global type. */
 export type CleanupEvent = z.output<typeof eventSchema>;
 
 export interface EventRow extends CleanupEvent {

@@ -21,7 +21,7 @@ export const HAZARD_CATEGORIES = [
 ] as const;
 export type HazardCategory = (typeof HAZARD_CATEGORIES)[number];
 
-export const HAZARD_STATUSES = [
+const HAZARD_STATUSES = [
   'recorded',
   'handed_over',
   'left_uncollected',

@@ -5,7 +5,7 @@ import type {Inspection} from './inspection';
 import {newPhotoSchema} from './photo';
 import type {Timestamp} from './time';
 
-export const SECTION_STATUSES = [
+const SECTION_STATUSES = [
   'not_started',
   'cleaning',
   'cleaned',

@@ -37,7 +37,7 @@ export function parseCsv(csv: string) {
 }
 
 /** Each function exports `report` and returns the contents of the document. */
-export function createExporters(
+function createExporters(
   services: FakeServices,
   report: EventReport,
   languageTag?: string,

@@ -1,7 +1,7 @@
 /** A number selects the Nth operation from now, starting at 1. */
-export type FaultSelector = number | RegExp;
+type FaultSelector = number | RegExp;
 
-export interface FaultOptions {
+interface FaultOptions {
   error?: Error;
   /** Keeps failing until the faults are cleared. The default is to fail once. */
   isPersistent?: boolean;

@@ -5,7 +5,7 @@ import {
   getControl,
   launchAtEvent,
   openTab,
-  press,
+  pressControl,
 } from '../support/app';
 import {createActiveCleanup} from '../support/testRepository';
 
@@ -15,13 +15,13 @@ test('check 7: one bag is handed over and a left bag becomes an open issue', asy
   await addBag(section, {label: 'B-002'});
   await launchAtEvent(services, 'Handover');
 
-  await press('B-001');
+  await pressControl('B-001');
   await enterText('Recipient', 'Municipal crew');
-  await press('Confirm handover');
-  await press('B-002');
-  await press('Mark as left uncollected');
+  await pressControl('Confirm handover');
+  await pressControl('B-002');
+  await pressControl('Mark as left uncollected');
   await enterText('Reason', 'Too heavy to carry');
-  await press('Mark as left uncollected');
+  await pressControl('Mark as left uncollected');
 
   await openTab('Bags');
   expect(getControl('B-001')).toHaveTextContent(/Handed over.*Municipal crew/);
@@ -37,9 +37,9 @@ test('check 8: a bag without a weight cannot be handed over', async () => {
   await addBag(section, {label: 'B-001', weightTenths: null});
   await launchAtEvent(services, 'Handover');
 
-  await press('B-001');
+  await pressControl('B-001');
   await enterText('Recipient', 'Municipal crew');
-  await press('Confirm handover');
+  await pressControl('Confirm handover');
 
   expect(screen.getByText('Weight and piece count required')).toBeOnTheScreen();
   expect(await repository.listHandovers(event.id)).toEqual([]);

@@ -5,7 +5,7 @@ import {
   getControl,
   launchAtEvent,
   openTab,
-  press,
+  pressControl,
 } from '../support/app';
 import {createActiveCleanup} from '../support/testRepository';
 
@@ -13,14 +13,14 @@ test('check 9: a remaining spot lists the section as not fully cleaned', async (
   const {services, repository, section} = await createActiveCleanup();
   await repository.markSectionCleaned(section.id);
   await launchAtEvent(services);
-  await press('North cove');
+  await pressControl('North cove');
 
-  await press('Start follow-up inspection');
-  await press('Add spot');
-  await press('Scattered small litter');
+  await pressControl('Start follow-up inspection');
+  await pressControl('Add spot');
+  await pressControl('Scattered small litter');
   await enterText('Description', 'Foam beads along the tide line');
-  await press('Save');
-  await press('Back');
+  await pressControl('Save');
+  await pressControl('Back');
 
   expect(getControl('North cove')).toHaveTextContent(/Needs recleaning/);
   await openTab('Issues');
@@ -33,13 +33,13 @@ test('check 10: Compare shows both photos, and reports a deleted one as missing'
   await addPhoto(section.id, {kind: 'before'});
   await addPhoto(section.id, {kind: 'after'});
   await launchAtEvent(services);
-  await press('North cove');
+  await pressControl('North cove');
 
-  await press('Compare');
+  await pressControl('Compare');
   expect(getControl(/^Before · /)).toBeOnTheScreen();
-  await press(/^After · /);
-  await press('Delete photo');
-  await press('Delete');
+  await pressControl(/^After · /);
+  await pressControl('Delete photo');
+  await pressControl('Delete');
 
   expect(getControl(/^Before · /)).toBeOnTheScreen();
   expect(screen.getByText('After photo missing')).toBeOnTheScreen();
@@ -51,7 +51,7 @@ test('check 11: Close is blocked by a section without an inspection', async () =
   await repository.changeEventStatus(event.id, 'finish');
   await launchAtEvent(services);
 
-  await press('Close');
+  await pressControl('Close');
 
   expect(screen.getByText('1 section not inspected')).toBeOnTheScreen();
   expect((await repository.getEvent(event.id)).status).toBe('collection_done');

@@ -1,12 +1,12 @@
 import {screen} from '@testing-library/react-native';
 
-import {enterText, launchAtEvent, openTab, press} from '../support/app';
+import {enterText, launchAtEvent, openTab, pressControl} from '../support/app';
 import {createActiveCleanup} from '../support/testRepository';
 
 async function logBag(weight) {
-  await press('Add bag');
+  await pressControl('Add bag');
   await enterText('Weight', weight);
-  await press('Save');
+  await pressControl('Save');
 }
 
 test('check 4: a label that differs only in case is blocked', async () => {
@@ -15,9 +15,9 @@ test('check 4: a label that differs only in case is blocked', async () => {
   await addBag(section, {label: 'B-001'});
   await launchAtEvent(services, 'Bags');
 
-  await press('Add bag');
+  await pressControl('Add bag');
   await enterText('Label', 'b-001');
-  await press('Save');
+  await pressControl('Save');
 
   expect(screen.getByRole('alert')).toHaveTextContent(
     'Label already used in this event',
@@ -38,10 +38,10 @@ test('check 5: a weight of 60 kg is blocked with the range', async () => {
 test('check 6: the summary keeps dangerous items out of the total', async () => {
   const {services} = await createActiveCleanup();
   await launchAtEvent(services, 'Dangerous');
-  await press('Add dangerous item');
-  await press('Sharps');
+  await pressControl('Add dangerous item');
+  await pressControl('Sharps');
   await enterText('Count', '2');
-  await press('Save');
+  await pressControl('Save');
   await openTab('Bags');
   await logBag('3.5');
   await logBag('4.0');

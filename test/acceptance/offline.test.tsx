@@ -3,7 +3,7 @@ import {Socket} from 'node:net';
 import {Share} from 'react-native';
 
 import {sharing} from '../../services/native/sharing';
-import {enterText, launchApp, openTab, press} from '../support/app';
+import {enterText, launchApp, openTab, pressControl} from '../support/app';
 import {createFakeServices} from '../support/fakeServices';
 
 /** Replaces every way to reach the network with one recording function. */
@@ -30,25 +30,25 @@ test('check 12: a cleanup is recorded and exported without any network call', as
     .mockResolvedValue({action: 'sharedAction'});
   await launchApp({...createFakeServices(), sharing});
 
-  await press('Create');
+  await pressControl('Create');
   await enterText('Name', 'Spring cleanup');
-  await press('Save');
-  await press('Add section');
+  await pressControl('Save');
+  await pressControl('Add section');
   await enterText('Name', 'North cove');
-  await press('Save');
-  await press('Start cleaning');
+  await pressControl('Save');
+  await pressControl('Start cleaning');
   await openTab('Bags');
-  await press('Add bag');
+  await pressControl('Add bag');
   await enterText('Weight', '3.5');
   await enterText('Pieces', '40');
-  await press('Save');
+  await pressControl('Save');
   await openTab('Handover');
-  await press('Select all ready');
+  await pressControl('Select all ready');
   await enterText('Recipient', 'Municipal crew');
-  await press('Confirm handover');
+  await pressControl('Confirm handover');
   await openTab('Summary');
-  await press('Export');
-  await press('Share text report');
+  await pressControl('Export');
+  await pressControl('Share text report');
 
   expect(share).toHaveBeenCalledWith({
     message: expect.stringMatching(/Spring cleanup.*3\.5\skg.*Municipal crew/s),

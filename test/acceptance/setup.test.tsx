@@ -5,22 +5,22 @@ import {
   getControl,
   launchApp,
   launchAtEvent,
-  press,
+  pressControl,
 } from '../support/app';
 import {createFakeServices} from '../support/fakeServices';
 import {createActiveCleanup} from '../support/testRepository';
 
 async function addSection(name) {
-  await press('Add section');
+  await pressControl('Add section');
   await enterText('Name', name);
-  await press('Save');
+  await pressControl('Save');
 }
 
 test('check 1: a fresh install shows the disclaimer, then the empty list', async () => {
   await launchApp(createFakeServices(), {isFirstLaunch: true});
   expect(screen.getByText(/documentation tool only/)).toBeOnTheScreen();
 
-  await press('I understand');
+  await pressControl('I understand');
 
   expect(screen.getByText('No cleanups yet')).toBeOnTheScreen();
   expect(getControl('Create')).toBeOnTheScreen();
@@ -28,9 +28,9 @@ test('check 1: a fresh install shows the disclaimer, then the empty list', async
 
 test('check 2: new sections are listed in order as not started', async () => {
   await launchApp(createFakeServices());
-  await press('Create');
+  await pressControl('Create');
   await enterText('Name', 'Spring cleanup');
-  await press('Save');
+  await pressControl('Save');
 
   await addSection('North cove');
   await addSection('Pier');
@@ -45,14 +45,14 @@ test('check 3: without camera access the gallery is offered and the section save
   const {services} = await createActiveCleanup();
   services.camera.permission = 'denied';
   await launchAtEvent(services);
-  await press('Add section');
+  await pressControl('Add section');
   await enterText('Name', 'Pier');
 
-  await press('Add photo');
+  await pressControl('Add photo');
   expect(screen.getByText(/in your phone’s settings/)).toBeOnTheScreen();
   expect(getControl('Choose from gallery')).toBeOnTheScreen();
 
-  await press('Dismiss');
-  await press('Save');
+  await pressControl('Dismiss');
+  await pressControl('Save');
   expect(getControl('Pier')).toBeOnTheScreen();
 });

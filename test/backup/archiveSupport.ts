@@ -7,7 +7,7 @@ export function readManifest(archive: Uint8Array) {
 }
 
 /** Unzips `archive`, applies `transform` and zips the result. */
-export function rezip(
+export function rezipArchive(
   archive: Uint8Array,
   transform: (files: ArchiveFiles) => ArchiveFiles,
 ) {
@@ -15,7 +15,10 @@ export function rezip(
 }
 
 export function replaceManifestText(archive: Uint8Array, text: string) {
-  return rezip(archive, files => ({...files, 'backup.json': strToU8(text)}));
+  return rezipArchive(archive, files => ({
+    ...files,
+    'backup.json': strToU8(text),
+  }));
 }
 
 export function editManifest(

@@ -14,7 +14,7 @@ import {
   readManifest,
   renameEntries,
   replaceManifestText,
-  rezip,
+  rezipArchive,
 } from './archiveSupport';
 import {
   createSampleDevice,
@@ -59,7 +59,7 @@ describe('the archive', () => {
 
   test('rejects two backups in one zip file', () =>
     expectFailure(
-      rezip(archive, files => ({
+      rezipArchive(archive, files => ({
         ...renameEntries(files, path => `april/${path}`),
         ...renameEntries(files, path => `may/${path}`),
       })),
@@ -75,7 +75,7 @@ describe('the archive', () => {
     'rejects the entry path %s',
     path =>
       expectFailure(
-        rezip(archive, files => ({...files, [path]: strToU8('text')})),
+        rezipArchive(archive, files => ({...files, [path]: strToU8('text')})),
         {code: 'unsafePath', path},
       ),
   );
@@ -83,7 +83,7 @@ describe('the archive', () => {
   test('names a photo that has no entry', () => {
     const path = `photos/${readManifest(archive).events[0].photos[0].fileUri}`;
     return expectFailure(
-      rezip(archive, files => {
+      rezipArchive(archive, files => {
         delete files[path];
         return files;
       }),

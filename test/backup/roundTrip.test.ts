@@ -5,7 +5,7 @@ import {
   readManifest,
   renameEntries,
   replaceManifestText,
-  rezip,
+  rezipArchive,
 } from './archiveSupport';
 import {
   createSampleDevice,
@@ -76,26 +76,26 @@ test('skips and names an existing event without overwriting it', async () => {
 
 const DESKTOP_VARIANTS: Record<string, (archive: Uint8Array) => Uint8Array> = {
   'a wrapper directory and directory entries': archive =>
-    rezip(archive, files => ({
+    rezipArchive(archive, files => ({
       'Tràigh backup (1)/': DIRECTORY,
       'Tràigh backup (1)/photos/': DIRECTORY,
       ...renameEntries(files, path => `Tràigh backup (1)/${path}`),
     })),
   'macOS metadata': archive =>
-    rezip(archive, files => ({
+    rezipArchive(archive, files => ({
       '__MACOSX/backup/._backup.json': METADATA,
       'backup/._backup.json': METADATA,
       'backup/.DS_Store': METADATA,
       ...renameEntries(files, path => `backup/${path}`),
     })),
   'a Windows thumbnail cache': archive =>
-    rezip(archive, files => ({...files, 'photos/Thumbs.db': METADATA})),
+    rezipArchive(archive, files => ({...files, 'photos/Thumbs.db': METADATA})),
   'backslash separators': archive =>
-    rezip(archive, files =>
+    rezipArchive(archive, files =>
       renameEntries(files, path => `backup/${path}`.replaceAll('/', '\\')),
     ),
   'a ./ prefix': archive =>
-    rezip(archive, files => renameEntries(files, path => `./${path}`)),
+    rezipArchive(archive, files => renameEntries(files, path => `./${path}`)),
   'a byte-order mark and CRLF in the manifest': archive =>
     replaceManifestText(
       archive,

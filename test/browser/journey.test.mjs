@@ -4,69 +4,69 @@ import {describe, it} from 'node:test';
 import {setUpApp} from './support/previewSuite.mjs';
 
 async function createEvent(app) {
-  await app.press('shell.acceptDisclaimer');
-  await app.press('events.create');
+  await app.pressControl('shell.acceptDisclaimer');
+  await app.pressControl('events.create');
   await app.enterText('common.name', 'Autumn cleanup');
-  await app.press('common.date');
+  await app.pressControl('common.date');
   await app.page.locator('input[type=date]').fill('2026-10-03');
-  await app.press('common.done');
+  await app.pressControl('common.done');
   await app.enterText('events.place', 'Gull Bay');
-  await app.press('common.save');
+  await app.pressControl('common.save');
 }
 
 async function addSectionWithPhoto(app) {
-  await app.press('sections.add');
+  await app.pressControl('sections.add');
   await app.enterText('common.name', 'North cove');
-  await app.press('photos.add');
+  await app.pressControl('photos.add');
   await app.choosePhoto('photos.take');
   await app.findControl('photos.name.before', {time: '*'});
-  await app.press('common.save');
+  await app.pressControl('common.save');
 }
 
 async function logItems(app) {
-  await app.press('eventTransition.start');
+  await app.pressControl('eventTransition.start');
   await app.openTab('events.tab.Bags');
-  await app.press('bags.add');
+  await app.pressControl('bags.add');
   await app.enterText('bags.weight', '3,5');
   await app.enterText('bags.pieces', '40');
-  await app.press('bags.saveAndNew');
+  await app.pressControl('bags.saveAndNew');
   await app.waitForText('common.saved', {name: 'B-001'});
   await app.enterText('bags.weight', '4');
   await app.enterText('bags.pieces', '25');
-  await app.press('common.save');
+  await app.pressControl('common.save');
 
   await app.openTab('hazards.listTitle');
-  await app.press('hazards.add');
-  await app.press('hazardCategory.sharps');
+  await app.pressControl('hazards.add');
+  await app.pressControl('hazardCategory.sharps');
   await app.enterText('hazards.count', '2');
-  await app.press('common.secured');
-  await app.press('common.save');
+  await app.pressControl('common.secured');
+  await app.pressControl('common.save');
 }
 
 async function handOverItems(app) {
   await app.openTab('events.tab.Handover');
   await app.enterText('handover.recipient', 'Municipal crew');
-  await app.press('handover.selectAllReady');
-  await app.press({text: 'Sharps × 2'});
-  await app.press('handover.confirm');
+  await app.pressControl('handover.selectAllReady');
+  await app.pressControl({text: 'Sharps × 2'});
+  await app.pressControl('handover.confirm');
   await app.waitForText('handover.allHandedOverTitle');
 }
 
 async function inspectSection(app) {
   await app.openTab('events.tab.Sections');
-  await app.press({text: 'North cove'});
-  await app.press('sections.markCleaned');
-  await app.press('sections.startInspection');
-  await app.press('inspectionResult.clean');
-  await app.press('common.save');
+  await app.pressControl({text: 'North cove'});
+  await app.pressControl('sections.markCleaned');
+  await app.pressControl('sections.startInspection');
+  await app.pressControl('inspectionResult.clean');
+  await app.pressControl('common.save');
   await app.waitForText('sectionStatus.inspected_clean');
-  await app.press('common.back');
+  await app.pressControl('common.back');
 }
 
 async function shareTextReport(app) {
   await app.openTab('events.tab.Summary');
-  await app.press('summary.export.title');
-  await app.press('summary.export.text');
+  await app.pressControl('summary.export.title');
+  await app.pressControl('summary.export.text');
   const dialog = app.page.getByRole('dialog', {name: 'Shared text'});
   const report = await dialog.locator('pre').textContent();
   await dialog.getByRole('button').click();
@@ -83,9 +83,9 @@ describe('a complete cleanup', () => {
       await logItems(app);
       await handOverItems(app);
       await inspectSection(app);
-      await app.press('eventTransition.finish');
+      await app.pressControl('eventTransition.finish');
       const report = await shareTextReport(app);
-      await app.press('eventTransition.close');
+      await app.pressControl('eventTransition.close');
       await app.waitForText('eventStatus.closed');
 
       await app.page.reload();
@@ -98,10 +98,10 @@ describe('a complete cleanup', () => {
       ]) {
         assert.match(report, expected);
       }
-      await app.press({text: 'Autumn cleanup'});
+      await app.pressControl({text: 'Autumn cleanup'});
       await app.waitForText('eventStatus.closed');
       await app.waitForText({text: '7.5'});
-      await app.press({text: 'North cove'});
+      await app.pressControl({text: 'North cove'});
       await app.waitForText('sectionStatus.inspected_clean');
       const photo = await app.findControl('photos.name.before', {time: '*'});
       const photoWidth = await photo.locator('img').evaluate(async image => {

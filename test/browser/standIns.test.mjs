@@ -8,22 +8,22 @@ import {setUpApp} from './support/previewSuite.mjs';
 async function downloadFile(app, label) {
   const [download] = await Promise.all([
     app.page.waitForEvent('download'),
-    app.press(label),
+    app.pressControl(label),
   ]);
   const buffer = await readFile(await download.path());
   return {name: download.suggestedFilename(), buffer};
 }
 
 async function openExportMenu(app) {
-  await app.press({text: 'Spring cleanup'});
+  await app.pressControl({text: 'Spring cleanup'});
   await app.openTab('events.tab.Summary');
-  await app.press('summary.export.title');
+  await app.pressControl('summary.export.title');
 }
 
 async function openPhotoSheet(app) {
-  await app.press({text: 'Spring cleanup'});
-  await app.press('sections.add');
-  await app.press('photos.add');
+  await app.pressControl({text: 'Spring cleanup'});
+  await app.pressControl('sections.add');
+  await app.pressControl('photos.add');
 }
 
 describe('preview stand-ins', () => {
@@ -52,22 +52,22 @@ describe('preview stand-ins', () => {
   it('restores a downloaded backup into a fresh install', async () => {
     let backup;
     await withApp({}, async app => {
-      await app.press('settings.title');
+      await app.pressControl('settings.title');
       backup = await downloadFile(app, 'settings.saveBackup');
     });
 
     await withApp({sampleData: ''}, async app => {
-      await app.press('shell.acceptDisclaimer');
-      await app.press('settings.title');
-      await app.press('settings.restore');
+      await app.pressControl('shell.acceptDisclaimer');
+      await app.pressControl('settings.title');
+      await app.pressControl('settings.restore');
       await app.chooseFile('backup.restore.chooseFile', {
         ...backup,
         mimeType: 'application/zip',
       });
-      await app.press('backup.restore.confirm', {count: 4});
-      await app.press('backup.restore.showEvents');
+      await app.pressControl('backup.restore.confirm', {count: 4});
+      await app.pressControl('backup.restore.showEvents');
 
-      await app.press({text: '199.2*kg'});
+      await app.pressControl({text: '199.2*kg'});
       const row = await app.findControl({text: 'North cove'});
       await row.locator('img').evaluate(image => image.decode());
     });
@@ -94,13 +94,13 @@ describe('preview stand-ins', () => {
 
   it('saves a form once database=failedWrites is removed', () =>
     withApp({database: 'failedWrites'}, async app => {
-      await app.press('events.create');
+      await app.pressControl('events.create');
       await app.enterText('common.name', 'Autumn cleanup');
-      await app.press('common.save');
+      await app.pressControl('common.save');
       await app.waitForText('error.writeFailed');
 
       await setPreviewOption(app.page, 'database', '');
-      await app.press('common.save');
+      await app.pressControl('common.save');
 
       await app.waitForText('common.saved', {name: 'Autumn cleanup'});
     }));

@@ -1,19 +1,19 @@
 import {screen} from '@testing-library/react-native';
 
-import {flushUpdates, killApp, launchApp, press} from '../support/app';
+import {flushUpdates, killApp, launchApp, pressControl} from '../support/app';
 import {createFakeServices, type FakeServices} from '../support/fakeServices';
 import {createActiveCleanup} from '../support/testRepository';
 
 async function openSettings(services: FakeServices) {
   await launchApp(services);
-  await press('Settings');
+  await pressControl('Settings');
 }
 
 test('confirms a saved backup', async () => {
   const {services} = await createActiveCleanup();
   await openSettings(services);
 
-  await press('Save backup');
+  await pressControl('Save backup');
 
   expect(services.fileDialogs.savedFiles).toHaveLength(1);
   expect(screen.getByText('Backup saved')).toBeOnTheScreen();
@@ -23,7 +23,7 @@ test('confirms a saved backup', async () => {
 test('shows the time of the last backup after a relaunch', async () => {
   const {services} = await createActiveCleanup();
   await openSettings(services);
-  await press('Save backup');
+  await pressControl('Save backup');
   await killApp(services);
 
   await openSettings(services);
@@ -45,7 +45,7 @@ test('shows progress until the archive is written', async () => {
   services.fileDialogs.isCancellingSave = true;
   await openSettings(services);
 
-  await press('Save backup');
+  await pressControl('Save backup');
 
   expect(screen.getByRole('progressbar')).toHaveAccessibilityValue({now: 75});
   finishZip();
@@ -58,7 +58,7 @@ test('does not report a cancelled dialog as a backup', async () => {
   services.fileDialogs.isCancellingSave = true;
   await openSettings(services);
 
-  await press('Save backup');
+  await pressControl('Save backup');
 
   expect(screen.queryByText('Backup saved')).toBeNull();
   expect(screen.getByText('No full backup yet')).toBeOnTheScreen();
@@ -68,10 +68,10 @@ test('names the cause of a failed backup and saves it on Retry', async () => {
   const {services} = await createActiveCleanup();
   services.files.getFreeSpace.mockResolvedValueOnce(0);
   await openSettings(services);
-  await press('Save backup');
+  await pressControl('Save backup');
   expect(screen.getByText(/not enough storage/)).toBeOnTheScreen();
 
-  await press('Retry');
+  await pressControl('Retry');
 
   expect(services.fileDialogs.savedFiles).toHaveLength(1);
 });
@@ -84,7 +84,7 @@ test('reports a photo that is not in the backup', async () => {
   );
   await openSettings(services);
 
-  await press('Save backup');
+  await pressControl('Save backup');
 
   expect(screen.getByText(/^1 photo is not in the backup/)).toBeOnTheScreen();
 });
@@ -93,7 +93,7 @@ test('writes no backup without an event', async () => {
   const services = createFakeServices();
   await openSettings(services);
 
-  await press('Save backup');
+  await pressControl('Save backup');
 
   expect(screen.getByText('Nothing to back up yet')).toBeOnTheScreen();
   expect(services.fileDialogs.savedFiles).toEqual([]);

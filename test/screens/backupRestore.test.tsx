@@ -2,15 +2,15 @@ import {screen} from '@testing-library/react-native';
 
 import {editManifest} from '../backup/archiveSupport';
 import {createSampleDevice, saveBackupArchive} from '../backup/backupSupport';
-import {getControl, launchApp, press} from '../support/app';
+import {getControl, launchApp, pressControl} from '../support/app';
 import {createFakeServices, type FakeServices} from '../support/fakeServices';
 
 async function chooseArchive(services: FakeServices, bytes: Uint8Array | null) {
   services.fileDialogs.pickedBytes = bytes;
   await launchApp(services);
-  await press('Settings');
-  await press('Restore from backup');
-  await press('Choose backup file');
+  await pressControl('Settings');
+  await pressControl('Restore from backup');
+  await pressControl('Choose backup file');
 }
 
 async function createArchive() {
@@ -37,9 +37,9 @@ test('shows the contents before it changes anything', async () => {
 test('lists the restored events on the start screen', async () => {
   await chooseArchive(createFakeServices(), await createArchive());
 
-  await press('Restore 4 cleanups');
+  await pressControl('Restore 4 cleanups');
   expect(screen.getByText('4 cleanups restored')).toBeOnTheScreen();
-  await press('Show cleanups');
+  await pressControl('Show cleanups');
 
   expect(getControl(/^After the storm/)).toBeOnTheScreen();
 });
@@ -50,7 +50,7 @@ test('names the skipped events in the result', async () => {
   await device.repository.deleteEvent(device.eventIds.closed);
   await chooseArchive(device.services, archive);
 
-  await press('Restore 1 cleanup');
+  await pressControl('Restore 1 cleanup');
 
   expect(screen.getByText('1 cleanup restored')).toBeOnTheScreen();
   expect(screen.getByText('Skipped: already on this phone')).toBeOnTheScreen();
@@ -106,10 +106,10 @@ test('restores on Retry after a failed write', async () => {
   const services = createFakeServices();
   await chooseArchive(services, await createArchive());
   services.database.failStatement(/INSERT INTO bags/);
-  await press('Restore 4 cleanups');
+  await pressControl('Restore 4 cleanups');
   expect(screen.getByText('Nothing was restored')).toBeOnTheScreen();
 
-  await press('Retry');
+  await pressControl('Retry');
 
   expect(screen.getByText('4 cleanups restored')).toBeOnTheScreen();
 });
@@ -121,7 +121,7 @@ test.each(['Back', 'Restore 4 cleanups'])(
     await chooseArchive(services, await createArchive());
     expect(listTemporaryFiles(services)).not.toEqual([]);
 
-    await press(buttonName);
+    await pressControl(buttonName);
 
     expect(listTemporaryFiles(services)).toEqual([]);
   },

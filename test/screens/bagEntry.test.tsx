@@ -10,21 +10,21 @@ import {
   killApp,
   launchApp,
   launchAtEvent,
-  press,
+  pressControl,
 } from '../support/app';
 import {createActiveCleanup} from '../support/testRepository';
 
 async function openBagForm() {
   const context = await createActiveCleanup();
   await launchAtEvent(context.services, 'Bags');
-  await press('Add bag');
+  await pressControl('Add bag');
   return context;
 }
 
 async function logBag(weight: string, pieceCount: string) {
   await enterText('Weight', weight);
   await enterText('Pieces', pieceCount);
-  await press('Save and new');
+  await pressControl('Save and new');
 }
 
 function listStoredBags({services}: Awaited<ReturnType<typeof openBagForm>>) {
@@ -42,7 +42,7 @@ function getFocusedLabel() {
 describe('Save and new', () => {
   it('logs a repeat bag with two presses plus digits', async () => {
     const context = await openBagForm();
-    await press('Metal');
+    await pressControl('Metal');
     await logBag('3.5', '40');
     let pressCount = 0;
 
@@ -57,7 +57,7 @@ describe('Save and new', () => {
     await typeInto('Weight', '4.2');
     await typeInto('Pieces', '35');
     pressCount += 1;
-    await press('Save and new');
+    await pressControl('Save and new');
 
     expect(pressCount).toBe(2);
     expect(getFocusedLabel()).toBe('Weight');
@@ -69,8 +69,8 @@ describe('Save and new', () => {
 
   it('keeps the section and type, and resets everything else', async () => {
     await openBagForm();
-    await press('Wood');
-    await press('Torn');
+    await pressControl('Wood');
+    await pressControl('Torn');
     await enterText('Notes', 'Pallet boards');
 
     await logBag('3.5', '40');
@@ -126,7 +126,7 @@ describe('Undo', () => {
     const context = await openBagForm();
     await logBag('3.5', '40');
     await enterText('Weight', '7');
-    await press('Undo');
+    await pressControl('Undo');
     return context;
   }
 
@@ -134,7 +134,7 @@ describe('Undo', () => {
     const context = await openBagForm();
     await logBag('3,5', '40');
 
-    await press('Undo');
+    await pressControl('Undo');
 
     expect(await listStoredBags(context)).toEqual([]);
     expect(getInput('Label')).toHaveDisplayValue('B-001');
@@ -149,7 +149,7 @@ describe('Undo', () => {
       const context = await undoWithNextBagStarted();
 
       await enterText('Weight', '5.3');
-      await press(buttonLabel);
+      await pressControl(buttonLabel);
 
       expect(await listStoredBags(context)).toMatchObject([
         {label: 'B-001', weightTenths: 53},
@@ -165,7 +165,7 @@ describe('Undo', () => {
     async buttonLabel => {
       const context = await undoWithNextBagStarted();
 
-      await press(buttonLabel);
+      await pressControl(buttonLabel);
       fireEvent.press(getControl(buttonLabel));
       await flushUpdates();
 
@@ -176,7 +176,7 @@ describe('Undo', () => {
   it('returns to the started bag when the undone bag is discarded', async () => {
     const context = await undoWithNextBagStarted();
 
-    await press('Discard the bag below');
+    await pressControl('Discard the bag below');
 
     expect(await listStoredBags(context)).toEqual([]);
     expect(getInput('Weight')).toHaveDisplayValue('7');
@@ -190,7 +190,7 @@ describe('Undo', () => {
     await launchApp(services);
 
     expect(getInput('Weight')).toHaveDisplayValue('3.5');
-    await press('Save and new');
+    await pressControl('Save and new');
     expect(getInput('Weight')).toHaveDisplayValue('7');
   });
 
@@ -199,8 +199,8 @@ describe('Undo', () => {
     await logBag('3.5', '40');
     context.services.database.failStatement(/DELETE FROM bags/);
 
-    await press('Undo');
-    await press('OK');
+    await pressControl('Undo');
+    await pressControl('OK');
 
     expect(await listStoredBags(context)).toHaveLength(1);
     expect(getInput('Label')).toHaveDisplayValue('B-002');
@@ -210,7 +210,7 @@ describe('Undo', () => {
     await openBagForm();
     await logBag('3.5', '40');
 
-    await press('Close');
+    await pressControl('Close');
 
     expect(getControl(/^B-001/)).toBeOnTheScreen();
     expect(screen.queryByText('Undo')).toBeNull();

@@ -5,7 +5,7 @@ import {
   getControl,
   getInput,
   launchAtEvent,
-  press,
+  pressControl,
 } from '../support/app';
 import {
   createActiveCleanup,
@@ -17,7 +17,7 @@ describe('a new bag', () => {
     const {services} = await createActiveCleanup();
     await launchAtEvent(services, 'Bags');
 
-    await press('Add bag');
+    await pressControl('Add bag');
 
     expect(getInput('Label')).toHaveDisplayValue('B-001');
     expect(getControl('Section, North cove')).toBeOnTheScreen();
@@ -30,7 +30,7 @@ describe('a new bag', () => {
     await addBag(await addSection(event.id, {name: 'Pier'}));
     await launchAtEvent(services, 'Bags');
 
-    await press('Add bag');
+    await pressControl('Add bag');
 
     expect(getControl('Section, Pier')).toBeOnTheScreen();
   });
@@ -39,10 +39,10 @@ describe('a new bag', () => {
     const {services, event, addSection, addBag} = await createActiveCleanup();
     await addBag(await addSection(event.id, {name: 'Pier'}));
     await launchAtEvent(services, 'Bags');
-    await press('Section');
-    await press('North cove');
+    await pressControl('Section');
+    await pressControl('North cove');
 
-    await press('Add bag');
+    await pressControl('Add bag');
 
     expect(getControl('Section, North cove')).toBeOnTheScreen();
   });
@@ -51,9 +51,9 @@ describe('a new bag', () => {
     const {services, event, addSection} = await createActiveCleanup();
     await addSection(event.id, {name: 'Pier'});
     await launchAtEvent(services, 'Bags');
-    await press('Add bag');
+    await pressControl('Add bag');
 
-    await press('Save');
+    await pressControl('Save');
 
     expect(screen.getByText('Choose a section')).toBeOnTheScreen();
   });
@@ -63,10 +63,10 @@ describe('a new bag', () => {
     await addActiveEvent();
     await launchAtEvent(services, 'Bags');
 
-    await press('Add bag');
-    await press('Add section');
+    await pressControl('Add bag');
+    await pressControl('Add section');
     await enterText('Name', 'Pier');
-    await press('Save');
+    await pressControl('Save');
 
     expect(getControl('Section, Pier')).toBeOnTheScreen();
   });
@@ -75,15 +75,15 @@ describe('a new bag', () => {
     const {services, event, addSection} = await createActiveCleanup();
     await addSection(event.id, {name: 'Pier'});
     await launchAtEvent(services, 'Bags');
-    await press('Add bag');
-    await press('Section, Choose');
-    await press('Pier');
+    await pressControl('Add bag');
+    await pressControl('Section, Choose');
+    await pressControl('Pier');
     await enterText('Weight', '4.2');
 
-    await press('Add dangerous item');
+    await pressControl('Add dangerous item');
     expect(getControl('Section, Pier')).toBeOnTheScreen();
-    await press('Sharps');
-    await press('Save');
+    await pressControl('Sharps');
+    await pressControl('Save');
 
     expect(screen.getByText('Sharps × 1 saved')).toBeOnTheScreen();
     expect(getInput('Weight')).toHaveDisplayValue('4.2');
@@ -97,7 +97,7 @@ describe('an editable bag', () => {
     await context.addBag(context.section, {weightTenths: 10});
     context.services.locale.languageTags = [languageTag];
     await launchAtEvent(context.services, 'Bags');
-    await press(/^B-001/);
+    await pressControl(/^B-001/);
     return context;
   }
 
@@ -105,7 +105,7 @@ describe('an editable bag', () => {
     const {services} = await openBag('en-DE');
     expect(getInput('Weight')).toHaveDisplayValue('3,5');
 
-    await press('Save');
+    await pressControl('Save');
 
     expect(screen.getByText('B-001 saved')).toBeOnTheScreen();
     expect(
@@ -119,7 +119,7 @@ describe('an editable bag', () => {
     await openBag();
 
     await enterText('Weight', '12.6');
-    await press('Save');
+    await pressControl('Save');
 
     expect(getControl(/^B-001/)).toHaveTextContent(/12\.6 kg/);
   });
@@ -128,7 +128,7 @@ describe('an editable bag', () => {
     await openBag();
 
     await enterText('Label', ' b-002 ');
-    await press('Save');
+    await pressControl('Save');
 
     expect(getInput('Label')).toHaveProp(
       'accessibilityHint',
@@ -141,8 +141,8 @@ describe('an editable bag', () => {
     await openBag();
     await enterText('Weight', '9');
 
-    await press('Delete bag');
-    await press('Delete');
+    await pressControl('Delete bag');
+    await pressControl('Delete');
 
     expect(screen.getByText('B-001 deleted')).toBeOnTheScreen();
     expect(getControl(/^B-002/)).toBeOnTheScreen();
@@ -161,12 +161,12 @@ describe('a left bag', () => {
   it('shows its reason, which can be taken back', async () => {
     const {services} = await createLeftBag();
     await launchAtEvent(services, 'Bags');
-    await press(/^B-001/);
+    await pressControl(/^B-001/);
     expect(screen.getByText('Too heavy to carry')).toBeOnTheScreen();
 
-    await press('Take back');
-    await press('Take back');
-    await press('Close');
+    await pressControl('Take back');
+    await pressControl('Take back');
+    await pressControl('Close');
 
     expect(getControl(/^B-001/)).toHaveTextContent(/Filled/);
   });
@@ -176,7 +176,7 @@ describe('a left bag', () => {
     await closeEvent(event.id);
     await launchAtEvent(services, 'Bags');
 
-    await press(/^B-001/);
+    await pressControl(/^B-001/);
 
     expect(screen.getByText('This cleanup is closed')).toBeOnTheScreen();
     expect(screen.getByText('By the steps')).toBeOnTheScreen();
@@ -190,7 +190,7 @@ describe('a handed-over bag', () => {
       await createActiveCleanup();
     await addHandover(event.id, {bagIds: [(await addBag(section)).id]});
     await launchAtEvent(services, 'Bags');
-    await press(/^B-001/);
+    await pressControl(/^B-001/);
   }
 
   it('allows only its notes to change', async () => {
@@ -198,8 +198,8 @@ describe('a handed-over bag', () => {
     expect(screen.queryByLabelText('Weight')).toBeNull();
 
     await enterText('Notes', 'Ticket 4471');
-    await press('Save notes');
-    await press(/^B-001/);
+    await pressControl('Save notes');
+    await pressControl(/^B-001/);
 
     expect(getInput('Notes')).toHaveDisplayValue('Ticket 4471');
   });
@@ -208,7 +208,7 @@ describe('a handed-over bag', () => {
     await openHandedOverBag();
     expect(screen.getByText('Handed over to Municipal crew')).toBeOnTheScreen();
 
-    await press('View handover');
+    await pressControl('View handover');
 
     expect(getControl('Share receipt')).toBeOnTheScreen();
   });

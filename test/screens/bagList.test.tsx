@@ -5,9 +5,9 @@ import {
   enterText,
   getControl,
   launchAtEvent,
-  longPress,
+  longPressControl,
   openTab,
-  press,
+  pressControl,
   pressElement,
 } from '../support/app';
 import {
@@ -33,7 +33,7 @@ async function openMixedList() {
 }
 
 async function chooseFilter(filterName: string, choiceName: string) {
-  await press(filterName);
+  await pressControl(filterName);
   await pressElement(screen.getByRole('radio', {name: choiceName}));
 }
 
@@ -64,7 +64,7 @@ describe('the list', () => {
   it('searches by label, ignoring case', async () => {
     await openMixedList();
 
-    await press('Search bags');
+    await pressControl('Search bags');
     await enterText('Search by label', 'b-003');
 
     expect(listVisibleLabels()).toEqual(['B-003']);
@@ -72,7 +72,7 @@ describe('the list', () => {
 
   it('hides the filters and the add button while the keyboard is open', async () => {
     await openMixedList();
-    await press('Search bags');
+    await pressControl('Search bags');
 
     await act(async () =>
       DeviceEventEmitter.emit('keyboardDidShow', {
@@ -89,7 +89,7 @@ describe('the list', () => {
     await chooseFilter('Type', 'Wood');
     expect(screen.getByText('No bags match')).toBeOnTheScreen();
 
-    await press('Show all bags');
+    await pressControl('Show all bags');
 
     expect(listVisibleLabels()).toHaveLength(4);
   });
@@ -103,7 +103,7 @@ describe('the list', () => {
     await chooseFilter('Section', 'Pier');
 
     await repository.deleteSection(pier.id);
-    await press('Finish collection');
+    await pressControl('Finish collection');
 
     expect(listVisibleLabels()).toEqual(['B-001']);
   });
@@ -113,7 +113,7 @@ describe('the list', () => {
     services.database.failStatement(/FROM bags/);
     await chooseFilter('Type', 'Metal');
 
-    await press('Retry');
+    await pressControl('Retry');
 
     expect(listVisibleLabels()).toEqual(['B-003']);
   });
@@ -126,8 +126,8 @@ describe('the add button', () => {
     await launchAtEvent(services, 'Bags');
     expect(screen.getByText('No bags yet')).toBeOnTheScreen();
 
-    await press('Start cleaning first');
-    await press('Start cleaning');
+    await pressControl('Start cleaning first');
+    await pressControl('Start cleaning');
 
     expect(getControl('Add bag')).toBeOnTheScreen();
   });
@@ -137,8 +137,8 @@ describe('the add button', () => {
     await repository.changeEventStatus(event.id, 'finish');
     await launchAtEvent(services, 'Bags');
 
-    await press('Resume cleaning first');
-    await press('Resume cleaning');
+    await pressControl('Resume cleaning first');
+    await pressControl('Resume cleaning');
 
     expect(getControl('Add bag')).toBeOnTheScreen();
   });
@@ -159,11 +159,11 @@ describe('the add button', () => {
 describe('selection', () => {
   it('moves only the ticked bags', async () => {
     await openMixedList();
-    await press('Select');
-    await press(/^B-004/);
+    await pressControl('Select');
+    await pressControl(/^B-004/);
 
-    await press('Move, 1 bag');
-    await press('North cove');
+    await pressControl('Move, 1 bag');
+    await pressControl('North cove');
 
     expect(getControl(/^B-004/)).toHaveTextContent(/North cove/);
     expect(getControl(/^B-003/)).toHaveTextContent(/Pier/);
@@ -173,16 +173,16 @@ describe('selection', () => {
   it('starts with a long press', async () => {
     await openMixedList();
 
-    await longPress(/^B-003/);
+    await longPressControl(/^B-003/);
 
     expect(getControl(/^B-003/)).toBeChecked();
   });
 
   it('explains why a handed-over bag cannot be ticked', async () => {
     await openMixedList();
-    await press('Select');
+    await pressControl('Select');
 
-    await press(/^B-001/);
+    await pressControl(/^B-001/);
 
     expect(
       screen.getByText('Handed-over bags cannot be moved'),
@@ -194,15 +194,15 @@ describe('selection', () => {
     await openMixedList();
     await chooseFilter('Type', 'Plastic');
 
-    await press('Select');
-    await press('Select all');
+    await pressControl('Select');
+    await pressControl('Select all');
 
     expect(getControl('Move, 2 bags')).toBeOnTheScreen();
   });
 
   it('ends on Back', async () => {
     const {services} = await openMixedList();
-    await longPress(/^B-003/);
+    await longPressControl(/^B-003/);
 
     await act(async () => services.backButton.press());
 
@@ -211,7 +211,7 @@ describe('selection', () => {
 
   it('ends when another tab opens', async () => {
     await openMixedList();
-    await longPress(/^B-003/);
+    await longPressControl(/^B-003/);
 
     await openTab('Sections');
     await openTab('Bags');

@@ -8,7 +8,7 @@ import {
   killApp,
   launchApp,
   launchAtEvent,
-  press,
+  pressControl,
 } from '../support/app';
 import {createActiveCleanup} from '../support/testRepository';
 
@@ -19,14 +19,14 @@ async function startWeighing() {
   await addBag(section);
   await addBag(section, {weightTenths: 80, pieceCount: null});
   await launchAtEvent(services, 'Bags');
-  await press('Weigh now');
+  await pressControl('Weigh now');
   return services;
 }
 
 async function measureFirstBag() {
   await enterText('Weight', '4.2');
   await enterText('Pieces', '35');
-  await press('Save and next');
+  await pressControl('Save and next');
 }
 
 it('offers weighing for a bag that lacks only a piece count', async () => {
@@ -57,7 +57,7 @@ it('stores the measurements and keeps the other fields', async () => {
 
   await measureFirstBag();
   await enterText('Pieces', '0');
-  await press('Save and next');
+  await pressControl('Save and next');
 
   expect(screen.getByText('All weighed and counted')).toBeOnTheScreen();
   expect(
@@ -75,9 +75,9 @@ it('offers the skipped bags again at the end', async () => {
   await startWeighing();
   await measureFirstBag();
 
-  await press('Skip');
+  await pressControl('Skip');
   expect(screen.getByText('1 bag still open')).toBeOnTheScreen();
-  await press('Weigh the rest');
+  await pressControl('Weigh the rest');
 
   expect(screen.getByText('Weigh B-003')).toBeOnTheScreen();
   expect(screen.getByText('1 of 1')).toBeOnTheScreen();
@@ -87,15 +87,15 @@ it('asks before skipping a typed weight', async () => {
   await startWeighing();
   await enterText('Weight', '4.2');
 
-  await press('Skip');
-  await press('Keep editing');
+  await pressControl('Skip');
+  await pressControl('Keep editing');
 
   expect(getInput('Weight')).toHaveDisplayValue('4.2');
 });
 
 it('restores a draft to its own bag', async () => {
   const services = await startWeighing();
-  await press('Skip');
+  await pressControl('Skip');
   await enterText('Pieces', '12');
   await advanceTime(500);
 
@@ -110,12 +110,12 @@ it('retries a failed read of the next bag', async () => {
   const services = await startWeighing();
   services.database.failStatement(/FROM bags WHERE id = /);
 
-  await press('Skip');
+  await pressControl('Skip');
   expect(
     screen.getByText('The next bag could not be loaded'),
   ).toBeOnTheScreen();
-  await press('OK');
-  await press('Skip');
+  await pressControl('OK');
+  await pressControl('Skip');
 
   expect(screen.getByText('Weigh B-003')).toBeOnTheScreen();
 });
@@ -125,11 +125,11 @@ it('steps only through the bags that a handover names', async () => {
   await addBag(section, {weightTenths: null});
   await addBag(section, {weightTenths: null});
   await launchAtEvent(services, 'Handover');
-  await press('B-002');
+  await pressControl('B-002');
   await enterText('Recipient', 'Harbour office');
-  await press(/^Confirm handover/);
+  await pressControl(/^Confirm handover/);
 
-  await press('Weigh now');
+  await pressControl('Weigh now');
 
   expect(screen.getByText('Weigh B-002')).toBeOnTheScreen();
   expect(screen.getByText('1 of 1')).toBeOnTheScreen();
@@ -138,10 +138,10 @@ it('steps only through the bags that a handover names', async () => {
 it('does not show a failed save on the next bag', async () => {
   const services = await startWeighing();
   services.database.failStatement(/^COMMIT/);
-  await press('Save and next');
+  await pressControl('Save and next');
   expect(screen.getByText('Not saved')).toBeOnTheScreen();
 
-  await press('Skip');
+  await pressControl('Skip');
 
   expect(screen.queryByText('Not saved')).toBeNull();
 });

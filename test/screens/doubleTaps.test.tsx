@@ -5,14 +5,14 @@ import {
   flushUpdates,
   getControl,
   launchAtEvent,
-  press,
+  pressControl,
   waitUntilTouchable,
 } from '../support/app';
 import {createActiveCleanup} from '../support/testRepository';
 
 /** Presses `firstName`, and 300 ms later the control that has replaced it. */
-async function doubleTap(firstName: string, secondName: string) {
-  await press(firstName);
+async function doubleTapControl(firstName: string, secondName: string) {
+  await pressControl(firstName);
   await advanceTime(240);
   fireEvent.press(getControl(secondName));
   await flushUpdates();
@@ -21,14 +21,14 @@ async function doubleTap(firstName: string, secondName: string) {
 async function openSection() {
   const context = await createActiveCleanup();
   await launchAtEvent(context.services);
-  await press('North cove');
+  await pressControl('North cove');
   return context;
 }
 
 test('does not confirm a deletion', async () => {
   const {repository, event} = await openSection();
 
-  await doubleTap('Delete section', 'Delete');
+  await doubleTapControl('Delete section', 'Delete');
 
   expect(await repository.listSections(event.id)).toHaveLength(1);
 });
@@ -36,27 +36,27 @@ test('does not confirm a deletion', async () => {
 test('does not save the form that it opens', async () => {
   const {repository, event} = await openSection();
 
-  await doubleTap('Add bag', 'Save and new');
+  await doubleTapControl('Add bag', 'Save and new');
 
   expect((await repository.getEventRecords(event.id)).bags).toEqual([]);
 });
 
 test('does not press the screen beneath a saved form', async () => {
   await openSection();
-  await press('Mark cleaned');
-  await press('Start follow-up inspection');
-  await press('Needs recleaning');
+  await pressControl('Mark cleaned');
+  await pressControl('Start follow-up inspection');
+  await pressControl('Needs recleaning');
 
-  await doubleTap('Save', 'Start follow-up inspection');
+  await doubleTapControl('Save', 'Start follow-up inspection');
 
   expect(getControl('Delete section')).toBeOnTheScreen();
 });
 
 test('does not press the screen beneath a closed sheet', async () => {
   await openSection();
-  await press('Delete section');
+  await pressControl('Delete section');
 
-  await doubleTap('Cancel', 'Mark cleaned');
+  await doubleTapControl('Cancel', 'Mark cleaned');
 
   expect(getControl('Mark cleaned')).toBeOnTheScreen();
 });
@@ -64,7 +64,7 @@ test('does not press the screen beneath a closed sheet', async () => {
 test('does not press the next action of a section', async () => {
   await openSection();
 
-  await doubleTap('Mark cleaned', 'Start follow-up inspection');
+  await doubleTapControl('Mark cleaned', 'Start follow-up inspection');
 
   expect(getControl('Delete section')).toBeOnTheScreen();
 });

@@ -12,7 +12,7 @@ import {
   launchApp,
   launchAtEvent,
   openTab,
-  press,
+  pressControl,
   pressElement,
 } from '../support/app';
 import {createActiveCleanup} from '../support/testRepository';
@@ -26,7 +26,7 @@ async function openNewBagForm() {
   const context = await createActiveCleanup();
   await context.addBag(context.section, {label: 'B-001', weightTenths: 35});
   await launchAtEvent(context.services, 'Bags');
-  await press('Add bag');
+  await pressControl('Add bag');
   return context;
 }
 
@@ -34,12 +34,12 @@ async function startInspectionWithSpotPhoto() {
   const context = await createActiveCleanup();
   await context.repository.markSectionCleaned(context.section.id);
   await launchAtEvent(context.services);
-  await press('North cove');
-  await press('Start follow-up inspection');
-  await press('Add spot');
+  await pressControl('North cove');
+  await pressControl('Start follow-up inspection');
+  await pressControl('Add spot');
   await enterText('Description', 'Rope');
   await pressElement(screen.getAllByRole('button', {name: 'Add photo'})[0]);
-  await press('Take photo');
+  await pressControl('Take photo');
   await advanceTime(DRAFT_DEADLINE_MS);
   return context;
 }
@@ -69,12 +69,12 @@ test('stores the draft before the camera opens', async () => {
   const {services} = await createActiveCleanup();
   services.camera.takePhoto = () => new Promise(() => {});
   await launchAtEvent(services, 'Dangerous');
-  await press('Add dangerous item');
-  await press('Sharps');
+  await pressControl('Add dangerous item');
+  await pressControl('Sharps');
   await enterText('Count', '2');
 
-  await press('Add photo');
-  await press('Take photo');
+  await pressControl('Add photo');
+  await pressControl('Take photo');
   await relaunchApp(services);
 
   expect(getControl('Sharps')).toBeChecked();
@@ -84,14 +84,14 @@ test('stores the draft before the camera opens', async () => {
 test('returns to the form beneath when two were open', async () => {
   const {services} = await openNewBagForm();
   await enterText('Weight', '4.2');
-  await press('Add dangerous item');
-  await press('Sharps');
+  await pressControl('Add dangerous item');
+  await pressControl('Sharps');
   await enterText('Count', '2');
   await advanceTime(DRAFT_DEADLINE_MS);
 
   await relaunchApp(services);
   expect(getInput('Count')).toHaveDisplayValue('2');
-  await press('Save');
+  await pressControl('Save');
 
   expect(getInput('Weight')).toHaveDisplayValue('4.2');
 });
@@ -101,7 +101,7 @@ test('restores spots and their photos, which then save', async () => {
     await startInspectionWithSpotPhoto();
 
   await relaunchApp(services);
-  await press('Save');
+  await pressControl('Save');
 
   const {spots, photos} = await repository.getEventRecords(event.id);
   expect(spots).toMatchObject([{description: 'Rope'}]);
@@ -114,8 +114,8 @@ test('discarding a restored draft deletes its photo file', async () => {
   const {services, listPhotoFiles} = await startInspectionWithSpotPhoto();
   await relaunchApp(services);
 
-  await press('Close');
-  await press('Discard');
+  await pressControl('Close');
+  await pressControl('Discard');
 
   expect(listPhotoFiles()).toEqual([]);
 });
@@ -137,11 +137,11 @@ test('a draft of a new bag does not appear in the edit form of another', async (
   await enterText('Weight', '9.9');
   await advanceTime(DRAFT_DEADLINE_MS);
   const draft = await repository.getLatestDraft();
-  await press('Close');
-  await press('Discard');
+  await pressControl('Close');
+  await pressControl('Discard');
   await repository.saveDraft(draft);
 
-  await press('B-001');
+  await pressControl('B-001');
 
   expect(getInput('Weight')).toHaveDisplayValue('3.5');
 });
@@ -150,8 +150,8 @@ test('a discarded form does not return after a kill', async () => {
   const {services} = await openNewBagForm();
   await enterText('Weight', '4.2');
   await advanceTime(DRAFT_DEADLINE_MS);
-  await press('Close');
-  await press('Discard');
+  await pressControl('Close');
+  await pressControl('Discard');
 
   await relaunchApp(services);
 
@@ -161,7 +161,7 @@ test('a discarded form does not return after a kill', async () => {
 test('an untouched form closes without a question', async () => {
   await openNewBagForm();
 
-  await press('Close');
+  await pressControl('Close');
 
   expect(getControl('Add bag')).toBeOnTheScreen();
 });
@@ -169,9 +169,9 @@ test('an untouched form closes without a question', async () => {
 test('a just-saved form closes without a question', async () => {
   await openNewBagForm();
   await enterText('Weight', '4.2');
-  await press('Save and new');
+  await pressControl('Save and new');
 
-  await press('Close');
+  await pressControl('Close');
 
   expect(getControl('Add bag')).toBeOnTheScreen();
 });
@@ -180,8 +180,8 @@ test('a second tap on Save and new after the first has finished adds no empty ba
   const {repository, event} = await openNewBagForm();
   await enterText('Weight', '4.2');
 
-  await press('Save and new');
-  await press('Save and new');
+  await pressControl('Save and new');
+  await pressControl('Save and new');
 
   expect((await repository.getEventRecords(event.id)).bags).toHaveLength(2);
 });
@@ -202,8 +202,8 @@ test('returns to the tab of the draft, not to a tab that a link opened earlier',
     await addBag(section);
   }
   await launchAtEvent(services);
-  await press('North cove');
-  await press(/^Show all/);
+  await pressControl('North cove');
+  await pressControl(/^Show all/);
   await openTab('Handover');
   await enterText('Recipient', 'Harbour office');
   await advanceTime(DRAFT_DEADLINE_MS);
@@ -229,7 +229,7 @@ test('a draft whose form no longer appears redirects only one launch', async () 
     await createActiveCleanup();
   const bag = await addBag(section);
   await launchAtEvent(services, 'Bags');
-  await press('B-001');
+  await pressControl('B-001');
   await enterText('Weight', '4.2');
   await advanceTime(DRAFT_DEADLINE_MS);
   await killApp(services);

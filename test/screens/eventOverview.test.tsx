@@ -1,7 +1,7 @@
 import {act, screen, within} from '@testing-library/react-native';
 import {DeviceEventEmitter, Dimensions} from 'react-native';
 
-import {getControl, launchAtEvent, openTab, press} from '../support/app';
+import {getControl, launchAtEvent, openTab, pressControl} from '../support/app';
 import {
   createActiveCleanup,
   createTestRepository,
@@ -55,7 +55,7 @@ describe('event header', () => {
     await emitKeyboardEvent('keyboardDidShow');
     expect(screen.queryByText('Finish collection')).toBeNull();
 
-    await press('More actions');
+    await pressControl('More actions');
 
     expect(getControl('Finish collection')).toBeOnTheScreen();
   });
@@ -64,9 +64,9 @@ describe('event header', () => {
     const {services, addEvent} = await createTestRepository();
     await addEvent({place: 'Gull Bay', notes: 'Low tide at {{count}}'});
     await launchAtEvent(services);
-    await press('More actions');
+    await pressControl('More actions');
 
-    await press('Details');
+    await pressControl('Details');
 
     expect(screen.getByText('Gull Bay')).toBeOnTheScreen();
     expect(screen.getByText('Low tide at {{count}}')).toBeOnTheScreen();
@@ -75,9 +75,9 @@ describe('event header', () => {
   it('opens Compare from the menu', async () => {
     const {services} = await createActiveCleanup();
     await launchAtEvent(services);
-    await press('More actions');
+    await pressControl('More actions');
 
-    await press('Compare');
+    await pressControl('Compare');
 
     expect(screen.getByRole('heading', {name: 'Compare'})).toBeOnTheScreen();
   });
@@ -86,7 +86,7 @@ describe('event header', () => {
     const {services} = await createActiveCleanup();
     await launchAtEvent(services, 'Bags');
 
-    await press('Back');
+    await pressControl('Back');
 
     expect(screen.getByLabelText('Search cleanups')).toBeOnTheScreen();
   });

@@ -5,7 +5,7 @@ import {
   flushUpdates,
   getControl,
   launchAtEvent,
-  press,
+  pressControl,
   waitUntilTouchable,
 } from '../support/app';
 import {buildSpot} from '../support/builders';
@@ -40,7 +40,7 @@ describe('status action', () => {
       ['Close', 'Closed'],
       ['Reopen', 'Collection done'],
     ]) {
-      await press(action);
+      await pressControl(action);
       expect(screen.getByText(status)).toBeOnTheScreen();
       await advanceTime(1000);
     }
@@ -60,8 +60,8 @@ describe('status action', () => {
   it('ignores a second tap that lands on the next action', async () => {
     await launchAtPlannedEvent();
 
-    await press('Start cleaning');
-    await press('Finish collection');
+    await pressControl('Start cleaning');
+    await pressControl('Finish collection');
 
     expect(screen.getByText('Active')).toBeOnTheScreen();
   });
@@ -69,19 +69,19 @@ describe('status action', () => {
   it('can be retried after a failed write', async () => {
     const services = await launchAtPlannedEvent();
     services.database.failStatement(/^\s*UPDATE/);
-    await press('Start cleaning');
-    await press('OK');
+    await pressControl('Start cleaning');
+    await pressControl('OK');
 
-    await press('Start cleaning');
+    await pressControl('Start cleaning');
 
     expect(screen.getByText('Active')).toBeOnTheScreen();
   });
 
   it('resumes a finished collection from the menu', async () => {
     await launchAtFinishedEvent(await createActiveCleanup());
-    await press('More actions');
+    await pressControl('More actions');
 
-    await press('Resume cleaning');
+    await pressControl('Resume cleaning');
 
     expect(screen.getByText('Active')).toBeOnTheScreen();
   });
@@ -91,7 +91,7 @@ describe('Close', () => {
   it('lists only the non-zero blocker counts', async () => {
     await launchAtFinishedEvent(await createActiveCleanup());
 
-    await press('Close');
+    await pressControl('Close');
 
     expect(getControl('1 section not inspected')).toBeOnTheScreen();
     expect(screen.queryByText(/not handed over/)).toBeNull();
@@ -106,10 +106,10 @@ describe('Close', () => {
     await context.addBag(context.section);
     await context.addHazard(context.section);
     await launchAtFinishedEvent(context);
-    await press('Summary');
-    await press('Close');
+    await pressControl('Summary');
+    await pressControl('Close');
 
-    await press(line);
+    await pressControl(line);
 
     expect(screen.getByRole('tab', {name})).toBeSelected();
   });
@@ -120,9 +120,9 @@ describe('Close', () => {
     await context.addBag(context.section);
     await context.addHandover(context.event.id, {bagIds: [handedBag.id]});
     await launchAtFinishedEvent(context);
-    await press('Close');
+    await pressControl('Close');
 
-    await press('1 bag not handed over');
+    await pressControl('1 bag not handed over');
 
     expect(screen.getByText('B-002')).toBeOnTheScreen();
     expect(screen.queryByText('B-001')).toBeNull();
@@ -136,10 +136,10 @@ describe('Close', () => {
     const spots = [buildSpot(), buildSpot()];
     await context.addInspection(context.section.id, {spots});
     await launchAtFinishedEvent(context);
-    await press('Close');
+    await pressControl('Close');
     expect(screen.getByText('Close with 2 open issues?')).toBeOnTheScreen();
 
-    await press(button);
+    await pressControl(button);
 
     expect(screen.getByText(status)).toBeOnTheScreen();
   });

@@ -6,8 +6,8 @@ import {
   getInput,
   launchApp,
   launchAtEvent,
-  longPress,
-  press,
+  longPressControl,
+  pressControl,
 } from '../support/app';
 import {
   createActiveCleanup,
@@ -78,7 +78,7 @@ describe('events list', () => {
     await enterText('Search cleanups', 'zzz');
     expect(screen.getByText('No cleanups match')).toBeOnTheScreen();
 
-    await press('Show all cleanups');
+    await pressControl('Show all cleanups');
 
     expect(listCardNames()).toEqual(['Spring cleanup']);
   });
@@ -88,7 +88,7 @@ describe('events list', () => {
     await closeEvent(event.id);
     await launchApp(services);
 
-    await press(MENU_BUTTON);
+    await pressControl(MENU_BUTTON);
 
     expect(getControl('Repeat this cleanup')).toBeOnTheScreen();
     expect(screen.queryByText('Edit')).toBeNull();
@@ -99,10 +99,10 @@ describe('event form', () => {
   it('rejects a name of spaces only', async () => {
     const {services} = await createTestRepository();
     await launchApp(services);
-    await press('Create');
+    await pressControl('Create');
     await enterText('Name', '   ');
 
-    await press('Save');
+    await pressControl('Save');
 
     expect(screen.getByText('Fill in this field')).toBeOnTheScreen();
   });
@@ -110,12 +110,12 @@ describe('event form', () => {
   it('opens the overview of a new event, with the list beneath it', async () => {
     const {services} = await createTestRepository();
     await launchApp(services);
-    await press('Create');
+    await pressControl('Create');
     await enterText('Name', 'Dune sweep');
 
-    await press('Save');
+    await pressControl('Save');
     expect(getControl('Start cleaning')).toBeOnTheScreen();
-    await press('Back');
+    await pressControl('Back');
 
     expect(listCardNames()).toEqual(['Dune sweep']);
   });
@@ -123,11 +123,11 @@ describe('event form', () => {
   it('shows an edited name in the list', async () => {
     const {services} = await createActiveCleanup();
     await launchApp(services);
-    await press(MENU_BUTTON);
-    await press('Edit');
+    await pressControl(MENU_BUTTON);
+    await pressControl('Edit');
     await enterText('Name', 'Dune sweep');
 
-    await press('Save');
+    await pressControl('Save');
 
     expect(listCardNames()).toEqual(['Dune sweep']);
   });
@@ -137,11 +137,11 @@ describe('event form', () => {
     const event = await addActiveEvent({place: 'Gull Bay'});
     await addSection(event.id);
     await launchApp(services);
-    await press(MENU_BUTTON);
-    await press('Repeat this cleanup');
+    await pressControl(MENU_BUTTON);
+    await pressControl('Repeat this cleanup');
     expect(getInput('Place')).toHaveDisplayValue('Gull Bay');
 
-    await press('Save');
+    await pressControl('Save');
 
     expect(getControl('Start cleaning')).toBeOnTheScreen();
     expect(getControl(/North cove/)).toHaveTextContent(/Not started/);
@@ -154,11 +154,11 @@ describe('event deletion', () => {
     await context.addBag(context.section);
     await context.addPhoto(context.section.id);
     await launchApp(context.services);
-    await longPress(/^Spring cleanup/);
-    await press('Delete');
+    await longPressControl(/^Spring cleanup/);
+    await pressControl('Delete');
     expect(screen.getByText(/1 section • 1 bag • 1 photo$/)).toBeOnTheScreen();
 
-    await press('Delete');
+    await pressControl('Delete');
 
     expect(screen.getByText('No cleanups yet')).toBeOnTheScreen();
     expect(context.listPhotoFiles()).toEqual([]);
@@ -167,10 +167,10 @@ describe('event deletion', () => {
   it('keeps the event on Cancel', async () => {
     const {services} = await createActiveCleanup();
     await launchApp(services);
-    await press(MENU_BUTTON);
-    await press('Delete');
+    await pressControl(MENU_BUTTON);
+    await pressControl('Delete');
 
-    await press('Cancel');
+    await pressControl('Cancel');
 
     expect(listCardNames()).toEqual(['Spring cleanup']);
   });
@@ -178,10 +178,10 @@ describe('event deletion', () => {
   it('asks again after saving a backup', async () => {
     const {services} = await createActiveCleanup();
     await launchApp(services);
-    await press(MENU_BUTTON);
-    await press('Delete');
+    await pressControl(MENU_BUTTON);
+    await pressControl('Delete');
 
-    await press('Back up first');
+    await pressControl('Back up first');
 
     expect(services.fileDialogs.savedFiles).toHaveLength(1);
     expect(screen.getByText(/^Backup saved\. Delete/)).toBeOnTheScreen();
@@ -191,10 +191,10 @@ describe('event deletion', () => {
     const {services} = await createActiveCleanup();
     services.fileDialogs.isCancellingSave = true;
     await launchApp(services);
-    await press(MENU_BUTTON);
-    await press('Delete');
+    await pressControl(MENU_BUTTON);
+    await pressControl('Delete');
 
-    await press('Back up first');
+    await pressControl('Back up first');
 
     expect(getControl('Back up first')).toBeOnTheScreen();
     expect(screen.queryByText(/Backup saved/)).toBeNull();
@@ -205,10 +205,10 @@ describe('event deletion', () => {
     await addBag(section);
     await launchAtEvent(services, 'Handover');
     await enterText('Recipient', 'Harbour office');
-    await press('More actions');
-    await press('Delete');
+    await pressControl('More actions');
+    await pressControl('Delete');
 
-    await press('Delete');
+    await pressControl('Delete');
 
     expect(screen.getByText('No cleanups yet')).toBeOnTheScreen();
   });

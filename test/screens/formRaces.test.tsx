@@ -7,22 +7,22 @@ import {
   getControl,
   getInput,
   launchAtEvent,
-  press,
+  pressControl,
   pressElement,
 } from '../support/app';
 import {createActiveCleanup} from '../support/testRepository';
 
 async function takePhoto() {
-  await press('Add photo');
-  await press('Take photo');
+  await pressControl('Add photo');
+  await pressControl('Take photo');
 }
 
 async function openSectionFormWithPendingPhoto() {
   const context = await createActiveCleanup();
   await context.addPhoto(context.section.id);
   await launchAtEvent(context.services);
-  await press('North cove');
-  await press('Edit');
+  await pressControl('North cove');
+  await pressControl('Edit');
   const resumeResize = context.services.imageResizer.pause();
   await takePhoto();
 
@@ -37,7 +37,7 @@ describe('while a photo is being imported', () => {
   test('an otherwise untouched form asks before discarding', async () => {
     await openSectionFormWithPendingPhoto();
 
-    await press('Close');
+    await pressControl('Close');
 
     expect(screen.getByText('Discard your changes?')).toBeOnTheScreen();
   });
@@ -45,9 +45,9 @@ describe('while a photo is being imported', () => {
   test('Close during a save neither asks nor closes a second screen', async () => {
     const {finishImport} = await openSectionFormWithPendingPhoto();
     await enterText('Name', 'Pier');
-    await press('Save');
+    await pressControl('Save');
 
-    await press('Close');
+    await pressControl('Close');
     await finishImport();
 
     expect(screen.queryByText('Discard your changes?')).toBeNull();
@@ -56,11 +56,11 @@ describe('while a photo is being imported', () => {
 
   test('a save closes its form, not a screen opened since', async () => {
     const {finishImport} = await openSectionFormWithPendingPhoto();
-    await press('Save');
-    await press(/^Before/);
+    await pressControl('Save');
+    await pressControl(/^Before/);
 
     await finishImport();
-    await press('Back');
+    await pressControl('Back');
 
     expect(getControl('Mark cleaned')).toBeOnTheScreen();
   });
@@ -70,14 +70,14 @@ test('a failed photo is not reported again for the next record', async () => {
   const {services} = await createActiveCleanup();
   services.imageResizer.error = new Error('Failed');
   await launchAtEvent(services);
-  await press('Add section');
+  await pressControl('Add section');
   await enterText('Name', 'Pier');
   await takePhoto();
-  await press('Save and new');
+  await pressControl('Save and new');
   await advanceTime(1000);
 
   await enterText('Name', 'Dunes');
-  await press('Save and new');
+  await pressControl('Save and new');
 
   expect(screen.getByText('Dunes saved')).toBeOnTheScreen();
   expect(screen.queryByText(/^Photo not saved/)).toBeNull();
@@ -90,7 +90,7 @@ test('a form whose route changes to another record shows that record', async () 
   await launchAtEvent(services, 'Bags');
   const secondRow = getControl('B-002');
 
-  await press('B-001');
+  await pressControl('B-001');
   await pressElement(secondRow);
 
   expect(getInput('Label')).toHaveDisplayValue('B-002');
@@ -102,13 +102,13 @@ test('a form shows the notes that a second form saved above it', async () => {
   const bag = await addBag(section);
   await addHandover(event.id, {bagIds: [bag.id]});
   await launchAtEvent(services, 'Bags');
-  await press('B-001');
-  await press('View handover');
-  await press('B-001');
+  await pressControl('B-001');
+  await pressControl('View handover');
+  await pressControl('B-001');
   await enterText('Notes', 'Wet');
-  await press('Save notes');
+  await pressControl('Save notes');
 
-  await press('Back');
+  await pressControl('Back');
 
   expect(getInput('Notes')).toHaveDisplayValue('Wet');
 });

@@ -6,7 +6,7 @@ import {
   getInput,
   launchAtEvent,
   openTab,
-  press,
+  pressControl,
 } from '../support/app';
 import {
   createActiveCleanup,
@@ -23,7 +23,7 @@ describe('selection', () => {
     await addHazard(section);
     await launchAtEvent(services, 'Handover');
 
-    await press('Select all ready');
+    await pressControl('Select all ready');
 
     expect(screen.getByRole('checkbox', {checked: true})).toHaveTextContent(
       /B-001/,
@@ -37,9 +37,9 @@ describe('selection', () => {
     await addHazard(section, {count: 2});
     await launchAtEvent(services, 'Handover');
 
-    await press('B-001');
-    await press('B-002');
-    await press('Sharps × 2');
+    await pressControl('B-001');
+    await pressControl('B-002');
+    await pressControl('Sharps × 2');
 
     expect(
       getControl('Confirm handover, 2 bags · 7.5 kg 2 dangerous items'),
@@ -55,9 +55,9 @@ describe('selection', () => {
     await addBag(pier, {pieceCount: null});
     await launchAtEvent(services, 'Handover');
 
-    await press('By section');
-    await press('Pier');
-    await press(/^Done/);
+    await pressControl('By section');
+    await pressControl('Pier');
+    await pressControl(/^Done/);
 
     expect(getControl('Confirm handover, 1 bag · 2.0 kg')).toBeOnTheScreen();
   });
@@ -67,10 +67,10 @@ describe('selection', () => {
     await addBag(section);
     await addHazard(section);
     await launchAtEvent(services, 'Handover');
-    await press('Sharps × 2');
-    await press('Select all ready');
+    await pressControl('Sharps × 2');
+    await pressControl('Select all ready');
 
-    await press('Clear selection');
+    await pressControl('Clear selection');
 
     expect(screen.queryByRole('checkbox', {checked: true})).toBeNull();
   });
@@ -90,7 +90,7 @@ describe('selection', () => {
     const {services, section, addBag} = await createActiveCleanup();
     await addBag(section);
     await launchAtEvent(services, 'Handover');
-    await press('B-001');
+    await pressControl('B-001');
 
     await openTab('Issues');
     await openTab('Handover');
@@ -106,7 +106,7 @@ test('keeps the focused input mounted while typing and ticking', async () => {
   const input = getInput('Recipient');
 
   await enterText('Recipient', 'The harbour office at the north quay');
-  await press('B-001');
+  await pressControl('B-001');
 
   expect(input).toBeOnTheScreen();
 });
@@ -117,8 +117,8 @@ describe('without a checklist', () => {
     await addEvent();
     await launchAtEvent(services, 'Handover');
 
-    await press('Start cleaning first');
-    await press('Start cleaning');
+    await pressControl('Start cleaning first');
+    await pressControl('Start cleaning');
 
     expect(screen.getByText('Nothing to hand over yet')).toBeOnTheScreen();
   });

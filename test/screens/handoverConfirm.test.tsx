@@ -10,7 +10,7 @@ import {
   launchApp,
   launchAtEvent,
   openTab,
-  press,
+  pressControl,
   pressElement,
   waitUntilTouchable,
 } from '../support/app';
@@ -24,7 +24,7 @@ async function fillHandoverForm() {
   await cleanup.addBag(cleanup.section);
   await cleanup.addBag(cleanup.section);
   await launchAtEvent(cleanup.services, 'Handover');
-  await press('B-001');
+  await pressControl('B-001');
   await enterText('Recipient', 'Harbour office');
   return cleanup;
 }
@@ -48,9 +48,9 @@ describe('with 140 ready bags', () => {
     const {repository, event} = await launchWithManyBags();
     const pressSpy = jest.spyOn(fireEvent, 'press');
 
-    await press('Select all ready');
-    await press('Municipal crew · Waste services');
-    await press('Confirm handover, 140 bags · 490.0 kg');
+    await pressControl('Select all ready');
+    await pressControl('Municipal crew · Waste services');
+    await pressControl('Confirm handover, 140 bags · 490.0 kg');
 
     expect(pressSpy.mock.calls.length).toBeLessThanOrEqual(4);
     pressSpy.mockRestore();
@@ -71,7 +71,7 @@ describe('with 140 ready bags', () => {
 test('moves the ticked items to a past handover and clears the form', async () => {
   await fillHandoverForm();
 
-  await press(CONFIRM);
+  await pressControl(CONFIRM);
 
   expect(getControl('1 bag · 3.5 kg')).toHaveTextContent(/Harbour office/);
   expect(screen.getByRole('checkbox')).toHaveTextContent(/B-002/);
@@ -81,14 +81,14 @@ test('moves the ticked items to a past handover and clears the form', async () =
 test('stores the role, time and notes', async () => {
   const {repository, event} = await fillHandoverForm();
   await enterText('Role', 'Port authority');
-  await press('Time, Now');
+  await pressControl('Time, Now');
   await enterText('Notes', 'Second truck');
-  await press('Time, Now');
+  await pressControl('Time, Now');
   fireEvent.changeText(screen.getByTestId('date-time-picker'), '08:15');
-  await press('Done');
-  await press('Done');
+  await pressControl('Done');
+  await pressControl('Done');
 
-  await press(CONFIRM);
+  await pressControl(CONFIRM);
 
   expect(await repository.listHandovers(event.id)).toMatchObject([
     {
@@ -132,11 +132,11 @@ test.each([0, 100])(
 
 test('stores two handovers in a row separately', async () => {
   const {repository, event} = await fillHandoverForm();
-  await press(CONFIRM);
+  await pressControl(CONFIRM);
 
-  await press('B-002');
+  await pressControl('B-002');
   await enterText('Recipient', 'Second truck');
-  await press(CONFIRM);
+  await pressControl(CONFIRM);
 
   expect(await repository.listHandovers(event.id)).toHaveLength(2);
 });
@@ -145,32 +145,32 @@ test('requires a recipient', async () => {
   await fillHandoverForm();
   await enterText('Recipient', '  ');
 
-  await press(CONFIRM);
+  await pressControl(CONFIRM);
 
   expect(screen.getByRole('alert')).toHaveTextContent('Fill in this field');
 });
 
 test('requires a ticked item until one is ticked', async () => {
   await fillHandoverForm();
-  await press('B-001');
+  await pressControl('B-001');
 
-  await press(CONFIRM);
+  await pressControl(CONFIRM);
   expect(screen.getByRole('alert')).toHaveTextContent(/^Tick at least one/);
 
-  await press('B-002');
+  await pressControl('B-002');
   expect(screen.queryByRole('alert')).toBeNull();
 });
 
 test('ignores a ticked bag that has been deleted since', async () => {
   const {repository, event} = await fillHandoverForm();
-  await press('B-002');
+  await pressControl('B-002');
   await openTab('Bags');
-  await press('B-002');
-  await press(/^Delete/);
-  await press(/^Delete/);
+  await pressControl('B-002');
+  await pressControl(/^Delete/);
+  await pressControl(/^Delete/);
   await openTab('Handover');
 
-  await press('Confirm handover, 1 bag · 3.5 kg');
+  await pressControl('Confirm handover, 1 bag · 3.5 kg');
 
   expect(await repository.listHandovers(event.id)).toMatchObject([
     {bagCount: 1},
@@ -197,10 +197,10 @@ describe('with a ticked bag that lacks a weight', () => {
     await addBag(section, {weightTenths: null});
     await addBag(section);
     await launchAtEvent(services, 'Handover');
-    await press('B-002');
-    await press('B-003');
+    await pressControl('B-002');
+    await pressControl('B-003');
     await enterText('Recipient', 'Harbour office');
-    await press(CONFIRM);
+    await pressControl(CONFIRM);
   }
 
   test('names the bag', async () => {
@@ -215,10 +215,10 @@ describe('with a ticked bag that lacks a weight', () => {
   test('Weigh now returns to the form with its values intact', async () => {
     await confirmWithUnweighedBag();
 
-    await press('Weigh now');
+    await pressControl('Weigh now');
     await enterText('Weight', '2');
-    await press(/^Save/);
-    await press('Done');
+    await pressControl(/^Save/);
+    await pressControl('Done');
 
     expect(getInput('Recipient')).toHaveDisplayValue('Harbour office');
     expect(getControl('Confirm handover, 2 bags · 5.5 kg')).toBeOnTheScreen();
@@ -227,7 +227,7 @@ describe('with a ticked bag that lacks a weight', () => {
   test('can untick only that bag', async () => {
     await confirmWithUnweighedBag();
 
-    await press('Untick this bag');
+    await pressControl('Untick this bag');
 
     expect(getControl('Confirm handover, 1 bag · 3.5 kg')).toBeOnTheScreen();
   });

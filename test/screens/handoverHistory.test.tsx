@@ -9,7 +9,7 @@ import {
   killApp,
   launchApp,
   launchAtEvent,
-  press,
+  pressControl,
 } from '../support/app';
 import {buildDraft} from '../support/builders';
 import {createActiveCleanup} from '../support/testRepository';
@@ -37,13 +37,13 @@ async function createTwoHandovers() {
 async function openHandover(name: string) {
   const cleanup = await createTwoHandovers();
   await launchAtEvent(cleanup.services, 'Handover');
-  await press(name);
+  await pressControl(name);
   return cleanup;
 }
 
 async function undoHandover() {
-  await press('Undo handover');
-  await press('Undo handover');
+  await pressControl('Undo handover');
+  await pressControl('Undo handover');
 }
 
 test('shows the facts and only the items of that handover', async () => {
@@ -61,7 +61,7 @@ test('offers only the receipt in a closed event', async () => {
   await closeEvent(event.id);
   await launchAtEvent(services, 'Handover');
 
-  await press(SECOND_HANDOVER);
+  await pressControl(SECOND_HANDOVER);
 
   expect(getControl('Share receipt')).toBeOnTheScreen();
   expect(screen.queryByRole('button', {name: /Undo|Correct/})).toBeNull();
@@ -78,7 +78,7 @@ describe('undo', () => {
   test('says that the items will count as waiting again', async () => {
     await openHandover(SECOND_HANDOVER);
 
-    await press('Undo handover');
+    await pressControl('Undo handover');
 
     expect(screen.getByText(/will count as waiting again/)).toBeOnTheScreen();
   });
@@ -86,9 +86,9 @@ describe('undo', () => {
   test('changes nothing when cancelled', async () => {
     await openHandover(SECOND_HANDOVER);
 
-    await press('Undo handover');
-    await press('Cancel');
-    await press('Back');
+    await pressControl('Undo handover');
+    await pressControl('Cancel');
+    await pressControl('Back');
 
     expect(screen.getByText('Everything is handed over')).toBeOnTheScreen();
   });
@@ -108,8 +108,8 @@ describe('undo', () => {
     await openHandover(SECOND_HANDOVER);
     await undoHandover();
 
-    await press('Sharps × 2');
-    await press(/^Confirm handover/);
+    await pressControl('Sharps × 2');
+    await pressControl(/^Confirm handover/);
 
     expect(getControl(SECOND_HANDOVER)).not.toHaveTextContent(/dangerous/);
   });
@@ -118,7 +118,7 @@ describe('undo', () => {
     await openHandover(SECOND_HANDOVER);
     await undoHandover();
 
-    await press(FIRST_HANDOVER);
+    await pressControl(FIRST_HANDOVER);
     await undoHandover();
 
     expect(getInput('Recipient')).toHaveDisplayValue('Municipal crew');
@@ -131,7 +131,7 @@ describe('entries that an undo replaces', () => {
   async function undoBothHandovers() {
     const cleanup = await openHandover(SECOND_HANDOVER);
     await undoHandover();
-    await press(FIRST_HANDOVER);
+    await pressControl(FIRST_HANDOVER);
     await undoHandover();
     return cleanup;
   }
@@ -142,12 +142,12 @@ describe('entries that an undo replaces', () => {
     services.clock.setTimestamp('2026-04-18T18:00:00.000+02:00');
     await launchAtEvent(services, 'Handover');
     for (const name of [SECOND_HANDOVER, FIRST_HANDOVER]) {
-      await press(name);
+      await pressControl(name);
       await undoHandover();
     }
 
-    await press(/^Confirm handover/);
-    await press(/^Confirm handover/);
+    await pressControl(/^Confirm handover/);
+    await pressControl(/^Confirm handover/);
 
     expect(await repository.listHandovers(event.id)).toEqual(
       handovers.map(handover => ({...handover, id: expect.any(String)})),
@@ -160,7 +160,7 @@ describe('entries that an undo replaces', () => {
     await killApp(services);
     await launchApp(services);
     expect(screen.getByText('1 more handover is kept')).toBeOnTheScreen();
-    await press(/^Confirm handover/);
+    await pressControl(/^Confirm handover/);
     await killApp(services);
     await launchApp(services);
 
@@ -170,7 +170,7 @@ describe('entries that an undo replaces', () => {
   test('are not confirmed by a double tap', async () => {
     const {repository, event} = await undoBothHandovers();
 
-    await press(/^Confirm handover/);
+    await pressControl(/^Confirm handover/);
     fireEvent.press(getControl(/^Confirm handover/));
     await flushUpdates();
 
@@ -180,8 +180,8 @@ describe('entries that an undo replaces', () => {
   test('return when the current entries are discarded', async () => {
     await undoBothHandovers();
 
-    await press('Discard the handover below');
-    await press(/^Discard$/);
+    await pressControl('Discard the handover below');
+    await pressControl(/^Discard$/);
 
     expect(getInput('Recipient')).toHaveDisplayValue('Harbour office');
   });
@@ -198,11 +198,11 @@ describe('entries that an undo replaces', () => {
         valuesJson: JSON.stringify({recipientName: 'Dave'}),
       }),
     );
-    await press(/^B-002/);
-    await press('View handover');
+    await pressControl(/^B-002/);
+    await pressControl('View handover');
 
     await undoHandover();
-    await press(/^Confirm handover/);
+    await pressControl(/^Confirm handover/);
 
     expect(getInput('Recipient')).toHaveDisplayValue('Dave');
   });
@@ -212,9 +212,9 @@ describe('correction', () => {
   test('changes the recipient of an older handover', async () => {
     await openHandover(FIRST_HANDOVER);
 
-    await press('Correct details');
+    await pressControl('Correct details');
     await enterText('Recipient', 'County crew');
-    await press('Save');
+    await pressControl('Save');
 
     expect(screen.getByText('County crew')).toBeOnTheScreen();
   });
@@ -222,9 +222,9 @@ describe('correction', () => {
   test('requires a recipient', async () => {
     await openHandover(FIRST_HANDOVER);
 
-    await press('Correct details');
+    await pressControl('Correct details');
     await enterText('Recipient', '');
-    await press('Save');
+    await pressControl('Save');
 
     expect(screen.getByRole('alert')).toHaveTextContent('Fill in this field');
   });

@@ -9,7 +9,7 @@ import {
   launchApp,
   launchAtEvent,
   openTab,
-  press,
+  pressControl,
 } from '../support/app';
 import {createActiveCleanup} from '../support/testRepository';
 
@@ -19,8 +19,8 @@ async function openLeftSheet() {
   const {services, section, addBag} = await createActiveCleanup();
   await addBag(section, {weightTenths: null});
   await launchAtEvent(services, 'Handover');
-  await press('B-001');
-  await press(MARK_LEFT);
+  await pressControl('B-001');
+  await pressControl(MARK_LEFT);
   return services;
 }
 
@@ -28,7 +28,7 @@ test('needs neither a recipient nor a weight', async () => {
   await openLeftSheet();
 
   await enterText('Reason', 'Buried in the sand');
-  await press(MARK_LEFT);
+  await pressControl(MARK_LEFT);
   await openTab('Issues');
 
   expect(getControl('B-001 left uncollected')).toHaveTextContent(
@@ -39,9 +39,9 @@ test('needs neither a recipient nor a weight', async () => {
 test('leaves no unsaved values behind', async () => {
   await openLeftSheet();
   await enterText('Reason', 'Buried in the sand');
-  await press(MARK_LEFT);
+  await pressControl(MARK_LEFT);
 
-  await press('Back');
+  await pressControl('Back');
 
   expect(screen.queryByText('Discard your changes?')).toBeNull();
   expect(screen.queryByRole('tab')).toBeNull();
@@ -50,17 +50,17 @@ test('leaves no unsaved values behind', async () => {
 test('requires a reason', async () => {
   await openLeftSheet();
 
-  await press(MARK_LEFT);
+  await pressControl(MARK_LEFT);
 
   expect(screen.getByRole('alert')).toHaveTextContent('Fill in this field');
 });
 
 test('requires a ticked item', async () => {
   await openLeftSheet();
-  await press('Dismiss');
-  await press('B-001');
+  await pressControl('Dismiss');
+  await pressControl('B-001');
 
-  await press(MARK_LEFT);
+  await pressControl(MARK_LEFT);
 
   expect(screen.getByRole('alert')).toHaveTextContent(/^Tick at least one/);
 });
@@ -69,7 +69,7 @@ test('hides the sheet from screen readers beneath the discard question', async (
   await openLeftSheet();
   await enterText('Reason', 'Buried');
 
-  await press('Dismiss');
+  await pressControl('Dismiss');
 
   expect(getControl('Keep editing')).toBeOnTheScreen();
   expect(screen.queryByLabelText('Reason')).toBeNull();
@@ -79,8 +79,8 @@ test('keeps the selection when the reason is discarded', async () => {
   await openLeftSheet();
   await enterText('Reason', 'Buried');
 
-  await press('Dismiss');
-  await press('Discard');
+  await pressControl('Dismiss');
+  await pressControl('Discard');
 
   expect(getControl('B-001')).toBeChecked();
 });
@@ -94,6 +94,6 @@ test('restores the sheet with its reason and items after a kill', async () => {
   await launchApp(services);
 
   expect(getInput('Reason')).toHaveDisplayValue('Buried');
-  await press(MARK_LEFT);
+  await pressControl(MARK_LEFT);
   expect(getControl('B-001')).toHaveTextContent(/Left uncollected/);
 });

@@ -5,14 +5,14 @@ import {
   getControl,
   getInput,
   launchAtEvent,
-  press,
+  pressControl,
 } from '../support/app';
 import {createActiveCleanup} from '../support/testRepository';
 
 async function openHazardForm() {
   const {services} = await createActiveCleanup();
   await launchAtEvent(services, 'Dangerous items');
-  await press('Add dangerous item');
+  await pressControl('Add dangerous item');
   return services;
 }
 
@@ -60,10 +60,10 @@ describe('a new dangerous item', () => {
   it('is listed as not secured by default', async () => {
     await openHazardForm();
 
-    await press('Batteries');
+    await pressControl('Batteries');
     await enterText('Count', '3');
     await enterText('Description', 'Corroded');
-    await press('Save');
+    await pressControl('Save');
 
     expect(getControl(/^Batteries × 3/)).toHaveTextContent(
       /Not secured.*North cove · Corroded/,
@@ -73,7 +73,7 @@ describe('a new dangerous item', () => {
   it('requires a category', async () => {
     await openHazardForm();
 
-    await press('Save');
+    await pressControl('Save');
 
     expect(screen.getByRole('alert')).toHaveTextContent('Choose a category');
   });
@@ -82,7 +82,7 @@ describe('a new dangerous item', () => {
     await openHazardForm();
 
     await enterText('Count', count);
-    await press('Save');
+    await pressControl('Save');
 
     expect(screen.getByText('Enter a number from 1 to 999')).toBeOnTheScreen();
   });
@@ -90,11 +90,11 @@ describe('a new dangerous item', () => {
   it('stores its photo as a spot photo', async () => {
     const services = await openHazardForm();
 
-    await press('Sharps');
-    await press('Add photo');
+    await pressControl('Sharps');
+    await pressControl('Add photo');
     expect(screen.queryByRole('radio', {name: 'Before'})).toBeNull();
-    await press('Take photo');
-    await press('Save');
+    await pressControl('Take photo');
+    await pressControl('Save');
 
     expect(
       await services.database.executeSql('SELECT ownerType, kind FROM photos'),
@@ -116,11 +116,11 @@ describe('a stored dangerous item', () => {
   it('can be marked secured', async () => {
     const {services} = await createUnsecuredHazard();
     await launchAtEvent(services, 'Dangerous items');
-    await press(/^Sharps × 2/);
+    await pressControl(/^Sharps × 2/);
     expect(getInput('Description')).toHaveDisplayValue('Syringes');
 
-    await press(/^Secured/);
-    await press('Save');
+    await pressControl(/^Secured/);
+    await pressControl('Save');
 
     expect(getControl(/^Sharps × 2/)).toHaveTextContent(/Recorded/);
   });
@@ -128,10 +128,10 @@ describe('a stored dangerous item', () => {
   it('is deleted with its photo file', async () => {
     const {services, listPhotoFiles} = await createUnsecuredHazard();
     await launchAtEvent(services, 'Dangerous items');
-    await press(/^Sharps × 2/);
+    await pressControl(/^Sharps × 2/);
 
-    await press('Delete dangerous item');
-    await press('Delete');
+    await pressControl('Delete dangerous item');
+    await pressControl('Delete');
 
     expect(screen.getByText('No dangerous items')).toBeOnTheScreen();
     expect(listPhotoFiles()).toEqual([]);
@@ -142,13 +142,13 @@ describe('a stored dangerous item', () => {
       await createUnsecuredHazard();
     await addHandover(event.id, {hazardIds: [hazard.id]});
     await launchAtEvent(services, 'Dangerous items');
-    await press(/^Sharps × 2/);
+    await pressControl(/^Sharps × 2/);
     expect(screen.getByText('Syringes')).toBeOnTheScreen();
     expect(getControl(/^Spot photo/)).toBeOnTheScreen();
     expect(screen.queryByLabelText('Count')).toBeNull();
 
     await enterText('Notes', 'In a yellow bin');
-    await press('Save notes');
+    await pressControl('Save notes');
 
     expect(
       await services.database.executeSql('SELECT notes FROM hazards'),

@@ -1,19 +1,24 @@
 import {screen} from '@testing-library/react-native';
 
-import {enterText, getControl, launchAtEvent, press} from '../support/app';
+import {
+  enterText,
+  getControl,
+  launchAtEvent,
+  pressControl,
+} from '../support/app';
 import {buildSpot} from '../support/builders';
 import {createActiveCleanup} from '../support/testRepository';
 
 async function openSection(services) {
   await launchAtEvent(services);
-  await press('North cove');
+  await pressControl('North cove');
 }
 
 async function startInspection() {
   const context = await createActiveCleanup();
   await context.repository.markSectionCleaned(context.section.id);
   await openSection(context.services);
-  await press('Start follow-up inspection');
+  await pressControl('Start follow-up inspection');
   return context;
 }
 
@@ -23,7 +28,7 @@ async function startSecondInspection() {
     spots: [buildSpot({description: 'Rope'}), buildSpot({description: 'Net'})],
   });
   await openSection(context.services);
-  await press('Start follow-up inspection');
+  await pressControl('Start follow-up inspection');
   return context;
 }
 
@@ -31,7 +36,7 @@ test('saves a clean result at the time of saving', async () => {
   const {services, repository, section} = await startInspection();
   services.clock.setTimestamp('2026-04-18T14:05:00.000+02:00');
 
-  await press('Save');
+  await pressControl('Save');
 
   expect(await repository.listInspections(section.id)).toMatchObject([
     {result: 'clean', inspectedAt: expect.stringContaining('T14:05')},
@@ -41,10 +46,10 @@ test('saves a clean result at the time of saving', async () => {
 test('saves an edited inspection time', async () => {
   const {repository, section} = await startInspection();
 
-  await press('Time, Now');
+  await pressControl('Time, Now');
   await enterText('Time', '07:30');
-  await press('Done');
-  await press('Save');
+  await pressControl('Done');
+  await pressControl('Save');
 
   const [inspection] = await repository.listInspections(section.id);
   expect(inspection.inspectedAt).toBe('2026-04-18T07:30:00.000+02:00');
@@ -53,7 +58,7 @@ test('saves an edited inspection time', async () => {
 test('a spot selects needs recleaning and disables Clean with the reason', async () => {
   await startInspection();
 
-  await press('Add spot');
+  await pressControl('Add spot');
 
   expect(getControl('Needs recleaning')).toBeChecked();
   expect(getControl('Clean')).toBeDisabled();
@@ -63,21 +68,21 @@ test('a spot selects needs recleaning and disables Clean with the reason', async
 test('blocks a spot without a description', async () => {
   await startInspection();
 
-  await press('Add spot');
-  await press('Save');
+  await pressControl('Add spot');
+  await pressControl('Save');
 
   expect(screen.getByRole('alert')).toHaveTextContent('Fill in this field');
 });
 
 test('removing a spot keeps the values of the next one', async () => {
   const {repository, section} = await startInspection();
-  await press('Add spot');
+  await pressControl('Add spot');
   await enterText('Description', 'Rope');
-  await press('Add spot');
+  await pressControl('Add spot');
 
-  await press('Remove spot 1');
+  await pressControl('Remove spot 1');
   await enterText('Description', 'Net');
-  await press('Save');
+  await pressControl('Save');
 
   const [inspection] = await repository.listInspections(section.id);
   expect(inspection.spots).toMatchObject([{description: 'Net'}]);
@@ -86,8 +91,8 @@ test('removing a spot keeps the values of the next one', async () => {
 test('resolves only the earlier spots that are ticked', async () => {
   const {repository, event} = await startSecondInspection();
 
-  await press('Rope');
-  await press('Save');
+  await pressControl('Rope');
+  await pressControl('Save');
 
   const {openIssues} = await repository.getEventSummary(event.id);
   expect(openIssues).toMatchObject([{description: 'Net'}]);
@@ -103,8 +108,8 @@ test('presets needs recleaning for a section with that status', async () => {
 test('counts the unticked earlier spots while Clean is chosen', async () => {
   await startSecondInspection();
 
-  await press('Clean');
-  await press('Rope');
+  await pressControl('Clean');
+  await pressControl('Rope');
 
   expect(screen.getByText('1 earlier spot stays open')).toBeOnTheScreen();
 });
@@ -116,7 +121,7 @@ test('shows the before photo and the hazard notes', async () => {
   await repository.markSectionCleaned(section.id);
   await openSection(services);
 
-  await press('Start follow-up inspection');
+  await pressControl('Start follow-up inspection');
 
   expect(getControl(/^Before photo/)).toBeOnTheScreen();
   expect(screen.getByText('Slippery rocks')).toBeOnTheScreen();
@@ -129,8 +134,8 @@ test('deletes the latest inspection after confirmation', async () => {
   await addInspection(section.id);
   await openSection(services);
 
-  await press('Delete inspection');
-  await press('Delete');
+  await pressControl('Delete inspection');
+  await pressControl('Delete');
 
   expect(await repository.listInspections(section.id)).toMatchObject([
     {id: first.id},

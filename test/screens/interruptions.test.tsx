@@ -10,7 +10,7 @@ import {
   killApp,
   launchApp,
   launchAtEvent,
-  press,
+  pressControl,
   waitUntilTouchable,
 } from '../support/app';
 import {createActiveCleanup} from '../support/testRepository';
@@ -110,7 +110,7 @@ describe.each(FORMS)('$form form', formCase => {
     const context = await createCleanup();
     await launchAtEvent(context.services, tab);
     for (const step of steps) {
-      await press(step);
+      await pressControl(step);
     }
     await enterText(label, text);
     return context;
@@ -135,8 +135,8 @@ describe.each(FORMS)('$form form', formCase => {
   test('asks before discarding', async () => {
     await fillForm();
 
-    await press(leave);
-    await press('Keep editing');
+    await pressControl(leave);
+    await pressControl('Keep editing');
 
     expect(getInput(label)).toHaveDisplayValue(text);
   });
@@ -158,12 +158,12 @@ describe.each(FORMS)('$form form', formCase => {
   test('stays open after a failed write, and a retry saves once', async () => {
     const context = await fillForm();
     context.services.database.failStatement(/^COMMIT/, {isPersistent: true});
-    await press(save);
+    await pressControl(save);
     expect(screen.getByText('Not saved')).toBeOnTheScreen();
     expect(getInput(label)).toHaveDisplayValue(text);
 
     context.services.database.clearFaults();
-    await press(save);
+    await pressControl(save);
 
     expect(await countStoredValues(context)).toBe(1);
   });

@@ -5,7 +5,7 @@ import {
   getControl,
   launchAtEvent,
   openTab,
-  press,
+  pressControl,
 } from '../support/app';
 import {buildSpot} from '../support/builders';
 import {createActiveCleanup} from '../support/testRepository';
@@ -22,7 +22,7 @@ async function createLeftBag() {
 async function openLeftBagIssue() {
   const {services} = await createLeftBag();
   await launchAtEvent(services, 'Issues');
-  await press(LEFT_BAG);
+  await pressControl(LEFT_BAG);
   return services;
 }
 
@@ -52,8 +52,8 @@ describe('list', () => {
     await markLeft(event.id, {hazardIds: [hazard.id]});
     await launchAtEvent(services, 'Issues');
 
-    await press('Sharps × 2');
-    await press('Mark resolved');
+    await pressControl('Sharps × 2');
+    await pressControl('Mark resolved');
 
     expect(getControl('Sharps × 2 left uncollected')).toBeOnTheScreen();
     expect(getControl('Resolved (1)')).toBeCollapsed();
@@ -71,7 +71,7 @@ describe('spot', () => {
     const newPhotos = [await cleanup.storePhoto({kind: 'spot'})];
     await cleanup.addInspection(pier.id, {spots: [buildSpot({newPhotos})]});
     await launchAtEvent(cleanup.services, 'Issues');
-    await press('Scattered small litter');
+    await pressControl('Scattered small litter');
   }
 
   test('shows what, where, the access notes and the photo', async () => {
@@ -86,7 +86,7 @@ describe('spot', () => {
   test('resolves without a note', async () => {
     await openSpotIssue();
 
-    await press('Mark resolved');
+    await pressControl('Mark resolved');
 
     expect(screen.getByText('No open issues')).toBeOnTheScreen();
   });
@@ -96,15 +96,15 @@ describe('left item', () => {
   async function resolveWithNote() {
     await openLeftBagIssue();
     await enterText('Resolution note', 'The council will fetch it');
-    await press('Mark resolved');
-    await press('Resolved (1)');
-    await press(LEFT_BAG);
+    await pressControl('Mark resolved');
+    await pressControl('Resolved (1)');
+    await pressControl(LEFT_BAG);
   }
 
   test('requires a note to resolve', async () => {
     await openLeftBagIssue();
 
-    await press('Mark resolved');
+    await pressControl('Mark resolved');
 
     expect(screen.getByRole('alert')).toHaveTextContent('Fill in this field');
   });
@@ -118,9 +118,9 @@ describe('left item', () => {
   test('reopens after saying that the note will be deleted', async () => {
     await resolveWithNote();
 
-    await press('Reopen issue');
+    await pressControl('Reopen issue');
     expect(screen.getByText(/note will be deleted/)).toBeOnTheScreen();
-    await press('Reopen issue');
+    await pressControl('Reopen issue');
 
     expect(getControl('Mark resolved')).toBeOnTheScreen();
   });
@@ -129,8 +129,8 @@ describe('left item', () => {
     await openLeftBagIssue();
     await enterText('Resolution note', 'The council');
 
-    await press(/^Take back/);
-    await press('Take back');
+    await pressControl(/^Take back/);
+    await pressControl('Take back');
     await openTab('Handover');
 
     expect(getControl('B-001')).toHaveTextContent(/3.5 kg/);
@@ -139,10 +139,10 @@ describe('left item', () => {
   test('says that the issue is gone after a change to its bag', async () => {
     await openLeftBagIssue();
 
-    await press('View bag');
-    await press('Take back');
-    await press('Take back');
-    await press('Close');
+    await pressControl('View bag');
+    await pressControl('Take back');
+    await pressControl('Take back');
+    await pressControl('Close');
 
     expect(screen.getByText('This is no longer an issue')).toBeOnTheScreen();
   });
@@ -152,7 +152,7 @@ describe('left item', () => {
     await closeEvent(event.id);
     await launchAtEvent(services, 'Issues');
 
-    await press(LEFT_BAG);
+    await pressControl(LEFT_BAG);
 
     expect(screen.getByText('This cleanup is closed')).toBeOnTheScreen();
     expect(
@@ -171,7 +171,7 @@ test('names the recipient of an unsecured item that is handed over', async () =>
     /Handed over to Municipal crew/,
   );
 
-  await press(/^Sharps × 2/);
+  await pressControl(/^Sharps × 2/);
 
   expect(screen.getByText('Handed over to Municipal crew')).toBeOnTheScreen();
 });

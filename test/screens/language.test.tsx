@@ -5,7 +5,7 @@ import {
   getInput,
   launchApp,
   launchAtEvent,
-  press,
+  pressControl,
 } from '../support/app';
 import {createFakeServices} from '../support/fakeServices';
 import {createActiveCleanup} from '../support/testRepository';
@@ -28,10 +28,10 @@ test.each([
 
 test('a chosen language applies without a restart', async () => {
   await launchApp(createFakeServices());
-  await press('Settings');
-  await press('Language');
+  await pressControl('Settings');
+  await pressControl('Language');
 
-  await press('Deutsch');
+  await pressControl('Deutsch');
 
   expect(
     screen.getByRole('heading', {name: 'Einstellungen'}),
@@ -42,14 +42,14 @@ test('in German, 3,5 stays 3.5 kg when the bag is saved again', async () => {
   const {services} = await createActiveCleanup();
   services.locale.languageTags = ['de-DE'];
   await launchAtEvent(services, 'Säcke');
-  await press('Sack erfassen');
+  await pressControl('Sack erfassen');
   await enterText('Gewicht', '3,5');
-  await press('Speichern');
+  await pressControl('Speichern');
 
-  await press(/^B-001/);
+  await pressControl(/^B-001/);
   expect(getInput('Gewicht')).toHaveDisplayValue('3,5');
   await enterText('Teile', '12');
-  await press('Speichern');
+  await pressControl('Speichern');
 
   expect(
     await services.database.executeSql(

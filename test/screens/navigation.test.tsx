@@ -7,16 +7,16 @@ import {
   getInput,
   launchAtEvent,
   openTab,
-  press,
+  pressControl,
 } from '../support/app';
 import {createActiveCleanup} from '../support/testRepository';
 
 describe('a toast', () => {
   async function saveSection() {
     await launchAtEvent((await createActiveCleanup()).services);
-    await press('Add section');
+    await pressControl('Add section');
     await enterText('Name', 'Pier');
-    await press('Save');
+    await pressControl('Save');
   }
 
   it('stays on the screen that a save returns to', async () => {
@@ -26,7 +26,7 @@ describe('a toast', () => {
   });
 
   it.each([
-    ['screen', () => press('North cove')],
+    ['screen', () => pressControl('North cove')],
     ['tab', () => openTab('Bags')],
   ])('is hidden when another %s opens', async (_name, navigate) => {
     await saveSection();
@@ -40,7 +40,7 @@ describe('a toast', () => {
     await launchAtEvent((await createActiveCleanup()).services);
     act(() => showToast({message: 'Photo not saved', tone: 'warning'}));
 
-    await press('North cove');
+    await pressControl('North cove');
 
     expect(screen.getByText('Photo not saved')).toBeOnTheScreen();
   });
@@ -52,17 +52,17 @@ describe('an event repeated from its overview', () => {
     await addBag(section);
     await launchAtEvent(services, 'Handover');
     await enterText('Recipient', recipientName);
-    await press('More actions');
-    await press('Repeat this cleanup');
+    await pressControl('More actions');
+    await pressControl('Repeat this cleanup');
     await enterText('Name', 'Autumn cleanup');
-    await press('Save');
+    await pressControl('Save');
   }
 
   it('goes back to the events list', async () => {
     await repeatEvent();
     expect(screen.getByText('Autumn cleanup saved')).toBeOnTheScreen();
 
-    await press('Back');
+    await pressControl('Back');
 
     expect(getControl(/^Spring cleanup/)).toBeOnTheScreen();
     expect(getControl(/^Autumn cleanup/)).toBeOnTheScreen();
@@ -71,7 +71,7 @@ describe('an event repeated from its overview', () => {
   it('returns to an unsaved handover that the user keeps', async () => {
     await repeatEvent({recipientName: 'Dave'});
 
-    await press('Keep editing');
+    await pressControl('Keep editing');
 
     expect(getInput('Recipient')).toHaveDisplayValue('Dave');
   });
@@ -79,7 +79,7 @@ describe('an event repeated from its overview', () => {
   it('opens once an unsaved handover is discarded', async () => {
     await repeatEvent({recipientName: 'Dave'});
 
-    await press('Discard');
+    await pressControl('Discard');
 
     expect(getControl('Start cleaning')).toBeOnTheScreen();
   });

@@ -8,20 +8,20 @@ import {
   getControl,
   killApp,
   launchAtEvent,
-  press,
+  pressControl,
   pressBackButton,
 } from '../support/app';
 import {createActiveCleanup} from '../support/testRepository';
 
 async function openSection(services) {
   await launchAtEvent(services);
-  await press('North cove');
+  await pressControl('North cove');
 }
 
 async function openSectionForm() {
   const context = await createActiveCleanup();
   await launchAtEvent(context.services);
-  await press('Add section');
+  await pressControl('Add section');
   await enterText('Name', 'Pier');
   return context;
 }
@@ -34,8 +34,8 @@ async function openSectionWithPhoto() {
 }
 
 async function takePhoto() {
-  await press('Add photo');
-  await press('Take photo');
+  await pressControl('Add photo');
+  await pressControl('Take photo');
 }
 
 describe('capture', () => {
@@ -43,9 +43,9 @@ describe('capture', () => {
     const {services, repository, section} = await createActiveCleanup();
     await openSection(services);
 
-    await press('Add photo');
-    await press('After');
-    await press('Take photo');
+    await pressControl('Add photo');
+    await pressControl('After');
+    await pressControl('Take photo');
 
     expect(await repository.listSectionPhotos(section.id)).toMatchObject([
       {kind: 'after'},
@@ -76,8 +76,8 @@ describe('capture', () => {
     const {services} = await openSectionForm();
     services.camera.permission = 'denied';
 
-    await press('Add photo');
-    await press('Open settings');
+    await pressControl('Add photo');
+    await pressControl('Open settings');
 
     expect(services.camera.openSettingsCount).toBe(1);
   });
@@ -85,7 +85,7 @@ describe('capture', () => {
   test('rechecks the permission on return to the app', async () => {
     const {services} = await openSectionForm();
     services.camera.permission = 'denied';
-    await press('Add photo');
+    await pressControl('Add photo');
 
     services.camera.permission = 'granted';
     await changeAppState('active');
@@ -95,7 +95,7 @@ describe('capture', () => {
 
   test('Android Back closes the sheet and keeps the form', async () => {
     const {services} = await openSectionForm();
-    await press('Add photo');
+    await pressControl('Add photo');
 
     await pressBackButton(services);
 
@@ -109,7 +109,7 @@ describe('in a form', () => {
     const resumeResize = services.imageResizer.pause();
     await takePhoto();
 
-    await press('Save');
+    await pressControl('Save');
     resumeResize();
     await flushUpdates();
 
@@ -126,7 +126,7 @@ describe('in a form', () => {
       injectFault(services);
       await takePhoto();
 
-      await press('Save');
+      await pressControl('Save');
 
       expect(getControl('Pier')).toBeOnTheScreen();
       expect(screen.getByText('Photo not saved')).toBeOnTheScreen();
@@ -138,8 +138,8 @@ describe('in a form', () => {
     await takePhoto();
     expect(listPhotoFiles()).toHaveLength(1);
 
-    await press('Close');
-    await press('Discard');
+    await pressControl('Close');
+    await pressControl('Discard');
 
     expect(listPhotoFiles()).toEqual([]);
   });
@@ -148,9 +148,9 @@ describe('in a form', () => {
     const {listPhotoFiles} = await openSectionForm();
     await takePhoto();
 
-    await press(/^Before photo/);
-    await press('Delete photo');
-    await press('Save');
+    await pressControl(/^Before photo/);
+    await pressControl('Delete photo');
+    await pressControl('Save');
 
     expect(listPhotoFiles()).toEqual([]);
   });
@@ -160,8 +160,8 @@ describe('stored photos', () => {
   test('the viewer retags a photo', async () => {
     const {repository, photo} = await openSectionWithPhoto();
 
-    await press(/^Before photo/);
-    await press('After');
+    await pressControl(/^Before photo/);
+    await pressControl('After');
 
     expect((await repository.getPhoto(photo.id)).kind).toBe('after');
   });
@@ -169,8 +169,8 @@ describe('stored photos', () => {
   test('the viewer shares a photo', async () => {
     const {services} = await openSectionWithPhoto();
 
-    await press(/^Before photo/);
-    await press('Share photo');
+    await pressControl(/^Before photo/);
+    await pressControl('Share photo');
 
     expect(services.sharing.sharedFiles).toMatchObject([
       {mimeType: 'image/jpeg'},
@@ -184,7 +184,7 @@ describe('stored photos', () => {
     await closeEvent(event.id);
     await openSection(services);
 
-    await press(/^Before photo/);
+    await pressControl(/^Before photo/);
 
     expect(screen.queryByRole('button', {name: 'Delete photo'})).toBeNull();
     expect(screen.queryByRole('radio')).toBeNull();
@@ -192,7 +192,7 @@ describe('stored photos', () => {
 
   test('a missing file shows a placeholder', async () => {
     await openSectionWithPhoto();
-    await press(/^Before photo/);
+    await pressControl(/^Before photo/);
 
     fireEvent(screen.UNSAFE_getAllByType(Image).at(-1), 'error');
 
@@ -221,17 +221,17 @@ describe('comparison', () => {
     });
     await openSection(services);
 
-    await press('Compare');
+    await pressControl('Compare');
 
     expect(getControl(/^After · /)).toBeOnTheScreen();
   });
 
   test('captures the missing side', async () => {
     await openSectionWithPhoto();
-    await press('Compare');
+    await pressControl('Compare');
 
-    await press('Add after photo');
-    await press('Take photo');
+    await pressControl('Add after photo');
+    await pressControl('Take photo');
 
     expect(getControl(/^After · /)).toBeOnTheScreen();
   });
@@ -239,8 +239,8 @@ describe('comparison', () => {
   test('the swipe divider moves with an accessibility action', async () => {
     const {section, addPhoto} = await openSectionWithPhoto();
     await addPhoto(section.id, {kind: 'after'});
-    await press('Compare');
-    await press('Swipe');
+    await pressControl('Compare');
+    await pressControl('Swipe');
 
     fireEvent(screen.getByLabelText(/^Divider/), 'accessibilityAction', {
       nativeEvent: {actionName: 'increment'},

@@ -2,7 +2,7 @@ import {act, screen} from '@testing-library/react-native';
 
 import {GroupedList} from '../../components/generic/GroupedList';
 import {createSeedRecords} from '../../dev/benchmark/seedRecords';
-import {flushUpdates, launchApp, openTab, press} from '../support/app';
+import {flushUpdates, launchApp, openTab, pressControl} from '../support/app';
 import {createTestRepository} from '../support/testRepository';
 
 // Without a layout, every row measures 0 px and FlashList mounts all of them.
@@ -38,7 +38,7 @@ async function launchWithSeedData(scale) {
 }
 
 function openEvent() {
-  return press(/^Open cleanup/);
+  return pressControl(/^Open cleanup/);
 }
 
 function expectFewRows(rowText) {
@@ -67,7 +67,9 @@ test('does not refetch hidden tabs after a write', async () => {
     for (const tabName of [...visitedTabs, 'Sections']) {
       await openTab(tabName);
     }
-    const count = await countStatements(() => press('Finish collection'));
+    const count = await countStatements(() =>
+      pressControl('Finish collection'),
+    );
     screen.unmount();
     return count;
   }
@@ -80,10 +82,10 @@ test('loads the bags of a past handover one page at a time', async () => {
   await launchWithSeedData(1);
   await openEvent();
   await openTab('Handover');
-  await press('Select all ready');
-  await press('Municipal crew');
-  await press('Confirm handover');
-  await press('View');
+  await pressControl('Select all ready');
+  await pressControl('Municipal crew');
+  await pressControl('Confirm handover');
+  await pressControl('View');
   const getList = () => screen.UNSAFE_getAllByType(GroupedList).at(-1);
   const countLoadedBags = () =>
     getList().props.data.filter(entry => entry.type === 'bags').length;
@@ -120,7 +122,7 @@ describe('mounts at most 40 rows', () => {
   ])('in the section sheet of the %s tab', async (tabName, buttonName) => {
     await openEvent();
     await openTab(tabName);
-    await press(buttonName);
+    await pressControl(buttonName);
     expectFewRows(/^Shore \d+$/);
   });
 });

@@ -1,12 +1,12 @@
 import {screen} from '@testing-library/react-native';
 
-import {getControl, launchAtEvent, press} from '../support/app';
+import {getControl, launchAtEvent, pressControl} from '../support/app';
 import type {FakeServices} from '../support/fakeServices';
 import {createActiveCleanup} from '../support/testRepository';
 
 async function launchAtSection(services: FakeServices) {
   await launchAtEvent(services);
-  await press('North cove');
+  await pressControl('North cove');
 }
 
 describe('section screen', () => {
@@ -15,7 +15,7 @@ describe('section screen', () => {
     await launchAtSection(services);
     expect(screen.queryByText('Start follow-up inspection')).toBeNull();
 
-    await press('Mark cleaned');
+    await pressControl('Mark cleaned');
 
     expect(getControl('Start follow-up inspection')).toBeOnTheScreen();
   });
@@ -23,9 +23,9 @@ describe('section screen', () => {
   it('reverts Mark cleaned', async () => {
     const {services} = await createActiveCleanup();
     await launchAtSection(services);
-    await press('Mark cleaned');
+    await pressControl('Mark cleaned');
 
-    await press('Mark as not cleaned');
+    await pressControl('Mark as not cleaned');
 
     expect(screen.getByText('Not started')).toBeOnTheScreen();
   });
@@ -43,10 +43,10 @@ describe('section screen', () => {
   it('tags a new photo as after once the section is cleaned', async () => {
     const {services} = await createActiveCleanup();
     await launchAtSection(services);
-    await press('Mark cleaned');
+    await pressControl('Mark cleaned');
 
-    await press('Add photo');
-    await press('Take photo');
+    await pressControl('Add photo');
+    await pressControl('Take photo');
 
     expect(getControl(/^After photo/)).toBeOnTheScreen();
   });
@@ -58,7 +58,7 @@ describe('section screen', () => {
       await addBag(await addSection(event.id, {name: 'Pier'}));
       await launchAtSection(services);
 
-      await press(button);
+      await pressControl(button);
 
       expect(getControl('Section, North cove')).toBeOnTheScreen();
     },
@@ -74,7 +74,7 @@ describe('section screen', () => {
     await launchAtSection(services);
     expect(screen.queryByText('B-001')).toBeNull();
 
-    await press('Show all 5 bags');
+    await pressControl('Show all 5 bags');
 
     expect(screen.getByText('B-001')).toBeOnTheScreen();
     expect(screen.queryByText('B-006')).toBeNull();
@@ -97,10 +97,10 @@ describe('section deletion', () => {
     await context.addPhoto(context.section.id);
     await context.addInspection(context.section.id);
     await launchAtSection(context.services);
-    await press('Delete section');
+    await pressControl('Delete section');
     expect(screen.getByText(/1 inspection • 1 photo$/)).toBeOnTheScreen();
 
-    await press('Delete');
+    await pressControl('Delete');
 
     expect(screen.getByText('No sections yet')).toBeOnTheScreen();
     expect(context.listPhotoFiles()).toEqual([]);
@@ -113,12 +113,12 @@ describe('section deletion', () => {
     await addBag(section);
     await addHazard(section);
     await launchAtSection(services);
-    await press('Delete section');
+    await pressControl('Delete section');
     expect(screen.getByText(/has 1 bag, 1 dangerous item/)).toBeOnTheScreen();
 
-    await press('Move items to another section');
-    await press('Pier');
-    await press('Delete');
+    await pressControl('Move items to another section');
+    await pressControl('Pier');
+    await pressControl('Delete');
 
     expect(screen.queryByText('North cove')).toBeNull();
     expect(getControl('Pier')).toHaveTextContent(/1 bag/);
@@ -130,9 +130,9 @@ describe('section deletion', () => {
     await addSection(event.id, {name: 'Pier'});
     await addBag(section);
     await launchAtSection(services);
-    await press('Delete section');
+    await pressControl('Delete section');
 
-    await press('Choose bags to move');
+    await pressControl('Choose bags to move');
 
     expect(screen.getByRole('checkbox', {name: 'B-001'})).toBeOnTheScreen();
   });
@@ -141,9 +141,9 @@ describe('section deletion', () => {
     const {services, section, addBag} = await createActiveCleanup();
     await addBag(section);
     await launchAtSection(services);
-    await press('Delete section');
+    await pressControl('Delete section');
 
-    await press('Add section');
+    await pressControl('Add section');
 
     expect(screen.getByText('New section')).toBeOnTheScreen();
   });
@@ -154,10 +154,10 @@ describe('section deletion', () => {
     await addSection(event.id, {name: 'Pier'});
     await addHandover(event.id, {bagIds: [(await addBag(section)).id]});
     await launchAtSection(services);
-    await press('Delete section');
+    await pressControl('Delete section');
     expect(screen.queryByText('Move items to another section')).toBeNull();
 
-    await press('1 item is handed over');
+    await pressControl('1 item is handed over');
 
     expect(screen.getByRole('tab', {name: 'Handover'})).toBeSelected();
   });
@@ -167,7 +167,7 @@ describe('section deletion', () => {
     await launchAtSection(services);
     services.database.failStatement(/SELECT/);
 
-    await press('Delete section');
+    await pressControl('Delete section');
 
     expect(screen.getByText('That did not work')).toBeOnTheScreen();
   });

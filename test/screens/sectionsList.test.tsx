@@ -6,7 +6,7 @@ import {
   getControl,
   getInput,
   launchAtEvent,
-  press,
+  pressControl,
 } from '../support/app';
 import {createActiveCleanup} from '../support/testRepository';
 
@@ -21,7 +21,7 @@ async function listSectionNames({
 async function launchAtNewSection() {
   const context = await createActiveCleanup();
   await launchAtEvent(context.services);
-  await press('Add section');
+  await pressControl('Add section');
   return context;
 }
 
@@ -43,9 +43,9 @@ describe('sections tab', () => {
       const context = await createActiveCleanup();
       await context.addSection(context.event.id, {name: 'Pier'});
       await launchAtEvent(context.services);
-      await press('Reorder');
+      await pressControl('Reorder');
 
-      await press(button);
+      await pressControl(button);
 
       expect(getControl('Move Pier up')).toBeDisabled();
       expect(await listSectionNames(context)).toEqual(['Pier', 'North cove']);
@@ -69,15 +69,15 @@ describe('section form', () => {
   it('saves every field and a before photo', async () => {
     await launchAtNewSection();
     await enterText('Name', 'Pier');
-    await press('Severe');
+    await pressControl('Severe');
     await enterText('Starting condition', 'Storm debris');
     await enterText('Access notes', 'Low tide only');
     await enterText('Hazard notes', 'Slippery weed');
-    await press('Add photo');
-    await press('Take photo');
+    await pressControl('Add photo');
+    await pressControl('Take photo');
 
-    await press('Save');
-    await press('Pier');
+    await pressControl('Save');
+    await pressControl('Pier');
 
     expect(
       screen.getAllByText(/Severe|Storm debris|Low tide only|Slippery weed/),
@@ -88,8 +88,8 @@ describe('section form', () => {
   it('clears the pollution level on a second tap', async () => {
     await launchAtNewSection();
 
-    await press('Heavy');
-    await press('Heavy');
+    await pressControl('Heavy');
+    await pressControl('Heavy');
 
     expect(screen.queryByRole('radio', {checked: true})).toBeNull();
   });
@@ -97,10 +97,10 @@ describe('section form', () => {
   it('inserts a section at the chosen order', async () => {
     const context = await launchAtNewSection();
     await enterText('Name', 'Pier');
-    await press(/^Order/);
-    await press('1 · First');
+    await pressControl(/^Order/);
+    await pressControl('1 · First');
 
-    await press('Save');
+    await pressControl('Save');
 
     expect(await listSectionNames(context)).toEqual(['Pier', 'North cove']);
   });
@@ -110,7 +110,7 @@ describe('section form', () => {
 
     for (const name of ['Pier', 'Dunes', 'Slipway']) {
       await enterText('Name', name);
-      await press('Save and new');
+      await pressControl('Save and new');
     }
 
     expect(await listSectionNames(context)).toEqual([
@@ -124,10 +124,10 @@ describe('section form', () => {
   it('empties the form and focuses Name after Save and new', async () => {
     await launchAtNewSection();
     await enterText('Name', 'Pier');
-    await press('Heavy');
+    await pressControl('Heavy');
     const focusInput = jest.mocked(TextInput.prototype.focus).mockClear();
 
-    await press('Save and new');
+    await pressControl('Save and new');
 
     expect(getInput('Name')).toHaveDisplayValue('');
     expect(getControl('Heavy')).not.toBeChecked();
@@ -140,11 +140,11 @@ describe('section form', () => {
     const {services, event, addSection} = await createActiveCleanup();
     await addSection(event.id, {name: 'Pier', accessNotes: 'Low tide only'});
     await launchAtEvent(services);
-    await press('Pier');
-    await press('Edit');
+    await pressControl('Pier');
+    await pressControl('Edit');
     await enterText('Name', 'Old pier');
 
-    await press('Save');
+    await pressControl('Save');
 
     expect(screen.getByRole('heading', {name: 'Old pier'})).toBeOnTheScreen();
     expect(screen.getByText('Low tide only')).toBeOnTheScreen();

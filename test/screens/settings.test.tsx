@@ -1,7 +1,7 @@
 import {screen} from '@testing-library/react-native';
 
 import appConfig from '../../app.json';
-import {getControl, killApp, launchApp, press} from '../support/app';
+import {getControl, killApp, launchApp, pressControl} from '../support/app';
 import {
   createActiveCleanup,
   createTestRepository,
@@ -10,7 +10,7 @@ import {
 async function openSettings() {
   const context = await createActiveCleanup();
   await launchApp(context.services);
-  await press('Settings');
+  await pressControl('Settings');
   return context;
 }
 
@@ -23,8 +23,8 @@ test('follows the language and appearance of the phone by default', async () => 
 
 test('applies the chosen appearance after a relaunch', async () => {
   const {services} = await openSettings();
-  await press('Appearance');
-  await press('Dark');
+  await pressControl('Appearance');
+  await pressControl('Dark');
   await killApp(services);
   services.setNativeAppearance.mockClear();
 
@@ -35,9 +35,9 @@ test('applies the chosen appearance after a relaunch', async () => {
 
 test('stores the chosen language', async () => {
   const {services} = await openSettings();
-  await press('Language');
+  await pressControl('Language');
 
-  await press('Deutsch');
+  await pressControl('Deutsch');
 
   expect(getControl('Deutsch')).toBeOnTheScreen();
   const {repository} = await createTestRepository(services);
@@ -47,12 +47,12 @@ test('stores the chosen language', async () => {
 test('keeps the previous choice when the write fails', async () => {
   const {services} = await openSettings();
   services.database.failStatement(/INTO settings/);
-  await press('Appearance');
+  await pressControl('Appearance');
 
-  await press('Dark');
+  await pressControl('Dark');
 
   expect(screen.getByText('That did not work')).toBeOnTheScreen();
-  await press('OK');
+  await pressControl('OK');
   expect(getControl('Appearance')).toHaveTextContent(/Same as phone/);
 });
 

@@ -2,7 +2,7 @@ import {screen} from '@testing-library/react-native';
 
 import {createVersion1Services} from '../fixtures/version1Support';
 import {buildDraft} from '../support/builders';
-import {getControl, killApp, launchApp, press} from '../support/app';
+import {getControl, killApp, launchApp, pressControl} from '../support/app';
 import {createFakeServices} from '../support/fakeServices';
 import {createActiveCleanup} from '../support/testRepository';
 
@@ -10,7 +10,7 @@ describe('the disclaimer', () => {
   test('does not return after it is accepted', async () => {
     const services = createFakeServices();
     await launchApp(services, {isFirstLaunch: true});
-    await press('I understand');
+    await pressControl('I understand');
     await killApp(services);
 
     await launchApp(services, {isFirstLaunch: true});
@@ -23,7 +23,7 @@ describe('the disclaimer', () => {
     services.disclaimerFlag.error = new Error('Storage is unavailable');
     await launchApp(services);
 
-    await press('I understand');
+    await pressControl('I understand');
 
     expect(screen.getByText('No cleanups yet')).toBeOnTheScreen();
   });
@@ -37,7 +37,7 @@ describe('a database failure', () => {
     expect(screen.getByText(/could not be opened/)).toBeOnTheScreen();
     services.database.openError = null;
 
-    await press('Retry');
+    await pressControl('Retry');
 
     expect(getControl(/^Spring cleanup/)).toBeOnTheScreen();
   });
@@ -62,7 +62,7 @@ describe('a database failure', () => {
     await launchApp(services);
     expect(screen.getByText(/could not be prepared/)).toBeOnTheScreen();
 
-    await press('Retry');
+    await pressControl('Retry');
 
     expect(screen.getByText('No cleanups yet')).toBeOnTheScreen();
   });
@@ -73,7 +73,7 @@ describe('a database failure', () => {
     await launchApp(services);
     expect(screen.getByText('Update Strandline')).toBeOnTheScreen();
 
-    await press('Save a copy of the database');
+    await pressControl('Save a copy of the database');
 
     expect(services.fileDialogs.savedFiles).toMatchObject([
       {fileName: 'Strandline-database-2026-04-18.zip'},

@@ -1,7 +1,7 @@
 import {screen} from '@testing-library/react-native';
 
 import {getNewRecordDraftKey} from '../../models/draft';
-import {getControl, getInput, launchApp, press} from '../support/app';
+import {getControl, getInput, launchApp, pressControl} from '../support/app';
 import {buildDraft} from '../support/builders';
 import {createActiveCleanup} from '../support/testRepository';
 
@@ -48,7 +48,7 @@ test('shows the recovery screen after a render error', async () => {
 test('continues at the events list and keeps the draft', async () => {
   const {database} = await launchWithInvalidDraft();
 
-  await press('Back to cleanups');
+  await pressControl('Back to cleanups');
 
   expect(getControl(/^Spring cleanup/)).toBeOnTheScreen();
   expect(await database.executeSql('SELECT key FROM drafts')).toHaveLength(1);
@@ -56,10 +56,10 @@ test('continues at the events list and keeps the draft', async () => {
 
 test('opens the form again after its draft is discarded', async () => {
   await launchWithInvalidDraft();
-  await press('Discard unsaved entries');
-  await press('Discard');
+  await pressControl('Discard unsaved entries');
+  await pressControl('Discard');
 
-  await press('Create');
+  await pressControl('Create');
 
   expect(getInput('Name')).toHaveDisplayValue('');
 });
@@ -67,7 +67,7 @@ test('opens the form again after its draft is discarded', async () => {
 test('saves a backup from the recovery screen', async () => {
   const {fileDialogs} = await launchWithInvalidDraft();
 
-  await press('Save backup');
+  await pressControl('Save backup');
 
   expect(fileDialogs.savedFiles).toHaveLength(1);
 });

@@ -1,7 +1,7 @@
 import {screen} from '@testing-library/react-native';
 
 import {createRecordedCleanup} from '../export/exportFixtures';
-import {getControl, launchAtEvent, press} from '../support/app';
+import {getControl, launchAtEvent, pressControl} from '../support/app';
 import {createActiveCleanup} from '../support/testRepository';
 
 async function openRecordedSummary() {
@@ -62,7 +62,7 @@ it('leads to the Issues tab for more than five issues', async () => {
   }
   await launchAtEvent(services, 'Summary');
   expect(screen.getAllByText('Sharps × 2')).toHaveLength(5);
-  await press('Show all in Issues');
+  await pressControl('Show all in Issues');
   expect(screen.getByRole('tab', {name: /^Issues/})).toBeSelected();
 });
 
@@ -75,7 +75,7 @@ it('shows more than 15 sections on request', async () => {
   }
   await launchAtEvent(services, 'Summary');
   expect(screen.queryByText('Zone 16')).toBeNull();
-  await press('Show all 16 sections');
+  await pressControl('Show all 16 sections');
   expect(screen.getByText('Zone 16')).toBeOnTheScreen();
 });
 

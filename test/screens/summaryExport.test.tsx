@@ -5,7 +5,12 @@ import {
   extractText,
   parseCsv,
 } from '../export/exportFixtures';
-import {flushUpdates, launchAtEvent, openTab, press} from '../support/app';
+import {
+  flushUpdates,
+  launchAtEvent,
+  openTab,
+  pressControl,
+} from '../support/app';
 
 async function openSummary() {
   const cleanup = await createRecordedCleanup();
@@ -15,8 +20,8 @@ async function openSummary() {
 }
 
 async function exportDocument(name: string) {
-  await press('Export');
-  await press(name);
+  await pressControl('Export');
+  await pressControl(name);
 }
 
 function sumColumn(rows: Record<string, string>[], header: string) {
@@ -25,7 +30,7 @@ function sumColumn(rows: Record<string, string>[], header: string) {
 
 it('lists the text report first in the Export menu', async () => {
   await openSummary();
-  await press('Export');
+  await pressControl('Export');
   const [firstItem] = screen.getAllByRole('button', {name: /report$|CSV/});
   expect(firstItem).toHaveTextContent(/Share text report/);
 });
@@ -45,8 +50,8 @@ it('shows the same totals on the screen and in every document', async () => {
   expect(screen.getByText(/^7.5 kg handed over/)).toBeOnTheScreen();
   expect(screen.getByText('14 Glass')).toBeOnTheScreen();
   await openTab('Handover');
-  await press(/17:21/);
-  await press('Share receipt');
+  await pressControl(/17:21/);
+  await pressControl('Share receipt');
 
   const [text] = sharing.sharedTexts;
   const [pdf, bagsCsv, hazardsCsv, receipt] = sharing.sharedFiles.map(
@@ -114,7 +119,7 @@ it.each(['printer', 'sharing'] as const)(
     await exportDocument('PDF report');
     expect(screen.getByText('Export failed')).toBeOnTheScreen();
     services[serviceName].error = null;
-    await press('Retry');
+    await pressControl('Retry');
     expect(services.sharing.sharedFiles).toHaveLength(1);
     expect(screen.queryByText('Export failed')).toBeNull();
   },
@@ -124,6 +129,6 @@ it('shares nothing when the failure message is cancelled', async () => {
   const {files, sharing} = await openSummary();
   files.failOperation(/^writeText/);
   await exportDocument('Spreadsheet (CSV)');
-  await press('Cancel');
+  await pressControl('Cancel');
   expect(sharing.sharedFiles).toEqual([]);
 });

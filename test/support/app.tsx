@@ -105,11 +105,11 @@ export async function pressElement(element: Element) {
   await flushUpdates();
 }
 
-export async function press(name: Name) {
+export async function pressControl(name: Name) {
   await pressElement(getControl(name));
 }
 
-export async function longPress(name: Name) {
+export async function longPressControl(name: Name) {
   fireEvent(getControl(name), 'longPress');
   await flushUpdates();
 }
@@ -137,7 +137,7 @@ export async function openTab(name: string) {
 /** Launches the app and opens the event that the builders create by default. */
 export async function launchAtEvent(services: FakeServices, tabName?: string) {
   await launchApp(services);
-  await press(/^Spring cleanup/);
+  await pressControl(/^Spring cleanup/);
   if (tabName) {
     await openTab(tabName);
   }

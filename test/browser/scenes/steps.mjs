@@ -2,10 +2,12 @@ import {setPreviewOption} from '../support/pageState.mjs';
 
 // Each step is a function of the driver in support/appDriver.mjs.
 
-export const press = (key, values) => app => app.press(key, values);
+export const pressControl = (key, values) => app =>
+  app.pressControl(key, values);
 
 /** Presses the control that shows a text which starts with `prefix`. */
-export const pressRecord = prefix => app => app.press({text: `${prefix}*`});
+export const pressRecord = prefix => app =>
+  app.pressControl({text: `${prefix}*`});
 
 export const openTab = name => app =>
   app.openTab(name === 'Hazards' ? 'hazards.listTitle' : `events.tab.${name}`);
@@ -25,11 +27,11 @@ export const setOption = (name, value) => async app => {
 
 export const goBack = app => app.goBack();
 
-export const dismissSheet = press('common.dismiss');
+export const dismissSheet = pressControl('common.dismiss');
 
 export const discardForm = async app => {
-  await app.press('common.close');
-  await app.press('form.discard');
+  await app.pressControl('common.close');
+  await app.pressControl('form.discard');
 };
 
 export const openActiveEvent = pressRecord('Spring cleanup');

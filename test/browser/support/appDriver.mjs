@@ -22,10 +22,10 @@ export async function openApp(preview, profile, query = {}) {
     ...contextOptions,
     query: {appOnly: 1, fontScale, sampleData, ...query},
   });
-  const translate = createTranslator(profile.locale);
+  const translateKey = createTranslator(profile.locale);
 
   function getPattern(label, values, suffix = '$') {
-    const text = label.text ?? translate(label, values);
+    const text = label.text ?? translateKey(label, values);
     return new RegExp(`^${toPatternSource(text)}${suffix}`);
   }
 
@@ -58,14 +58,14 @@ export async function openApp(preview, profile, query = {}) {
   const findField = label =>
     findElement(getElements(':is(input, textarea)', label));
 
-  async function press(label, values) {
+  async function pressControl(label, values) {
     await (await findControl(label, values)).click();
   }
 
   async function chooseFile(label, file) {
     const [chooser] = await Promise.all([
       page.waitForEvent('filechooser'),
-      press(label),
+      pressControl(label),
     ]);
     await chooser.setFiles(file);
   }
@@ -75,7 +75,7 @@ export async function openApp(preview, profile, query = {}) {
     problems,
     findControl,
     findField,
-    press,
+    pressControl,
     async openTab(label) {
       await getElements('[role=tab]', label).click();
     },

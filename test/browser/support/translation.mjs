@@ -15,7 +15,7 @@ function createLocalization(languageTag) {
 /** Returns the app's `t` for `languageTag`, which throws for an unknown key. */
 export function createTranslator(languageTag) {
   const {t, i18n} = createLocalization(languageTag);
-  return function translate(key, values) {
+  return function translateKey(key, values) {
     if (!i18n.exists(key, values)) {
       throw new Error(`Unknown translation key: ${key}`);
     }

@@ -17,6 +17,8 @@ import {useAppStateListener} from './useAppStateListener';
 export interface FormValues {
   /** The ID of the record that the form saves. */
   id: string;
+  /** The chosen section, whose deletion deletes the draft. Empty if none. */
+  sectionId?: string;
 }
 
 /** Must not change while the form is mounted. */
@@ -71,6 +73,7 @@ export function useFormDraft<Values extends FormValues, Output>(
       return {
         ...target,
         recordId: values.id,
+        sectionId: values.sectionId || target.sectionId,
         valuesJson: JSON.stringify(values),
         navigationStateJson: JSON.stringify(
           rootState ? getRestorableState(rootState, routeKey) : null,

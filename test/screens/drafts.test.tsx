@@ -132,6 +132,19 @@ test('drops a draft whose section is gone, with its photos', async () => {
   expect(listPhotoFiles()).toEqual([]);
 });
 
+test('drops the draft of a new bag whose chosen section is gone', async () => {
+  const {services, repository, section} = await createActiveCleanup();
+  await launchAtEvent(services, 'Bags');
+  await pressControl('Add bag');
+  await enterText('Weight', '4.2');
+  await advanceTime(DRAFT_DEADLINE_MS);
+  await killApp(services);
+
+  await repository.deleteSection(section.id);
+
+  expect(await repository.getLatestDraft()).toBeNull();
+});
+
 test('a draft of a new bag does not appear in the edit form of another', async () => {
   const {repository} = await openNewBagForm();
   await enterText('Weight', '9.9');

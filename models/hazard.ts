@@ -32,6 +32,9 @@ const categorySchema = z.enum(
   HAZARD_CATEGORIES,
   encodeFieldError({code: 'categoryRequired'}),
 );
+/** The count of a blank field, which shows it as its placeholder. */
+export const DEFAULT_HAZARD_COUNT = 1;
+
 const hazardCountSchema = createCountSchema(1, 999);
 
 const hazardFieldsSchema = z.object({
@@ -53,7 +56,9 @@ export type HazardInput = z.output<typeof hazardInputSchema>;
 /** Takes the count as typed text and an unchosen category as null. */
 export const hazardFormSchema = hazardInputSchema.extend({
   category: categorySchema.nullable().pipe(categorySchema),
-  count: countTextSchema.transform(count => count ?? 0).pipe(hazardCountSchema),
+  count: countTextSchema
+    .transform(count => count ?? DEFAULT_HAZARD_COUNT)
+    .pipe(hazardCountSchema),
 });
 export type HazardFormValues = z.input<typeof hazardFormSchema>;
 

@@ -1,4 +1,5 @@
 import {
+  DEFAULT_HAZARD_COUNT,
   HAZARD_CATEGORIES,
   type HazardFormValues,
   type HazardInput,
@@ -46,6 +47,7 @@ export function HazardFields({form, sections, savedPhotos}: HazardFieldsProps) {
         control={control}
         name="count"
         label={t('hazards.count')}
+        placeholder={String(DEFAULT_HAZARD_COUNT)}
         kind="integer"
       />
       <ListRow

@@ -27,7 +27,7 @@ function NewHazardForm({eventId, sectionId, sections}: NewHazardFormProps) {
       eventId,
       sectionId: sectionId ?? '',
       category: null,
-      count: '1',
+      count: '',
       description: '',
       secured: false,
       notes: '',

@@ -95,7 +95,11 @@ describe('piece count', () => {
   );
 });
 
-test.each(['', '0', '1000'])('rejects a dangerous item count of %p', text => {
+test('reads a blank dangerous item count as 1', () => {
+  expect(parseField(hazardFormSchema, 'count', '')).toBe(1);
+});
+
+test.each(['0', '1000'])('rejects a dangerous item count of %p', text => {
   expect(parseField(hazardFormSchema, 'count', text)).toEqual({
     code: 'countRange',
     min: 1,

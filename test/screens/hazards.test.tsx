@@ -78,7 +78,16 @@ describe('a new dangerous item', () => {
     expect(screen.getByRole('alert')).toHaveTextContent('Choose a category');
   });
 
-  it.each(['', '0', '1000'])('rejects the count "%s"', async count => {
+  it('counts one item when Count is left blank', async () => {
+    await openHazardForm();
+
+    await pressControl('Sharps');
+    await pressControl('Save');
+
+    expect(getControl(/^Sharps × 1/)).toBeOnTheScreen();
+  });
+
+  it.each(['0', '1000'])('rejects the count "%s"', async count => {
     await openHazardForm();
 
     await enterText('Count', count);

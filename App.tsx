@@ -16,10 +16,11 @@ import {
   ServicesContext,
 } from './state/contexts';
 import {createQueryClient} from './state/queries';
-import {useAppLocalization} from './state/useAppLocalization';
-import {useStartup} from './state/useStartup';
+import {useAppLocalization} from './state/startup/useAppLocalization';
+import {useStartup} from './state/startup/useStartup';
+import {createStores, StoresContext} from './state/stores';
 
-export function App({services}: {services: Services}) {
+function AppContent({services}: {services: Services}) {
   const [queryClient] = useState(createQueryClient);
   const localization = useAppLocalization(services.locale);
   const {startup, retryStartup} = useStartup(services);
@@ -43,5 +44,14 @@ export function App({services}: {services: Services}) {
         </LocalizationContext>
       </RepositoryContext>
     </ServicesContext>
+  );
+}
+
+export function App({services}: {services: Services}) {
+  const [stores] = useState(createStores);
+  return (
+    <StoresContext value={stores}>
+      <AppContent services={services} />
+    </StoresContext>
   );
 }

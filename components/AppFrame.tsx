@@ -10,15 +10,14 @@ import {Portal, ThemeProvider} from 'react-native-paper';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
 
 import {useServices} from '../state/contexts';
-import {useFeedbackStore} from '../state/feedbackStore';
-import {useSettingsStore} from '../state/settingsStore';
+import {useFeedbackState, useSettings} from '../state/stores';
 import {COLORS} from '../stylesheets/colors';
 import {createPaperTheme} from '../stylesheets/theme';
 import {DialogOutlet} from './generic/DialogOutlet';
 import {useToastLifetime} from './generic/useToastLifetime';
 
 function ScreenLayer({children}: {children: ReactNode}) {
-  const isCovered = useFeedbackStore(state => state.overlayIds.length > 0);
+  const isCovered = useFeedbackState(state => state.overlayIds.length > 0);
   useToastLifetime();
   return (
     <View aria-hidden={isCovered} collapsable={false} style={styles.fill}>
@@ -29,7 +28,7 @@ function ScreenLayer({children}: {children: ReactNode}) {
 
 /** The theme, keyboard avoidance and the layer of sheets above the screens. */
 export function AppFrame({children}: {children: ReactNode}) {
-  const appearance = useSettingsStore(settings => settings.appearance);
+  const {appearance} = useSettings();
   const systemScheme = useColorScheme() === 'dark' ? 'dark' : 'light';
   const scheme = appearance === 'system' ? systemScheme : appearance;
   const theme = useMemo(() => createPaperTheme(scheme), [scheme]);

@@ -6,7 +6,7 @@ import {
 import {createNativeStackNavigator} from '@react-navigation/native-stack';
 import {useMemo, useRef, type ReactNode} from 'react';
 
-import {hideConfirmationToast} from '../state/feedbackStore';
+import {useStores} from '../state/stores';
 import {createNavigationTheme, useAppColorScheme} from '../stylesheets/theme';
 import {BagScreen} from './bags/BagScreen';
 import {NewBagScreen} from './bags/NewBagScreen';
@@ -37,6 +37,7 @@ function renderScreen({children}: {children: ReactNode}) {
 }
 
 export function AppNavigator({initialState}: {initialState?: InitialState}) {
+  const {hideConfirmationToast} = useStores().feedback;
   const scheme = useAppColorScheme();
   const theme = useMemo(() => createNavigationTheme(scheme), [scheme]);
   const animation = useReducedMotion() ? 'none' : 'default';

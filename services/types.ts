@@ -181,6 +181,8 @@ export interface Services {
   backButton: BackButton;
   /** Returns a random UUID. */
   generateId(): string;
+  /** Receives every error that is neither shown to the user nor rethrown. */
+  logError(operation: string, error: unknown): void;
   hideLaunchScreen(): void;
   /** Makes system dialogs and the keyboard follow the appearance setting. */
   setNativeAppearance(appearance: Appearance): void;

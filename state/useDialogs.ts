@@ -1,7 +1,7 @@
 import {useMemo} from 'react';
 
 import {useLocalization} from './contexts';
-import {showDialog} from './feedbackStore';
+import {useStores} from './stores';
 
 interface Confirmation {
   title: string;
@@ -13,6 +13,7 @@ interface Confirmation {
 
 export function useDialogs() {
   const {t} = useLocalization();
+  const {showDialog} = useStores().feedback;
   return useMemo(() => {
     async function confirmAction({
       confirmLabel,
@@ -40,5 +41,5 @@ export function useDialogs() {
     }
 
     return {confirmAction, showMessage};
-  }, [t]);
+  }, [showDialog, t]);
 }

@@ -7,7 +7,7 @@ import {ChoiceField} from '../forms/ChoiceField';
 import {FieldRow} from '../forms/FieldRow';
 import {SectionField} from '../forms/SectionPicker';
 import {TextField} from '../forms/TextField';
-import {WASTE_TYPE_ICONS} from '../generic/recordIcons';
+import {WASTE_TYPE_ICONS} from '../records/recordIcons';
 import type {BagForm} from './useBagForm';
 
 interface MeasurementFieldsProps {

@@ -7,8 +7,8 @@ import {AppText} from '../generic/AppText';
 import {Icon} from '../generic/Icon';
 import {IconTile} from '../generic/IconTile';
 import {ListRow, type RowPosition} from '../generic/ListRow';
-import {WASTE_TYPE_ICONS} from '../generic/recordIcons';
-import {ItemStatusPill} from '../generic/StatusPills';
+import {WASTE_TYPE_ICONS} from '../records/recordIcons';
+import {ItemStatusPill} from '../records/StatusPills';
 import {useIsNarrow} from '../generic/useIsNarrow';
 import {ItemRowDetails} from '../items/ItemRowDetails';
 

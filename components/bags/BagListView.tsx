@@ -5,10 +5,9 @@ import {StyleSheet, View} from 'react-native';
 import type {BagFilter, BagList, BagRow} from '../../models/bag';
 import {isEventEditable} from '../../models/event';
 import type {Section} from '../../models/section';
-import {setBagFilter} from '../../state/bagFilterStore';
+import {useStores} from '../../state/stores';
 import {useLocalization} from '../../state/contexts';
 import {useEventOverview} from '../../state/currentEvent';
-import {showToast} from '../../state/feedbackStore';
 import {
   FLOATING_BUTTON_CLEARANCE,
   SCREEN_MARGIN,
@@ -75,6 +74,8 @@ export function BagListView({
   onEndReached,
 }: BagListViewProps) {
   const localization = useLocalization();
+  const {showToast} = useStores().feedback;
+  const {setBagFilter} = useStores().bagFilter;
   const {t} = localization;
   const {event} = useEventOverview();
   const {rows, matchCount, leftCount} = list;

@@ -2,7 +2,7 @@ import type {BagRow} from '../../models/bag';
 import {getEditDraftKey} from '../../models/draft';
 import type {Section} from '../../models/section';
 import {useLocalization} from '../../state/contexts';
-import {showToast} from '../../state/feedbackStore';
+import {useStores} from '../../state/stores';
 import {useRepositoryQuery} from '../../state/queries';
 import {useCloseScreen} from '../../state/useCloseScreen';
 import {FieldRow} from '../forms/FieldRow';
@@ -22,6 +22,7 @@ import {showLabelViolation, toBagFormValues, useBagForm} from './useBagForm';
 
 function BagEditForm({bag, sections}: {bag: BagRow; sections: Section[]}) {
   const {t, format} = useLocalization();
+  const {showToast} = useStores().feedback;
   const closeScreen = useCloseScreen();
   const form = useBagForm(bag.eventId, getEditDraftKey('bag', bag.id), () =>
     toBagFormValues(bag, format),

@@ -2,7 +2,7 @@ import {useState} from 'react';
 
 import type {Section} from '../../models/section';
 import {useLocalization} from '../../state/contexts';
-import {showToast} from '../../state/feedbackStore';
+import {useStores} from '../../state/stores';
 import {Button} from '../generic/Button';
 import {ButtonRow} from '../generic/ButtonRow';
 import {MoveItemsSheet} from '../items/MoveItemsSheet';
@@ -18,6 +18,7 @@ export function BagSelectionFooter({
   sections,
 }: BagSelectionFooterProps) {
   const {t} = useLocalization();
+  const {showToast} = useStores().feedback;
   const [isMoving, setIsMoving] = useState(false);
   const {selectedIds, endSelection} = selection;
 

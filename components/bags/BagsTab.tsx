@@ -1,7 +1,7 @@
 import type {BagFilter} from '../../models/bag';
 import {isEventEditable} from '../../models/event';
 import type {Section} from '../../models/section';
-import {useBagFilter} from '../../state/bagFilterStore';
+import {useBagFilter} from '../../state/stores';
 import {useLocalization} from '../../state/contexts';
 import {useEventOverview} from '../../state/currentEvent';
 import {useRepositoryQuery} from '../../state/queries';

@@ -10,7 +10,7 @@ import {
   useRepository,
   useServices,
 } from '../../state/contexts';
-import {showToast} from '../../state/feedbackStore';
+import {useStores} from '../../state/stores';
 import {useDialogs} from '../../state/useDialogs';
 import {createThemedStyles} from '../../stylesheets/theme';
 import {joinDetails} from '../../translation/recordText';
@@ -20,7 +20,7 @@ import {ButtonRow} from '../generic/ButtonRow';
 import {IconTile} from '../generic/IconTile';
 import {ListRow} from '../generic/ListRow';
 import {Pill} from '../generic/Pill';
-import {WASTE_TYPE_ICONS} from '../generic/recordIcons';
+import {WASTE_TYPE_ICONS} from '../records/recordIcons';
 import {useAnnouncement} from '../generic/useAnnouncement';
 import {MeasurementFields} from './BagFields';
 import {toBagFormValues, useMeasurementFocus, useBagForm} from './useBagForm';
@@ -44,6 +44,7 @@ export function WeighBagsForm({
   onFinish,
 }: WeighBagsFormProps) {
   const styles = useStyles();
+  const {showToast} = useStores().feedback;
   const {t, format} = useLocalization();
   const {haptics} = useServices();
   const repository = useRepository();

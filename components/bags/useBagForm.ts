@@ -10,7 +10,7 @@ import {
 } from '../../models/bag';
 import {encodeFieldError} from '../../models/fieldError';
 import type {RuleViolation} from '../../models/ruleError';
-import {useRecordForm, type RecordForm} from '../../state/useRecordForm';
+import {useRecordForm, type RecordForm} from '../../state/forms/useRecordForm';
 import type {Formatters} from '../../translation/formatters';
 
 const MEASUREMENT_FIELDS = ['weightTenths', 'pieceCount'] as const;

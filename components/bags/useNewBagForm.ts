@@ -5,25 +5,15 @@ import {useWatch} from 'react-hook-form';
 import type {BagFormValues, NewBagDefaults} from '../../models/bag';
 import {getNewRecordDraftKey} from '../../models/draft';
 import {useLocalization, useServices} from '../../state/contexts';
-import {
-  hideToast,
-  showToast,
-  useFeedbackStore,
-} from '../../state/feedbackStore';
+import {useStores} from '../../state/stores';
 import {useAction} from '../../state/useAction';
 import {useCloseScreen} from '../../state/useCloseScreen';
 import {showLabelViolation, useBagForm, type BagEntry} from './useBagForm';
 
-/** Undo needs the form, so it is withdrawn when the form is not visible. */
-function hideUndoToast() {
-  if (useFeedbackStore.getState().toast?.action) {
-    hideToast();
-  }
-}
-
 /** The form that logs one bag after another. */
 export function useNewBagForm(eventId: string, defaults: NewBagDefaults) {
   const {t} = useLocalization();
+  const {showToast, hideActionToast} = useStores().feedback;
   const {generateId, haptics} = useServices();
   const closeScreen = useCloseScreen();
   const runAction = useAction();
@@ -51,7 +41,8 @@ export function useNewBagForm(eventId: string, defaults: NewBagDefaults) {
   );
   const queuedBag = useWatch({control: form.control, name: 'queuedBag'});
 
-  useFocusEffect(useCallback(() => hideUndoToast, []));
+  // The toast's action needs this form.
+  useFocusEffect(useCallback(() => hideActionToast, [hideActionToast]));
 
   async function undoSave(savedValues: BagEntry) {
     const {id, label} = savedValues;

@@ -2,7 +2,7 @@ import {useNavigation} from '@react-navigation/native';
 import {View} from 'react-native';
 
 import type {CloseBlockers} from '../../models/event';
-import {setBagFilter} from '../../state/bagFilterStore';
+import {useStores} from '../../state/stores';
 import {useLocalization} from '../../state/contexts';
 import {IconTile} from '../generic/IconTile';
 import {getRowPosition, ListRow} from '../generic/ListRow';
@@ -27,6 +27,7 @@ export function CloseBlockedSheet({
   onDismiss,
 }: CloseBlockedSheetProps) {
   const {t} = useLocalization();
+  const {setBagFilter} = useStores().bagFilter;
   const navigation = useNavigation();
   const rows = BLOCKER_TABS.filter(([countName]) => blockers[countName] > 0);
 

@@ -7,7 +7,7 @@ import {createThemedStyles} from '../../stylesheets/theme';
 import {AppText} from '../generic/AppText';
 import {IconButton} from '../generic/IconButton';
 import {Pill} from '../generic/Pill';
-import {EventStatusPill} from '../generic/StatusPills';
+import {EventStatusPill} from '../records/StatusPills';
 import {Touchable} from '../generic/Touchable';
 import {useIsNarrow} from '../generic/useIsNarrow';
 import {DateTile} from './DateTile';

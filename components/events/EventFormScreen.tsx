@@ -2,10 +2,10 @@ import {getEditDraftKey, getNewRecordDraftKey} from '../../models/draft';
 import {eventInputSchema, type CleanupEvent} from '../../models/event';
 import {getCalendarDate} from '../../models/time';
 import {useLocalization, useServices} from '../../state/contexts';
-import {showToast} from '../../state/feedbackStore';
+import {useStores} from '../../state/stores';
 import {useRepositoryQuery} from '../../state/queries';
 import {useCloseScreen} from '../../state/useCloseScreen';
-import {useRecordForm} from '../../state/useRecordForm';
+import {useRecordForm} from '../../state/forms/useRecordForm';
 import {DateField} from '../forms/DateFields';
 import {FormScreen} from '../forms/FormScreen';
 import {TextField} from '../forms/TextField';
@@ -21,6 +21,7 @@ interface EventFormProps extends StackProps<'EventForm'> {
 }
 
 function EventForm({title, sourceEvent, route, navigation}: EventFormProps) {
+  const {showToast} = useStores().feedback;
   const {eventId, repeatedEventId} = route.params;
   const {t} = useLocalization();
   const {clock, generateId} = useServices();

@@ -6,7 +6,7 @@ import type {ReactElement} from 'react';
 import {View} from 'react-native';
 
 import {useLocalization} from '../../state/contexts';
-import {hideConfirmationToast} from '../../state/feedbackStore';
+import {useStores} from '../../state/stores';
 import {SCREEN_MARGIN} from '../../stylesheets/metrics';
 import {createThemedStyles} from '../../stylesheets/theme';
 import {BagsTab} from '../bags/BagsTab';
@@ -59,6 +59,7 @@ function renderTabBar(props: BottomTabBarProps) {
 }
 
 export function EventTabs() {
+  const {hideConfirmationToast} = useStores().feedback;
   return (
     <Tabs.Navigator
       backBehavior="none"

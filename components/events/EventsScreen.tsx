@@ -6,7 +6,7 @@ import {useLocalization} from '../../state/contexts';
 import {useRepositoryQuery} from '../../state/queries';
 import {usePagedLimit} from '../../state/usePagedLimit';
 import {SCREEN_MARGIN} from '../../stylesheets/metrics';
-import {BeachIllustration} from '../generic/BeachIllustration';
+import {BeachIllustration} from '../records/BeachIllustration';
 import {Button} from '../generic/Button';
 import {EmptyState} from '../generic/EmptyState';
 import {Header} from '../generic/Header';

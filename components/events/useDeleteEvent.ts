@@ -1,18 +1,16 @@
 import type {CleanupEvent} from '../../models/event';
 import {useLocalization} from '../../state/contexts';
-import {
-  showDialog,
-  showToast,
-  type DialogButton,
-} from '../../state/feedbackStore';
+import {useStores} from '../../state/stores';
+import type {DialogButton} from '../../state/stores/feedbackStore';
 import {useAction} from '../../state/useAction';
 import {useBackup} from '../settings/useBackup';
-import {describeDeletion} from '../generic/deletionText';
+import {describeDeletion} from '../../translation/deletionText';
 import {useRead} from '../../state/useRead';
 
 /** Returns a function that asks, deletes, and resolves with whether it did. */
 export function useDeleteEvent() {
   const {t} = useLocalization();
+  const {showToast, showDialog} = useStores().feedback;
   const runRead = useRead();
   const runAction = useAction();
   const {saveBackup} = useBackup();

@@ -7,7 +7,7 @@ import type {
 } from '../../models/event';
 import type {EventOverview} from '../../models/summary';
 import {useLocalization} from '../../state/contexts';
-import {showToast} from '../../state/feedbackStore';
+import {useStores} from '../../state/stores';
 import {useAction} from '../../state/useAction';
 import {useDialogs} from '../../state/useDialogs';
 
@@ -33,6 +33,7 @@ export function useStatusChange({
   onCloseBlocked,
 }: StatusChangeOptions) {
   const {t} = useLocalization();
+  const {showToast} = useStores().feedback;
   const runAction = useAction();
   const {confirmAction} = useDialogs();
   const [phase, setPhase] = useState<'idle' | 'writing' | 'cooldown'>('idle');

@@ -1,10 +1,10 @@
-import {useFeedbackStore} from '../../state/feedbackStore';
+import {useFeedbackState} from '../../state/stores';
 import {Button} from './Button';
 import {Sheet} from './Sheet';
 
 /** Renders the dialog that `showDialog` opened. */
 export function DialogOutlet() {
-  const dialog = useFeedbackStore(state => state.dialog);
+  const dialog = useFeedbackState(state => state.dialog);
   if (!dialog) {
     return null;
   }

@@ -3,7 +3,7 @@ import {Keyboard, StyleSheet, View} from 'react-native';
 import {Portal} from 'react-native-paper';
 
 import {useServices} from '../../state/contexts';
-import {addOverlay, useFeedbackStore} from '../../state/feedbackStore';
+import {useFeedbackState, useStores} from '../../state/stores';
 import {DoubleTapGuard} from './DoubleTapGuard';
 
 interface OverlayProps {
@@ -20,8 +20,9 @@ interface OverlayProps {
  */
 export function Overlay({label, onDismiss, children}: OverlayProps) {
   const {backButton} = useServices();
+  const {addOverlay} = useStores().feedback;
   const id = useId();
-  const isCovered = useFeedbackStore(state => state.overlayIds.at(-1) !== id);
+  const isCovered = useFeedbackState(state => state.overlayIds.at(-1) !== id);
   const handleBack = useEffectEvent(onDismiss);
 
   useLayoutEffect(() => {
@@ -32,7 +33,7 @@ export function Overlay({label, onDismiss, children}: OverlayProps) {
       removeListener();
       removeOverlay();
     };
-  }, [backButton, id]);
+  }, [addOverlay, backButton, id]);
 
   return (
     <Portal>

@@ -1,12 +1,11 @@
 import {useLocalization} from '../../state/contexts';
 import {ProgressSheet} from './ProgressSheet';
-import {useProgressStore} from '../../state/progressStore';
+import {useProgressState} from '../../state/stores';
 
 /** Renders the task that `runWithProgress` started. */
 export function ProgressOutlet() {
   const {t} = useLocalization();
-  const title = useProgressStore(state => state.title);
-  const percentage = useProgressStore(state => state.percentage);
+  const {title, percentage} = useProgressState();
   return title === null ? null : (
     <ProgressSheet
       title={title}

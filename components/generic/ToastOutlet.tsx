@@ -2,7 +2,7 @@ import {NavigationContext, useIsFocused} from '@react-navigation/native';
 import {useContext} from 'react';
 import {View} from 'react-native';
 
-import {hideToast, useFeedbackStore} from '../../state/feedbackStore';
+import {useFeedbackState, useStores} from '../../state/stores';
 import {TILE_RADIUS, TOUCH_TARGET_SIZE} from '../../stylesheets/metrics';
 import {createThemedStyles} from '../../stylesheets/theme';
 import {AppText} from './AppText';
@@ -14,7 +14,8 @@ const MAX_FONT_SCALE = 1.5;
 
 function CurrentToast() {
   const styles = useStyles();
-  const toast = useFeedbackStore(state => state.toast);
+  const {hideToast} = useStores().feedback;
+  const toast = useFeedbackState(state => state.toast);
   if (!toast) {
     return null;
   }

@@ -1,14 +1,15 @@
 import {useEffect} from 'react';
 import {AccessibilityInfo} from 'react-native';
 
-import {hideToast, useFeedbackStore} from '../../state/feedbackStore';
+import {useFeedbackState, useStores} from '../../state/stores';
 
 const CONFIRMATION_DURATION_MS = 3000;
 const ACTION_OR_WARNING_DURATION_MS = 8000;
 
 /** Announces each toast once and hides it later, whichever screens show it. */
 export function useToastLifetime() {
-  const toast = useFeedbackStore(state => state.toast);
+  const {hideToast} = useStores().feedback;
+  const toast = useFeedbackState(state => state.toast);
   useEffect(() => {
     if (!toast) {
       return undefined;
@@ -21,5 +22,5 @@ export function useToastLifetime() {
         : CONFIRMATION_DURATION_MS,
     );
     return () => clearTimeout(timer);
-  }, [toast]);
+  }, [hideToast, toast]);
 }

@@ -7,7 +7,7 @@ import {getHazardTitle, joinDetails} from '../../translation/recordText';
 import {AppText} from '../generic/AppText';
 import {ListRow, type RowPosition} from '../generic/ListRow';
 import {Pill} from '../generic/Pill';
-import {ItemStatusPill, NotSecuredPill} from '../generic/StatusPills';
+import {ItemStatusPill, NotSecuredPill} from '../records/StatusPills';
 import type {ChecklistSelection} from './useChecklistSelection';
 
 interface ChecklistRowProps {

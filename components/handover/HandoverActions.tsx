@@ -4,7 +4,7 @@ import {useWatch} from 'react-hook-form';
 
 import type {Bag} from '../../models/bag';
 import {useLocalization} from '../../state/contexts';
-import {showDialog, showToast} from '../../state/feedbackStore';
+import {useStores} from '../../state/stores';
 import {FieldError} from '../forms/FieldError';
 import {SaveError} from '../forms/SaveError';
 import {DoubleTapGuard} from '../generic/DoubleTapGuard';
@@ -29,6 +29,7 @@ export function HandoverActions({
   selection,
 }: HandoverActionsProps) {
   const localization = useLocalization();
+  const {showToast, showDialog} = useStores().feedback;
   const {t} = localization;
   const navigation = useNavigation();
   const {control, setValue} = form.methods;

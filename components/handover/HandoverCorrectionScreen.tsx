@@ -1,10 +1,10 @@
 import {getEditDraftKey} from '../../models/draft';
 import {handoverCorrectionSchema, type Handover} from '../../models/handover';
 import {useLocalization} from '../../state/contexts';
-import {showToast} from '../../state/feedbackStore';
+import {useStores} from '../../state/stores';
 import {useRepositoryQuery} from '../../state/queries';
 import {useCloseScreen} from '../../state/useCloseScreen';
-import {useRecordForm} from '../../state/useRecordForm';
+import {useRecordForm} from '../../state/forms/useRecordForm';
 import {TimestampField} from '../forms/DateFields';
 import {FormScreen} from '../forms/FormScreen';
 import {TextField} from '../forms/TextField';
@@ -15,6 +15,7 @@ import type {StackProps} from '../routes';
 
 function CorrectionForm({handover}: {handover: Handover}) {
   const {t} = useLocalization();
+  const {showToast} = useStores().feedback;
   const closeScreen = useCloseScreen();
   const form = useRecordForm({
     schema: handoverCorrectionSchema,

@@ -6,7 +6,7 @@ import type {Repository} from '../../services/repository/types';
 import {useLocalization} from '../../state/contexts';
 import {useEventOverview} from '../../state/currentEvent';
 import {useRepositoryQuery} from '../../state/queries';
-import {ClosedEventNotice} from '../generic/ClosedEventNotice';
+import {ClosedEventNotice} from '../records/ClosedEventNotice';
 import {Notice} from '../generic/Notice';
 import {QueryView} from '../generic/QueryView';
 import {ScreenBody} from '../generic/ScreenBody';

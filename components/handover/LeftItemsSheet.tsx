@@ -2,8 +2,8 @@ import {getNewRecordDraftKey} from '../../models/draft';
 import {idSchema} from '../../models/fields';
 import {leftItemsInputSchema} from '../../models/handover';
 import {useLocalization} from '../../state/contexts';
-import {showToast} from '../../state/feedbackStore';
-import {useRecordForm} from '../../state/useRecordForm';
+import {useStores} from '../../state/stores';
+import {useRecordForm} from '../../state/forms/useRecordForm';
 import {SaveError} from '../forms/SaveError';
 import {TextField} from '../forms/TextField';
 import {Button} from '../generic/Button';
@@ -27,6 +27,7 @@ export function LeftItemsSheet({
   onClose,
 }: LeftItemsSheetProps) {
   const localization = useLocalization();
+  const {showToast} = useStores().feedback;
   const {t} = localization;
   const form = useRecordForm({
     schema: leftReasonFormSchema,

@@ -8,7 +8,7 @@ import {usePagedLimit} from '../../state/usePagedLimit';
 import {SCREEN_MARGIN} from '../../stylesheets/metrics';
 import {BagListRow} from '../bags/BagListRow';
 import {ButtonRow} from '../generic/ButtonRow';
-import {ClosedEventNotice} from '../generic/ClosedEventNotice';
+import {ClosedEventNotice} from '../records/ClosedEventNotice';
 import {createGroupEntries, GroupedList} from '../generic/GroupedList';
 import {GroupHeading} from '../generic/GroupHeading';
 import {Notice} from '../generic/Notice';

@@ -3,7 +3,7 @@ import type {ViewProps} from 'react-native';
 
 import type {HandoverRow} from '../../models/handover';
 import {useLocalization} from '../../state/contexts';
-import {showToast} from '../../state/feedbackStore';
+import {useStores} from '../../state/stores';
 import {setUndoneHandover} from '../../state/undoneHandoverStore';
 import {useAction} from '../../state/useAction';
 import {useDialogs} from '../../state/useDialogs';
@@ -17,6 +17,7 @@ interface UndoHandoverButtonProps extends Pick<ViewProps, 'style'> {
 
 export function UndoHandoverButton({handover, style}: UndoHandoverButtonProps) {
   const localization = useLocalization();
+  const {showToast} = useStores().feedback;
   const {t} = localization;
   const navigation = useNavigation<StackProps<'PastHandover'>['navigation']>();
   const {confirmAction} = useDialogs();

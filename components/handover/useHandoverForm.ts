@@ -9,7 +9,7 @@ import {
   setUndoneHandover,
   useUndoneHandoverStore,
 } from '../../state/undoneHandoverStore';
-import {useRecordForm} from '../../state/useRecordForm';
+import {useRecordForm} from '../../state/forms/useRecordForm';
 
 type HandoverEntries = Omit<
   z.input<typeof handoverInputSchema>,

@@ -7,13 +7,13 @@ import {
 import type {Photo} from '../../models/photo';
 import type {Section} from '../../models/section';
 import {useLocalization} from '../../state/contexts';
-import type {RecordForm} from '../../state/useRecordForm';
+import type {RecordForm} from '../../state/forms/useRecordForm';
 import {ChoiceField} from '../forms/ChoiceField';
 import {SectionField} from '../forms/SectionPicker';
 import {TextField} from '../forms/TextField';
 import {useField} from '../forms/useField';
 import {ListRow} from '../generic/ListRow';
-import {HAZARD_CATEGORY_ICONS} from '../generic/recordIcons';
+import {HAZARD_CATEGORY_ICONS} from '../records/recordIcons';
 import {PhotoField} from '../photos/PhotoField';
 
 interface HazardFieldsProps {

@@ -5,8 +5,8 @@ import {useLocalization} from '../../state/contexts';
 import {getHazardTitle, joinDetails} from '../../translation/recordText';
 import {IconTile} from '../generic/IconTile';
 import {ListRow, type RowPosition} from '../generic/ListRow';
-import {HAZARD_CATEGORY_ICONS} from '../generic/recordIcons';
-import {ItemStatusPill, NotSecuredPill} from '../generic/StatusPills';
+import {HAZARD_CATEGORY_ICONS} from '../records/recordIcons';
+import {ItemStatusPill, NotSecuredPill} from '../records/StatusPills';
 import {ItemRowDetails} from '../items/ItemRowDetails';
 
 interface HazardListRowProps {

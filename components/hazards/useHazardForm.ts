@@ -1,8 +1,8 @@
 import {hazardFormSchema, type HazardFormValues} from '../../models/hazard';
 import {useLocalization, useServices} from '../../state/contexts';
-import {showToast} from '../../state/feedbackStore';
+import {useStores} from '../../state/stores';
 import {useCloseScreen} from '../../state/useCloseScreen';
-import {useRecordForm} from '../../state/useRecordForm';
+import {useRecordForm} from '../../state/forms/useRecordForm';
 import {getHazardTitle} from '../../translation/recordText';
 
 interface HazardFormOptions {
@@ -18,6 +18,7 @@ export function useHazardForm({
   getDefaultValues,
 }: HazardFormOptions) {
   const {t} = useLocalization();
+  const {showToast} = useStores().feedback;
   const {haptics} = useServices();
   const closeScreen = useCloseScreen();
   const form = useRecordForm({

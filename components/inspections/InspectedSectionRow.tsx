@@ -4,7 +4,7 @@ import type {Photo} from '../../models/photo';
 import type {Section} from '../../models/section';
 import {useLocalization} from '../../state/contexts';
 import {ListRow} from '../generic/ListRow';
-import {SectionThumbnail} from '../sections/SectionThumbnail';
+import {SectionThumbnail} from '../photos/SectionThumbnail';
 
 interface InspectedSectionRowProps {
   section: Section;

@@ -4,7 +4,7 @@ import {StyleSheet, View} from 'react-native';
 import type {InspectionDetail} from '../../models/inspection';
 import type {Photo} from '../../models/photo';
 import {useLocalization} from '../../state/contexts';
-import {showToast} from '../../state/feedbackStore';
+import {useStores} from '../../state/stores';
 import {useRepositoryQuery} from '../../state/queries';
 import {useAction} from '../../state/useAction';
 import {useDialogs} from '../../state/useDialogs';
@@ -16,7 +16,7 @@ import {IconTile} from '../generic/IconTile';
 import {ListRow} from '../generic/ListRow';
 import {Pill} from '../generic/Pill';
 import {QueryView} from '../generic/QueryView';
-import {SPOT_TYPE_ICONS} from '../generic/recordIcons';
+import {SPOT_TYPE_ICONS} from '../records/recordIcons';
 import {SavedPhotos} from '../photos/SavedPhotos';
 
 interface InspectionCardProps {
@@ -34,6 +34,7 @@ function InspectionCard({
   isDeletable,
 }: InspectionCardProps) {
   const {t, format} = useLocalization();
+  const {showToast} = useStores().feedback;
   const navigation = useNavigation();
   const runAction = useAction();
   const {confirmAction} = useDialogs();

@@ -6,7 +6,7 @@ import type {Photo} from '../../models/photo';
 import type {Section} from '../../models/section';
 import type {Repository} from '../../services/repository/types';
 import {useLocalization, useServices} from '../../state/contexts';
-import {showToast} from '../../state/feedbackStore';
+import {useStores} from '../../state/stores';
 import {useRepositoryQuery} from '../../state/queries';
 import {useCloseScreen} from '../../state/useCloseScreen';
 import {ChoiceField} from '../forms/ChoiceField';
@@ -55,6 +55,7 @@ function InspectionFields({
   unresolvedSpots,
 }: InspectedSection) {
   const {t} = useLocalization();
+  const {showToast} = useStores().feedback;
   const {generateId} = useServices();
   const closeScreen = useCloseScreen();
   const form = useInspectionForm(section);

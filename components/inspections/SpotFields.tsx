@@ -7,7 +7,7 @@ import {createThemedStyles} from '../../stylesheets/theme';
 import {ChoiceField} from '../forms/ChoiceField';
 import {TextField} from '../forms/TextField';
 import {Button} from '../generic/Button';
-import {SPOT_TYPE_ICONS} from '../generic/recordIcons';
+import {SPOT_TYPE_ICONS} from '../records/recordIcons';
 import {PhotoField} from '../photos/PhotoField';
 import type {InspectionForm} from './useInspectionForm';
 

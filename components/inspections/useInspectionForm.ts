@@ -2,7 +2,7 @@ import {getNewRecordDraftKey} from '../../models/draft';
 import {inspectionInputSchema} from '../../models/inspection';
 import type {Section} from '../../models/section';
 import {useServices} from '../../state/contexts';
-import {useRecordForm} from '../../state/useRecordForm';
+import {useRecordForm} from '../../state/forms/useRecordForm';
 
 export type InspectionForm = ReturnType<typeof useInspectionForm>;
 

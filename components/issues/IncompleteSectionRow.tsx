@@ -6,7 +6,7 @@ import {useLocalization} from '../../state/contexts';
 import {useEventOverview} from '../../state/currentEvent';
 import {joinDetails} from '../../translation/recordText';
 import {ListRow, type RowPosition} from '../generic/ListRow';
-import {SectionThumbnail} from '../sections/SectionThumbnail';
+import {SectionThumbnail} from '../photos/SectionThumbnail';
 
 interface IncompleteSectionRowProps {
   section: SectionRow;

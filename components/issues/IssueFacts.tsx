@@ -8,7 +8,7 @@ import {AppText} from '../generic/AppText';
 import {Card} from '../generic/Card';
 import {LabeledValue} from '../generic/LabeledValue';
 import {Pill} from '../generic/Pill';
-import {NotSecuredPill} from '../generic/StatusPills';
+import {NotSecuredPill} from '../records/StatusPills';
 import {useIsNarrow} from '../generic/useIsNarrow';
 import {SavedPhotos} from '../photos/SavedPhotos';
 import {IssueTile} from './IssueTile';

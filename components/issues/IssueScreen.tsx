@@ -6,16 +6,16 @@ import {idSchema, notesSchema, requiredNotesSchema} from '../../models/fields';
 import {requiresResolutionNote} from '../../models/issue';
 import {getViolation} from '../../models/ruleError';
 import {useLocalization} from '../../state/contexts';
-import {showToast} from '../../state/feedbackStore';
+import {useStores} from '../../state/stores';
 import {useRepositoryQuery} from '../../state/queries';
 import {useCloseScreen} from '../../state/useCloseScreen';
-import {useRecordForm} from '../../state/useRecordForm';
+import {useRecordForm} from '../../state/forms/useRecordForm';
 import {getHazardTitle} from '../../translation/recordText';
 import {SaveError} from '../forms/SaveError';
 import {TextField} from '../forms/TextField';
 import {AppText} from '../generic/AppText';
 import {Button} from '../generic/Button';
-import {ClosedEventNotice} from '../generic/ClosedEventNotice';
+import {ClosedEventNotice} from '../records/ClosedEventNotice';
 import {EmptyState} from '../generic/EmptyState';
 import {QueryScreen} from '../generic/QueryView';
 import {Screen} from '../generic/Screen';
@@ -27,6 +27,7 @@ import {IssueLinks} from './IssueLinks';
 import {ResolutionNotice} from './ResolutionNotice';
 
 export function IssueScreen({route, navigation}: StackProps<'Issue'>) {
+  const {showToast} = useStores().feedback;
   const {eventId, kind, recordId} = route.params;
   const {t} = useLocalization();
   const closeScreen = useCloseScreen();

@@ -2,7 +2,7 @@ import type {Issue} from '../../models/issue';
 import type {Tone} from '../../stylesheets/colors';
 import type {IconName} from '../generic/Icon';
 import {IconTile} from '../generic/IconTile';
-import {HAZARD_CATEGORY_ICONS, SPOT_TYPE_ICONS} from '../generic/recordIcons';
+import {HAZARD_CATEGORY_ICONS, SPOT_TYPE_ICONS} from '../records/recordIcons';
 
 function getIssueIcon(issue: Issue): IconName {
   switch (issue.kind) {

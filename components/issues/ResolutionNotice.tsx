@@ -1,6 +1,6 @@
 import type {Issue} from '../../models/issue';
 import {useLocalization} from '../../state/contexts';
-import {showToast} from '../../state/feedbackStore';
+import {useStores} from '../../state/stores';
 import {useAction} from '../../state/useAction';
 import {useDialogs} from '../../state/useDialogs';
 import {Notice} from '../generic/Notice';
@@ -13,6 +13,7 @@ interface ResolutionNoticeProps {
 /** When and how `issue` was resolved. Renders nothing while it is open. */
 export function ResolutionNotice({issue, isEditable}: ResolutionNoticeProps) {
   const {t, format} = useLocalization();
+  const {showToast} = useStores().feedback;
   const {confirmAction} = useDialogs();
   const runAction = useAction();
   const note = 'resolutionNote' in issue ? issue.resolutionNote : null;

@@ -9,14 +9,14 @@ import {idSchema, notesSchema} from '../../models/fields';
 import type {HazardRow} from '../../models/hazard';
 import type {ItemType} from '../../models/item';
 import {useLocalization} from '../../state/contexts';
-import {showToast} from '../../state/feedbackStore';
+import {useStores} from '../../state/stores';
 import {useCloseScreen} from '../../state/useCloseScreen';
-import {useRecordForm} from '../../state/useRecordForm';
+import {useRecordForm} from '../../state/forms/useRecordForm';
 import {FormScreen} from '../forms/FormScreen';
 import {TextField} from '../forms/TextField';
 import {Button} from '../generic/Button';
 import {Card} from '../generic/Card';
-import {ClosedEventNotice} from '../generic/ClosedEventNotice';
+import {ClosedEventNotice} from '../records/ClosedEventNotice';
 import {LabeledValue} from '../generic/LabeledValue';
 import {Notice} from '../generic/Notice';
 import {Screen} from '../generic/Screen';
@@ -59,6 +59,7 @@ function HandoverNotice({item, eventStatus}: ItemDetailProps) {
 }
 
 function ItemNotesForm(props: ItemDetailProps) {
+  const {showToast} = useStores().feedback;
   const {itemType, item, name, children} = props;
   const {t} = useLocalization();
   const closeScreen = useCloseScreen();

@@ -1,7 +1,7 @@
 import type {ItemSelection} from '../../models/item';
 import type {Section} from '../../models/section';
 import {useLocalization} from '../../state/contexts';
-import {showToast} from '../../state/feedbackStore';
+import {useStores} from '../../state/stores';
 import {useAction} from '../../state/useAction';
 import {joinDetails} from '../../translation/recordText';
 import {MenuSheet} from '../generic/MenuSheet';
@@ -22,6 +22,7 @@ export function MoveItemsSheet({
   onDismiss,
 }: MoveItemsSheetProps) {
   const {t} = useLocalization();
+  const {showToast} = useStores().feedback;
   const runAction = useAction();
   const bagCount = selection.bagIds.length;
   const hazardCount = selection.hazardIds.length;

@@ -1,6 +1,6 @@
 import type {ItemType} from '../../models/item';
 import {useLocalization} from '../../state/contexts';
-import {showToast} from '../../state/feedbackStore';
+import {useStores} from '../../state/stores';
 import {useAction} from '../../state/useAction';
 import {useCloseScreen} from '../../state/useCloseScreen';
 import {useDialogs} from '../../state/useDialogs';
@@ -22,6 +22,7 @@ export function useDeleteItemAction({
   discardChanges,
 }: DeleteItemOptions): HeaderAction {
   const {t} = useLocalization();
+  const {showToast} = useStores().feedback;
   const closeScreen = useCloseScreen();
   const runAction = useAction();
   const {confirmAction} = useDialogs();

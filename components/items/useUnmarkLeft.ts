@@ -1,6 +1,6 @@
 import type {ItemType} from '../../models/item';
 import {useLocalization} from '../../state/contexts';
-import {showToast} from '../../state/feedbackStore';
+import {useStores} from '../../state/stores';
 import {useAction} from '../../state/useAction';
 import {useDialogs} from '../../state/useDialogs';
 
@@ -10,6 +10,7 @@ import {useDialogs} from '../../state/useDialogs';
  */
 export function useUnmarkLeft() {
   const {t} = useLocalization();
+  const {showToast} = useStores().feedback;
   const {confirmAction} = useDialogs();
   const runAction = useAction();
 

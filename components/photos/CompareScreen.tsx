@@ -16,7 +16,7 @@ import {QueryScreen} from '../generic/QueryView';
 import {Screen} from '../generic/Screen';
 import {ScrollBody} from '../generic/ScrollBody';
 import type {StackProps} from '../routes';
-import {PollutionMeter} from '../sections/PollutionMeter';
+import {PollutionMeter} from '../records/PollutionMeter';
 import {PhotoComparison} from './PhotoComparison';
 import {useSectionPhotoCapture} from './useSectionPhotoCapture';
 

@@ -3,7 +3,7 @@ import {useEffect, useRef, useState} from 'react';
 import type {PhotoKind} from '../../models/photo';
 import type {CameraPermission} from '../../services/types';
 import {useLocalization, useServices} from '../../state/contexts';
-import {showToast} from '../../state/feedbackStore';
+import {useStores} from '../../state/stores';
 import {useAppStateListener} from '../../state/useAppStateListener';
 import {Button} from '../generic/Button';
 import {Notice} from '../generic/Notice';
@@ -51,6 +51,7 @@ export function PhotoCaptureSheet({
   onDismiss,
 }: PhotoCaptureSheetProps) {
   const {t} = useLocalization();
+  const {showToast} = useStores().feedback;
   const {camera} = useServices();
   const permission = useCameraPermission();
   const [kind, setKind] = useState(initialKind);

@@ -5,8 +5,8 @@ import {View} from 'react-native';
 
 import type {NewPhoto, Photo, PhotoKind} from '../../models/photo';
 import {useLocalization} from '../../state/contexts';
-import type {FormValues} from '../../state/useFormDraft';
-import type {RecordForm} from '../../state/useRecordForm';
+import type {FormValues} from '../../state/forms/useFormDraft';
+import type {RecordForm} from '../../state/forms/useRecordForm';
 import {FieldError} from '../forms/FieldError';
 import {useField} from '../forms/useField';
 import {GroupHeading} from '../generic/GroupHeading';

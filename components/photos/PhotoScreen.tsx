@@ -3,7 +3,7 @@ import {StyleSheet, View} from 'react-native';
 import type {PhotoDetail} from '../../models/photo';
 import {sharePhoto} from '../../services/export/sharePhoto';
 import {useLocalization, useServices} from '../../state/contexts';
-import {showToast} from '../../state/feedbackStore';
+import {useStores} from '../../state/stores';
 import {useRepositoryQuery} from '../../state/queries';
 import {useAction} from '../../state/useAction';
 import {useCloseScreen} from '../../state/useCloseScreen';
@@ -19,6 +19,7 @@ import {PhotoKindChoice} from './PhotoKindChoice';
 
 function PhotoViewer({photo}: {photo: PhotoDetail}) {
   const localization = useLocalization();
+  const {showToast} = useStores().feedback;
   const {t, format} = localization;
   const services = useServices();
   const closeScreen = useCloseScreen();

@@ -2,14 +2,15 @@ import {useState} from 'react';
 
 import type {PhotoKind} from '../../models/photo';
 import {useLocalization} from '../../state/contexts';
-import {showToast} from '../../state/feedbackStore';
+import {useStores} from '../../state/stores';
 import {useRepositoryWrite} from '../../state/queries';
-import {usePhotoImports} from '../../state/usePhotoImports';
+import {usePhotoImports} from '../../state/forms/usePhotoImports';
 import {PhotoCaptureSheet} from './PhotoCaptureSheet';
 
 /** Adds photos straight to a section. The caller renders `captureSheet`. */
 export function useSectionPhotoCapture(sectionId: string) {
   const {t} = useLocalization();
+  const {showToast} = useStores().feedback;
   const runWrite = useRepositoryWrite();
   const {addPhoto, isImporting} = usePhotoImports();
   // Null while the sheet is closed.

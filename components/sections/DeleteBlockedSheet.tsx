@@ -2,7 +2,7 @@ import {useNavigation} from '@react-navigation/native';
 
 import type {Section} from '../../models/section';
 import {useLocalization} from '../../state/contexts';
-import {formatRecordCounts} from '../generic/deletionText';
+import {formatRecordCounts} from '../../translation/deletionText';
 import {MenuSheet} from '../generic/MenuSheet';
 import {useSectionTabLinks} from './useSectionTabLinks';
 

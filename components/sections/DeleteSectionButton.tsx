@@ -4,11 +4,11 @@ import {EMPTY_BAG_FILTER} from '../../models/bag';
 import type {Section} from '../../models/section';
 import type {Repository} from '../../services/repository/types';
 import {useLocalization} from '../../state/contexts';
-import {showToast} from '../../state/feedbackStore';
+import {useStores} from '../../state/stores';
 import {useAction} from '../../state/useAction';
 import {useCloseScreen} from '../../state/useCloseScreen';
 import {useDialogs} from '../../state/useDialogs';
-import {describeDeletion} from '../generic/deletionText';
+import {describeDeletion} from '../../translation/deletionText';
 import {useRead} from '../../state/useRead';
 import {Button} from '../generic/Button';
 import {MoveItemsSheet} from '../items/MoveItemsSheet';
@@ -44,6 +44,7 @@ interface OpenSheet {
 
 export function DeleteSectionButton({section}: {section: Section}) {
   const {t} = useLocalization();
+  const {showToast} = useStores().feedback;
   const closeScreen = useCloseScreen();
   const runRead = useRead();
   const runAction = useAction();

@@ -8,8 +8,8 @@ import {AppText} from '../generic/AppText';
 import {Card} from '../generic/Card';
 import {LabeledValue} from '../generic/LabeledValue';
 import {Pill} from '../generic/Pill';
-import {SectionStatusPill} from '../generic/StatusPills';
-import {PollutionMeter} from './PollutionMeter';
+import {SectionStatusPill} from '../records/StatusPills';
+import {PollutionMeter} from '../records/PollutionMeter';
 
 interface SectionFactsProps {
   section: SectionRow;

@@ -9,10 +9,10 @@ import {
   type SectionInput,
 } from '../../models/section';
 import {useLocalization, useServices} from '../../state/contexts';
-import {showToast} from '../../state/feedbackStore';
+import {useStores} from '../../state/stores';
 import {useRepositoryQuery} from '../../state/queries';
 import {useCloseScreen} from '../../state/useCloseScreen';
-import {useRecordForm} from '../../state/useRecordForm';
+import {useRecordForm} from '../../state/forms/useRecordForm';
 import {FormScreen} from '../forms/FormScreen';
 import {TextField} from '../forms/TextField';
 import {Button} from '../generic/Button';
@@ -32,6 +32,7 @@ interface SectionFormProps extends StackProps<'SectionForm'> {
 }
 
 function SectionForm(props: SectionFormProps) {
+  const {showToast} = useStores().feedback;
   const {title, sections, savedPhotos, route} = props;
   const {eventId, sectionId} = route.params;
   const {t} = useLocalization();

@@ -6,10 +6,10 @@ import {joinDetails} from '../../translation/recordText';
 import {AppText} from '../generic/AppText';
 import {IconButton} from '../generic/IconButton';
 import {ListRow, type RowPosition} from '../generic/ListRow';
-import {SectionStatusPill} from '../generic/StatusPills';
+import {SectionStatusPill} from '../records/StatusPills';
 import {useIsNarrow} from '../generic/useIsNarrow';
-import {PollutionMeter} from './PollutionMeter';
-import {SectionThumbnail} from './SectionThumbnail';
+import {PollutionMeter} from '../records/PollutionMeter';
+import {SectionThumbnail} from '../photos/SectionThumbnail';
 
 interface RowProps {
   section: SectionRow;

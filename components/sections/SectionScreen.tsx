@@ -1,10 +1,10 @@
 import {isEventEditable} from '../../models/event';
 import {canInspect, canMarkCleaned} from '../../models/section';
 import {useLocalization} from '../../state/contexts';
-import {showToast} from '../../state/feedbackStore';
+import {useStores} from '../../state/stores';
 import {useAction} from '../../state/useAction';
 import {Button} from '../generic/Button';
-import {ClosedEventNotice} from '../generic/ClosedEventNotice';
+import {ClosedEventNotice} from '../records/ClosedEventNotice';
 import {DoubleTapGuard} from '../generic/DoubleTapGuard';
 import type {HeaderAction} from '../generic/Header';
 import {Notice} from '../generic/Notice';
@@ -24,6 +24,7 @@ function SectionView({
   route,
   navigation,
 }: StackProps<'Section'> & {detail: SectionDetail}) {
+  const {showToast} = useStores().feedback;
   const {event, section} = detail;
   const {t} = useLocalization();
   const runAction = useAction();

@@ -13,7 +13,7 @@ import {
   SCREEN_MARGIN,
 } from '../../stylesheets/metrics';
 import {Button} from '../generic/Button';
-import {ClosedEventNotice} from '../generic/ClosedEventNotice';
+import {ClosedEventNotice} from '../records/ClosedEventNotice';
 import {EmptyState} from '../generic/EmptyState';
 import {GroupHeading} from '../generic/GroupHeading';
 import {getRowPosition} from '../generic/ListRow';

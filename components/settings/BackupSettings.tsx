@@ -3,7 +3,7 @@ import {StyleSheet, View} from 'react-native';
 
 import {useLocalization} from '../../state/contexts';
 import {useRepositoryQuery} from '../../state/queries';
-import {useSettingsStore} from '../../state/settingsStore';
+import {useSettings} from '../../state/stores';
 import {useDialogs} from '../../state/useDialogs';
 import {AppText} from '../generic/AppText';
 import {Button} from '../generic/Button';
@@ -17,7 +17,7 @@ export function BackupSettings() {
   const navigation = useNavigation();
   const {saveBackup} = useBackup();
   const {showMessage} = useDialogs();
-  const lastBackupAt = useSettingsStore(settings => settings.lastBackupAt);
+  const {lastBackupAt} = useSettings();
   const eventIds = useRepositoryQuery(['eventIds'], repository =>
     repository.listEventIds(),
   );

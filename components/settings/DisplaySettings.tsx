@@ -2,8 +2,9 @@ import {useState} from 'react';
 import {View} from 'react-native';
 
 import {APPEARANCES, LANGUAGES, type Language} from '../../models/settings';
+import {useUpdateSettings} from '../../state/useUpdateSettings';
 import {useLocalization} from '../../state/contexts';
-import {useSettingsStore, useUpdateSettings} from '../../state/settingsStore';
+import {useSettings} from '../../state/stores';
 import {GroupHeading} from '../generic/GroupHeading';
 import {IconTile} from '../generic/IconTile';
 import {getRowPosition, ListRow} from '../generic/ListRow';
@@ -21,7 +22,7 @@ const LANGUAGE_NAMES: Record<Language, string> = {
 
 export function DisplaySettings() {
   const {t} = useLocalization();
-  const settings = useSettingsStore();
+  const settings = useSettings();
   const updateSettings = useUpdateSettings();
   const [openMenuIndex, setOpenMenuIndex] = useState<number | null>(null);
 

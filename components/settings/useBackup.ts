@@ -4,13 +4,14 @@ import {
   useRepository,
   useServices,
 } from '../../state/contexts';
-import {showToast} from '../../state/feedbackStore';
-import {useSettingsStore} from '../../state/settingsStore';
+import {useStores} from '../../state/stores';
 import {useDialogs} from '../../state/useDialogs';
 import {useRetryableSave} from './useRetryableSave';
 
 export function useBackup() {
   const services = useServices();
+  const {showToast} = useStores().feedback;
+  const {cacheSettings} = useStores().settings;
   const repository = useRepository();
   const {t} = useLocalization();
   const {showMessage} = useDialogs();
@@ -35,7 +36,7 @@ export function useBackup() {
       return false;
     }
     if (!eventId) {
-      useSettingsStore.setState({lastBackupAt: backup.createdAt});
+      cacheSettings({lastBackupAt: backup.createdAt});
     }
     if (backup.missingPhotoCount > 0) {
       await showMessage(

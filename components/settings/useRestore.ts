@@ -13,7 +13,7 @@ import {
   useServices,
 } from '../../state/contexts';
 import {useRepositoryWrite} from '../../state/queries';
-import {runWithProgress} from '../../state/progressStore';
+import {useStores} from '../../state/stores';
 
 export interface OpenBackupState {
   /** A `failed` restore can be repeated. */
@@ -28,6 +28,7 @@ type RestoreState =
 /** Holds the two steps of a restore and owns the unpacked files between them. */
 export function useRestore() {
   const services = useServices();
+  const {runWithProgress} = useStores().progress;
   const repository = useRepository();
   const runWrite = useRepositoryWrite();
   const {t} = useLocalization();

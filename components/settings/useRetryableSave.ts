@@ -2,7 +2,7 @@ import type {ProgressListener} from '../../services/types';
 import {useLocalization} from '../../state/contexts';
 import {useDialogs} from '../../state/useDialogs';
 import {describeSaveError} from './backupErrorText';
-import {runWithProgress} from '../../state/progressStore';
+import {useStores} from '../../state/stores';
 
 interface RetryableSave<Result> {
   progressTitle: string;
@@ -16,6 +16,7 @@ interface RetryableSave<Result> {
  */
 export function useRetryableSave() {
   const {t} = useLocalization();
+  const {runWithProgress} = useStores().progress;
   const {confirmAction} = useDialogs();
 
   return async function runSave<Result>(

@@ -1,7 +1,7 @@
 import {saveDatabaseCopy} from '../../services/backup/databaseCopy';
 import {DatabaseOpenError} from '../../services/repository/databaseOpenError';
 import {useLocalization, useServices} from '../../state/contexts';
-import {showToast} from '../../state/feedbackStore';
+import {useStores} from '../../state/stores';
 import {Button} from '../generic/Button';
 import {Notice} from '../generic/Notice';
 import {useRetryableSave} from '../settings/useRetryableSave';
@@ -18,6 +18,7 @@ export function DatabaseFailureScreen({
   onRetry,
 }: DatabaseFailureScreenProps) {
   const {t} = useLocalization();
+  const {showToast} = useStores().feedback;
   const services = useServices();
   const runSave = useRetryableSave();
   const failure =

@@ -1,5 +1,5 @@
 import {useLocalization} from '../../state/contexts';
-import {BeachIllustration} from '../generic/BeachIllustration';
+import {BeachIllustration} from '../records/BeachIllustration';
 import {Button} from '../generic/Button';
 import {EmptyState} from '../generic/EmptyState';
 import {Header} from '../generic/Header';

@@ -1,7 +1,7 @@
 import {useContext, useState} from 'react';
 
 import {useServices} from '../../state/contexts';
-import type {Session, Startup} from '../../state/useStartup';
+import type {Session, Startup} from '../../state/startup/useStartup';
 import {AppNavigator} from '..';
 import {LoadingState} from '../generic/QueryView';
 import {ProgressOutlet} from '../generic/ProgressOutlet';

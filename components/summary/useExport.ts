@@ -2,7 +2,7 @@ import type {ExportFile} from '../../services/export/exportFile';
 import type {ProgressListener} from '../../services/types';
 import {useLocalization, useServices} from '../../state/contexts';
 import {useDialogs} from '../../state/useDialogs';
-import {runWithProgress} from '../../state/progressStore';
+import {useStores} from '../../state/stores';
 
 /** Resolves with a text or a file to share. */
 type DocumentFactory = (
@@ -15,6 +15,7 @@ type DocumentFactory = (
  */
 export function useExport() {
   const {t} = useLocalization();
+  const {runWithProgress} = useStores().progress;
   const {sharing} = useServices();
   const {confirmAction} = useDialogs();
 

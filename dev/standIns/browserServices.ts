@@ -92,6 +92,7 @@ export async function createBrowserServices(): Promise<BrowserServices> {
     clock: systemClock,
     backButton: createEscapeBackButton(),
     generateId: () => crypto.randomUUID(),
+    logError: (operation, error) => console.info(`${operation} failed:`, error),
     hideLaunchScreen() {},
     setNativeAppearance(appearance) {
       document.documentElement.style.colorScheme =

@@ -11,6 +11,7 @@ import {archiver} from './archiver';
 import {createCamera} from './camera';
 import {databaseDriver} from './databaseDriver';
 import {dateTimePicker} from './dateTimePicker';
+import {logError} from './errorLog';
 import {fileDialogs} from './fileDialogs';
 import {fileSystem} from './fileSystem';
 import {imageResizer} from './imageResizer';
@@ -28,7 +29,9 @@ const disclaimerFlag: DisclaimerFlag = {
 const haptics: Haptics = {
   playConfirmation() {
     // A device without a vibration motor is not an error.
-    notificationAsync(NotificationFeedbackType.Success).catch(() => {});
+    notificationAsync(NotificationFeedbackType.Success).catch(error =>
+      logError('notificationAsync', error),
+    );
   },
 };
 
@@ -49,7 +52,9 @@ const backButton: BackButton = {
 export function createNativeServices(): Services {
   preventAutoHideAsync();
   // The next launch retries a failed cleanup.
-  deleteLibraryTemporaryFiles().catch(() => {});
+  deleteLibraryTemporaryFiles().catch(error =>
+    logError('deleteLibraryTemporaryFiles', error),
+  );
 
   return {
     database: databaseDriver,
@@ -70,6 +75,7 @@ export function createNativeServices(): Services {
     clock: systemClock,
     backButton,
     generateId: randomUUID,
+    logError,
     hideLaunchScreen: hide,
     setNativeAppearance: appearance =>
       Appearance.setColorScheme(

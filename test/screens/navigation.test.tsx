@@ -1,6 +1,5 @@
-import {act, screen} from '@testing-library/react-native';
+import {screen} from '@testing-library/react-native';
 
-import {showToast} from '../../state/feedbackStore';
 import {
   enterText,
   getControl,
@@ -37,10 +36,14 @@ describe('a toast', () => {
   });
 
   it('stays on the next screen if it is a warning', async () => {
-    await launchAtEvent((await createActiveCleanup()).services);
-    act(() => showToast({message: 'Photo not saved', tone: 'warning'}));
-
+    const {services} = await createActiveCleanup();
+    await launchAtEvent(services);
     await pressControl('North cove');
+    jest.spyOn(services.camera, 'takePhoto').mockRejectedValue(new Error());
+    await pressControl('Add photo');
+    await pressControl('Take photo');
+
+    await pressControl('Edit');
 
     expect(screen.getByText('Photo not saved')).toBeOnTheScreen();
   });

@@ -97,6 +97,7 @@ export function createFakeServices() {
     clock: createFakeClock(),
     backButton: createBackButton(),
     generateId,
+    logError: jest.fn(),
     hideLaunchScreen: jest.fn(),
     setNativeAppearance: jest.fn(),
   } satisfies Services;

@@ -1,9 +1,9 @@
 import {useEffect, useRef, useState} from 'react';
 
-import type {NewPhoto, PhotoKind} from '../models/photo';
-import {importPhoto} from '../services/importPhoto';
-import {useLocalization, useRepository, useServices} from './contexts';
-import {showToast} from './feedbackStore';
+import type {NewPhoto, PhotoKind} from '../../models/photo';
+import {importPhoto} from '../../services/importPhoto';
+import {useLocalization, useRepository, useServices} from '../contexts';
+import {useStores} from '../stores';
 
 type AttachPhoto = (photo: NewPhoto) => void | Promise<void>;
 
@@ -13,6 +13,7 @@ type AttachPhoto = (photo: NewPhoto) => void | Promise<void>;
  */
 export function usePhotoImports() {
   const services = useServices();
+  const {showToast} = useStores().feedback;
   const repository = useRepository();
   const {t} = useLocalization();
   const imports = useRef<Promise<boolean>[]>([]).current;

@@ -1,7 +1,7 @@
 import type {WasteType} from '../../models/bag';
 import type {HazardCategory} from '../../models/hazard';
 import type {SpotType} from '../../models/inspection';
-import type {IconName} from './Icon';
+import type {IconName} from '../generic/Icon';
 
 export const WASTE_TYPE_ICONS: Record<WasteType, IconName> = {
   plastic: 'bottle-soda-classic-outline',

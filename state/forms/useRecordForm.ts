@@ -4,13 +4,13 @@ import {useRef, useState} from 'react';
 import {useForm, type DefaultValues, type Resolver} from 'react-hook-form';
 import type * as z from 'zod';
 
-import type {NewPhoto} from '../models/photo';
-import {getViolation, type RuleViolation} from '../models/ruleError';
-import type {Repository} from '../services/repository/types';
-import {describeWriteError} from '../translation/errorText';
-import {useLocalization, useServices} from './contexts';
-import {useRepositoryWrite} from './queries';
-import {useDialogs} from './useDialogs';
+import type {NewPhoto} from '../../models/photo';
+import {getViolation, type RuleViolation} from '../../models/ruleError';
+import type {Repository} from '../../services/repository/types';
+import {describeWriteError} from '../../translation/errorText';
+import {useLocalization, useServices} from '../contexts';
+import {useRepositoryWrite} from '../queries';
+import {useDialogs} from '../useDialogs';
 import {useFormDraft, type DraftTarget, type FormValues} from './useFormDraft';
 import {usePhotoImports} from './usePhotoImports';
 

@@ -2,7 +2,7 @@ import {StyleSheet} from 'react-native';
 
 import {TILE_RADIUS} from '../../stylesheets/metrics';
 import {IconTile} from '../generic/IconTile';
-import {PhotoImage} from '../photos/PhotoImage';
+import {PhotoImage} from './PhotoImage';
 
 const SIZE = 56;
 

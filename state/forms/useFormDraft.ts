@@ -7,12 +7,12 @@ import {
 import {useContext, useEffect, useEffectEvent, useRef, useState} from 'react';
 import type {UseFormReturn} from 'react-hook-form';
 
-import type {Draft} from '../models/draft';
-import type {NewPhoto} from '../models/photo';
-import {useLocalization, useRepository} from './contexts';
+import type {Draft} from '../../models/draft';
+import type {NewPhoto} from '../../models/photo';
+import {useLocalization, useRepository} from '../contexts';
 import {createDraftWriter} from './draftWriter';
-import {showToast} from './feedbackStore';
-import {useAppStateListener} from './useAppStateListener';
+import {useStores} from '../stores';
+import {useAppStateListener} from '../useAppStateListener';
 
 export interface FormValues {
   /** The ID of the record that the form saves. */
@@ -57,6 +57,7 @@ export function useFormDraft<Values extends FormValues, Output>(
   getPhotos: (values: Values) => NewPhoto[],
 ) {
   const repository = useRepository();
+  const {showToast} = useStores().feedback;
   const {t} = useLocalization();
   const navigation = useNavigation();
   const container = useContext(NavigationContainerRefContext);

@@ -1,5 +1,5 @@
 import {useLocalization} from '../../state/contexts';
-import {Notice} from './Notice';
+import {Notice} from '../generic/Notice';
 
 export function ClosedEventNotice() {
   const {t} = useLocalization();

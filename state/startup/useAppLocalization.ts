@@ -1,10 +1,10 @@
 import {useMemo, useState} from 'react';
 
-import type {DeviceLocale} from '../services/types';
-import {createLocalization, type Localization} from '../translation';
-import {resolveLocale} from '../translation/locale';
-import {useSettingsStore} from './settingsStore';
-import {useAppStateListener} from './useAppStateListener';
+import type {DeviceLocale} from '../../services/types';
+import {createLocalization, type Localization} from '../../translation';
+import {resolveLocale} from '../../translation/locale';
+import {useSettings} from '../stores';
+import {useAppStateListener} from '../useAppStateListener';
 
 function readDeviceLocale(locale: DeviceLocale) {
   return {
@@ -15,7 +15,7 @@ function readDeviceLocale(locale: DeviceLocale) {
 
 /** Follows the language setting, and the phone's settings on each return. */
 export function useAppLocalization(locale: DeviceLocale): Localization {
-  const languageSetting = useSettingsStore(settings => settings.language);
+  const languageSetting = useSettings().language;
   const [device, setDevice] = useState(() => readDeviceLocale(locale));
 
   useAppStateListener(status => {

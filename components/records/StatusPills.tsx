@@ -4,8 +4,8 @@ import type {HazardStatus} from '../../models/hazard';
 import type {SectionStatus} from '../../models/section';
 import {useLocalization} from '../../state/contexts';
 import type {Tone} from '../../stylesheets/colors';
-import type {IconName} from './Icon';
-import {Pill} from './Pill';
+import type {IconName} from '../generic/Icon';
+import {Pill} from '../generic/Pill';
 
 interface PillStyle {
   tone: Tone;

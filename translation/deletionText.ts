@@ -1,6 +1,6 @@
 import type {TFunction} from 'i18next';
 
-import type {EventRecordCounts} from '../../models/event';
+import type {EventRecordCounts} from '../models/event';
 
 const COUNT_KEYS = [
   ['sectionCount', 'count.sections'],

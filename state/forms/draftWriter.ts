@@ -1,5 +1,5 @@
-import type {Draft} from '../models/draft';
-import type {Repository} from '../services/repository/types';
+import type {Draft} from '../../models/draft';
+import type {Repository} from '../../services/repository/types';
 
 /** Throttled, not debounced, so that continuous typing is stored too. */
 const WRITE_INTERVAL_MS = 300;

@@ -1,13 +1,15 @@
 import type {InitialState} from '@react-navigation/native';
 import {useEffect, useState} from 'react';
 
-import {openRepository} from '../services/repository';
-import type {Repository} from '../services/repository/types';
-import type {Services} from '../services/types';
-import {useSettingsStore} from './settingsStore';
+import type {Settings} from '../../models/settings';
+import {openRepository} from '../../services/repository';
+import type {Repository} from '../../services/repository/types';
+import type {Services} from '../../services/types';
+import {useStores} from '../stores';
 
 export interface Session {
   repository: Repository;
+  settings: Settings;
   isDisclaimerAccepted: boolean;
   /** Set when a form was open as the app was killed. */
   navigationState: InitialState | undefined;
@@ -50,8 +52,7 @@ async function openSession(services: Services): Promise<Session> {
         services.disclaimerFlag.isSet().catch(() => false),
       ],
     );
-    useSettingsStore.setState(settings);
-    return {repository, isDisclaimerAccepted, navigationState};
+    return {repository, settings, isDisclaimerAccepted, navigationState};
   } catch (error) {
     await Promise.allSettled([repository.close()]);
     throw error;
@@ -60,6 +61,7 @@ async function openSession(services: Services): Promise<Session> {
 
 /** Opens the database and reads what the first screen needs. */
 export function useStartup(services: Services) {
+  const {cacheSettings} = useStores().settings;
   const [startup, setStartup] = useState<Startup>({status: 'loading'});
   const isLoading = startup.status === 'loading';
 
@@ -67,12 +69,15 @@ export function useStartup(services: Services) {
     if (isLoading) {
       openSession(services)
         .then(
-          session => setStartup({status: 'ready', session}),
+          session => {
+            cacheSettings(session.settings);
+            setStartup({status: 'ready', session});
+          },
           error => setStartup({status: 'failed', error}),
         )
         .finally(() => services.hideLaunchScreen());
     }
-  }, [isLoading, services]);
+  }, [cacheSettings, isLoading, services]);
 
   return {startup, retryStartup: () => setStartup({status: 'loading'})};
 }

@@ -26,9 +26,11 @@ export function createCanvasImageResizer(
         Math.max(1, Math.round(image.width * scale)),
         Math.max(1, Math.round(image.height * scale)),
       );
-      canvas
-        .getContext('2d')!
-        .drawImage(image, 0, 0, canvas.width, canvas.height);
+      const context = canvas.getContext('2d')!;
+      // The JPEG encoder writes transparent pixels as black.
+      context.fillStyle = 'white';
+      context.fillRect(0, 0, canvas.width, canvas.height);
+      context.drawImage(image, 0, 0, canvas.width, canvas.height);
       image.close();
       const bytes = await encodeJpeg(canvas, quality);
       return files.writeTemporaryFile('resized.jpg', bytes);

@@ -17,6 +17,7 @@ async function resizeJpeg({width, height, exifSegment}) {
   const {files, imageResizer} = await createBrowserServices();
 
   const input = new OffscreenCanvas(width, height).getContext('2d');
+  input.fillRect(0, 0, width, height);
   input.fillStyle = 'white';
   input.fillRect(0, 0, width / 2, height / 2);
   const jpeg = await encodeJpeg(input.canvas, 90);
@@ -43,6 +44,25 @@ async function resizeJpeg({width, height, exifSegment}) {
     isTopLeftWhite: topLeftRed > 127,
     isTopRightWhite: topRightRed > 127,
   };
+}
+
+/** Runs in the page. The input is transparent with a black left half. */
+async function resizeTransparentPng() {
+  const {createBrowserServices} = await import('/standIns/browserServices.ts');
+  const {files, imageResizer} = await createBrowserServices();
+
+  const context = new OffscreenCanvas(64, 64).getContext('2d', {
+    willReadFrequently: true,
+  });
+  context.fillRect(0, 0, 32, 64);
+  const png = await context.canvas.convertToBlob({type: 'image/png'});
+  const outputPath = await imageResizer.resizeImage(
+    files.writeTemporaryFile('a.png', new Uint8Array(await png.arrayBuffer())),
+    {maxSide: 2048, quality: 70},
+  );
+
+  context.drawImage(await createImageBitmap(files.readBlob(outputPath)), 0, 0);
+  return [0, 63].map(x => [...context.getImageData(x, 0, 1, 1).data]);
 }
 
 describe('image resizer stand-in', () => {
@@ -78,5 +98,13 @@ describe('image resizer stand-in', () => {
         isTopLeftWhite: true,
         isTopRightWhite: false,
       });
+    }));
+
+  it('puts white behind a transparent PNG', () =>
+    withPage({}, async page => {
+      assert.deepEqual(await page.evaluate(resizeTransparentPng), [
+        [0, 0, 0, 255],
+        [255, 255, 255, 255],
+      ]);
     }));
 });

@@ -21,16 +21,18 @@ function readManifest(variant) {
   return readText(`${ANDROID_SOURCES}/${variant}/AndroidManifest.xml`);
 }
 
-function readLibraryManifests() {
-  const [{dependencies}, {modules}] = ['react-native-config', 'resolve'].map(
-    command =>
-      JSON.parse(
-        execFileSync(process.execPath, [
-          'node_modules/expo/bin/autolinking',
-          ...[command, '--json', '--platform', 'android'],
-        ]).toString(),
-      ),
+function runAndroidAutolinking(command) {
+  return JSON.parse(
+    execFileSync(process.execPath, [
+      'node_modules/expo/bin/autolinking',
+      ...[command, '--json', '--platform', 'android'],
+    ]).toString(),
   );
+}
+
+function readLibraryManifests() {
+  const {dependencies} = runAndroidAutolinking('react-native-config');
+  const {modules} = runAndroidAutolinking('resolve');
   return [
     ...Object.values(dependencies).map(({platforms}) => platforms.android),
     ...modules.flatMap(module => module.projects),
@@ -65,6 +67,31 @@ describe('Android', () => {
     const manifests = ['main', 'debug'].map(readManifest);
 
     expect(listMergedPermissions(manifests)).toContain('INTERNET');
+  });
+
+  it.each(['fontScale', 'density', 'locale', 'layoutDirection'])(
+    'keeps the activity when %s changes',
+    change => {
+      const [changes] = findMatches(
+        readManifest('main'),
+        /configChanges="(.+)"/g,
+      );
+
+      expect(changes.split('|')).toContain(change);
+    },
+  );
+
+  it('builds each patched Expo module from source instead of using its prebuilt library', () => {
+    const {modules, configuration} = runAndroidAutolinking('resolve');
+    const patchNames = readdirSync('patches');
+
+    const patchedProjects = modules
+      .filter(({packageName}) =>
+        patchNames.some(name => name.startsWith(`${packageName}+`)),
+      )
+      .flatMap(module => module.projects.map(project => project.name));
+
+    expect(configuration.buildFromSource).toEqual(patchedProjects);
   });
 
   it('turns backups off', () => {

@@ -31,7 +31,7 @@
 
     <activity
       android:name=".MainActivity"
-      android:configChanges="keyboard|keyboardHidden|orientation|screenSize|screenLayout|uiMode|smallestScreenSize|assetsPaths"
+      android:configChanges="keyboard|keyboardHidden|orientation|screenSize|screenLayout|uiMode|smallestScreenSize|assetsPaths|fontScale|fontWeightAdjustment|density|locale|layoutDirection|mcc|mnc|navigation"
       android:exported="true"
       android:launchMode="singleTask"
       android:theme="@style/Theme.App.SplashScreen"

@@ -6,6 +6,7 @@ import {
   MAX_ANDROID_BYTECODE_BYTES,
   runNodeScript,
 } from './releaseBundle.mjs';
+import {listUnresolvedReferences} from './xcodeProject.mjs';
 
 const DEVELOPMENT_MODULE =
   /^\/?(dev|test)\/|node_modules\/(sql\.js|react-native-web|react-dom)/;
@@ -26,7 +27,7 @@ function listNativeDependencies() {
   );
 }
 
-function checkAutolinking(platform) {
+function assertDependenciesLinked(platform) {
   const {dependencies} = JSON.parse(
     runAutolinking('react-native-config', '--json', '--platform', platform),
   );
@@ -48,7 +49,7 @@ function checkAutolinking(platform) {
   console.log(`${platform}: ${nativeNames.length} native dependencies linked`);
 }
 
-function checkCodegen(platform) {
+function runCodegen(platform) {
   runNodeScript('react-native/scripts/generate-codegen-artifacts.js', [
     ...['--path', '.', '--targetPlatform', platform],
     ...['--outputPath', `build/native/${platform}/codegen`],
@@ -56,7 +57,7 @@ function checkCodegen(platform) {
   console.log(`${platform}: codegen succeeded`);
 }
 
-function checkBundle(platform) {
+function assertBundleValid(platform) {
   const {bytecodeSize, modulePaths} = buildReleaseBundle(platform);
   const megabytes = (bytecodeSize / 1e6).toFixed(2);
   console.log(`${platform}: ${megabytes} MB of Hermes bytecode`);
@@ -74,9 +75,15 @@ function checkBundle(platform) {
   );
 }
 
+function assertXcodeProjectResolves() {
+  assert.deepEqual(listUnresolvedReferences('ios/Strandline.xcodeproj'), []);
+  console.log('ios: every file and ID in the Xcode project resolves');
+}
+
+assertXcodeProjectResolves();
 console.log(runAutolinking('verify').trim());
 for (const platform of ['android', 'ios']) {
-  checkAutolinking(platform);
-  checkCodegen(platform);
-  checkBundle(platform);
+  assertDependenciesLinked(platform);
+  runCodegen(platform);
+  assertBundleValid(platform);
 }

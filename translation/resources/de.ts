@@ -38,6 +38,7 @@ export const de: typeof en = {
     readOnlyMessage: 'Öffne sie wieder, um etwas zu ändern.',
     disclaimer:
       'Strandline dient nur der Dokumentation. Die App ersetzt weder Anweisungen der örtlichen Behörden noch den fachgerechten Umgang mit gefährlichen Abfällen oder das Urteil von Fachleuten.',
+    cancelling: 'Wird abgebrochen…',
   },
   count: {
     cleanups_one: '{{count, number}} Aktion',

@@ -36,6 +36,7 @@ export const en = {
     readOnlyMessage: 'Reopen it to make changes.',
     disclaimer:
       'Strandline is a documentation tool only. It does not replace local authority instructions, hazardous waste handling or expert judgement.',
+    cancelling: 'Cancelling…',
   },
   count: {
     cleanups_one: '{{count, number}} cleanup',

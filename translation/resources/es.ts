@@ -38,6 +38,7 @@ export const es: typeof en = {
     readOnlyMessage: 'Reábrela para hacer cambios.',
     disclaimer:
       'Strandline es solo una herramienta de documentación. No sustituye las instrucciones de las autoridades locales, la gestión de residuos peligrosos ni el criterio de un experto.',
+    cancelling: 'Cancelando…',
   },
   count: {
     cleanups_one: '{{count, number}} limpieza',

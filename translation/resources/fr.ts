@@ -38,6 +38,7 @@ export const fr: typeof en = {
     readOnlyMessage: 'Rouvrez-le pour le modifier.',
     disclaimer:
       'Strandline est uniquement un outil de documentation. Il ne remplace ni les consignes des autorités locales, ni la prise en charge des déchets dangereux, ni l’avis d’un spécialiste.',
+    cancelling: 'Annulation…',
   },
   count: {
     cleanups_one: '{{count, number}} nettoyage',

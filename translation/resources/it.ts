@@ -38,6 +38,7 @@ export const it: typeof en = {
     readOnlyMessage: 'Riaprila per modificarla.',
     disclaimer:
       'Strandline è solo uno strumento di documentazione. Non sostituisce le indicazioni delle autorità locali, la gestione dei rifiuti pericolosi né il parere di un esperto.',
+    cancelling: 'Annullamento…',
   },
   count: {
     cleanups_one: '{{count, number}} pulizia',

@@ -38,6 +38,7 @@ export const nl: typeof en = {
     readOnlyMessage: 'Heropen de actie om iets te wijzigen.',
     disclaimer:
       'Strandline is alleen bedoeld om te documenteren. De app vervangt niet de aanwijzingen van de lokale overheid, de verwerking van gevaarlijk afval of het oordeel van een deskundige.',
+    cancelling: 'Bezig met annuleren…',
   },
   count: {
     cleanups_one: '{{count, number}} actie',

@@ -32,3 +32,8 @@ export function toSearchKey(text: string): string {
     .replace(/\s+/g, ' ')
     .trim();
 }
+
+/** Returns the key, never empty, by which places and names match across events. */
+export function toNameKey(name: string): string {
+  return toSearchKey(name) || name;
+}

@@ -5,6 +5,7 @@ import {timestampSchema} from '../../models/fields';
 import type {Timestamp} from '../../models/time';
 import {isOutsideArchive} from './archiveLayout';
 import {BackupError} from './backupError';
+import {convertFormat1Event} from './convertFormat1';
 import {
   getFieldLocation,
   getValueAtPath,
@@ -14,7 +15,7 @@ import {findBrokenReference, findDuplicateValue} from './references';
 import {findStatusConflict} from './statusConflicts';
 
 const FORMAT_NAME = 'strandline-backup';
-const FORMAT_VERSION = 1;
+const FORMAT_VERSION = 2;
 
 const manifestSchema = z.object({
   format: z.literal(FORMAT_NAME),
@@ -43,6 +44,15 @@ function createFieldError(json: unknown, path: ManifestPath): BackupError {
   return new BackupError({code: 'invalidField', location});
 }
 
+function convertFormat1(json: object) {
+  const events = getValueAtPath(json, ['events']);
+  return {
+    ...json,
+    formatVersion: 2,
+    events: Array.isArray(events) ? events.map(convertFormat1Event) : events,
+  };
+}
+
 /** Checks the format, every field and every reference. Throws `BackupError`. */
 export function parseManifest(json: unknown): Manifest {
   if (getValueAtPath(json, ['format']) !== FORMAT_NAME) {
@@ -53,7 +63,9 @@ export function parseManifest(json: unknown): Manifest {
     throw new BackupError({code: 'newerFormat'});
   }
 
-  const {data: manifest, error} = manifestSchema.safeParse(json);
+  const {data: manifest, error} = manifestSchema.safeParse(
+    formatVersion === 1 ? convertFormat1(json as object) : json,
+  );
   if (error) {
     throw createFieldError(json, error.issues[0]?.path ?? []);
   }

@@ -2,6 +2,7 @@ import type {Services} from '../types';
 import {createDatabase, type Database} from './database';
 import {DatabaseOpenError, type DatabaseOpenFailure} from './databaseOpenError';
 import {MIGRATIONS} from './migrations';
+import {runMigrations, setForeignKeys} from './migrations/runMigrations';
 import {selectRow, type Queryable} from './sql';
 
 /** Android reports no error codes, so only the message identifies corruption. */
@@ -19,14 +20,6 @@ function toOpenError(
   return new DatabaseOpenError(failure, detail);
 }
 
-async function enableForeignKeys(database: Queryable): Promise<void> {
-  await database.execute('PRAGMA foreign_keys = ON');
-  const [row] = await database.execute('PRAGMA foreign_keys');
-  if (row?.foreign_keys !== 1) {
-    throw new Error('PRAGMA foreign_keys is not 1 after enabling it');
-  }
-}
-
 async function readSchemaVersion(database: Queryable): Promise<number> {
   const {user_version: version} = await selectRow<{user_version: number}>(
     database,
@@ -41,18 +34,13 @@ async function readSchemaVersion(database: Queryable): Promise<number> {
   return version;
 }
 
-async function runMigrations(database: Database): Promise<void> {
+async function upgradeSchema(database: Database): Promise<void> {
   const version = await database.runRead(readSchemaVersion);
   if (version === MIGRATIONS.length) {
     return;
   }
   try {
-    await database.runTransaction(async transaction => {
-      for (const statement of MIGRATIONS.slice(version).flat()) {
-        await transaction.execute(statement);
-      }
-      await transaction.execute(`PRAGMA user_version = ${MIGRATIONS.length}`);
-    });
+    await runMigrations(database, MIGRATIONS, version);
   } catch (error) {
     throw toOpenError(error, 'migrationFailed');
   }
@@ -70,8 +58,8 @@ export async function openDatabase(
   let database: Database | undefined;
   try {
     database = createDatabase(await services.database.open(), services);
-    await database.runRead(enableForeignKeys);
-    await runMigrations(database);
+    await upgradeSchema(database);
+    await database.runRead(queryable => setForeignKeys(queryable, true));
     await database.runRead(probeDatabase);
     return database;
   } catch (error) {

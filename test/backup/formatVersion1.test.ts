@@ -1,5 +1,5 @@
 import expected from '../fixtures/version1/expected.json';
-import {createVersion1Services, readFixture} from '../fixtures/version1Support';
+import {createFixtureServices, readFixture} from '../fixtures/fixtureSupport';
 import {
   createTestRepository,
   type TestRepository,
@@ -7,7 +7,7 @@ import {
 import {restoreArchive} from './backupSupport';
 
 function openDatabaseFixture() {
-  return createTestRepository(createVersion1Services());
+  return createTestRepository(createFixtureServices('version1'));
 }
 
 async function restoreBackupFixture() {

@@ -153,7 +153,7 @@ describe('the manifest', () => {
   test('rejects a newer format before it validates any field', () =>
     expectFailure(
       editManifest(archive, manifest => {
-        manifest.formatVersion = 2;
+        manifest.formatVersion += 1;
         manifest.events = {};
       }),
       {code: 'newerFormat'},

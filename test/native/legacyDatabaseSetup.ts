@@ -8,9 +8,12 @@ jest.mock('react-native', () => ({
 
 let databaseCount = 0;
 
-setDatabaseDriverFactory(files => {
+setDatabaseDriverFactory((files, contents) => {
   databaseCount += 1;
   const name = `strandline-${databaseCount}.db`;
+  if (contents) {
+    databaseFiles.set(name, contents);
+  }
   return {
     open: () => openSqliteConnection(name),
     async listFilePaths() {

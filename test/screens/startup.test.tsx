@@ -1,6 +1,6 @@
 import {screen} from '@testing-library/react-native';
 
-import {createVersion1Services} from '../fixtures/version1Support';
+import {createFixtureServices} from '../fixtures/fixtureSupport';
 import {buildDraft} from '../support/builders';
 import {getControl, killApp, launchApp, pressControl} from '../support/app';
 import {createFakeServices} from '../support/fakeServices';
@@ -92,7 +92,7 @@ test('starts at the events list when the screens of a draft are unreadable', asy
 });
 
 test('returns to the draft of a version 1 database', async () => {
-  await launchApp(createVersion1Services());
+  await launchApp(createFixtureServices('version1'));
 
   expect(screen.getByDisplayValue('Rope under the ledge')).toBeOnTheScreen();
 });

@@ -1,7 +1,13 @@
 import {INITIAL_SCHEMA} from './001-initialSchema';
+import {migrateToVersion2} from './002';
+import {executeStatements} from './rebuildTable';
+import type {Migration} from './runMigrations';
 
 /**
- * The statements of each schema version; `user_version` counts those applied.
+ * One migration for each schema version; `user_version` counts those applied.
  * Append new migrations and never edit a released one.
  */
-export const MIGRATIONS: string[][] = [INITIAL_SCHEMA];
+export const MIGRATIONS: Migration[] = [
+  transaction => executeStatements(transaction, INITIAL_SCHEMA),
+  migrateToVersion2,
+];

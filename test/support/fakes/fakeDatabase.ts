@@ -11,8 +11,10 @@ import {createFaultInjector} from './faultInjector';
 
 const DATABASE_PATH = '/app/databases/strandline.db';
 
-function createSqlJsDriver(files: MemoryFileSystem): DatabaseDriver {
-  let contents: Uint8Array | undefined;
+function createSqlJsDriver(
+  files: MemoryFileSystem,
+  contents?: Uint8Array,
+): DatabaseDriver {
   return {
     async open() {
       const {Database} = await initSqlJs();
@@ -41,8 +43,11 @@ export function setDatabaseDriverFactory(factory: typeof createSqlJsDriver) {
  * Committed data survives `close` and `open`. Opening again closes the previous
  * connection and loses its uncommitted work, as when the process is killed.
  */
-export function createFakeDatabase(files: MemoryFileSystem) {
-  const driver = createDriver(files);
+export function createFakeDatabase(
+  files: MemoryFileSystem,
+  initialContents?: Uint8Array,
+) {
+  const driver = createDriver(files, initialContents);
   const faults = createFaultInjector('database or disk is full');
   const statements: {sql: string; parameters: readonly SqlValue[]}[] = [];
   let currentConnection: SqlConnection | null = null;

@@ -169,9 +169,9 @@ export const de: typeof en = {
     categoryRequired: 'Wähle eine Kategorie',
     tooLong: 'Höchstens {{maxLength, number}} Zeichen',
     duplicateLabel: 'Kennung in dieser Aktion schon vergeben',
-    weightFormat: 'Gib das Gewicht in kg als Zahl ein, etwa {{example}}',
+    weightFormat: 'Gib das Gewicht in {{unit}} als Zahl ein, etwa {{example}}',
     weightRange:
-      'Erlaubt sind mehr als 0 bis 50 kg. Teile eine schwerere Last auf oder lass das Gewicht leer und schreib eine Notiz.',
+      'Erlaubt sind mehr als 0 bis {{max, number}} {{unit}}. Teile eine schwerere Last auf oder lass das Gewicht leer und schreib eine Notiz.',
     weightPrecision: 'Nur eine Nachkommastelle, etwa {{example}}',
     countFormat: 'Gib eine ganze Zahl ein',
     countRange: 'Gib eine Zahl von {{min, number}} bis {{max, number}} ein',
@@ -210,6 +210,10 @@ export const de: typeof en = {
     handoverNotLatest: 'Nur die letzte Übergabe lässt sich rückgängig machen.',
     inspectionNotLatest: 'Nur die letzte Kontrolle lässt sich löschen.',
     resolutionNoteRequired: 'Notiere, wie das Problem erledigt wurde.',
+    weightUnitFixed:
+      'Die Gewichtseinheit lässt sich nicht ändern, solange diese Aktion einen gewogenen Sack hat.',
+    weightUnitMismatch:
+      'Die Gewichtseinheit dieser Aktion wurde geändert. Gib das Gewicht neu ein.',
   },
   shell: {
     disclaimerTitle: 'Bevor du loslegst',
@@ -742,7 +746,7 @@ export const de: typeof en = {
         '{{count, number}} Fotos dieses Abschnitts wurden weggelassen.',
     },
     column: {
-      weight: 'Gewicht (kg)',
+      weight: 'Gewicht ({{unit}})',
       role: 'Organisation oder Funktion',
       handedAt: 'Zeit der Übergabe',
       leftReason: 'Grund für Verbleib',

@@ -168,9 +168,10 @@ export const en = {
     categoryRequired: 'Choose a category',
     tooLong: 'Use at most {{maxLength, number}} characters',
     duplicateLabel: 'Label already used in this event',
-    weightFormat: 'Enter the weight in kg as a number, such as {{example}}',
+    weightFormat:
+      'Enter the weight in {{unit}} as a number, such as {{example}}',
     weightRange:
-      'Weight must be in the 0–50 kg range, and over 0. Split a heavier load, or leave the weight empty and add a note.',
+      'Weight must be in the 0–{{max, number}} {{unit}} range, and over 0. Split a heavier load, or leave the weight empty and add a note.',
     weightPrecision: 'Use one decimal place, such as {{example}}',
     countFormat: 'Enter a whole number',
     countRange: 'Enter a number from {{min, number}} to {{max, number}}',
@@ -203,6 +204,10 @@ export const en = {
     handoverNotLatest: 'Only the most recent handover can be undone.',
     inspectionNotLatest: 'Only the latest inspection can be deleted.',
     resolutionNoteRequired: 'Add a note that says how this was resolved.',
+    weightUnitFixed:
+      'The weight unit cannot be changed while this cleanup has a weighed bag.',
+    weightUnitMismatch:
+      'The weight unit of this cleanup has changed. Enter the weight again.',
   },
   shell: {
     disclaimerTitle: 'Before you start',
@@ -731,7 +736,7 @@ export const en = {
         '{{count, number}} photos of this section are left out.',
     },
     column: {
-      weight: 'Weight (kg)',
+      weight: 'Weight ({{unit}})',
       role: 'Organisation or role',
       handedAt: 'Handover time',
       leftReason: 'Reason left',

@@ -169,9 +169,9 @@ export const es: typeof en = {
     categoryRequired: 'Elige una categoría',
     tooLong: 'Usa como máximo {{maxLength, number}} caracteres',
     duplicateLabel: 'Etiqueta ya usada en esta limpieza',
-    weightFormat: 'Escribe el peso en kg con un número, como {{example}}',
+    weightFormat: 'Escribe el peso en {{unit}} con un número, como {{example}}',
     weightRange:
-      'El peso debe ser mayor que 0 y no pasar de 50 kg. Divide una carga más pesada, o deja el peso vacío y añade una nota.',
+      'El peso debe ser mayor que 0 y no pasar de {{max, number}} {{unit}}. Divide una carga más pesada, o deja el peso vacío y añade una nota.',
     weightPrecision: 'Usa un solo decimal, como {{example}}',
     countFormat: 'Escribe un número entero',
     countRange: 'Escribe un número del {{min, number}} al {{max, number}}',
@@ -207,6 +207,10 @@ export const es: typeof en = {
     handoverNotLatest: 'Solo se puede deshacer la última entrega.',
     inspectionNotLatest: 'Solo se puede eliminar la última revisión.',
     resolutionNoteRequired: 'Añade una nota que explique cómo se resolvió.',
+    weightUnitFixed:
+      'La unidad de peso no se puede cambiar mientras esta limpieza tenga una bolsa pesada.',
+    weightUnitMismatch:
+      'La unidad de peso de esta limpieza ha cambiado. Vuelve a escribir el peso.',
   },
   shell: {
     disclaimerTitle: 'Antes de empezar',
@@ -737,7 +741,7 @@ export const es: typeof en = {
         'Se han omitido {{count, number}} fotos de este tramo.',
     },
     column: {
-      weight: 'Peso (kg)',
+      weight: 'Peso ({{unit}})',
       role: 'Organización o cargo',
       handedAt: 'Hora de entrega',
       leftReason: 'Motivo de no recogida',

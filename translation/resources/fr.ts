@@ -170,9 +170,9 @@ export const fr: typeof en = {
     tooLong: '{{maxLength, number}} caractères au maximum',
     duplicateLabel: 'Étiquette déjà utilisée dans ce nettoyage',
     weightFormat:
-      'Saisissez le poids en kg, en chiffres, par exemple {{example}}',
+      'Saisissez le poids en {{unit}}, en chiffres, par exemple {{example}}',
     weightRange:
-      'Le poids doit être supérieur à 0, sans dépasser 50 kg. Répartissez une charge plus lourde, ou laissez le poids vide et ajoutez une note.',
+      'Le poids doit être supérieur à 0, sans dépasser {{max, number}} {{unit}}. Répartissez une charge plus lourde, ou laissez le poids vide et ajoutez une note.',
     weightPrecision: 'Une seule décimale, par exemple {{example}}',
     countFormat: 'Saisissez un nombre entier',
     countRange: 'Saisissez un nombre de {{min, number}} à {{max, number}}',
@@ -211,6 +211,10 @@ export const fr: typeof en = {
     inspectionNotLatest: 'Seul le dernier contrôle peut être supprimé.',
     resolutionNoteRequired:
       'Ajoutez une note indiquant comment cela a été réglé.',
+    weightUnitFixed:
+      'L’unité de poids ne peut pas être modifiée tant que ce nettoyage contient un sac pesé.',
+    weightUnitMismatch:
+      'L’unité de poids de ce nettoyage a changé. Saisissez de nouveau le poids.',
   },
   shell: {
     disclaimerTitle: 'Avant de commencer',
@@ -742,7 +746,7 @@ export const fr: typeof en = {
       omittedHere_other: '{{count, number}} photos de ce secteur sont omises.',
     },
     column: {
-      weight: 'Poids (kg)',
+      weight: 'Poids ({{unit}})',
       role: 'Organisme ou fonction',
       handedAt: 'Heure de remise',
       leftReason: 'Motif de non-collecte',

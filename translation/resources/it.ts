@@ -169,9 +169,10 @@ export const it: typeof en = {
     categoryRequired: 'Scegli una categoria',
     tooLong: 'Usa al massimo {{maxLength, number}} caratteri',
     duplicateLabel: 'Etichetta già usata in questa pulizia',
-    weightFormat: 'Inserisci il peso in kg come numero, ad esempio {{example}}',
+    weightFormat:
+      'Inserisci il peso in {{unit}} come numero, ad esempio {{example}}',
     weightRange:
-      'Il peso deve essere maggiore di 0 e non superare 50 kg. Dividi un carico più pesante, oppure lascia vuoto il peso e aggiungi una nota.',
+      'Il peso deve essere maggiore di 0 e non superare {{max, number}} {{unit}}. Dividi un carico più pesante, oppure lascia vuoto il peso e aggiungi una nota.',
     weightPrecision: 'Usa un solo decimale, ad esempio {{example}}',
     countFormat: 'Inserisci un numero intero',
     countRange: 'Inserisci un numero da {{min, number}} a {{max, number}}',
@@ -207,6 +208,10 @@ export const it: typeof en = {
     handoverNotLatest: 'Puoi annullare solo l’ultima consegna.',
     inspectionNotLatest: 'Puoi eliminare solo l’ultimo controllo.',
     resolutionNoteRequired: 'Aggiungi una nota su come è stato risolto.',
+    weightUnitFixed:
+      'L’unità di peso non si può cambiare finché questa pulizia ha un sacco pesato.',
+    weightUnitMismatch:
+      'L’unità di peso di questa pulizia è cambiata. Inserisci di nuovo il peso.',
   },
   shell: {
     disclaimerTitle: 'Prima di iniziare',
@@ -739,7 +744,7 @@ export const it: typeof en = {
         '{{count, number}} foto di questo tratto sono state omesse.',
     },
     column: {
-      weight: 'Peso (kg)',
+      weight: 'Peso ({{unit}})',
       role: 'Ente o ruolo',
       handedAt: 'Ora di consegna',
       leftReason: 'Motivo del mancato ritiro',

@@ -169,9 +169,9 @@ export const nl: typeof en = {
     categoryRequired: 'Kies een categorie',
     tooLong: 'Gebruik maximaal {{maxLength, number}} tekens',
     duplicateLabel: 'Label al gebruikt in deze actie',
-    weightFormat: 'Vul het gewicht in kg in als getal, zoals {{example}}',
+    weightFormat: 'Vul het gewicht in {{unit}} in als getal, zoals {{example}}',
     weightRange:
-      'Het gewicht moet meer dan 0 en hoogstens 50 kg zijn. Verdeel een zwaardere last, of laat het gewicht leeg en voeg een notitie toe.',
+      'Het gewicht moet meer dan 0 en hoogstens {{max, number}} {{unit}} zijn. Verdeel een zwaardere last, of laat het gewicht leeg en voeg een notitie toe.',
     weightPrecision: 'Gebruik één decimaal, zoals {{example}}',
     countFormat: 'Vul een heel getal in',
     countRange:
@@ -211,6 +211,10 @@ export const nl: typeof en = {
     handoverNotLatest: 'Je kunt alleen de laatste overdracht terugdraaien.',
     inspectionNotLatest: 'Je kunt alleen de laatste controle verwijderen.',
     resolutionNoteRequired: 'Noteer hoe dit is opgelost.',
+    weightUnitFixed:
+      'De gewichtseenheid kan niet worden gewijzigd zolang deze actie een gewogen zak heeft.',
+    weightUnitMismatch:
+      'De gewichtseenheid van deze actie is gewijzigd. Vul het gewicht opnieuw in.',
   },
   shell: {
     disclaimerTitle: 'Voordat je begint',
@@ -744,7 +748,7 @@ export const nl: typeof en = {
         '{{count, number}} foto’s van dit vak zijn weggelaten.',
     },
     column: {
-      weight: 'Gewicht (kg)',
+      weight: 'Gewicht ({{unit}})',
       role: 'Organisatie of functie',
       handedAt: 'Tijd van overdracht',
       leftReason: 'Reden van achterlaten',

@@ -162,6 +162,7 @@ export const de: typeof en = {
     keepEditing: 'Weiter bearbeiten',
     notSaved: 'Nicht gespeichert',
     draftRestored: 'Deine ungespeicherten Eingaben sind wieder da',
+    alsoEntered: 'Ebenfalls eingegeben, nicht gespeichert: {{entries}}',
   },
   fieldError: {
     required: 'Fülle dieses Feld aus',

@@ -161,6 +161,7 @@ export const en = {
     keepEditing: 'Keep editing',
     notSaved: 'Not saved',
     draftRestored: 'Your unsaved entries are back',
+    alsoEntered: 'Also entered, not saved: {{entries}}',
   },
   fieldError: {
     required: 'Fill in this field',

@@ -162,6 +162,7 @@ export const es: typeof en = {
     keepEditing: 'Seguir editando',
     notSaved: 'No se ha guardado',
     draftRestored: 'Se han recuperado tus datos sin guardar',
+    alsoEntered: 'También introducido, sin guardar: {{entries}}',
   },
   fieldError: {
     required: 'Rellena este campo',

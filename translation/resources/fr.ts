@@ -162,6 +162,7 @@ export const fr: typeof en = {
     keepEditing: 'Continuer la saisie',
     notSaved: 'Non enregistré',
     draftRestored: 'Votre saisie non enregistrée est rétablie',
+    alsoEntered: 'Également saisi, non enregistré\u00a0: {{entries}}',
   },
   fieldError: {
     required: 'Remplissez ce champ',

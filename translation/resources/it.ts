@@ -162,6 +162,7 @@ export const it: typeof en = {
     keepEditing: 'Continua a modificare',
     notSaved: 'Non salvato',
     draftRestored: 'I dati non salvati sono stati recuperati',
+    alsoEntered: 'Inserito anche, non salvato: {{entries}}',
   },
   fieldError: {
     required: 'Compila questo campo',

@@ -162,6 +162,7 @@ export const nl: typeof en = {
     keepEditing: 'Verder bewerken',
     notSaved: 'Niet opgeslagen',
     draftRestored: 'Je niet-opgeslagen invoer is terug',
+    alsoEntered: 'Ook ingevuld, niet opgeslagen: {{entries}}',
   },
   fieldError: {
     required: 'Vul dit veld in',

@@ -163,6 +163,18 @@ export const de: typeof en = {
     notSaved: 'Nicht gespeichert',
     draftRestored: 'Deine ungespeicherten Eingaben sind wieder da',
     alsoEntered: 'Ebenfalls eingegeben, nicht gespeichert: {{entries}}',
+    discardQuestion: {
+      changes: 'Änderungen an „{{name}}“ verwerfen?',
+      event: 'Neue Aktion verwerfen?',
+      section: 'Neuen Abschnitt verwerfen?',
+      bag: 'Neuen Sack {{label}} verwerfen?',
+      hazard: 'Neuen Gefahrenfund verwerfen?',
+      handover: 'Unbestätigte Übergabe in „{{name}}“ verwerfen?',
+      handoverChanges: 'Änderungen an der Übergabe an {{name}} verwerfen?',
+      leftItems: 'Angaben zum Zurückgelassenen verwerfen?',
+      inspection: 'Nachkontrolle von „{{name}}“ verwerfen?',
+      issue: 'Notiz zur Erledigung verwerfen?',
+    },
   },
   fieldError: {
     required: 'Fülle dieses Feld aus',
@@ -427,6 +439,15 @@ export const de: typeof en = {
     noSectionsTitle: 'Noch nichts zu vergleichen',
     noSectionsMessage:
       'Lege einen Abschnitt an und fotografiere ihn vor und nach dem Sammeln.',
+    savingProgress:
+      'Foto {{position, number}} von {{total, number}} wird gespeichert',
+    position: 'Foto {{position, number}} von {{total, number}}',
+    failure: {
+      storage:
+        'Das Foto ließ sich nicht speichern. Gib Speicherplatz frei und versuche es noch einmal.',
+      unreadable:
+        'Das Bild ließ sich nicht lesen. Nimm ein anderes Foto auf oder wähle eines aus.',
+    },
   },
   bags: {
     add: 'Sack erfassen',
@@ -530,6 +551,13 @@ export const de: typeof en = {
       deleteTitle: '{{name}} löschen?',
       moveTitle: 'In Abschnitt verschieben',
       moved: 'Verschoben nach {{section}}',
+    },
+    emptyBag: {
+      title: '{{label}} als leeren Sack speichern?',
+      message:
+        'Der Sack davor ist gespeichert. Für diesen hast du nichts eingegeben.',
+      finish: 'Ohne ihn beenden',
+      save: 'Leeren Sack speichern',
     },
   },
   hazards: {

@@ -162,6 +162,18 @@ export const en = {
     notSaved: 'Not saved',
     draftRestored: 'Your unsaved entries are back',
     alsoEntered: 'Also entered, not saved: {{entries}}',
+    discardQuestion: {
+      changes: 'Discard your changes to “{{name}}”?',
+      event: 'Discard the new cleanup?',
+      section: 'Discard the new section?',
+      bag: 'Discard the new bag {{label}}?',
+      hazard: 'Discard the new dangerous item?',
+      handover: 'Discard the unconfirmed handover in “{{name}}”?',
+      handoverChanges: 'Discard your changes to the handover to {{name}}?',
+      leftItems: 'Discard your entries about what is left uncollected?',
+      inspection: 'Discard the inspection of “{{name}}”?',
+      issue: 'Discard the resolution note?',
+    },
   },
   fieldError: {
     required: 'Fill in this field',
@@ -419,6 +431,13 @@ export const en = {
     noSectionsTitle: 'Nothing to compare yet',
     noSectionsMessage:
       'Add a section, then photograph it before and after cleaning.',
+    savingProgress: 'Saving photo {{position, number}} of {{total, number}}',
+    position: 'Photo {{position, number}} of {{total, number}}',
+    failure: {
+      storage:
+        'The photo could not be stored. Free up some space and try again.',
+      unreadable: 'The image could not be read. Take or choose another photo.',
+    },
   },
   bags: {
     add: 'Add bag',
@@ -522,6 +541,13 @@ export const en = {
       deleteTitle: 'Delete {{name}}?',
       moveTitle: 'Move to section',
       moved: 'Moved to {{section}}',
+    },
+    emptyBag: {
+      title: 'Save {{label}} as an empty bag?',
+      message:
+        'The bag before it is saved. You have entered nothing for this one.',
+      finish: 'Finish without it',
+      save: 'Save empty bag',
     },
   },
   hazards: {

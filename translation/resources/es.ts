@@ -163,6 +163,18 @@ export const es: typeof en = {
     notSaved: 'No se ha guardado',
     draftRestored: 'Se han recuperado tus datos sin guardar',
     alsoEntered: 'También introducido, sin guardar: {{entries}}',
+    discardQuestion: {
+      changes: '¿Descartar los cambios en «{{name}}»?',
+      event: '¿Descartar la nueva limpieza?',
+      section: '¿Descartar el nuevo tramo?',
+      bag: '¿Descartar la nueva bolsa {{label}}?',
+      hazard: '¿Descartar el nuevo objeto peligroso?',
+      handover: '¿Descartar la entrega sin confirmar de «{{name}}»?',
+      handoverChanges: '¿Descartar los cambios en la entrega a {{name}}?',
+      leftItems: '¿Descartar los datos sobre lo que queda sin recoger?',
+      inspection: '¿Descartar la revisión de «{{name}}»?',
+      issue: '¿Descartar la nota de resolución?',
+    },
   },
   fieldError: {
     required: 'Rellena este campo',
@@ -421,6 +433,13 @@ export const es: typeof en = {
     noSectionsTitle: 'Aún no hay nada que comparar',
     noSectionsMessage:
       'Añade un tramo y fotografíalo antes y después de limpiar.',
+    savingProgress: 'Guardando foto {{position, number}} de {{total, number}}',
+    position: 'Foto {{position, number}} de {{total, number}}',
+    failure: {
+      storage:
+        'No se ha podido guardar la foto. Libera espacio e inténtalo de nuevo.',
+      unreadable: 'No se ha podido leer la imagen. Haz o elige otra foto.',
+    },
   },
   bags: {
     add: 'Añadir bolsa',
@@ -524,6 +543,13 @@ export const es: typeof en = {
       deleteTitle: '¿Eliminar {{name}}?',
       moveTitle: 'Mover al tramo',
       moved: 'Se ha movido a {{section}}',
+    },
+    emptyBag: {
+      title: '¿Guardar {{label}} como bolsa vacía?',
+      message:
+        'La bolsa anterior está guardada. Para esta no has introducido nada.',
+      finish: 'Terminar sin ella',
+      save: 'Guardar bolsa vacía',
     },
   },
   hazards: {

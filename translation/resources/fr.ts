@@ -163,6 +163,18 @@ export const fr: typeof en = {
     notSaved: 'Non enregistré',
     draftRestored: 'Votre saisie non enregistrée est rétablie',
     alsoEntered: 'Également saisi, non enregistré\u00a0: {{entries}}',
+    discardQuestion: {
+      changes: 'Abandonner les modifications de «\u00a0{{name}}\u00a0»\u00a0?',
+      event: 'Abandonner le nouveau nettoyage\u00a0?',
+      section: 'Abandonner le nouveau secteur\u00a0?',
+      bag: 'Abandonner le nouveau sac {{label}}\u00a0?',
+      hazard: 'Abandonner le nouvel objet dangereux\u00a0?',
+      handover: 'Abandonner la remise non confirmée de «\u00a0{{name}}\u00a0»\u00a0?',
+      handoverChanges: 'Abandonner les modifications de la remise à {{name}}\u00a0?',
+      leftItems: 'Abandonner la saisie sur ce qui est laissé sur place\u00a0?',
+      inspection: 'Abandonner le contrôle de «\u00a0{{name}}\u00a0»\u00a0?',
+      issue: 'Abandonner la note de résolution\u00a0?',
+    },
   },
   fieldError: {
     required: 'Remplissez ce champ',
@@ -428,6 +440,15 @@ export const fr: typeof en = {
     noSectionsTitle: 'Rien à comparer pour l’instant',
     noSectionsMessage:
       'Ajoutez un secteur, puis photographiez-le avant et après le nettoyage.',
+    savingProgress:
+      'Enregistrement de la photo {{position, number}} sur {{total, number}}',
+    position: 'Photo {{position, number}} sur {{total, number}}',
+    failure: {
+      storage:
+        'La photo n’a pas pu être enregistrée. Libérez de l’espace et réessayez.',
+      unreadable:
+        'L’image n’a pas pu être lue. Prenez ou choisissez une autre photo.',
+    },
   },
   bags: {
     add: 'Ajouter un sac',
@@ -532,6 +553,13 @@ export const fr: typeof en = {
       deleteTitle: 'Supprimer {{name}}\u00a0?',
       moveTitle: 'Déplacer vers le secteur',
       moved: 'Déplacé vers {{section}}',
+    },
+    emptyBag: {
+      title: 'Enregistrer {{label}} comme sac vide\u00a0?',
+      message:
+        'Le sac précédent est enregistré. Vous n’avez rien saisi pour celui-ci.',
+      finish: 'Terminer sans ce sac',
+      save: 'Enregistrer le sac vide',
     },
   },
   hazards: {

@@ -163,6 +163,18 @@ export const it: typeof en = {
     notSaved: 'Non salvato',
     draftRestored: 'I dati non salvati sono stati recuperati',
     alsoEntered: 'Inserito anche, non salvato: {{entries}}',
+    discardQuestion: {
+      changes: 'Scartare le modifiche a «{{name}}»?',
+      event: 'Scartare la nuova pulizia?',
+      section: 'Scartare il nuovo tratto?',
+      bag: 'Scartare il nuovo sacco {{label}}?',
+      hazard: 'Scartare il nuovo oggetto pericoloso?',
+      handover: 'Scartare la consegna non confermata di «{{name}}»?',
+      handoverChanges: 'Scartare le modifiche alla consegna a {{name}}?',
+      leftItems: 'Scartare i dati su ciò che resta sul posto?',
+      inspection: 'Scartare il controllo di «{{name}}»?',
+      issue: 'Scartare la nota di risoluzione?',
+    },
   },
   fieldError: {
     required: 'Compila questo campo',
@@ -423,6 +435,14 @@ export const it: typeof en = {
     noSectionsTitle: 'Ancora niente da confrontare',
     noSectionsMessage:
       'Aggiungi un tratto, poi fotografalo prima e dopo la pulizia.',
+    savingProgress:
+      'Salvataggio della foto {{position, number}} di {{total, number}}',
+    position: 'Foto {{position, number}} di {{total, number}}',
+    failure: {
+      storage: 'Impossibile salvare la foto. Libera spazio e riprova.',
+      unreadable:
+        'Impossibile leggere l’immagine. Scatta o scegli un’altra foto.',
+    },
   },
   bags: {
     add: 'Aggiungi sacco',
@@ -528,6 +548,13 @@ export const it: typeof en = {
       deleteTitle: 'Eliminare {{name}}?',
       moveTitle: 'Sposta nel tratto',
       moved: 'Spostato in {{section}}',
+    },
+    emptyBag: {
+      title: 'Salvare {{label}} come sacco vuoto?',
+      message:
+        'Il sacco precedente è salvato. Per questo non hai inserito nulla.',
+      finish: 'Termina senza questo sacco',
+      save: 'Salva sacco vuoto',
     },
   },
   hazards: {

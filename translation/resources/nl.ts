@@ -163,6 +163,18 @@ export const nl: typeof en = {
     notSaved: 'Niet opgeslagen',
     draftRestored: 'Je niet-opgeslagen invoer is terug',
     alsoEntered: 'Ook ingevuld, niet opgeslagen: {{entries}}',
+    discardQuestion: {
+      changes: 'Wijzigingen in ‘{{name}}’ weggooien?',
+      event: 'Nieuwe actie weggooien?',
+      section: 'Nieuw vak weggooien?',
+      bag: 'Nieuwe zak {{label}} weggooien?',
+      hazard: 'Nieuwe gevaarlijke vondst weggooien?',
+      handover: 'Onbevestigde overdracht in ‘{{name}}’ weggooien?',
+      handoverChanges: 'Wijzigingen in de overdracht aan {{name}} weggooien?',
+      leftItems: 'Invoer over wat achterblijft weggooien?',
+      inspection: 'Nacontrole van ‘{{name}}’ weggooien?',
+      issue: 'Notitie over de oplossing weggooien?',
+    },
   },
   fieldError: {
     required: 'Vul dit veld in',
@@ -428,6 +440,15 @@ export const nl: typeof en = {
     noSectionsTitle: 'Nog niets te vergelijken',
     noSectionsMessage:
       'Voeg een vak toe en fotografeer het voor en na het opruimen.',
+    savingProgress:
+      'Foto {{position, number}} van {{total, number}} wordt opgeslagen',
+    position: 'Foto {{position, number}} van {{total, number}}',
+    failure: {
+      storage:
+        'De foto kon niet worden opgeslagen. Maak ruimte vrij en probeer het opnieuw.',
+      unreadable:
+        'De afbeelding kon niet worden gelezen. Maak of kies een andere foto.',
+    },
   },
   bags: {
     add: 'Zak toevoegen',
@@ -531,6 +552,12 @@ export const nl: typeof en = {
       deleteTitle: '{{name}} verwijderen?',
       moveTitle: 'Verplaats naar vak',
       moved: 'Verplaatst naar {{section}}',
+    },
+    emptyBag: {
+      title: '{{label}} als lege zak opslaan?',
+      message: 'De vorige zak is opgeslagen. Voor deze heb je niets ingevuld.',
+      finish: 'Afronden zonder deze zak',
+      save: 'Lege zak opslaan',
     },
   },
   hazards: {

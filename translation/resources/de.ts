@@ -388,6 +388,11 @@ export const de: typeof en = {
       addSectionHint:
         'Es gibt keinen anderen Abschnitt, in den du sie verschieben kannst.',
     },
+    cleanAndInspect: 'Gereinigt, jetzt kontrollieren',
+    duplicateName: 'Ein anderer Abschnitt heißt schon so',
+    duplicateNameHint:
+      'In Listen und Berichten sind sie nicht zu unterscheiden.',
+    earlierVisits: 'Frühere Besuche',
   },
   photos: {
     title: 'Foto',
@@ -441,13 +446,34 @@ export const de: typeof en = {
       'Lege einen Abschnitt an und fotografiere ihn vor und nach dem Sammeln.',
     savingProgress:
       'Foto {{position, number}} von {{total, number}} wird gespeichert',
-    position: 'Foto {{position, number}} von {{total, number}}',
+    position: 'Foto {{number, number}} von {{total, number}}',
     failure: {
       storage:
         'Das Foto ließ sich nicht speichern. Gib Speicherplatz frei und versuche es noch einmal.',
       unreadable:
         'Das Bild ließ sich nicht lesen. Nimm ein anderes Foto auf oder wähle eines aus.',
     },
+    addedAt: 'Hinzugefügt: {{time}}',
+    previous: 'Vorheriges Foto',
+    next: 'Nächstes Foto',
+    zoomIn: 'Vergrößern',
+    zoomOut: 'Verkleinern',
+    time: {
+      edit: 'Zeit korrigieren',
+      title: 'Wann wurde dieses Foto aufgenommen?',
+      unknown:
+        'Strandline weiß nur, wann es hinzugefügt wurde. Berichte nennen die hier gespeicherte Zeit als Aufnahmezeit.',
+      saved: 'Zeit gespeichert',
+    },
+    showAll_one: '{{count, number}} Foto zeigen',
+    showAll_other: 'Alle {{count, number}} Fotos zeigen',
+    compareWith: 'Vergleichen mit',
+    sameVisit: 'Vorher und Nachher dieses Besuchs',
+    thisVisit: 'Dieser Besuch',
+    visitOn: 'Besuch am {{date}}',
+    noneInVisit: 'Kein Foto von diesem Besuch',
+    visitSwipeLabel:
+      'Trennlinie zwischen dem früheren Foto und dem Foto dieses Besuchs',
   },
   bags: {
     add: 'Sack erfassen',
@@ -663,6 +689,12 @@ export const de: typeof en = {
     deleteMessage:
       'Dabei werden auch {{spots}} und {{photos}} gelöscht. Der Abschnitt erhält wieder seinen vorherigen Status.',
     deleted: 'Kontrolle gelöscht',
+    showAll_one: '{{count, number}} Kontrolle zeigen',
+    showAll_other: 'Alle {{count, number}} Kontrollen zeigen',
+    reopensSpots_one:
+      '{{count, number}} frühere Stelle, die damit erledigt wurde, ist wieder offen.',
+    reopensSpots_other:
+      '{{count, number}} frühere Stellen, die damit erledigt wurden, sind wieder offen.',
   },
   issues: {
     notFullyCleaned: 'Nicht ganz gereinigt',

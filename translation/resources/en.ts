@@ -379,6 +379,10 @@ export const en = {
       chooseBags: 'Choose bags to move',
       addSectionHint: 'There is no other section to move the items to.',
     },
+    cleanAndInspect: 'Mark cleaned and inspect',
+    duplicateName: 'Another section has this name',
+    duplicateNameHint: 'Lists and reports will not tell them apart.',
+    earlierVisits: 'Earlier visits',
   },
   photos: {
     title: 'Photo',
@@ -432,12 +436,33 @@ export const en = {
     noSectionsMessage:
       'Add a section, then photograph it before and after cleaning.',
     savingProgress: 'Saving photo {{position, number}} of {{total, number}}',
-    position: 'Photo {{position, number}} of {{total, number}}',
+    position: 'Photo {{number, number}} of {{total, number}}',
     failure: {
       storage:
         'The photo could not be stored. Free up some space and try again.',
       unreadable: 'The image could not be read. Take or choose another photo.',
     },
+    addedAt: 'Added {{time}}',
+    previous: 'Previous photo',
+    next: 'Next photo',
+    zoomIn: 'Zoom in',
+    zoomOut: 'Zoom out',
+    time: {
+      edit: 'Correct the time',
+      title: 'When was this photo taken?',
+      unknown:
+        'Strandline knows only when it was added. Reports state the time that you save here as the time it was taken.',
+      saved: 'Time saved',
+    },
+    showAll_one: 'Show {{count, number}} photo',
+    showAll_other: 'Show all {{count, number}} photos',
+    compareWith: 'Compare with',
+    sameVisit: 'Before and after of this visit',
+    thisVisit: 'This visit',
+    visitOn: 'Visit on {{date}}',
+    noneInVisit: 'No photo from this visit',
+    visitSwipeLabel:
+      'Divider between the earlier photo and the photo from this visit',
   },
   bags: {
     add: 'Add bag',
@@ -652,6 +677,12 @@ export const en = {
     deleteMessage:
       'This also deletes {{spots}} and {{photos}}. The section returns to the status it had before.',
     deleted: 'Inspection deleted',
+    showAll_one: 'Show {{count, number}} inspection',
+    showAll_other: 'Show all {{count, number}} inspections',
+    reopensSpots_one:
+      '{{count, number}} earlier spot that it resolved is open again.',
+    reopensSpots_other:
+      '{{count, number}} earlier spots that it resolved are open again.',
   },
   issues: {
     notFullyCleaned: 'Not fully cleaned',

@@ -382,6 +382,10 @@ export const es: typeof en = {
       chooseBags: 'Elegir qué bolsas mover',
       addSectionHint: 'No hay otro tramo al que moverlos.',
     },
+    cleanAndInspect: 'Marcar limpiado y revisar',
+    duplicateName: 'Otro tramo ya tiene este nombre',
+    duplicateNameHint: 'No se distinguirán en las listas ni en los informes.',
+    earlierVisits: 'Visitas anteriores',
   },
   photos: {
     title: 'Foto',
@@ -434,12 +438,32 @@ export const es: typeof en = {
     noSectionsMessage:
       'Añade un tramo y fotografíalo antes y después de limpiar.',
     savingProgress: 'Guardando foto {{position, number}} de {{total, number}}',
-    position: 'Foto {{position, number}} de {{total, number}}',
+    position: 'Foto {{number, number}} de {{total, number}}',
     failure: {
       storage:
         'No se ha podido guardar la foto. Libera espacio e inténtalo de nuevo.',
       unreadable: 'No se ha podido leer la imagen. Haz o elige otra foto.',
     },
+    addedAt: 'Añadida: {{time}}',
+    previous: 'Foto anterior',
+    next: 'Foto siguiente',
+    zoomIn: 'Ampliar',
+    zoomOut: 'Reducir',
+    time: {
+      edit: 'Corregir la hora',
+      title: '¿Cuándo se hizo esta foto?',
+      unknown:
+        'Strandline solo sabe cuándo se añadió. Los informes indican la hora guardada aquí como la hora en que se hizo.',
+      saved: 'Hora guardada',
+    },
+    showAll_one: 'Ver {{count, number}} foto',
+    showAll_other: 'Ver las {{count, number}} fotos',
+    compareWith: 'Comparar con',
+    sameVisit: 'Antes y después de esta visita',
+    thisVisit: 'Esta visita',
+    visitOn: 'Visita del {{date}}',
+    noneInVisit: 'No hay fotos de esta visita',
+    visitSwipeLabel: 'Separador entre la foto anterior y la de esta visita',
   },
   bags: {
     add: 'Añadir bolsa',
@@ -656,6 +680,12 @@ export const es: typeof en = {
     deleteMessage:
       'También se eliminan {{spots}} y {{photos}}. El tramo vuelve a su estado anterior.',
     deleted: 'Revisión eliminada',
+    showAll_one: 'Ver {{count, number}} revisión',
+    showAll_other: 'Ver las {{count, number}} revisiones',
+    reopensSpots_one:
+      '{{count, number}} punto anterior que resolvió vuelve a quedar pendiente.',
+    reopensSpots_other:
+      '{{count, number}} puntos anteriores que resolvió vuelven a quedar pendientes.',
   },
   issues: {
     notFullyCleaned: 'Sin limpiar del todo',

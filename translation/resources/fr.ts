@@ -169,8 +169,10 @@ export const fr: typeof en = {
       section: 'Abandonner le nouveau secteur\u00a0?',
       bag: 'Abandonner le nouveau sac {{label}}\u00a0?',
       hazard: 'Abandonner le nouvel objet dangereux\u00a0?',
-      handover: 'Abandonner la remise non confirmée de «\u00a0{{name}}\u00a0»\u00a0?',
-      handoverChanges: 'Abandonner les modifications de la remise à {{name}}\u00a0?',
+      handover:
+        'Abandonner la remise non confirmée de «\u00a0{{name}}\u00a0»\u00a0?',
+      handoverChanges:
+        'Abandonner les modifications de la remise à {{name}}\u00a0?',
       leftItems: 'Abandonner la saisie sur ce qui est laissé sur place\u00a0?',
       inspection: 'Abandonner le contrôle de «\u00a0{{name}}\u00a0»\u00a0?',
       issue: 'Abandonner la note de résolution\u00a0?',
@@ -388,6 +390,10 @@ export const fr: typeof en = {
       chooseBags: 'Choisir les sacs à déplacer',
       addSectionHint: 'Il n’y a pas d’autre secteur où les déplacer.',
     },
+    cleanAndInspect: 'Marquer nettoyé et contrôler',
+    duplicateName: 'Un autre secteur porte déjà ce nom',
+    duplicateNameHint: 'Les listes et les rapports ne les distingueront pas.',
+    earlierVisits: 'Visites précédentes',
   },
   photos: {
     title: 'Photo',
@@ -442,13 +448,34 @@ export const fr: typeof en = {
       'Ajoutez un secteur, puis photographiez-le avant et après le nettoyage.',
     savingProgress:
       'Enregistrement de la photo {{position, number}} sur {{total, number}}',
-    position: 'Photo {{position, number}} sur {{total, number}}',
+    position: 'Photo {{number, number}} sur {{total, number}}',
     failure: {
       storage:
         'La photo n’a pas pu être enregistrée. Libérez de l’espace et réessayez.',
       unreadable:
         'L’image n’a pas pu être lue. Prenez ou choisissez une autre photo.',
     },
+    addedAt: 'Ajoutée le {{time}}',
+    previous: 'Photo précédente',
+    next: 'Photo suivante',
+    zoomIn: 'Agrandir',
+    zoomOut: 'Réduire',
+    time: {
+      edit: 'Corriger l’heure',
+      title: 'Quand cette photo a-t-elle été prise\u00a0?',
+      unknown:
+        'Strandline sait seulement quand elle a été ajoutée. Les rapports indiquent l’heure enregistrée ici comme heure de prise de vue.',
+      saved: 'Heure enregistrée',
+    },
+    showAll_one: 'Voir {{count, number}} photo',
+    showAll_other: 'Voir les {{count, number}} photos',
+    compareWith: 'Comparer avec',
+    sameVisit: 'Avant et après de cette visite',
+    thisVisit: 'Cette visite',
+    visitOn: 'Visite du {{date}}',
+    noneInVisit: 'Pas de photo de cette visite',
+    visitSwipeLabel:
+      'Séparation entre la photo précédente et celle de cette visite',
   },
   bags: {
     add: 'Ajouter un sac',
@@ -665,6 +692,12 @@ export const fr: typeof en = {
     deleteMessage:
       'Cela supprime aussi {{spots}} et {{photos}}. Le secteur retrouve son statut précédent.',
     deleted: 'Contrôle supprimé',
+    showAll_one: 'Voir {{count, number}} contrôle',
+    showAll_other: 'Voir les {{count, number}} contrôles',
+    reopensSpots_one:
+      '{{count, number}} point antérieur qu’il avait résolu est rouvert.',
+    reopensSpots_other:
+      '{{count, number}} points antérieurs qu’il avait résolus sont rouverts.',
   },
   issues: {
     notFullyCleaned: 'Pas entièrement nettoyé',

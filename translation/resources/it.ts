@@ -383,6 +383,10 @@ export const it: typeof en = {
       chooseBags: 'Scegli i sacchi da spostare',
       addSectionHint: 'Non c’è un altro tratto in cui spostarli.',
     },
+    cleanAndInspect: 'Segna come pulito e controlla',
+    duplicateName: 'Un altro tratto ha già questo nome',
+    duplicateNameHint: 'Non si distingueranno negli elenchi e nei rapporti.',
+    earlierVisits: 'Visite precedenti',
   },
   photos: {
     title: 'Foto',
@@ -437,12 +441,33 @@ export const it: typeof en = {
       'Aggiungi un tratto, poi fotografalo prima e dopo la pulizia.',
     savingProgress:
       'Salvataggio della foto {{position, number}} di {{total, number}}',
-    position: 'Foto {{position, number}} di {{total, number}}',
+    position: 'Foto {{number, number}} di {{total, number}}',
     failure: {
       storage: 'Impossibile salvare la foto. Libera spazio e riprova.',
       unreadable:
         'Impossibile leggere l’immagine. Scatta o scegli un’altra foto.',
     },
+    addedAt: 'Aggiunta: {{time}}',
+    previous: 'Foto precedente',
+    next: 'Foto successiva',
+    zoomIn: 'Ingrandisci',
+    zoomOut: 'Riduci',
+    time: {
+      edit: 'Correggi l’ora',
+      title: 'Quando è stata scattata questa foto?',
+      unknown:
+        'Strandline sa solo quando è stata aggiunta. I rapporti indicano l’ora salvata qui come ora dello scatto.',
+      saved: 'Ora salvata',
+    },
+    showAll_one: 'Mostra {{count, number}} foto',
+    showAll_other: 'Mostra tutte le {{count, number}} foto',
+    compareWith: 'Confronta con',
+    sameVisit: 'Prima e dopo di questa visita',
+    thisVisit: 'Questa visita',
+    visitOn: 'Visita del {{date}}',
+    noneInVisit: 'Nessuna foto di questa visita',
+    visitSwipeLabel:
+      'Divisore tra la foto precedente e quella di questa visita',
   },
   bags: {
     add: 'Aggiungi sacco',
@@ -660,6 +685,12 @@ export const it: typeof en = {
     deleteMessage:
       'Vengono eliminati anche {{spots}} e {{photos}}. Il tratto torna allo stato precedente.',
     deleted: 'Controllo eliminato',
+    showAll_one: 'Mostra {{count, number}} controllo',
+    showAll_other: 'Mostra tutti i {{count, number}} controlli',
+    reopensSpots_one:
+      '{{count, number}} punto precedente che aveva risolto torna aperto.',
+    reopensSpots_other:
+      '{{count, number}} punti precedenti che aveva risolto tornano aperti.',
   },
   issues: {
     notFullyCleaned: 'Non del tutto puliti',

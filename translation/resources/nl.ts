@@ -389,6 +389,11 @@ export const nl: typeof en = {
       chooseBags: 'Kies zakken om te verplaatsen',
       addSectionHint: 'Er is geen ander vak om ze naartoe te verplaatsen.',
     },
+    cleanAndInspect: 'Opgeruimd, nu controleren',
+    duplicateName: 'Een ander traject heet al zo',
+    duplicateNameHint:
+      'In lijsten en rapporten zijn ze niet uit elkaar te houden.',
+    earlierVisits: 'Eerdere bezoeken',
   },
   photos: {
     title: 'Foto',
@@ -442,13 +447,34 @@ export const nl: typeof en = {
       'Voeg een vak toe en fotografeer het voor en na het opruimen.',
     savingProgress:
       'Foto {{position, number}} van {{total, number}} wordt opgeslagen',
-    position: 'Foto {{position, number}} van {{total, number}}',
+    position: 'Foto {{number, number}} van {{total, number}}',
     failure: {
       storage:
         'De foto kon niet worden opgeslagen. Maak ruimte vrij en probeer het opnieuw.',
       unreadable:
         'De afbeelding kon niet worden gelezen. Maak of kies een andere foto.',
     },
+    addedAt: 'Toegevoegd op {{time}}',
+    previous: 'Vorige foto',
+    next: 'Volgende foto',
+    zoomIn: 'Inzoomen',
+    zoomOut: 'Uitzoomen',
+    time: {
+      edit: 'Tijd corrigeren',
+      title: 'Wanneer is deze foto gemaakt?',
+      unknown:
+        'Strandline weet alleen wanneer de foto is toegevoegd. Rapporten noemen de hier opgeslagen tijd als opnametijd.',
+      saved: 'Tijd opgeslagen',
+    },
+    showAll_one: 'Toon {{count, number}} foto',
+    showAll_other: 'Toon alle {{count, number}} foto’s',
+    compareWith: 'Vergelijken met',
+    sameVisit: 'Voor en na van dit bezoek',
+    thisVisit: 'Dit bezoek',
+    visitOn: 'Bezoek op {{date}}',
+    noneInVisit: 'Geen foto van dit bezoek',
+    visitSwipeLabel:
+      'Scheidslijn tussen de eerdere foto en de foto van dit bezoek',
   },
   bags: {
     add: 'Zak toevoegen',
@@ -663,6 +689,12 @@ export const nl: typeof en = {
     deleteMessage:
       'Je verwijdert ook {{spots}} en {{photos}}. Het vak krijgt zijn vorige status terug.',
     deleted: 'Controle verwijderd',
+    showAll_one: 'Toon {{count, number}} controle',
+    showAll_other: 'Toon alle {{count, number}} controles',
+    reopensSpots_one:
+      '{{count, number}} eerdere plek die ermee is opgelost, staat weer open.',
+    reopensSpots_other:
+      '{{count, number}} eerdere plekken die ermee zijn opgelost, staan weer open.',
   },
   issues: {
     notFullyCleaned: 'Niet helemaal schoon',

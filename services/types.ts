@@ -2,6 +2,7 @@ import type {ComponentType} from 'react';
 
 import type {Appearance} from '../models/settings';
 import type {Timestamp} from '../models/time';
+import type {PaperSize} from './pageLayout';
 
 export type SqlValue = string | number | null;
 export type SqlRow = Record<string, SqlValue>;
@@ -80,11 +81,14 @@ export interface Sharing {
 }
 
 export interface Printer {
-  /** Renders A4 pages. Returns a temporary file that the caller deletes. */
-  printToPdf(html: string): Promise<string>;
+  /**
+   * Sets the page size and margin, which `html` must not. Returns a temporary
+   * file that the caller deletes.
+   */
+  printToPdf(html: string, paperSize: PaperSize): Promise<string>;
 }
 
-/** Receives the completed fraction, from 0 to 1. */
+/** Receives the completed fraction, from 0 to 1. Throws to stop the work. */
 export type ProgressListener = (fraction: number) => void;
 
 export interface ArchiveEntry {
@@ -151,6 +155,8 @@ export interface DisclaimerFlag {
 export interface DeviceLocale {
   /** BCP 47 tags, in the user's order of preference. */
   getLanguageTags(): string[];
+  /** The ISO 3166 code of the phone's region, such as `US`. */
+  getRegion(): string;
   uses24HourClock(): boolean;
 }
 

@@ -13,8 +13,10 @@ import {useAnnouncement} from './useAnnouncement';
 interface SheetProps {
   title: string;
   message?: string;
-  /** Omit for work in progress that cannot be cancelled. */
+  /** Omit where a stray tap on the backdrop must not end the work. */
   onDismiss?(): void;
+  /** Receives the system's Back. Defaults to `onDismiss`. */
+  onBack?(): void;
   /** Stays visible while `children` scroll. */
   footer?: ReactNode;
   children?: ReactNode;
@@ -25,6 +27,7 @@ export function Sheet({
   title,
   message,
   onDismiss,
+  onBack = onDismiss,
   footer,
   children,
 }: SheetProps) {
@@ -33,7 +36,7 @@ export function Sheet({
   const insets = useSafeAreaInsets();
   useAnnouncement(message ? `${title}. ${message}` : title);
   return (
-    <Overlay label={title} onDismiss={() => onDismiss?.()}>
+    <Overlay label={title} onDismiss={() => onBack?.()}>
       <View style={[styles.backdrop, {paddingTop: insets.top + 24}]}>
         <Pressable
           aria-hidden

@@ -1,4 +1,5 @@
 import type {ExportFile} from '../../services/export/exportFile';
+import {rejectOnAbort} from '../../services/rejectOnAbort';
 import type {ProgressListener} from '../../services/types';
 import {useLocalization, useServices} from '../../state/contexts';
 import {useDialogs} from '../../state/useDialogs';
@@ -23,7 +24,9 @@ export function useExport() {
     try {
       const result = await runWithProgress(
         t('summary.export.progressTitle'),
-        createDocument,
+        // An export changes no record, so a cancel need not wait for it.
+        (onProgress, signal) =>
+          rejectOnAbort(createDocument(onProgress), signal),
       );
       if (typeof result === 'string') {
         await sharing.shareText(result);

@@ -1,5 +1,6 @@
 import {strToU8} from 'fflate';
 
+import {addPageRule} from '../../services/pageLayout';
 import {systemClock} from '../../services/systemClock';
 import type {BackButton, Services} from '../../services/types';
 import {createBackButton} from './backButton';
@@ -70,8 +71,11 @@ export async function createBrowserServices(): Promise<BrowserServices> {
       shareFile: async (path, mimeType) => downloadFile(files, path, mimeType),
     },
     printer: {
-      printToPdf: async html =>
-        files.writeTemporaryFile('print.pdf', strToU8(html)),
+      printToPdf: async (html, paperSize) =>
+        files.writeTemporaryFile(
+          'print.pdf',
+          strToU8(addPageRule(html, paperSize)),
+        ),
     },
     archiver: createFflateArchiver(files),
     fileDialogs: {
@@ -88,7 +92,12 @@ export async function createBrowserServices(): Promise<BrowserServices> {
       set: () =>
         files.writePersistentFile(DISCLAIMER_FLAG_PATH, new Uint8Array()),
     },
-    locale: {getLanguageTags: () => [...navigator.languages], uses24HourClock},
+    locale: {
+      getLanguageTags: () => [...navigator.languages],
+      getRegion: () =>
+        new Intl.Locale(navigator.language).maximize().region ?? '',
+      uses24HourClock,
+    },
     clock: systemClock,
     backButton: createEscapeBackButton(),
     generateId: () => crypto.randomUUID(),

@@ -30,8 +30,9 @@ export async function restoreBackup(
       })),
       fraction => onProgress(fraction * PHOTO_PROGRESS_SHARE),
     );
-    await repository.insertEventRecords(backup.newEvents);
+    // The last point at which the restore can be cancelled.
     onProgress(1);
+    await repository.insertEventRecords(backup.newEvents);
   } catch (error) {
     throw getViolation(error)
       ? new BackupError({code: 'constraintViolation'})

@@ -23,7 +23,7 @@ async function writePdf(
   html: string,
   outputPath: string,
 ): Promise<number> {
-  const printedPath = await printer.printToPdf(html);
+  const printedPath = await printer.printToPdf(html, 'A4');
   try {
     await files.copyFile(printedPath, outputPath);
   } finally {

@@ -1,5 +1,7 @@
+import {Mutex} from 'async-mutex';
 import {
   BEST_SPEED,
+  cancel,
   listContents,
   subscribe,
   unzip,
@@ -9,23 +11,45 @@ import {
 import type {Archiver, ProgressListener} from '../types';
 import {fileSystem} from './fileSystem';
 
-/** The library emits an event per entry; only whole-percent increases pass. */
+/** The library has one progress stream and one cancel flag for all operations. */
+const mutex = new Mutex();
+
+/**
+ * The library emits an event per entry; only whole-percent increases pass.
+ * An error from `onProgress` cancels the operation, which then rejects.
+ */
 async function runWithProgress(
   operation: () => Promise<unknown>,
   onProgress: ProgressListener,
 ): Promise<void> {
+  const releaseMutex = await mutex.acquire();
   let reportedPercent = 0;
+  let listenerError: unknown;
   const subscription = subscribe(({progress}) => {
     const percent = Math.floor(progress * 100);
     if (percent > reportedPercent) {
       reportedPercent = percent;
-      onProgress(percent / 100);
+      try {
+        onProgress(percent / 100);
+      } catch (error) {
+        listenerError = error;
+        cancel();
+      }
     }
   });
   try {
     await operation();
   } finally {
     subscription.remove();
+    releaseMutex();
+  }
+  // The operation can finish before the cancel reaches it.
+  if (listenerError) {
+    throw listenerError;
+  }
+  // The last event can arrive after the result.
+  if (reportedPercent < 100) {
+    onProgress(1);
   }
 }
 

@@ -3,7 +3,7 @@ import {randomUUID} from 'expo-crypto';
 import {notificationAsync, NotificationFeedbackType} from 'expo-haptics';
 import {hide, preventAutoHideAsync} from 'expo-splash-screen';
 import {Appearance, BackHandler} from 'react-native';
-import {getLocales, uses24HourClock} from 'react-native-localize';
+import {getCountry, getLocales, uses24HourClock} from 'react-native-localize';
 
 import {systemClock} from '../systemClock';
 import type {BackButton, DisclaimerFlag, Haptics, Services} from '../types';
@@ -70,6 +70,7 @@ export function createNativeServices(): Services {
     disclaimerFlag,
     locale: {
       getLanguageTags: () => getLocales().map(locale => locale.languageTag),
+      getRegion: getCountry,
       uses24HourClock,
     },
     clock: systemClock,

@@ -7,6 +7,7 @@ jest.mock('react-native-fs', () => ({}));
 const nativeArchive = {
   addListener() {},
   removeListeners() {},
+  cancel: jest.fn(),
   listContents: jest.fn(),
   unzip: jest.fn(),
 };
@@ -35,6 +36,43 @@ it('reports progress only when it rises by a whole percent', async () => {
   await archiver.unzipArchive('/a.zip', '/output', onProgress);
 
   expect(onProgress.mock.calls).toEqual([[0.5], [1]]);
+});
+
+it('reports completion when the last event is late', async () => {
+  nativeArchive.unzip.mockImplementation(async () => emitProgress(0.5));
+  const onProgress = jest.fn();
+
+  await archiver.unzipArchive('/a.zip', '/output', onProgress);
+
+  expect(onProgress).toHaveBeenLastCalledWith(1);
+});
+
+it('cancels the operation and rejects when the listener throws', async () => {
+  nativeArchive.unzip.mockImplementation(async () => emitProgress(0.5));
+
+  const result = archiver.unzipArchive('/a.zip', '/output', () => {
+    throw new Error('Cancelled');
+  });
+
+  await expect(result).rejects.toThrow('Cancelled');
+  expect(nativeArchive.cancel).toHaveBeenCalledTimes(1);
+});
+
+it('starts an operation only after the previous one has ended', async () => {
+  let finishFirst;
+  nativeArchive.unzip
+    .mockReset()
+    .mockReturnValueOnce(new Promise(resolve => (finishFirst = resolve)));
+  const results = ['/a.zip', '/b.zip'].map(path =>
+    archiver.unzipArchive(path, '/output', jest.fn()),
+  );
+  await new Promise(resolve => setTimeout(resolve));
+  expect(nativeArchive.unzip).toHaveBeenCalledTimes(1);
+
+  finishFirst();
+  await Promise.all(results);
+
+  expect(nativeArchive.unzip).toHaveBeenCalledTimes(2);
 });
 
 it('stops reporting progress after a failure', async () => {

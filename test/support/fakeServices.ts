@@ -62,8 +62,10 @@ function createFakeDisclaimerFlag() {
 function createFakeLocale() {
   const locale = {
     languageTags: ['en-GB'],
+    region: 'GB',
     is24HourClock: true,
     getLanguageTags: () => locale.languageTags,
+    getRegion: () => locale.region,
     uses24HourClock: () => locale.is24HourClock,
   };
   return locale;

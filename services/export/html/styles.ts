@@ -6,13 +6,12 @@ const colors = COLORS.light;
 /**
  * Limited to what iOS WebKit and old Android WebViews both paginate: page
  * breaks are controlled on blocks only, never inside a flex box or a table.
- * Engines without page margin boxes print no footer.
+ * Engines without page margin boxes print no footer. The printer sets the
+ * page's size and margin.
  */
 export const STYLES: Markup = {
   source: `
 @page {
-  size: A4;
-  margin: 14mm;
   @bottom-left { content: 'Strandline'; font: bold 9px sans-serif; color: ${colors.primary}; }
   @bottom-right { content: counter(page) ' / ' counter(pages); font: 9px sans-serif; color: ${colors.secondaryText}; }
 }

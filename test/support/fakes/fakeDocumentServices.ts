@@ -4,6 +4,7 @@ import {
   getFileName,
   type MemoryFileSystem,
 } from '../../../dev/standIns/memoryFileSystem';
+import type {PaperSize} from '../../../services/pageLayout';
 
 /** Copies the contents, because the app deletes the file afterwards. */
 function recordFile(files: MemoryFileSystem, path: string, mimeType: string) {
@@ -43,10 +44,12 @@ export function createFakeSharing(files: MemoryFileSystem) {
 export function createFakePrinter(files: MemoryFileSystem) {
   const printer = {
     printedHtml: [] as string[],
+    paperSizes: [] as PaperSize[],
     error: null as Error | null,
-    async printToPdf(html: string) {
+    async printToPdf(html: string, paperSize: PaperSize) {
       throwIfSet(printer.error);
       printer.printedHtml.push(html);
+      printer.paperSizes.push(paperSize);
       return files.writeTemporaryFile('print.pdf', strToU8(`%PDF-\n${html}`));
     },
   };

@@ -5,7 +5,7 @@ import {
   type FieldPathByValue,
   type FieldValues,
 } from 'react-hook-form';
-import type {TextInput, View} from 'react-native';
+import {Keyboard, type TextInput, type View} from 'react-native';
 
 import {useLocalization} from '../../state/contexts';
 import {describeFieldError} from '../../translation/errorText';
@@ -36,6 +36,11 @@ export function useField<Values extends FieldValues, Output, Value>(
   useEffect(() => {
     registerRef({
       focus() {
+        // Android's Back hides the keyboard but leaves the input focused, and
+        // `focus` ignores a focused input.
+        if (!Keyboard.isVisible()) {
+          input?.current?.blur();
+        }
         input?.current?.focus();
         revealField(containerRef);
       },

@@ -31,6 +31,7 @@ const lightColors = {
   overlayAction: '#7CCBF5',
   backdrop: 'rgba(4, 14, 21, 0.6)',
   shadow: 'rgba(4, 14, 21, 0.28)',
+  ripple: 'rgba(13, 34, 48, 0.12)',
 };
 
 export type Colors = typeof lightColors;
@@ -58,6 +59,7 @@ const darkColors: Colors = {
   errorContainer: '#451B18',
   overlay: '#263947',
   backdrop: 'rgba(0, 0, 0, 0.7)',
+  ripple: 'rgba(234, 242, 247, 0.12)',
 };
 
 export const COLORS: Record<ColorScheme, Colors> = {

@@ -2,6 +2,8 @@ import type {ReactNode} from 'react';
 import type {AccessibilityProps, StyleProp, ViewStyle} from 'react-native';
 import {TouchableRipple} from 'react-native-paper';
 
+import {useColors} from '../../stylesheets/theme';
+
 interface TouchableProps extends AccessibilityProps {
   onPress(): void;
   onLongPress?(): void;
@@ -20,11 +22,16 @@ export function Touchable({
   children,
   ...props
 }: TouchableProps) {
+  const colors = useColors();
   return (
     <TouchableRipple
       {...props}
       role={role}
+      // Clips the ripple to the rounded corners.
       borderless
+      // Below API 28, Paper's default is a borderless background ripple, which
+      // moves the view's background behind its parent's.
+      background={{color: colors.ripple, foreground: true}}
       onPress={() => onPress()}>
       <>{children}</>
     </TouchableRipple>

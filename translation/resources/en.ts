@@ -61,6 +61,16 @@ export const en = {
     unweighedBags_other: '{{count, number}} bags unweighed',
     spotsLeft_one: '{{count, number}} spot left',
     spotsLeft_other: '{{count, number}} spots left',
+    allUnweighed_one: '{{count, number}} bag, unweighed',
+    allUnweighed_other: '{{count, number}} bags, unweighed',
+    partlyUnweighed_one: '{{bags}} ({{count, number}} unweighed)',
+    partlyUnweighed_other: '{{bags}} ({{count, number}} unweighed)',
+    noPieceCount: 'pieces not counted',
+    weightEstimates_one: '{{count, number}} bag with an estimated weight',
+    weightEstimates_other: '{{count, number}} bags with an estimated weight',
+    pieceEstimates_one: '{{count, number}} bag with an estimated piece count',
+    pieceEstimates_other:
+      '{{count, number}} bags with an estimated piece count',
   },
   /** The word under a key figure. */
   unit: {
@@ -738,6 +748,29 @@ export const en = {
       failedTitle: 'Export failed',
       failedMessage:
         'Your records are unchanged. If the phone is short of storage, free some up and try again.',
+      workbook: 'Excel workbook',
+      workbookDetail: 'All records in one file',
+      photos: 'All photos',
+      photosDetail: 'One zip file',
+      noPhotosTitle: 'No photos to export',
+      noPhotosMessage:
+        'This cleanup has no photos on this phone. Add them from a section.',
+      incompleteTitle: 'The export is incomplete',
+      missingPhotos_one:
+        '{{count, number}} photo is left out, because its file is missing on this phone.',
+      missingPhotos_other:
+        '{{count, number}} photos are left out, because their files are missing on this phone.',
+      shareAnyway: 'Share anyway',
+      unchanged: 'Your records are unchanged.',
+      failure: {
+        readFailed: 'The records could not be read.',
+        printFailed:
+          'The phone could not create the PDF. Keep the app open and try again.',
+        writeFailed:
+          'The file could not be written. If the phone is short of storage, free some up and try again.',
+        shareFailed: 'The phone’s share sheet could not be opened.',
+        unexpected: 'The document could not be put together.',
+      },
     },
   },
   report: {
@@ -799,6 +832,19 @@ export const en = {
       handedAt: 'Handover time',
       leftReason: 'Reason left',
       resolution: 'Resolution',
+      left: 'Left',
+      weightEstimated: 'Weight estimated',
+      piecesEstimated: 'Pieces estimated',
+      unweighed: 'Bags unweighed',
+      uncounted: 'Bags without a piece count',
+      weightEstimates: 'Bags with an estimated weight',
+      pieceEstimates: 'Bags with an estimated piece count',
+      leftBags: 'Bags left uncollected',
+      openSpots: 'Open spots',
+      lastInspection: 'Last inspection',
+      resolvedAt: 'Resolution time',
+      unsecuredResolvedAt: '“Not secured” resolved',
+      receiptNumber: 'Receipt number',
     },
     yes: 'Yes',
     no: 'No',
@@ -809,6 +855,7 @@ export const en = {
       handedOverBy: 'Handed over by',
       receivedBy: 'Received by',
       signature: 'Signature',
+      number: 'No. {{number}}',
     },
     /** Words in the names of shared files. */
     fileName: {
@@ -816,7 +863,19 @@ export const en = {
       receipt: 'receipt',
       bags: 'bags',
       hazards: 'dangerous items',
+      photos: 'photos',
+      added: 'added',
     },
+    estimateLegend:
+      '≈ marks a figure that is or includes an estimated share of a total.',
+    allBagsLeft: 'All bags were left uncollected.',
+    incompleteSections_one: '{{count, number}} section not fully cleaned',
+    incompleteSections_other: '{{count, number}} sections not fully cleaned',
+    unsecuredHazardCount_one: '{{count, number}} dangerous item not secured',
+    unsecuredHazardCount_other: '{{count, number}} dangerous items not secured',
+    resolvedBags: 'Left bags whose issue is resolved',
+    reportedBy: 'Reported by',
+    contact: 'Contact',
   },
   settings: {
     title: 'Settings',
@@ -929,5 +988,17 @@ export const en = {
       notEnoughStorage:
         'There is not enough storage on this phone. About {{megabytes, number}} MB must be free. Free up some space and try again.',
     },
+  },
+  reporter: {
+    heading: 'Reports',
+    title: 'Who reports',
+    notSet: 'Add your group and a contact',
+    hint: 'Printed on every report and receipt, so that the recipient can reach you. Both are optional.',
+    name: 'Group name',
+    contactPlaceholder: 'Email, phone or address',
+    saved: 'Saved for your next reports',
+    offerTitle: 'Name your group in reports?',
+    offerMessage: 'You can also do this later in Settings.',
+    offerAction: 'Add name',
   },
 };

@@ -63,6 +63,16 @@ export const es: typeof en = {
     unweighedBags_other: '{{count, number}} bolsas sin pesar',
     spotsLeft_one: '{{count, number}} punto pendiente',
     spotsLeft_other: '{{count, number}} puntos pendientes',
+    allUnweighed_one: '{{count, number}} bolsa, sin pesar',
+    allUnweighed_other: '{{count, number}} bolsas, sin pesar',
+    partlyUnweighed_one: '{{bags}} ({{count, number}} sin pesar)',
+    partlyUnweighed_other: '{{bags}} ({{count, number}} sin pesar)',
+    noPieceCount: 'piezas sin contar',
+    weightEstimates_one: '{{count, number}} bolsa con peso estimado',
+    weightEstimates_other: '{{count, number}} bolsas con peso estimado',
+    pieceEstimates_one: '{{count, number}} bolsa con número de piezas estimado',
+    pieceEstimates_other:
+      '{{count, number}} bolsas con número de piezas estimado',
   },
   unit: {
     bags_one: 'bolsa',
@@ -742,6 +752,29 @@ export const es: typeof en = {
       failedTitle: 'No se ha podido exportar',
       failedMessage:
         'Tus registros no han cambiado. Si queda poco espacio en el móvil, libera un poco e inténtalo de nuevo.',
+      workbook: 'Libro de Excel',
+      workbookDetail: 'Todos los registros en un archivo',
+      photos: 'Todas las fotos',
+      photosDetail: 'Un archivo zip',
+      noPhotosTitle: 'No hay fotos que exportar',
+      noPhotosMessage:
+        'Esta limpieza no tiene fotos en este móvil. Añádelas desde un tramo.',
+      incompleteTitle: 'La exportación está incompleta',
+      missingPhotos_one:
+        'Se ha omitido {{count, number}} foto porque falta su archivo en este móvil.',
+      missingPhotos_other:
+        'Se han omitido {{count, number}} fotos porque faltan sus archivos en este móvil.',
+      shareAnyway: 'Compartir igualmente',
+      unchanged: 'Tus registros no han cambiado.',
+      failure: {
+        readFailed: 'No se han podido leer los registros.',
+        printFailed:
+          'El móvil no ha podido crear el PDF. Mantén la app abierta e inténtalo de nuevo.',
+        writeFailed:
+          'No se ha podido escribir el archivo. Si queda poco espacio en el móvil, libera un poco e inténtalo de nuevo.',
+        shareFailed: 'No se ha podido abrir el menú para compartir.',
+        unexpected: 'No se ha podido generar el documento.',
+      },
     },
   },
   report: {
@@ -803,6 +836,19 @@ export const es: typeof en = {
       handedAt: 'Hora de entrega',
       leftReason: 'Motivo de no recogida',
       resolution: 'Resolución',
+      left: 'Sin recoger',
+      weightEstimated: 'Peso estimado',
+      piecesEstimated: 'Piezas estimadas',
+      unweighed: 'Bolsas sin pesar',
+      uncounted: 'Bolsas sin número de piezas',
+      weightEstimates: 'Bolsas con peso estimado',
+      pieceEstimates: 'Bolsas con número de piezas estimado',
+      leftBags: 'Bolsas sin recoger',
+      openSpots: 'Puntos pendientes',
+      lastInspection: 'Última revisión',
+      resolvedAt: 'Hora de resolución',
+      unsecuredResolvedAt: '«Sin asegurar» resuelto',
+      receiptNumber: 'Número de recibo',
     },
     yes: 'Sí',
     no: 'No',
@@ -813,13 +859,27 @@ export const es: typeof en = {
       handedOverBy: 'Entregado por',
       receivedBy: 'Recibido por',
       signature: 'Firma',
+      number: 'N.º {{number}}',
     },
     fileName: {
       report: 'informe',
       receipt: 'recibo',
       bags: 'bolsas',
       hazards: 'objetos peligrosos',
+      photos: 'fotos',
+      added: 'añadida',
     },
+    estimateLegend:
+      '≈ señala una cifra que es o incluye una parte estimada de un total.',
+    allBagsLeft: 'Todas las bolsas quedaron sin recoger.',
+    incompleteSections_one: '{{count, number}} tramo sin limpiar del todo',
+    incompleteSections_other: '{{count, number}} tramos sin limpiar del todo',
+    unsecuredHazardCount_one: '{{count, number}} objeto peligroso sin asegurar',
+    unsecuredHazardCount_other:
+      '{{count, number}} objetos peligrosos sin asegurar',
+    resolvedBags: 'Bolsas sin recoger con la incidencia resuelta',
+    reportedBy: 'Informe de',
+    contact: 'Contacto',
   },
   settings: {
     title: 'Ajustes',
@@ -935,5 +995,17 @@ export const es: typeof en = {
       notEnoughStorage:
         'No hay espacio suficiente en este móvil. Hacen falta unos {{megabytes, number}} MB libres. Libera espacio e inténtalo de nuevo.',
     },
+  },
+  reporter: {
+    heading: 'Informes',
+    title: 'Quién informa',
+    notSet: 'Añade tu grupo y un contacto',
+    hint: 'Aparecen en cada informe y recibo, para que puedan localizarte. Los dos son opcionales.',
+    name: 'Nombre del grupo',
+    contactPlaceholder: 'Correo, teléfono o dirección',
+    saved: 'Guardado para tus próximos informes',
+    offerTitle: '¿Incluir tu grupo en los informes?',
+    offerMessage: 'También puedes hacerlo más tarde en Ajustes.',
+    offerAction: 'Añadir nombre',
   },
 };

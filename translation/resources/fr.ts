@@ -63,6 +63,15 @@ export const fr: typeof en = {
     unweighedBags_other: '{{count, number}} sacs non pesés',
     spotsLeft_one: '{{count, number}} point restant',
     spotsLeft_other: '{{count, number}} points restants',
+    allUnweighed_one: '{{count, number}} sac, non pesé',
+    allUnweighed_other: '{{count, number}} sacs, non pesés',
+    partlyUnweighed_one: '{{bags}} ({{count, number}} non pesé)',
+    partlyUnweighed_other: '{{bags}} ({{count, number}} non pesés)',
+    noPieceCount: 'pièces non comptées',
+    weightEstimates_one: '{{count, number}} sac au poids estimé',
+    weightEstimates_other: '{{count, number}} sacs au poids estimé',
+    pieceEstimates_one: '{{count, number}} sac au nombre de pièces estimé',
+    pieceEstimates_other: '{{count, number}} sacs au nombre de pièces estimé',
   },
   unit: {
     bags_one: 'sac',
@@ -753,6 +762,29 @@ export const fr: typeof en = {
       failedTitle: 'Échec de l’export',
       failedMessage:
         'Vos données sont intactes. Si le téléphone manque d’espace, libérez-en et réessayez.',
+      workbook: 'Classeur Excel',
+      workbookDetail: 'Toutes les données dans un fichier',
+      photos: 'Toutes les photos',
+      photosDetail: 'Un fichier zip',
+      noPhotosTitle: 'Aucune photo à exporter',
+      noPhotosMessage:
+        'Ce nettoyage n’a aucune photo sur ce téléphone. Ajoutez-en depuis un secteur.',
+      incompleteTitle: 'L’export est incomplet',
+      missingPhotos_one:
+        '{{count, number}} photo est omise, car son fichier est introuvable sur ce téléphone.',
+      missingPhotos_other:
+        '{{count, number}} photos sont omises, car leurs fichiers sont introuvables sur ce téléphone.',
+      shareAnyway: 'Partager quand même',
+      unchanged: 'Vos données sont intactes.',
+      failure: {
+        readFailed: 'Les données n’ont pas pu être lues.',
+        printFailed:
+          'Le téléphone n’a pas pu créer le PDF. Gardez l’application ouverte et réessayez.',
+        writeFailed:
+          'Le fichier n’a pas pu être écrit. Si le téléphone manque d’espace, libérez-en et réessayez.',
+        shareFailed: 'Le menu de partage n’a pas pu être ouvert.',
+        unexpected: 'Le document n’a pas pu être préparé.',
+      },
     },
   },
   report: {
@@ -813,6 +845,19 @@ export const fr: typeof en = {
       handedAt: 'Heure de remise',
       leftReason: 'Motif de non-collecte',
       resolution: 'Résolution',
+      left: 'Sur place',
+      weightEstimated: 'Poids estimé',
+      piecesEstimated: 'Pièces estimées',
+      unweighed: 'Sacs non pesés',
+      uncounted: 'Sacs sans nombre de pièces',
+      weightEstimates: 'Sacs au poids estimé',
+      pieceEstimates: 'Sacs au nombre de pièces estimé',
+      leftBags: 'Sacs laissés sur place',
+      openSpots: 'Points restants',
+      lastInspection: 'Dernier contrôle',
+      resolvedAt: 'Heure de résolution',
+      unsecuredResolvedAt: '«\u00a0Non sécurisé\u00a0» réglé',
+      receiptNumber: 'Numéro du reçu',
     },
     yes: 'Oui',
     no: 'Non',
@@ -823,13 +868,28 @@ export const fr: typeof en = {
       handedOverBy: 'Remis par',
       receivedBy: 'Reçu par',
       signature: 'Signature',
+      number: 'N°\u00a0{{number}}',
     },
     fileName: {
       report: 'rapport',
       receipt: 'reçu',
       bags: 'sacs',
       hazards: 'objets dangereux',
+      photos: 'photos',
+      added: 'ajoutée',
     },
+    estimateLegend:
+      '≈ signale un chiffre qui est ou comprend une part estimée d’un total.',
+    allBagsLeft: 'Tous les sacs ont été laissés sur place.',
+    incompleteSections_one: '{{count, number}} secteur pas entièrement nettoyé',
+    incompleteSections_other:
+      '{{count, number}} secteurs pas entièrement nettoyés',
+    unsecuredHazardCount_one: '{{count, number}} objet dangereux non sécurisé',
+    unsecuredHazardCount_other:
+      '{{count, number}} objets dangereux non sécurisés',
+    resolvedBags: 'Sacs laissés sur place, problème réglé',
+    reportedBy: 'Établi par',
+    contact: 'Contact',
   },
   settings: {
     title: 'Réglages',
@@ -945,5 +1005,17 @@ export const fr: typeof en = {
       notEnoughStorage:
         'Ce téléphone manque d’espace. Il faut environ {{megabytes, number}} Mo libres. Libérez de l’espace et réessayez.',
     },
+  },
+  reporter: {
+    heading: 'Rapports',
+    title: 'Auteur des rapports',
+    notSet: 'Ajoutez votre groupe et un contact',
+    hint: 'Figurent sur chaque rapport et reçu, pour que l’on puisse vous joindre. Les deux sont facultatifs.',
+    name: 'Nom du groupe',
+    contactPlaceholder: 'E-mail, téléphone ou adresse',
+    saved: 'Enregistré pour vos prochains rapports',
+    offerTitle: 'Indiquer votre groupe dans les rapports\u00a0?',
+    offerMessage: 'Vous pouvez aussi le faire plus tard dans les réglages.',
+    offerAction: 'Ajouter le nom',
   },
 };

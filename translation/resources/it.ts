@@ -63,6 +63,16 @@ export const it: typeof en = {
     unweighedBags_other: '{{count, number}} sacchi da pesare',
     spotsLeft_one: '{{count, number}} punto rimasto',
     spotsLeft_other: '{{count, number}} punti rimasti',
+    allUnweighed_one: '{{count, number}} sacco, non pesato',
+    allUnweighed_other: '{{count, number}} sacchi, non pesati',
+    partlyUnweighed_one: '{{bags}} ({{count, number}} non pesato)',
+    partlyUnweighed_other: '{{bags}} ({{count, number}} non pesati)',
+    noPieceCount: 'pezzi non contati',
+    weightEstimates_one: '{{count, number}} sacco con peso stimato',
+    weightEstimates_other: '{{count, number}} sacchi con peso stimato',
+    pieceEstimates_one: '{{count, number}} sacco con numero di pezzi stimato',
+    pieceEstimates_other:
+      '{{count, number}} sacchi con numero di pezzi stimato',
   },
   unit: {
     bags_one: 'sacco',
@@ -746,6 +756,29 @@ export const it: typeof en = {
       failedTitle: 'Esportazione non riuscita',
       failedMessage:
         'I tuoi dati non sono cambiati. Se lo spazio sul telefono è poco, liberane un po’ e riprova.',
+      workbook: 'Cartella di lavoro Excel',
+      workbookDetail: 'Tutti i dati in un file',
+      photos: 'Tutte le foto',
+      photosDetail: 'Un file zip',
+      noPhotosTitle: 'Nessuna foto da esportare',
+      noPhotosMessage:
+        'Questa pulizia non ha foto su questo telefono. Aggiungile da un tratto.',
+      incompleteTitle: 'Il file è incompleto',
+      missingPhotos_one:
+        '{{count, number}} foto è stata omessa, perché manca il suo file su questo telefono.',
+      missingPhotos_other:
+        '{{count, number}} foto sono state omesse, perché mancano i loro file su questo telefono.',
+      shareAnyway: 'Condividi comunque',
+      unchanged: 'I tuoi dati non sono cambiati.',
+      failure: {
+        readFailed: 'Non è stato possibile leggere i dati.',
+        printFailed:
+          'Il telefono non è riuscito a creare il PDF. Tieni aperta l’app e riprova.',
+        writeFailed:
+          'Non è stato possibile scrivere il file. Se lo spazio sul telefono è poco, liberane un po’ e riprova.',
+        shareFailed: 'Non è stato possibile aprire il menu di condivisione.',
+        unexpected: 'Non è stato possibile preparare il documento.',
+      },
     },
   },
   report: {
@@ -808,6 +841,19 @@ export const it: typeof en = {
       handedAt: 'Ora di consegna',
       leftReason: 'Motivo del mancato ritiro',
       resolution: 'Risoluzione',
+      left: 'Lasciati',
+      weightEstimated: 'Peso stimato',
+      piecesEstimated: 'Pezzi stimati',
+      unweighed: 'Sacchi non pesati',
+      uncounted: 'Sacchi senza numero di pezzi',
+      weightEstimates: 'Sacchi con peso stimato',
+      pieceEstimates: 'Sacchi con numero di pezzi stimato',
+      leftBags: 'Sacchi lasciati sul posto',
+      openSpots: 'Punti rimasti',
+      lastInspection: 'Ultimo controllo',
+      resolvedAt: 'Ora di risoluzione',
+      unsecuredResolvedAt: '«Non in sicurezza» risolto',
+      receiptNumber: 'Numero della ricevuta',
     },
     yes: 'Sì',
     no: 'No',
@@ -819,13 +865,28 @@ export const it: typeof en = {
       handedOverBy: 'Consegnato da',
       receivedBy: 'Ricevuto da',
       signature: 'Firma',
+      number: 'N. {{number}}',
     },
     fileName: {
       report: 'rapporto',
       receipt: 'ricevuta',
       bags: 'sacchi',
       hazards: 'oggetti pericolosi',
+      photos: 'foto',
+      added: 'aggiunta',
     },
+    estimateLegend:
+      '≈ indica un valore che è o comprende una quota stimata di un totale.',
+    allBagsLeft: 'Tutti i sacchi sono stati lasciati sul posto.',
+    incompleteSections_one: '{{count, number}} tratto non del tutto pulito',
+    incompleteSections_other: '{{count, number}} tratti non del tutto puliti',
+    unsecuredHazardCount_one:
+      '{{count, number}} oggetto pericoloso non in sicurezza',
+    unsecuredHazardCount_other:
+      '{{count, number}} oggetti pericolosi non in sicurezza',
+    resolvedBags: 'Sacchi lasciati sul posto, problema risolto',
+    reportedBy: 'A cura di',
+    contact: 'Contatto',
   },
   settings: {
     title: 'Impostazioni',
@@ -940,5 +1001,17 @@ export const it: typeof en = {
       notEnoughStorage:
         'Lo spazio su questo telefono non basta. Servono circa {{megabytes, number}} MB liberi. Libera spazio e riprova.',
     },
+  },
+  reporter: {
+    heading: 'Rapporti',
+    title: 'Autore dei rapporti',
+    notSet: 'Aggiungi il tuo gruppo e un contatto',
+    hint: 'Compaiono su ogni rapporto e ricevuta, così chi li riceve può contattarti. Sono entrambi facoltativi.',
+    name: 'Nome del gruppo',
+    contactPlaceholder: 'E-mail, telefono o indirizzo',
+    saved: 'Salvato per i prossimi rapporti',
+    offerTitle: 'Indicare il tuo gruppo nei rapporti?',
+    offerMessage: 'Puoi farlo anche più tardi nelle impostazioni.',
+    offerAction: 'Aggiungi nome',
   },
 };

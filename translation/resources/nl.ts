@@ -63,6 +63,15 @@ export const nl: typeof en = {
     unweighedBags_other: '{{count, number}} zakken niet gewogen',
     spotsLeft_one: '{{count, number}} plek over',
     spotsLeft_other: '{{count, number}} plekken over',
+    allUnweighed_one: '{{count, number}} zak, niet gewogen',
+    allUnweighed_other: '{{count, number}} zakken, niet gewogen',
+    partlyUnweighed_one: '{{bags}} ({{count, number}} niet gewogen)',
+    partlyUnweighed_other: '{{bags}} ({{count, number}} niet gewogen)',
+    noPieceCount: 'stuks niet geteld',
+    weightEstimates_one: '{{count, number}} zak met geschat gewicht',
+    weightEstimates_other: '{{count, number}} zakken met geschat gewicht',
+    pieceEstimates_one: '{{count, number}} zak met geschat aantal stuks',
+    pieceEstimates_other: '{{count, number}} zakken met geschat aantal stuks',
   },
   unit: {
     bags_one: 'zak',
@@ -751,6 +760,29 @@ export const nl: typeof en = {
       failedTitle: 'Exporteren mislukt',
       failedMessage:
         'Je gegevens zijn niet gewijzigd. Is de opslag bijna vol, maak dan ruimte vrij en probeer het opnieuw.',
+      workbook: 'Excel-werkmap',
+      workbookDetail: 'Alle gegevens in één bestand',
+      photos: 'Alle foto’s',
+      photosDetail: 'Eén zipbestand',
+      noPhotosTitle: 'Geen foto’s om te exporteren',
+      noPhotosMessage:
+        'Deze opruimactie heeft geen foto’s op deze telefoon. Voeg ze toe vanuit een vak.',
+      incompleteTitle: 'De export is onvolledig',
+      missingPhotos_one:
+        '{{count, number}} foto is weggelaten, omdat het bestand op deze telefoon ontbreekt.',
+      missingPhotos_other:
+        '{{count, number}} foto’s zijn weggelaten, omdat de bestanden op deze telefoon ontbreken.',
+      shareAnyway: 'Toch delen',
+      unchanged: 'Je gegevens zijn niet gewijzigd.',
+      failure: {
+        readFailed: 'De gegevens konden niet worden gelezen.',
+        printFailed:
+          'De telefoon kon de pdf niet maken. Houd de app open en probeer het opnieuw.',
+        writeFailed:
+          'Het bestand kon niet worden geschreven. Is de opslag bijna vol, maak dan ruimte vrij en probeer het opnieuw.',
+        shareFailed: 'Het deelmenu van de telefoon kon niet worden geopend.',
+        unexpected: 'Het document kon niet worden samengesteld.',
+      },
     },
   },
   report: {
@@ -813,6 +845,19 @@ export const nl: typeof en = {
       handedAt: 'Tijd van overdracht',
       leftReason: 'Reden van achterlaten',
       resolution: 'Oplossing',
+      left: 'Achter',
+      weightEstimated: 'Gewicht geschat',
+      piecesEstimated: 'Stuks geschat',
+      unweighed: 'Zakken niet gewogen',
+      uncounted: 'Zakken zonder aantal stuks',
+      weightEstimates: 'Zakken met geschat gewicht',
+      pieceEstimates: 'Zakken met geschat aantal stuks',
+      leftBags: 'Achtergelaten zakken',
+      openSpots: 'Open plekken',
+      lastInspection: 'Laatste controle',
+      resolvedAt: 'Tijd van oplossing',
+      unsecuredResolvedAt: '‘Niet veiliggesteld’ opgelost',
+      receiptNumber: 'Bewijsnummer',
     },
     yes: 'Ja',
     no: 'Nee',
@@ -823,13 +868,28 @@ export const nl: typeof en = {
       handedOverBy: 'Overgedragen door',
       receivedBy: 'Ontvangen door',
       signature: 'Handtekening',
+      number: 'Nr. {{number}}',
     },
     fileName: {
       report: 'verslag',
       receipt: 'bewijs',
       bags: 'zakken',
       hazards: 'gevaarlijke vondsten',
+      photos: 'fotos',
+      added: 'toegevoegd',
     },
+    estimateLegend:
+      '≈ staat bij een getal dat geheel of deels een geschat aandeel van een totaal is.',
+    allBagsLeft: 'Alle zakken zijn achtergelaten.',
+    incompleteSections_one: '{{count, number}} vak niet helemaal schoon',
+    incompleteSections_other: '{{count, number}} vakken niet helemaal schoon',
+    unsecuredHazardCount_one:
+      '{{count, number}} gevaarlijke vondst niet veiliggesteld',
+    unsecuredHazardCount_other:
+      '{{count, number}} gevaarlijke vondsten niet veiliggesteld',
+    resolvedBags: 'Achtergelaten zakken, opgelost',
+    reportedBy: 'Opgesteld door',
+    contact: 'Contact',
   },
   settings: {
     title: 'Instellingen',
@@ -945,5 +1005,17 @@ export const nl: typeof en = {
       notEnoughStorage:
         'Er is te weinig ruimte op deze telefoon. Er moet ongeveer {{megabytes, number}} MB vrij zijn. Maak ruimte vrij en probeer het opnieuw.',
     },
+  },
+  reporter: {
+    heading: 'Verslagen',
+    title: 'Wie rapporteert',
+    notSet: 'Voeg je groep en contactgegevens toe',
+    hint: 'Staat op elk verslag en bewijs, zodat de ontvanger je kan bereiken. Beide zijn optioneel.',
+    name: 'Naam van de groep',
+    contactPlaceholder: 'E-mail, telefoon of adres',
+    saved: 'Opgeslagen voor je volgende verslagen',
+    offerTitle: 'Je groep in verslagen vermelden?',
+    offerMessage: 'Dit kan ook later in Instellingen.',
+    offerAction: 'Naam toevoegen',
   },
 };

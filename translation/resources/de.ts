@@ -615,6 +615,7 @@ export const de: typeof en = {
     separateHint: 'Zählt nie zu Gewicht oder Teilen der Säcke',
     unsecuredCount_one: '{{count, number}} ungesichert',
     unsecuredCount_other: '{{count, number}} ungesichert',
+    countPlaceholder: '{{number}}, wenn leer',
   },
   handover: {
     title: 'Übergabe',

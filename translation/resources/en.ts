@@ -605,6 +605,7 @@ export const en = {
     separateHint: 'Never counted in bag weights or pieces',
     unsecuredCount_one: '{{count, number}} not secured',
     unsecuredCount_other: '{{count, number}} not secured',
+    countPlaceholder: '{{number}} if left empty',
   },
   handover: {
     title: 'Handover',

@@ -606,6 +606,7 @@ export const es: typeof en = {
     separateHint: 'Nunca cuentan en el peso ni en las piezas de las bolsas',
     unsecuredCount_one: '{{count, number}} sin asegurar',
     unsecuredCount_other: '{{count, number}} sin asegurar',
+    countPlaceholder: '{{number}} si queda vacío',
   },
   handover: {
     title: 'Entrega',

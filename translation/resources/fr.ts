@@ -618,6 +618,7 @@ export const fr: typeof en = {
     separateHint: 'Jamais comptés dans le poids ni les pièces des sacs',
     unsecuredCount_one: '{{count, number}} non sécurisé',
     unsecuredCount_other: '{{count, number}} non sécurisés',
+    countPlaceholder: '{{number}} si vide',
   },
   handover: {
     title: 'Remise',

@@ -612,6 +612,7 @@ export const it: typeof en = {
     separateHint: 'Mai contati nel peso o nei pezzi dei sacchi',
     unsecuredCount_one: '{{count, number}} non in sicurezza',
     unsecuredCount_other: '{{count, number}} non in sicurezza',
+    countPlaceholder: '{{number}} se vuoto',
   },
   handover: {
     title: 'Consegna',

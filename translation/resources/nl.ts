@@ -615,6 +615,7 @@ export const nl: typeof en = {
     separateHint: 'Telt nooit mee in gewicht of stuks van de zakken',
     unsecuredCount_one: '{{count, number}} niet veiliggesteld',
     unsecuredCount_other: '{{count, number}} niet veiliggesteld',
+    countPlaceholder: '{{number}} indien leeg',
   },
   handover: {
     title: 'Overdracht',

@@ -72,6 +72,8 @@ export const de: typeof en = {
     weightEstimates_other: '{{count, number}} Säcke mit geschätztem Gewicht',
     pieceEstimates_one: '{{count, number}} Sack mit geschätzter Stückzahl',
     pieceEstimates_other: '{{count, number}} Säcke mit geschätzter Stückzahl',
+    undoneHandovers_one: '{{count, number}} zurückgenommene Übergabe',
+    undoneHandovers_other: '{{count, number}} zurückgenommene Übergaben',
   },
   unit: {
     bags_one: 'Sack',
@@ -184,6 +186,9 @@ export const de: typeof en = {
       inspection: 'Nachkontrolle von „{{name}}“ verwerfen?',
       issue: 'Notiz zur Erledigung verwerfen?',
     },
+    recordedFor: 'Wird eingetragen für {{date}}',
+    recordedForToday: 'Wird für heute eingetragen, {{date}}',
+    useEventDate: 'Datum der Aktion nehmen, {{date}}',
   },
   fieldError: {
     required: 'Fülle dieses Feld aus',
@@ -199,6 +204,8 @@ export const de: typeof en = {
     countRange: 'Gib eine Zahl von {{min, number}} bis {{max, number}} ein',
     cleanWithSpots: 'Ein Abschnitt mit offenen Stellen kann nicht sauber sein',
     invalid: 'Prüfe diese Eingabe',
+    timeAhead:
+      'Diese Zeit liegt in der Zukunft. Prüfe neben der Uhrzeit auch das Datum.',
   },
   error: {
     actionFailedTitle: 'Das hat nicht geklappt',
@@ -236,6 +243,8 @@ export const de: typeof en = {
       'Die Gewichtseinheit lässt sich nicht ändern, solange diese Aktion einen gewogenen Sack hat.',
     weightUnitMismatch:
       'Die Gewichtseinheit dieser Aktion wurde geändert. Gib das Gewicht neu ein.',
+    timeAhead:
+      'Diese Zeit liegt in der Zukunft. Prüfe neben der Uhrzeit auch das Datum.',
   },
   shell: {
     disclaimerTitle: 'Bevor du loslegst',
@@ -676,6 +685,22 @@ export const de: typeof en = {
     queuedMessage: 'Die nächste erscheint, wenn du diese bestätigst.',
     discardCurrent: 'Übergabe unten verwerfen',
     handedOverTo: 'Übergeben an {{name}}',
+    undoneHandovers: 'Zurückgenommene Übergaben',
+    undoneTitle: 'Zurückgenommene Übergabe',
+    undoneHint:
+      'Ihr Inhalt wartet auf die Übergabe und lässt sich korrigieren, bis du sie erneut bestätigst.',
+    undoneItemsHint:
+      'Hake an, was zu dieser Übergabe gehört. Jeder Haken wird sofort gespeichert.',
+    noItems: 'Ohne Inhalt',
+    confirmAgain: 'Erneut bestätigen',
+    wasWith: 'War bei {{name}}',
+    deleteTitle: 'Zurückgenommene Übergabe an {{name}} löschen?',
+    deleteMessage:
+      'Empfänger, Zeit, Notizen und die Auswahl werden gelöscht. Die Säcke und Gefahrenfunde selbst bleiben erhalten.',
+    deleted: 'Zurückgenommene Übergabe gelöscht',
+    details: 'Funktion, Zeit, Notizen',
+    recentRecipients: 'Letzte Empfänger',
+    leftPhotos: 'Foto der Stelle in {{section}}',
   },
   inspections: {
     title: 'Nachkontrolle',
@@ -739,6 +764,18 @@ export const de: typeof en = {
     takeBack: '„Zurückgelassen“ widerrufen',
     obsoleteTitle: 'Dieses Problem besteht nicht mehr',
     obsoleteMessage: 'Der Eintrag dazu wurde geändert oder gelöscht.',
+    earlier: {
+      title: 'Von früheren Besuchen offen',
+      noneOwn: 'Diese Aktion selbst hat keine offenen Probleme.',
+      count_one: '{{count, number}} Problem von früheren Besuchen offen',
+      count_other: '{{count, number}} Probleme von früheren Besuchen offen',
+      cleanup: 'Aus der Aktion',
+      resolveTitle: 'In einer abgeschlossenen Aktion erledigen?',
+      resolveMessage:
+        '„{{name}}“ vom {{date}} wird dafür wieder geöffnet und sofort erneut abgeschlossen. Die Berichte der Aktion zeigen das Problem dann als erledigt.',
+      resolveConfirm: 'Erledigen und wieder abschließen',
+    },
+    sectionSpotPhotos: 'Stellen-Fotos dieses Abschnitts',
   },
   summary: {
     emptyTitle: 'Noch keine Bilanz',

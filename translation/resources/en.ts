@@ -71,6 +71,8 @@ export const en = {
     pieceEstimates_one: '{{count, number}} bag with an estimated piece count',
     pieceEstimates_other:
       '{{count, number}} bags with an estimated piece count',
+    undoneHandovers_one: '{{count, number}} undone handover',
+    undoneHandovers_other: '{{count, number}} undone handovers',
   },
   /** The word under a key figure. */
   unit: {
@@ -184,6 +186,9 @@ export const en = {
       inspection: 'Discard the inspection of “{{name}}”?',
       issue: 'Discard the resolution note?',
     },
+    recordedFor: 'Will be recorded for {{date}}',
+    recordedForToday: 'Will be recorded for today, {{date}}',
+    useEventDate: 'Use the cleanup’s date, {{date}}',
   },
   fieldError: {
     required: 'Fill in this field',
@@ -200,6 +205,8 @@ export const en = {
     countRange: 'Enter a number from {{min, number}} to {{max, number}}',
     cleanWithSpots: 'A section with remaining spots cannot be clean',
     invalid: 'Check this entry',
+    timeAhead:
+      'This time is still in the future. Check the date as well as the time.',
   },
   error: {
     actionFailedTitle: 'That did not work',
@@ -231,6 +238,8 @@ export const en = {
       'The weight unit cannot be changed while this cleanup has a weighed bag.',
     weightUnitMismatch:
       'The weight unit of this cleanup has changed. Enter the weight again.',
+    timeAhead:
+      'This time is still in the future. Check the date as well as the time.',
   },
   shell: {
     disclaimerTitle: 'Before you start',
@@ -665,6 +674,22 @@ export const en = {
     queuedMessage: 'The next one returns when you confirm this one.',
     discardCurrent: 'Discard the handover below',
     handedOverTo: 'Handed over to {{name}}',
+    undoneHandovers: 'Undone handovers',
+    undoneTitle: 'Undone handover',
+    undoneHint:
+      'Their items count as waiting, and can be corrected, until you confirm them again.',
+    undoneItemsHint:
+      'Tick what belongs to this handover. Each tick is saved at once.',
+    noItems: 'No items',
+    confirmAgain: 'Confirm again',
+    wasWith: 'Was with {{name}}',
+    deleteTitle: 'Delete the undone handover to {{name}}?',
+    deleteMessage:
+      'Its recipient, time, notes and list of items are deleted. The bags and dangerous items themselves are kept.',
+    deleted: 'Undone handover deleted',
+    details: 'Role, time, notes',
+    recentRecipients: 'Recent recipients',
+    leftPhotos: 'Photo of the spot in {{section}}',
   },
   inspections: {
     title: 'Follow-up inspection',
@@ -727,6 +752,18 @@ export const en = {
     takeBack: 'Take back “Left uncollected”',
     obsoleteTitle: 'This is no longer an issue',
     obsoleteMessage: 'Its record has been changed or deleted.',
+    earlier: {
+      title: 'Left from earlier visits',
+      noneOwn: 'This cleanup has no open issues of its own.',
+      count_one: '{{count, number}} issue left from earlier visits',
+      count_other: '{{count, number}} issues left from earlier visits',
+      cleanup: 'From the cleanup',
+      resolveTitle: 'Resolve this in a closed cleanup?',
+      resolveMessage:
+        '“{{name}}” of {{date}} will be reopened to record this, and closed again at once. Its reports will show the issue as resolved.',
+      resolveConfirm: 'Resolve and close again',
+    },
+    sectionSpotPhotos: 'Spot photos of this section',
   },
   summary: {
     emptyTitle: 'Nothing to sum up yet',

@@ -73,6 +73,8 @@ export const es: typeof en = {
     pieceEstimates_one: '{{count, number}} bolsa con número de piezas estimado',
     pieceEstimates_other:
       '{{count, number}} bolsas con número de piezas estimado',
+    undoneHandovers_one: '{{count, number}} entrega deshecha',
+    undoneHandovers_other: '{{count, number}} entregas deshechas',
   },
   unit: {
     bags_one: 'bolsa',
@@ -185,6 +187,9 @@ export const es: typeof en = {
       inspection: '¿Descartar la revisión de «{{name}}»?',
       issue: '¿Descartar la nota de resolución?',
     },
+    recordedFor: 'Se registrará con fecha {{date}}',
+    recordedForToday: 'Se registrará con fecha de hoy, {{date}}',
+    useEventDate: 'Usar la fecha de la limpieza, {{date}}',
   },
   fieldError: {
     required: 'Rellena este campo',
@@ -200,6 +205,8 @@ export const es: typeof en = {
     countRange: 'Escribe un número del {{min, number}} al {{max, number}}',
     cleanWithSpots: 'Un tramo con puntos pendientes no puede estar limpio',
     invalid: 'Revisa este dato',
+    timeAhead:
+      'Esta hora aún no ha llegado. Revisa la fecha además de la hora.',
   },
   error: {
     actionFailedTitle: 'No ha funcionado',
@@ -234,6 +241,8 @@ export const es: typeof en = {
       'La unidad de peso no se puede cambiar mientras esta limpieza tenga una bolsa pesada.',
     weightUnitMismatch:
       'La unidad de peso de esta limpieza ha cambiado. Vuelve a escribir el peso.',
+    timeAhead:
+      'Esta hora aún no ha llegado. Revisa la fecha además de la hora.',
   },
   shell: {
     disclaimerTitle: 'Antes de empezar',
@@ -668,6 +677,22 @@ export const es: typeof en = {
     queuedMessage: 'La siguiente volverá cuando confirmes esta.',
     discardCurrent: 'Descartar la entrega de abajo',
     handedOverTo: 'Entregado a {{name}}',
+    undoneHandovers: 'Entregas deshechas',
+    undoneTitle: 'Entrega deshecha',
+    undoneHint:
+      'Su contenido cuenta como pendiente, y se puede corregir, hasta que las confirmes de nuevo.',
+    undoneItemsHint:
+      'Marca lo que forma parte de esta entrega. Cada marca se guarda al momento.',
+    noItems: 'Sin contenido',
+    confirmAgain: 'Confirmar de nuevo',
+    wasWith: 'Estaba con {{name}}',
+    deleteTitle: '¿Eliminar la entrega deshecha a {{name}}?',
+    deleteMessage:
+      'Se eliminan el receptor, la hora, las notas y la lista del contenido. Las bolsas y los objetos peligrosos se conservan.',
+    deleted: 'Entrega deshecha eliminada',
+    details: 'Cargo, hora, notas',
+    recentRecipients: 'Receptores recientes',
+    leftPhotos: 'Foto del punto en {{section}}',
   },
   inspections: {
     title: 'Revisión posterior',
@@ -731,6 +756,18 @@ export const es: typeof en = {
     takeBack: 'Anular «Sin recoger»',
     obsoleteTitle: 'Esto ya no es una incidencia',
     obsoleteMessage: 'Su registro se ha modificado o eliminado.',
+    earlier: {
+      title: 'Pendiente de visitas anteriores',
+      noneOwn: 'Esta limpieza no tiene incidencias abiertas propias.',
+      count_one: '{{count, number}} incidencia de visitas anteriores',
+      count_other: '{{count, number}} incidencias de visitas anteriores',
+      cleanup: 'De la limpieza',
+      resolveTitle: '¿Resolverla en una limpieza cerrada?',
+      resolveMessage:
+        '«{{name}}», del {{date}}, se reabrirá para anotarlo y se volverá a cerrar enseguida. Sus informes mostrarán la incidencia como resuelta.',
+      resolveConfirm: 'Resolver y volver a cerrar',
+    },
+    sectionSpotPhotos: 'Fotos de puntos de este tramo',
   },
   summary: {
     emptyTitle: 'Aún no hay nada que resumir',

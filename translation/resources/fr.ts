@@ -72,6 +72,8 @@ export const fr: typeof en = {
     weightEstimates_other: '{{count, number}} sacs au poids estimé',
     pieceEstimates_one: '{{count, number}} sac au nombre de pièces estimé',
     pieceEstimates_other: '{{count, number}} sacs au nombre de pièces estimé',
+    undoneHandovers_one: '{{count, number}} remise retirée',
+    undoneHandovers_other: '{{count, number}} remises retirées',
   },
   unit: {
     bags_one: 'sac',
@@ -186,6 +188,9 @@ export const fr: typeof en = {
       inspection: 'Abandonner le contrôle de «\u00a0{{name}}\u00a0»\u00a0?',
       issue: 'Abandonner la note de résolution\u00a0?',
     },
+    recordedFor: 'Date enregistrée\u00a0: {{date}}',
+    recordedForToday: 'Date enregistrée\u00a0: aujourd’hui, {{date}}',
+    useEventDate: 'Prendre la date du nettoyage, {{date}}',
   },
   fieldError: {
     required: 'Remplissez ce champ',
@@ -202,6 +207,8 @@ export const fr: typeof en = {
     countRange: 'Saisissez un nombre de {{min, number}} à {{max, number}}',
     cleanWithSpots: 'Un secteur où il reste des points ne peut pas être propre',
     invalid: 'Vérifiez cette saisie',
+    timeAhead:
+      'Cette heure est dans le futur. Vérifiez la date en plus de l’heure.',
   },
   error: {
     actionFailedTitle: 'Cela n’a pas fonctionné',
@@ -239,6 +246,8 @@ export const fr: typeof en = {
       'L’unité de poids ne peut pas être modifiée tant que ce nettoyage contient un sac pesé.',
     weightUnitMismatch:
       'L’unité de poids de ce nettoyage a changé. Saisissez de nouveau le poids.',
+    timeAhead:
+      'Cette heure est dans le futur. Vérifiez la date en plus de l’heure.',
   },
   shell: {
     disclaimerTitle: 'Avant de commencer',
@@ -679,6 +688,22 @@ export const fr: typeof en = {
     queuedMessage: 'La suivante reviendra quand vous confirmerez celle-ci.',
     discardCurrent: 'Abandonner la remise ci-dessous',
     handedOverTo: 'Remis à {{name}}',
+    undoneHandovers: 'Remises retirées',
+    undoneTitle: 'Remise retirée',
+    undoneHint:
+      'Leur contenu reste à remettre, et peut être corrigé, jusqu’à ce que vous les confirmiez de nouveau.',
+    undoneItemsHint:
+      'Cochez ce qui fait partie de cette remise. Chaque coche est enregistrée aussitôt.',
+    noItems: 'Aucun élément',
+    confirmAgain: 'Reconfirmer',
+    wasWith: 'Était chez {{name}}',
+    deleteTitle: 'Supprimer la remise retirée à {{name}}\u00a0?',
+    deleteMessage:
+      'Le destinataire, l’heure, les notes et la liste des éléments sont supprimés. Les sacs et les objets dangereux sont conservés.',
+    deleted: 'Remise retirée supprimée',
+    details: 'Fonction, heure, notes',
+    recentRecipients: 'Destinataires récents',
+    leftPhotos: 'Photo du point dans {{section}}',
   },
   inspections: {
     title: 'Contrôle de suivi',
@@ -741,6 +766,18 @@ export const fr: typeof en = {
     takeBack: 'Retirer «\u00a0Laissé sur place\u00a0»',
     obsoleteTitle: 'Ce problème n’existe plus',
     obsoleteMessage: 'Sa fiche a été modifiée ou supprimée.',
+    earlier: {
+      title: 'Restes des visites précédentes',
+      noneOwn: 'Ce nettoyage n’a lui-même aucun problème à régler.',
+      count_one: '{{count, number}} problème des visites précédentes',
+      count_other: '{{count, number}} problèmes des visites précédentes',
+      cleanup: 'Du nettoyage',
+      resolveTitle: 'Le régler dans un nettoyage clôturé\u00a0?',
+      resolveMessage:
+        '«\u00a0{{name}}\u00a0» du {{date}} sera rouvert pour le noter, puis aussitôt clôturé de nouveau. Ses rapports indiqueront le problème comme réglé.',
+      resolveConfirm: 'Régler et clôturer de nouveau',
+    },
+    sectionSpotPhotos: 'Photos de points de ce secteur',
   },
   summary: {
     emptyTitle: 'Pas encore de bilan',

@@ -73,6 +73,8 @@ export const it: typeof en = {
     pieceEstimates_one: '{{count, number}} sacco con numero di pezzi stimato',
     pieceEstimates_other:
       '{{count, number}} sacchi con numero di pezzi stimato',
+    undoneHandovers_one: '{{count, number}} consegna revocata',
+    undoneHandovers_other: '{{count, number}} consegne revocate',
   },
   unit: {
     bags_one: 'sacco',
@@ -185,6 +187,9 @@ export const it: typeof en = {
       inspection: 'Scartare il controllo di «{{name}}»?',
       issue: 'Scartare la nota di risoluzione?',
     },
+    recordedFor: 'Data registrata: {{date}}',
+    recordedForToday: 'Data registrata: oggi, {{date}}',
+    useEventDate: 'Usa la data della pulizia, {{date}}',
   },
   fieldError: {
     required: 'Compila questo campo',
@@ -201,6 +206,8 @@ export const it: typeof en = {
     countRange: 'Inserisci un numero da {{min, number}} a {{max, number}}',
     cleanWithSpots: 'Un tratto con punti rimasti non può essere pulito',
     invalid: 'Controlla questo dato',
+    timeAhead:
+      'Quest’ora è nel futuro. Controlla anche la data, oltre all’ora.',
   },
   error: {
     actionFailedTitle: 'Non ha funzionato',
@@ -235,6 +242,8 @@ export const it: typeof en = {
       'L’unità di peso non si può cambiare finché questa pulizia ha un sacco pesato.',
     weightUnitMismatch:
       'L’unità di peso di questa pulizia è cambiata. Inserisci di nuovo il peso.',
+    timeAhead:
+      'Quest’ora è nel futuro. Controlla anche la data, oltre all’ora.',
   },
   shell: {
     disclaimerTitle: 'Prima di iniziare',
@@ -673,6 +682,22 @@ export const it: typeof en = {
     queuedMessage: 'La successiva ricompare quando confermi questa.',
     discardCurrent: 'Scarta la consegna qui sotto',
     handedOverTo: 'Consegnato a {{name}}',
+    undoneHandovers: 'Consegne revocate',
+    undoneTitle: 'Consegna revocata',
+    undoneHint:
+      'Il loro contenuto resta da consegnare, e si può correggere, finché non le confermi di nuovo.',
+    undoneItemsHint:
+      'Spunta ciò che fa parte di questa consegna. Ogni spunta viene salvata subito.',
+    noItems: 'Nessun elemento',
+    confirmAgain: 'Conferma di nuovo',
+    wasWith: 'Era con {{name}}',
+    deleteTitle: 'Eliminare la consegna revocata a {{name}}?',
+    deleteMessage:
+      'Destinatario, ora, note ed elenco degli elementi vengono eliminati. I sacchi e gli oggetti pericolosi restano.',
+    deleted: 'Consegna revocata eliminata',
+    details: 'Ruolo, ora, note',
+    recentRecipients: 'Destinatari recenti',
+    leftPhotos: 'Foto del punto in {{section}}',
   },
   inspections: {
     title: 'Controllo del tratto',
@@ -735,6 +760,18 @@ export const it: typeof en = {
     takeBack: 'Revoca «Lasciato sul posto»',
     obsoleteTitle: 'Non è più un problema',
     obsoleteMessage: 'La voce è stata modificata o eliminata.',
+    earlier: {
+      title: 'Rimasto da visite precedenti',
+      noneOwn: 'Questa pulizia non ha problemi aperti propri.',
+      count_one: '{{count, number}} problema da visite precedenti',
+      count_other: '{{count, number}} problemi da visite precedenti',
+      cleanup: 'Dalla pulizia',
+      resolveTitle: 'Risolverlo in una pulizia chiusa?',
+      resolveMessage:
+        '«{{name}}» ({{date}}) sarà riaperta per registrarlo e subito richiusa. I suoi rapporti mostreranno il problema come risolto.',
+      resolveConfirm: 'Risolvi e richiudi',
+    },
+    sectionSpotPhotos: 'Foto dei punti di questo tratto',
   },
   summary: {
     emptyTitle: 'Ancora niente da riepilogare',

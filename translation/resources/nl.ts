@@ -72,6 +72,8 @@ export const nl: typeof en = {
     weightEstimates_other: '{{count, number}} zakken met geschat gewicht',
     pieceEstimates_one: '{{count, number}} zak met geschat aantal stuks',
     pieceEstimates_other: '{{count, number}} zakken met geschat aantal stuks',
+    undoneHandovers_one: '{{count, number}} teruggedraaide overdracht',
+    undoneHandovers_other: '{{count, number}} teruggedraaide overdrachten',
   },
   unit: {
     bags_one: 'zak',
@@ -184,6 +186,9 @@ export const nl: typeof en = {
       inspection: 'Nacontrole van ‘{{name}}’ weggooien?',
       issue: 'Notitie over de oplossing weggooien?',
     },
+    recordedFor: 'Wordt vastgelegd op {{date}}',
+    recordedForToday: 'Wordt vastgelegd op vandaag, {{date}}',
+    useEventDate: 'Datum van de actie gebruiken, {{date}}',
   },
   fieldError: {
     required: 'Vul dit veld in',
@@ -200,6 +205,8 @@ export const nl: typeof en = {
       'Vul een getal van {{min, number}} tot en met {{max, number}} in',
     cleanWithSpots: 'Een vak met overgebleven plekken kan niet schoon zijn',
     invalid: 'Controleer deze invoer',
+    timeAhead:
+      'Deze tijd ligt in de toekomst. Controleer naast de tijd ook de datum.',
   },
   error: {
     actionFailedTitle: 'Dat is niet gelukt',
@@ -237,6 +244,8 @@ export const nl: typeof en = {
       'De gewichtseenheid kan niet worden gewijzigd zolang deze actie een gewogen zak heeft.',
     weightUnitMismatch:
       'De gewichtseenheid van deze actie is gewijzigd. Vul het gewicht opnieuw in.',
+    timeAhead:
+      'Deze tijd ligt in de toekomst. Controleer naast de tijd ook de datum.',
   },
   shell: {
     disclaimerTitle: 'Voordat je begint',
@@ -676,6 +685,22 @@ export const nl: typeof en = {
     queuedMessage: 'De volgende komt terug als je deze bevestigt.',
     discardCurrent: 'Overdracht hieronder weggooien',
     handedOverTo: 'Overgedragen aan {{name}}',
+    undoneHandovers: 'Teruggedraaide overdrachten',
+    undoneTitle: 'Teruggedraaide overdracht',
+    undoneHint:
+      'De inhoud wacht op overdracht en kan worden gecorrigeerd, tot je ze opnieuw bevestigt.',
+    undoneItemsHint:
+      'Vink aan wat bij deze overdracht hoort. Elk vinkje wordt meteen opgeslagen.',
+    noItems: 'Geen items',
+    confirmAgain: 'Opnieuw bevestigen',
+    wasWith: 'Was bij {{name}}',
+    deleteTitle: 'Teruggedraaide overdracht aan {{name}} verwijderen?',
+    deleteMessage:
+      'De ontvanger, tijd, notities en de lijst met items worden verwijderd. De zakken en gevaarlijke vondsten zelf blijven bewaard.',
+    deleted: 'Teruggedraaide overdracht verwijderd',
+    details: 'Functie, tijd, notities',
+    recentRecipients: 'Recente ontvangers',
+    leftPhotos: 'Foto van de plek in {{section}}',
   },
   inspections: {
     title: 'Nacontrole',
@@ -739,6 +764,18 @@ export const nl: typeof en = {
     takeBack: '‘Achtergelaten’ intrekken',
     obsoleteTitle: 'Dit is geen open punt meer',
     obsoleteMessage: 'Het bijbehorende item is gewijzigd of verwijderd.',
+    earlier: {
+      title: 'Over van eerdere bezoeken',
+      noneOwn: 'Deze actie heeft zelf geen open punten.',
+      count_one: '{{count, number}} punt over van eerdere bezoeken',
+      count_other: '{{count, number}} punten over van eerdere bezoeken',
+      cleanup: 'Van de actie',
+      resolveTitle: 'Oplossen in een afgesloten actie?',
+      resolveMessage:
+        '‘{{name}}’ van {{date}} wordt hiervoor heropend en meteen weer afgesloten. De rapporten tonen het punt dan als opgelost.',
+      resolveConfirm: 'Oplossen en weer afsluiten',
+    },
+    sectionSpotPhotos: 'Foto’s van plekken in dit vak',
   },
   summary: {
     emptyTitle: 'Nog geen overzicht',

@@ -74,6 +74,8 @@ export const de: typeof en = {
     pieceEstimates_other: '{{count, number}} Säcke mit geschätzter Stückzahl',
     undoneHandovers_one: '{{count, number}} zurückgenommene Übergabe',
     undoneHandovers_other: '{{count, number}} zurückgenommene Übergaben',
+    places_one: '{{count, number}} Ort',
+    places_other: '{{count, number}} Orte',
   },
   unit: {
     bags_one: 'Sack',
@@ -84,6 +86,8 @@ export const de: typeof en = {
     hazards_other: 'Gefahrenfunde',
     openIssues_one: 'offenes Problem',
     openIssues_other: 'offene Probleme',
+    cleanups_one: 'Aktion',
+    cleanups_other: 'Aktionen',
   },
   eventStatus: {
     planned: 'Geplant',
@@ -299,7 +303,7 @@ export const de: typeof en = {
     create: 'Anlegen',
     search: 'Aktionen suchen',
     noMatchTitle: 'Keine passende Aktion',
-    noMatchMessage: 'Versuche einen anderen Namen oder Ort.',
+    noMatchMessage: 'Versuche einen anderen Namen, Ort oder ein anderes Datum.',
     showAll: 'Alle Aktionen zeigen',
     collected: '{{weight}} gesammelt',
     moreActionsFor: 'Weitere Optionen für {{name}}',
@@ -356,6 +360,11 @@ export const de: typeof en = {
         'Offene Probleme bleiben in der Bilanz und in den Berichten. Ändern kannst du die Aktion erst, wenn du sie wieder öffnest.',
       confirm: 'Trotzdem abschließen',
     },
+    plannedCount_one: '{{count, number}} geplant',
+    plannedCount_other: '{{count, number}} geplant',
+    earlierPlaces: 'Frühere Orte',
+    placeHistory: 'Verlauf dieses Orts',
+    exportPlace: 'Alle Besuche hier exportieren',
   },
   sections: {
     add: 'Neuer Abschnitt',
@@ -1053,5 +1062,68 @@ export const de: typeof en = {
     offerTitle: 'Deine Gruppe in Berichten nennen?',
     offerMessage: 'Das geht auch später in den Einstellungen.',
     offerAction: 'Namen angeben',
+  },
+  statistics: {
+    title: 'Statistik',
+    period: 'Zeitraum',
+    allTime: 'Insgesamt',
+    otherDates: 'Anderer Zeitraum',
+    from: 'Von',
+    to: 'Bis',
+    collectedInAll: 'Insgesamt gesammelt',
+    collectedInYear: 'Gesammelt {{year}}',
+    collectedInRange: 'Gesammelt vom {{from}} bis {{to}}',
+    noCleanups: 'keine Aktionen',
+    was: 'zuvor {{value}}',
+    dangerous_one: 'gefährlich',
+    dangerous_other: 'gefährlich',
+    by: {
+      month: 'Nach Monat',
+      year: 'Nach Jahr',
+      place: 'Nach Ort',
+      visit: 'Nach Besuch',
+    },
+    showFigures: 'Zahlen zeigen',
+    showAllPlaces: 'Alle Orte zeigen',
+    noPlace: 'Ohne Ort',
+    emptyTitle: 'Noch keine Statistik',
+    emptyMessage:
+      'Sobald du eine Aktion startest, erscheinen hier Summen nach Monat, Ort und Müllart. Geplante Aktionen zählen nicht mit.',
+    emptyPeriodTitle: 'Keine Aktionen in diesem Zeitraum',
+    emptyPeriodMessage:
+      'Wähle einen anderen Zeitraum. Geplante Aktionen zählen nicht mit.',
+    oneCleanupTitle: 'Eine Aktion in diesem Zeitraum',
+    oneCleanupMessage:
+      'Für ein Diagramm über die Zeit braucht es mindestens zwei.',
+    place: {
+      collected: 'gesammelt',
+      lastVisit: 'letzter Besuch',
+      allVisits: 'Alle Besuche seit {{date}}',
+      lastVisits: 'Letzte {{total, number}} Besuche',
+      lastTwoVisits: 'Letzte zwei Besuche',
+      cleanups: 'Aktionen',
+      planNextVisit: 'Nächsten Besuch planen',
+      noVisitsTitle: 'Noch keine Besuche',
+      noVisitsMessage:
+        'Der Verlauf dieses Orts beginnt, wenn du hier eine Aktion startest.',
+      noPlaceTitle: 'Diese Aktionen haben keinen Ort',
+      noPlaceMessage:
+        'Trage einen ein, um jeden Strand und seine Abschnitte über die Zeit zu verfolgen.',
+    },
+    export: {
+      pdfDetail: 'Ein bis zwei Seiten, etwa für Förderer',
+      workbookDetail: 'Alle Aktionen, Säcke und Gefahrenfunde',
+      title: 'Statistik der Strandreinigungen',
+      heaviestPlaces:
+        'Die {{shown, number}} von {{total, number}} Orten mit dem höchsten Gewicht. Die Summe umfasst alle.',
+      latestCleanups:
+        'Die letzten {{shown, number}} von {{total, number}} Aktionen. Die Summe umfasst alle.',
+      firstSections:
+        'Die ersten {{shown, number}} von {{total, number}} Abschnitten.',
+      previousVisit: 'Besuch davor',
+      latestVisit: 'Letzter Besuch',
+      createdOn: 'Stand: {{date}}',
+      plannedNotCounted: 'Geplante Aktionen zählen nicht mit.',
+    },
   },
 };

@@ -74,6 +74,8 @@ export const fr: typeof en = {
     pieceEstimates_other: '{{count, number}} sacs au nombre de pièces estimé',
     undoneHandovers_one: '{{count, number}} remise retirée',
     undoneHandovers_other: '{{count, number}} remises retirées',
+    places_one: '{{count, number}} lieu',
+    places_other: '{{count, number}} lieux',
   },
   unit: {
     bags_one: 'sac',
@@ -84,6 +86,8 @@ export const fr: typeof en = {
     hazards_other: 'objets dangereux',
     openIssues_one: 'problème',
     openIssues_other: 'problèmes',
+    cleanups_one: 'nettoyage',
+    cleanups_other: 'nettoyages',
   },
   eventStatus: {
     planned: 'Prévu',
@@ -301,7 +305,7 @@ export const fr: typeof en = {
     create: 'Créer',
     search: 'Chercher un nettoyage',
     noMatchTitle: 'Aucun nettoyage trouvé',
-    noMatchMessage: 'Essayez un autre nom ou un autre lieu.',
+    noMatchMessage: 'Essayez un autre nom, un autre lieu ou une autre date.',
     showAll: 'Voir tous les nettoyages',
     collected: '{{weight}} de déchets',
     moreActionsFor: 'Plus d’options pour {{name}}',
@@ -359,6 +363,11 @@ export const fr: typeof en = {
         'Les problèmes à régler restent dans le bilan et les rapports. Le nettoyage ne sera plus modifiable avant sa réouverture.',
       confirm: 'Clôturer quand même',
     },
+    plannedCount_one: '{{count, number}} prévu',
+    plannedCount_other: '{{count, number}} prévus',
+    earlierPlaces: 'Lieux précédents',
+    placeHistory: 'Historique de ce lieu',
+    exportPlace: 'Exporter toutes les visites ici',
   },
   sections: {
     add: 'Ajouter un secteur',
@@ -1055,5 +1064,68 @@ export const fr: typeof en = {
     offerTitle: 'Indiquer votre groupe dans les rapports\u00a0?',
     offerMessage: 'Vous pouvez aussi le faire plus tard dans les réglages.',
     offerAction: 'Ajouter le nom',
+  },
+  statistics: {
+    title: 'Statistiques',
+    period: 'Période',
+    allTime: 'Depuis le début',
+    otherDates: 'Autres dates',
+    from: 'Du',
+    to: 'Au',
+    collectedInAll: 'Collecté au total',
+    collectedInYear: 'Collecté en {{year}}',
+    collectedInRange: 'Collecté du {{from}} au {{to}}',
+    noCleanups: 'aucun nettoyage',
+    was: 'avant {{value}}',
+    dangerous_one: 'dangereux',
+    dangerous_other: 'dangereux',
+    by: {
+      month: 'Par mois',
+      year: 'Par année',
+      place: 'Par lieu',
+      visit: 'Par visite',
+    },
+    showFigures: 'Voir les chiffres',
+    showAllPlaces: 'Voir tous les lieux',
+    noPlace: 'Sans lieu',
+    emptyTitle: 'Pas encore de statistiques',
+    emptyMessage:
+      'Les totaux par mois, lieu et type de déchets s’affichent ici dès que vous commencez un nettoyage. Les nettoyages prévus ne comptent pas.',
+    emptyPeriodTitle: 'Aucun nettoyage sur cette période',
+    emptyPeriodMessage:
+      'Choisissez d’autres dates. Les nettoyages prévus ne comptent pas.',
+    oneCleanupTitle: 'Un seul nettoyage sur cette période',
+    oneCleanupMessage:
+      'Il en faut au moins deux pour un graphique d’évolution.',
+    place: {
+      collected: 'collectés',
+      lastVisit: 'dernière visite',
+      allVisits: 'Toutes les visites depuis le {{date}}',
+      lastVisits: '{{total, number}} dernières visites',
+      lastTwoVisits: 'Deux dernières visites',
+      cleanups: 'Nettoyages',
+      planNextVisit: 'Prévoir une visite',
+      noVisitsTitle: 'Pas encore de visite',
+      noVisitsMessage:
+        'L’historique de ce lieu débute quand vous y commencez un nettoyage.',
+      noPlaceTitle: 'Ces nettoyages n’ont pas de lieu',
+      noPlaceMessage:
+        'Indiquez-en un pour suivre l’évolution de chaque plage et de ses secteurs.',
+    },
+    export: {
+      pdfDetail: 'Une ou deux pages, pour un financeur',
+      workbookDetail: 'Tous les nettoyages, sacs et objets dangereux',
+      title: 'Statistiques des nettoyages de plage',
+      heaviestPlaces:
+        'Les {{shown, number}} lieux au poids le plus élevé, sur {{total, number}}. Le total les comprend tous.',
+      latestCleanups:
+        'Les {{shown, number}} derniers nettoyages, sur {{total, number}}. Le total les comprend tous.',
+      firstSections:
+        'Les {{shown, number}} premiers secteurs, sur {{total, number}}.',
+      previousVisit: 'Visite précédente',
+      latestVisit: 'Dernière visite',
+      createdOn: 'Données au {{date}}',
+      plannedNotCounted: 'Les nettoyages prévus ne comptent pas.',
+    },
   },
 };

@@ -420,6 +420,9 @@ export const de: typeof en = {
     duplicateNameHint:
       'In Listen und Berichten sind sie nicht zu unterscheiden.',
     earlierVisits: 'Frühere Besuche',
+    reorderHint: 'Abschnitt wählen und mit den Pfeilen verschieben',
+    describe: 'Abschnitt beschreiben',
+    describeHint: 'Verschmutzung, Ausgangszustand, Zugang und Gefahren',
   },
   photos: {
     title: 'Foto',

@@ -411,6 +411,9 @@ export const en = {
     duplicateName: 'Another section has this name',
     duplicateNameHint: 'Lists and reports will not tell them apart.',
     earlierVisits: 'Earlier visits',
+    reorderHint: 'Choose a section, then move it with the arrows',
+    describe: 'Describe this section',
+    describeHint: 'Pollution level, starting condition, access and hazards',
   },
   photos: {
     title: 'Photo',

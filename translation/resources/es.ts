@@ -414,6 +414,9 @@ export const es: typeof en = {
     duplicateName: 'Otro tramo ya tiene este nombre',
     duplicateNameHint: 'No se distinguirán en las listas ni en los informes.',
     earlierVisits: 'Visitas anteriores',
+    reorderHint: 'Elige un tramo y muévelo con las flechas',
+    describe: 'Describir este tramo',
+    describeHint: 'Nivel de contaminación, estado inicial, acceso y peligros',
   },
   photos: {
     title: 'Foto',
@@ -728,9 +731,9 @@ export const es: typeof en = {
     showAll_one: 'Ver {{count, number}} revisión',
     showAll_other: 'Ver las {{count, number}} revisiones',
     reopensSpots_one:
-      '{{count, number}} punto anterior que resolvió vuelve a quedar pendiente.',
+      '{{count, number}} punto anterior que resolvió vuelve a quedar abierto.',
     reopensSpots_other:
-      '{{count, number}} puntos anteriores que resolvió vuelven a quedar pendientes.',
+      '{{count, number}} puntos anteriores que resolvió vuelven a quedar abiertos.',
   },
   issues: {
     notFullyCleaned: 'Sin limpiar del todo',

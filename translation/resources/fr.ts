@@ -421,6 +421,9 @@ export const fr: typeof en = {
     duplicateName: 'Un autre secteur porte déjà ce nom',
     duplicateNameHint: 'Les listes et les rapports ne les distingueront pas.',
     earlierVisits: 'Visites précédentes',
+    reorderHint: 'Choisissez un secteur, puis déplacez-le avec les flèches',
+    describe: 'Décrire ce secteur',
+    describeHint: 'Niveau de pollution, état initial, accès et dangers',
   },
   photos: {
     title: 'Photo',
@@ -739,9 +742,9 @@ export const fr: typeof en = {
     showAll_one: 'Voir {{count, number}} contrôle',
     showAll_other: 'Voir les {{count, number}} contrôles',
     reopensSpots_one:
-      '{{count, number}} point antérieur qu’il avait résolu est rouvert.',
+      '{{count, number}} point précédent qu’il avait réglé est rouvert.',
     reopensSpots_other:
-      '{{count, number}} points antérieurs qu’il avait résolus sont rouverts.',
+      '{{count, number}} points précédents qu’il avait réglés sont rouverts.',
   },
   issues: {
     notFullyCleaned: 'Pas entièrement nettoyé',

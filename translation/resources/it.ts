@@ -415,6 +415,9 @@ export const it: typeof en = {
     duplicateName: 'Un altro tratto ha già questo nome',
     duplicateNameHint: 'Non si distingueranno negli elenchi e nei rapporti.',
     earlierVisits: 'Visite precedenti',
+    reorderHint: 'Scegli un tratto e spostalo con le frecce',
+    describe: 'Descrivi questo tratto',
+    describeHint: 'Livello di inquinamento, stato iniziale, accesso e pericoli',
   },
   photos: {
     title: 'Foto',

@@ -417,10 +417,13 @@ export const nl: typeof en = {
       addSectionHint: 'Er is geen ander vak om ze naartoe te verplaatsen.',
     },
     cleanAndInspect: 'Opgeruimd, nu controleren',
-    duplicateName: 'Een ander traject heet al zo',
+    duplicateName: 'Een ander vak heet al zo',
     duplicateNameHint:
       'In lijsten en rapporten zijn ze niet uit elkaar te houden.',
     earlierVisits: 'Eerdere bezoeken',
+    reorderHint: 'Kies een vak en verplaats het met de pijlen',
+    describe: 'Dit vak beschrijven',
+    describeHint: 'Vervuiling, beginsituatie, toegang en gevaren',
   },
   photos: {
     title: 'Foto',

@@ -38,3 +38,9 @@ it('references the PDF render task until it ends on Android', () => {
     /renderTasks\.add\(renderTask\)[^]+finally \{\s+renderTasks\.remove/,
   );
 });
+
+it('draws the title and page number on each PDF page on iOS', () => {
+  expect(
+    readLibrarySource('expo-print/ios/ExpoWKViewPrintPDFRenderer.swift'),
+  ).toMatch(/renderer\.drawPage\(.+\s+self\.drawFooter\(title: webView\.title/);
+});

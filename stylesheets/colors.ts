@@ -15,6 +15,8 @@ const lightColors = {
   surface: '#FFFFFF',
   text: '#0D2230',
   secondaryText: '#4A6070',
+  /** The faintest text that keeps a contrast of 4.5 on `surface`. */
+  placeholder: '#697884',
   divider: '#D8E2E9',
   neutralContainer: '#E8EEF2',
   success: '#17663F',
@@ -48,6 +50,7 @@ const darkColors: Colors = {
   surface: '#13222D',
   text: '#EAF2F7',
   secondaryText: '#A3B6C3',
+  placeholder: '#798B98',
   divider: '#263947',
   neutralContainer: '#21323E',
   success: '#86DCAB',

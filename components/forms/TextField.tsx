@@ -72,7 +72,7 @@ export function TextField<Values extends FieldValues, Output>(
           autoCorrect={props.autoCorrect}
           autoComplete="off"
           placeholder={props.placeholder}
-          placeholderTextColor={colors.secondaryText}
+          placeholderTextColor={colors.placeholder}
           cursorColor={colors.primary}
           {...INPUT_PROPS[kind]}
           {...(onNext && {enterKeyHint: 'next', submitBehavior: 'submit'})}
@@ -135,7 +135,7 @@ const useStyles = createThemedStyles(colors => ({
   line: {fontFamily: FONTS.semiBold, fontSize: 17},
   multiline: {fontFamily: FONTS.regular, fontSize: 16, minHeight: 88},
   // A placeholder must not look like a value.
-  empty: {fontFamily: FONTS.regular},
+  empty: {fontFamily: FONTS.regular, fontSize: 16},
   decimal: numberInput,
   integer: numberInput,
   label: {

@@ -30,7 +30,7 @@ export function SearchField({
         role="searchbox"
         aria-label={label}
         placeholder={label}
-        placeholderTextColor={useColors().secondaryText}
+        placeholderTextColor={useColors().placeholder}
         value={value}
         onChangeText={onChange}
         autoFocus={autoFocus}

@@ -47,7 +47,9 @@ export function HazardFields({form, sections, savedPhotos}: HazardFieldsProps) {
         control={control}
         name="count"
         label={t('hazards.count')}
-        placeholder={String(DEFAULT_HAZARD_COUNT)}
+        placeholder={t('hazards.countPlaceholder', {
+          number: DEFAULT_HAZARD_COUNT,
+        })}
         kind="integer"
       />
       <ListRow

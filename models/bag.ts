@@ -1,6 +1,5 @@
 import * as z from 'zod';
 
-import {encodeFieldError} from './fieldError';
 import {
   createCountSchema,
   createRequiredTextSchema,
@@ -9,11 +8,13 @@ import {
   sectionIdSchema,
 } from './fields';
 import {itemStateShape, type ItemRowNames} from './item';
+import {countTextSchema, createWeightTextSchema} from './typedNumbers';
 import {
-  countTextSchema,
-  MAX_WEIGHT_TENTHS,
-  weightTextSchema,
-} from './typedNumbers';
+  createWeight,
+  weightSchema,
+  type Weight,
+  type WeightUnit,
+} from './weight';
 
 export const WASTE_TYPES = [
   'plastic',
@@ -39,12 +40,14 @@ export const BAG_STATUSES = [
 ] as const;
 export type BagStatus = (typeof BAG_STATUSES)[number];
 
-const weightRangeMessage = encodeFieldError({code: 'weightRange'});
-const weightTenthsSchema = z
-  .int()
-  .min(1, weightRangeMessage)
-  .max(MAX_WEIGHT_TENTHS, weightRangeMessage)
-  .nullable();
+export const MAX_BAG_WEIGHTS: Record<WeightUnit, Weight> = {
+  kg: createWeight(500, 'kg'),
+  lb: createWeight(1102, 'lb'),
+};
+
+const bagWeightSchema = weightSchema.refine(
+  ({tenths, unit}) => tenths >= 1 && tenths <= MAX_BAG_WEIGHTS[unit].tenths,
+);
 const pieceCountSchema = createCountSchema(0, 10_000).nullable();
 
 export const bagInputSchema = z.object({
@@ -53,8 +56,8 @@ export const bagInputSchema = z.object({
   sectionId: sectionIdSchema,
   label: createRequiredTextSchema(20),
   wasteType: z.enum(WASTE_TYPES),
-  /** Tenths of a kilogram, so that sums are exact. */
-  weightTenths: weightTenthsSchema,
+  /** In the unit of the event. */
+  weight: bagWeightSchema.nullable(),
   pieceCount: pieceCountSchema,
   condition: z.enum(BAG_CONDITIONS),
   notes: notesSchema,
@@ -62,13 +65,19 @@ export const bagInputSchema = z.object({
 export type BagInput = z.output<typeof bagInputSchema>;
 
 /** Takes the measurements as typed text and outputs a `BagInput`. */
-export const bagFormSchema = bagInputSchema.extend({
-  weightTenths: weightTextSchema.pipe(weightTenthsSchema),
-  pieceCount: countTextSchema.pipe(pieceCountSchema),
-});
-export type BagFormValues = z.input<typeof bagFormSchema>;
+export function createBagFormSchema(weightUnit: WeightUnit) {
+  return bagInputSchema.extend({
+    weight: createWeightTextSchema(MAX_BAG_WEIGHTS[weightUnit]),
+    pieceCount: countTextSchema.pipe(pieceCountSchema),
+  });
+}
+export type BagFormValues = z.input<ReturnType<typeof createBagFormSchema>>;
 
 export const bagSchema = bagInputSchema.extend({
+  /** True for a share of a total, until the weight is changed. */
+  isWeightEstimated: z.boolean(),
+  /** True for a share of a total, until the piece count is changed. */
+  isPieceCountEstimated: z.boolean(),
   status: z.enum(BAG_STATUSES),
   ...itemStateShape,
 });
@@ -77,9 +86,9 @@ export type Bag = z.output<typeof bagSchema>;
 export type BagRow = Bag & ItemRowNames;
 
 export function hasMeasurements(
-  bag: Pick<Bag, 'weightTenths' | 'pieceCount'>,
+  bag: Pick<Bag, 'weight' | 'pieceCount'>,
 ): boolean {
-  return bag.weightTenths !== null && bag.pieceCount !== null;
+  return bag.weight !== null && bag.pieceCount !== null;
 }
 
 export interface BagFilter {
@@ -104,7 +113,7 @@ export interface BagList {
   /** Number of matches that are left uncollected. */
   leftCount: number;
   /** Sums over all matches, excluding bags left uncollected. */
-  weightTenths: number;
+  weight: Weight;
   pieceCount: number;
 }
 

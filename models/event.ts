@@ -8,6 +8,7 @@ import {
   notesSchema,
   timestampSchema,
 } from './fields';
+import {weightUnitSchema, type Weight} from './weight';
 
 const EVENT_STATUSES = [
   'planned',
@@ -43,6 +44,8 @@ export const eventInputSchema = z.object({
   name: createRequiredTextSchema(80),
   date: calendarDateSchema,
   place: createOptionalTextSchema(200),
+  /** Fixed while the event has a weighed bag. */
+  weightUnit: weightUnitSchema,
   notes: notesSchema,
 });
 export type EventInput = z.output<typeof eventInputSchema>;
@@ -59,7 +62,7 @@ export type CleanupEvent = z.output<typeof eventSchema>;
 export interface EventRow extends CleanupEvent {
   sectionCount: number;
   /** Excludes bags left uncollected. */
-  weightTenths: number;
+  weight: Weight;
   openIssueCount: number;
 }
 
@@ -67,7 +70,8 @@ export interface EventList {
   rows: EventRow[];
   /** Totals cover every match, including those beyond the limit. */
   eventCount: number;
-  weightTenths: number;
+  /** In the unit of the latest event. */
+  weight: Weight;
 }
 
 /** Counts of the records that block Close. */

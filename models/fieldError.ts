@@ -1,3 +1,5 @@
+import type {Weight, WeightUnit} from './weight';
+
 /** A validation failure of one field. The screen translates it. */
 export type FieldError =
   | {code: 'required'}
@@ -5,9 +7,9 @@ export type FieldError =
   | {code: 'categoryRequired'}
   | {code: 'tooLong'; maxLength: number}
   | {code: 'duplicateLabel'}
-  | {code: 'weightFormat'}
-  | {code: 'weightRange'}
-  | {code: 'weightPrecision'; suggestedTenths: number}
+  | {code: 'weightFormat'; unit: WeightUnit}
+  | {code: 'weightRange'; maxWeight: Weight}
+  | {code: 'weightPrecision'; suggestedWeight: Weight}
   | {code: 'countFormat'}
   | {code: 'countRange'; min: number; max: number}
   | {code: 'cleanWithSpots'}

@@ -12,6 +12,7 @@ import {
 } from './fields';
 import type {HazardRow} from './hazard';
 import {itemSelectionSchema} from './item';
+import type {Weight} from './weight';
 
 /** The fields of a past handover that can be corrected. */
 export const handoverCorrectionSchema = z.object({
@@ -47,7 +48,7 @@ export type Recipient = Pick<Handover, 'recipientName' | 'recipientRole'>;
 
 export interface HandoverRow extends Handover {
   bagCount: number;
-  weightTenths: number;
+  weight: Weight;
   pieceCount: number;
   /** Sum of `count` over the handover's dangerous items. */
   hazardPieceCount: number;
@@ -67,7 +68,7 @@ export type ChecklistBag = Pick<
   | 'sectionId'
   | 'label'
   | 'wasteType'
-  | 'weightTenths'
+  | 'weight'
   | 'pieceCount'
   | 'status'
 >;

@@ -2,6 +2,7 @@ import type {WasteType} from './bag';
 import type {HazardCategory} from './hazard';
 import type {SpotType} from './inspection';
 import type {Timestamp} from './time';
+import type {Weight} from './weight';
 
 interface IssueFields {
   /** The ID of the spot, bag or dangerous item. */
@@ -37,7 +38,7 @@ export type Issue = IssueFields &
         kind: 'left_bag';
         label: string;
         wasteType: WasteType;
-        weightTenths: number | null;
+        weight: Weight | null;
         notes: string | null;
       } & LeftItemFields)
     | {kind: 'spot'; spotType: SpotType; description: string}

@@ -23,6 +23,10 @@ export type RuleViolation =
   | {code: 'sectionNotCleaned'}
   | {code: 'sectionHasInspection'}
   | {code: 'duplicateLabel'}
+  /** A change of the unit of an event that has a weighed bag. */
+  | {code: 'weightUnitFixed'}
+  /** A weight in another unit than that of its event. */
+  | {code: 'weightUnitMismatch'}
   | {code: 'itemHandedOver'}
   | {code: 'noItemsSelected'}
   | {code: 'measurementsRequired'; bags: {id: string; label: string}[]}

@@ -4,6 +4,7 @@ import {createRequiredTextSchema, idSchema, notesSchema} from './fields';
 import type {Inspection} from './inspection';
 import {newPhotoSchema} from './photo';
 import type {Timestamp} from './time';
+import type {Weight} from './weight';
 
 const SECTION_STATUSES = [
   'not_started',
@@ -62,9 +63,9 @@ export const sectionSchema = sectionFieldsSchema.extend({
 export type Section = z.output<typeof sectionSchema>;
 
 export interface SectionRow extends Section {
-  /** `bagCount`, `weightTenths` and `pieceCount` exclude bags left uncollected. */
+  /** `bagCount`, `weight` and `pieceCount` exclude bags left uncollected. */
   bagCount: number;
-  weightTenths: number;
+  weight: Weight;
   pieceCount: number;
   /** The first before photo, or else the first photo of the section itself. */
   coverFileUri: string | null;

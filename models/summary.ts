@@ -5,10 +5,11 @@ import type {HandoverRow} from './handover';
 import type {HazardCategory} from './hazard';
 import type {Issue} from './issue';
 import type {SectionRow} from './section';
+import type {Weight} from './weight';
 
 export interface BagAmount {
   bagCount: number;
-  weightTenths: number;
+  weight: Weight;
   pieceCount: number;
 }
 

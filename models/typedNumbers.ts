@@ -2,13 +2,16 @@ import * as z from 'zod';
 
 import {encodeFieldError, type FieldError} from './fieldError';
 import {removeInvisibleCharacters} from './hiddenCharacters';
-
-export const MAX_WEIGHT_TENTHS = 500;
+import {createWeight, type Weight, type WeightUnit} from './weight';
 
 /** Code points of zero: Arabic-Indic, Persian, Devanagari and full-width. */
 const ZERO_CODE_POINTS = [0x0660, 0x06f0, 0x0966, 0xff10];
 
 const DECIMAL_PATTERN = /^([-−]?)(?=.*\d)(\d*)(?:[.,٫．，](\d*))?$/;
+const UNIT_SUFFIX_PATTERNS: Record<WeightUnit, RegExp> = {
+  kg: /\s*kgs?\.?$/i,
+  lb: /\s*lbs?\.?$/i,
+};
 const INTEGER_PATTERN = /^-?\d+$/;
 const GROUPED_INTEGER_PATTERN = /^[1-9]\d{0,2}(?:[.,\s'’٬]\d{3})+$/;
 
@@ -20,24 +23,27 @@ function toAsciiDigit(character: string): string {
   return zero === undefined ? character : String(codePoint - zero);
 }
 
-/** Returns tenths of a kilogram. Never rounds. */
-function parseWeight(text: string): number | FieldError {
-  const match = DECIMAL_PATTERN.exec(text.replace(/\s*kg$/i, ''));
+/** Returns tenths of `maxWeight.unit`. Never rounds or converts. */
+function parseTenths(text: string, maxWeight: Weight): number | FieldError {
+  const {unit} = maxWeight;
+  const match = DECIMAL_PATTERN.exec(
+    text.replace(UNIT_SUFFIX_PATTERNS[unit], ''),
+  );
   if (!match) {
-    return {code: 'weightFormat'};
+    return {code: 'weightFormat', unit};
   }
   const [, sign, integerDigits, fractionDigits = ''] = match;
   const tenths = Number(
     `${integerDigits}${fractionDigits[0] ?? 0}.${fractionDigits.slice(1)}`,
   );
-  if (sign || tenths === 0 || tenths > MAX_WEIGHT_TENTHS) {
-    return {code: 'weightRange'};
+  if (sign || tenths === 0 || tenths > maxWeight.tenths) {
+    return {code: 'weightRange', maxWeight};
   }
   // Three fraction digits are ambiguous: `1,000` may be a grouped integer.
   if (!Number.isInteger(tenths) || fractionDigits.length > 2) {
     return {
       code: 'weightPrecision',
-      suggestedTenths: Math.max(1, Math.round(tenths)),
+      suggestedWeight: createWeight(Math.max(1, Math.round(tenths)), unit),
     };
   }
   return tenths;
@@ -69,5 +75,11 @@ function createNumberTextSchema(parse: (text: string) => number | FieldError) {
     });
 }
 
-export const weightTextSchema = createNumberTextSchema(parseWeight);
+/** Accepts a weight over 0 and up to `maxWeight`, in the unit of `maxWeight`. */
+export function createWeightTextSchema(maxWeight: Weight) {
+  return createNumberTextSchema(text => parseTenths(text, maxWeight)).transform(
+    tenths => (tenths === null ? null : createWeight(tenths, maxWeight.unit)),
+  );
+}
+
 export const countTextSchema = createNumberTextSchema(parseCount);

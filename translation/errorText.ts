@@ -2,6 +2,7 @@ import type {TFunction} from 'i18next';
 
 import {decodeFieldError} from '../models/fieldError';
 import {getViolation} from '../models/ruleError';
+import {createWeight} from '../models/weight';
 import type {Localization} from './index';
 
 const EXAMPLE_WEIGHT_TENTHS = 35;
@@ -12,7 +13,7 @@ export function describeWriteError(t: TFunction, error: unknown): string {
 
 /** `message` is the encoded `FieldError` that a schema produced. */
 export function describeFieldError(
-  {t, format}: Localization,
+  {t, formatWeightParts}: Localization,
   message: string,
 ): string {
   const error = decodeFieldError(message);
@@ -23,11 +24,19 @@ export function describeFieldError(
       return t('fieldError.countRange', {min: error.min, max: error.max});
     case 'weightFormat':
       return t('fieldError.weightFormat', {
-        example: format.weightNumber(EXAMPLE_WEIGHT_TENTHS),
+        unit: error.unit,
+        example: formatWeightParts(
+          createWeight(EXAMPLE_WEIGHT_TENTHS, error.unit),
+        ).value,
+      });
+    case 'weightRange':
+      return t('fieldError.weightRange', {
+        max: error.maxWeight.tenths / 10,
+        unit: error.maxWeight.unit,
       });
     case 'weightPrecision':
       return t('fieldError.weightPrecision', {
-        example: format.weightNumber(error.suggestedTenths),
+        example: formatWeightParts(error.suggestedWeight).value,
       });
     default:
       return t(`fieldError.${error.code}`);

@@ -4,6 +4,7 @@ import {
   type CalendarDate,
   type Timestamp,
 } from '../models/time';
+import type {Weight} from '../models/weight';
 import type {AppLocale} from './locale';
 
 export type Formatters = ReturnType<typeof createFormatters>;
@@ -47,33 +48,37 @@ export function createFormatters({languageTag, uses24HourClock}: AppLocale) {
     );
   }
 
-  function formatWeightNumber(weightTenths: number): string {
-    return weightFormat.format(weightTenths / 10);
+  function formatWeightParts({tenths, unit}: Weight) {
+    return {value: weightFormat.format(tenths / 10), unit};
+  }
+
+  function formatWeight(weight: Weight): string {
+    const {value, unit} = formatWeightParts(weight);
+    return `${value}\u00a0${unit}`;
   }
 
   return {
     /** `1,936` */
-    integer: (value: number) => integerFormat.format(value),
-    /** `187.4` */
-    weightNumber: formatWeightNumber,
+    formatInteger: (value: number) => integerFormat.format(value),
     /** `187.4 kg`, with a no-break space. */
-    weight: (weightTenths: number) =>
-      `${formatWeightNumber(weightTenths)}\u00a0kg`,
+    formatWeight,
+    /** `187.4` and `kg`, for a layout that shows them apart. */
+    formatWeightParts,
     /** `17 Apr 2027` */
-    date: formatDate,
+    formatDate,
     /** `Saturday, 17 April 2027` */
-    longDate: createDateFormatter({
+    formatLongDate: createDateFormatter({
       weekday: 'long',
       day: 'numeric',
       month: 'long',
       year: 'numeric',
     }),
     /** `Apr` */
-    month: createDateFormatter({month: 'short'}),
+    formatMonth: createDateFormatter({month: 'short'}),
     /** `14:05` */
-    time: formatTime,
+    formatTime,
     /** `17 Apr 2027, 14:05` */
-    dateTime: (timestamp: Timestamp) =>
+    formatDateTime: (timestamp: Timestamp) =>
       `${formatDate(getCalendarDate(timestamp))}, ${formatTime(timestamp)}`,
   };
 }

@@ -22,13 +22,12 @@ declare module 'i18next' {
 }
 
 /** Everything needed to write text in the app's language. */
-export interface Localization {
+export interface Localization extends Formatters {
   language: Language;
   /** The BCP 47 tag for dates and numbers. */
   languageTag: string;
   i18n: i18n;
   t: TFunction;
-  format: Formatters;
 }
 
 export function createLocalization(locale: AppLocale): Localization {
@@ -46,6 +45,6 @@ export function createLocalization(locale: AppLocale): Localization {
     languageTag: locale.languageTag,
     i18n: instance,
     t: instance.t,
-    format: createFormatters(locale),
+    ...createFormatters(locale),
   };
 }

@@ -1,4 +1,5 @@
 import type {BagAmount, BagTotals} from '../models/summary';
+import {isZeroWeight} from '../models/weight';
 import type {Localization} from '.';
 import {joinDetails} from './recordText';
 
@@ -16,45 +17,44 @@ export function formatAmount(
   amount: BagAmount,
 ): string {
   return joinDetails(
-    localization.format.weight(amount.weightTenths),
+    localization.formatWeight(amount.weight),
     formatCounts(localization, amount),
   );
 }
 
 /** `2 bags · 7.5 kg · 40 pieces`, as lists and sections show it. */
 export function formatBagTotals(
-  {t, format}: Localization,
+  {t, formatWeight}: Localization,
   amount: BagAmount,
 ): string {
   return joinDetails(
     t('count.bags', {count: amount.bagCount}),
-    format.weight(amount.weightTenths),
+    formatWeight(amount.weight),
     t('count.pieces', {count: amount.pieceCount}),
   );
 }
 
 /** `3.5 kg handed over · 4.0 kg waiting` */
 export function formatHandoverSplit(
-  {t, format}: Localization,
+  {t, formatWeight}: Localization,
   {handedOver, waiting}: BagTotals,
 ): string {
   return joinDetails(
     t('report.weightHandedOver', {
-      weight: format.weight(handedOver.weightTenths),
+      weight: formatWeight(handedOver.weight),
     }),
-    t('report.weightWaiting', {weight: format.weight(waiting.weightTenths)}),
+    t('report.weightWaiting', {weight: formatWeight(waiting.weight)}),
   );
 }
 
 /** What the collected weight excludes: left bags and unweighed bags. */
 export function listExclusions(
-  {t, format}: Localization,
+  {t, formatWeight}: Localization,
   {left, unweighedCount}: BagTotals,
 ): {tone: 'warning' | 'neutral'; label: string}[] {
-  const leftLabel =
-    left.weightTenths > 0
-      ? t('report.weightLeft', {weight: format.weight(left.weightTenths)})
-      : t('report.bagsLeft', {count: left.bagCount});
+  const leftLabel = isZeroWeight(left.weight)
+    ? t('report.bagsLeft', {count: left.bagCount})
+    : t('report.weightLeft', {weight: formatWeight(left.weight)});
   const unweighedLabel = t('count.unweighedBags', {count: unweighedCount});
   return [
     ...(left.bagCount > 0

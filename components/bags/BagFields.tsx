@@ -20,14 +20,14 @@ export function MeasurementFields({form, autoFocus}: MeasurementFieldsProps) {
   const {t} = useLocalization();
   const {errors} = useFormState({control: form.control});
   return (
-    <FieldRow hasError={'weightTenths' in errors}>
+    <FieldRow hasError={'weight' in errors}>
       <TextField
         control={form.control}
-        name="weightTenths"
+        name="weight"
         label={t('bags.weight')}
         kind="decimal"
         autoFocus={autoFocus}
-        unit={t('common.kg')}
+        unit={form.weightUnit}
         onNext={() => form.methods.setFocus('pieceCount')}
       />
       <TextField
@@ -57,7 +57,7 @@ export function BagFields({form, sections, autoFocus}: BagFieldsProps) {
           label={t('bags.label')}
           autoCapitalize="characters"
           autoCorrect={false}
-          onNext={() => form.methods.setFocus('weightTenths')}
+          onNext={() => form.methods.setFocus('weight')}
         />
         <SectionField control={control} name="sectionId" sections={sections} />
       </FieldRow>

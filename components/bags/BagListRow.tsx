@@ -39,9 +39,9 @@ export function BagListRow({
   onPress,
   ...rowProps
 }: BagListRowProps) {
-  const {t, format} = useLocalization();
+  const {t, formatWeight} = useLocalization();
   const navigation = useNavigation();
-  const {weightTenths, pieceCount} = bag;
+  const {weight, pieceCount} = bag;
 
   function openBag() {
     navigation.navigate('Bag', {eventId: bag.eventId, bagId: bag.id});
@@ -70,10 +70,10 @@ export function BagListRow({
       }
       trailing={
         <>
-          {weightTenths === null ? (
+          {weight === null ? (
             <MissingValue label={t('bags.notWeighed')} />
           ) : (
-            <AppText variant="rowTitle">{format.weight(weightTenths)}</AppText>
+            <AppText variant="rowTitle">{formatWeight(weight)}</AppText>
           )}
           {pieceCount === null ? (
             <MissingValue label={t('bags.notCounted')} />

@@ -1,5 +1,6 @@
 import type {BagRow} from '../../models/bag';
 import {getEditDraftKey} from '../../models/draft';
+import type {CleanupEvent} from '../../models/event';
 import type {Section} from '../../models/section';
 import {useLocalization} from '../../state/contexts';
 import {useStores} from '../../state/stores';
@@ -20,12 +21,19 @@ import type {StackProps} from '../routes';
 import {BagFields} from './BagFields';
 import {showLabelViolation, toBagFormValues, useBagForm} from './useBagForm';
 
-function BagEditForm({bag, sections}: {bag: BagRow; sections: Section[]}) {
-  const {t, format} = useLocalization();
+interface BagEditFormProps {
+  bag: BagRow;
+  event: CleanupEvent;
+  sections: Section[];
+}
+
+function BagEditForm({bag, event, sections}: BagEditFormProps) {
+  const localization = useLocalization();
+  const {t} = localization;
   const {showToast} = useStores().feedback;
   const closeScreen = useCloseScreen();
-  const form = useBagForm(bag.eventId, getEditDraftKey('bag', bag.id), () =>
-    toBagFormValues(bag, format),
+  const form = useBagForm(event, getEditDraftKey('bag', bag.id), () =>
+    toBagFormValues(bag, localization),
   );
   const deleteAction = useDeleteItemAction({
     itemType: 'bag',
@@ -58,23 +66,23 @@ function BagEditForm({bag, sections}: {bag: BagRow; sections: Section[]}) {
 }
 
 function BagCard({bag}: {bag: BagRow}) {
-  const {t, format} = useLocalization();
-  const {weightTenths, pieceCount} = bag;
+  const {t, formatDateTime, formatInteger, formatWeight} = useLocalization();
+  const {weight, pieceCount} = bag;
   return (
     <Card>
       <FieldRow>
         <LabeledValue label={t('bags.weight')}>
-          {weightTenths === null ? (
+          {weight === null ? (
             t('bags.notWeighed')
           ) : (
-            <AppText variant="title">{format.weight(weightTenths)}</AppText>
+            <AppText variant="title">{formatWeight(weight)}</AppText>
           )}
         </LabeledValue>
         <LabeledValue label={t('bags.pieces')}>
           {pieceCount === null ? (
             t('bags.notCounted')
           ) : (
-            <AppText variant="title">{format.integer(pieceCount)}</AppText>
+            <AppText variant="title">{formatInteger(pieceCount)}</AppText>
           )}
         </LabeledValue>
       </FieldRow>
@@ -91,7 +99,7 @@ function BagCard({bag}: {bag: BagRow}) {
           {bag.sectionName}
         </LabeledValue>
         <LabeledValue label={t('bags.item.loggedAt')}>
-          {format.dateTime(bag.createdAt)}
+          {formatDateTime(bag.createdAt)}
         </LabeledValue>
       </FieldRow>
     </Card>
@@ -113,7 +121,7 @@ export function BagScreen({route}: StackProps<'Bag'>) {
     <QueryScreen title={t('bags.title')} query={query} hasForm>
       {({bag, event, sections}) =>
         isItemEditable(bag, event.status) ? (
-          <BagEditForm bag={bag} sections={sections} />
+          <BagEditForm bag={bag} event={event} sections={sections} />
         ) : (
           <ItemDetailScreen
             itemType="bag"

@@ -1,4 +1,5 @@
 import type {NewBagDefaults} from '../../models/bag';
+import type {CleanupEvent} from '../../models/event';
 import type {Section} from '../../models/section';
 import {useLocalization} from '../../state/contexts';
 import {useRepositoryQuery} from '../../state/queries';
@@ -15,14 +16,21 @@ import {useMeasurementFocus} from './useBagForm';
 import {useNewBagForm} from './useNewBagForm';
 
 interface NewBagFormProps extends StackProps<'NewBag'> {
+  event: CleanupEvent;
   sections: Section[];
   defaults: NewBagDefaults;
 }
 
-function NewBagForm({sections, defaults, route, navigation}: NewBagFormProps) {
+function NewBagForm({
+  event,
+  sections,
+  defaults,
+  route,
+  navigation,
+}: NewBagFormProps) {
   const {eventId, sectionId = defaults.sectionId} = route.params;
   const {t} = useLocalization();
-  const {form, queuedBag, saveBag, showQueuedBag} = useNewBagForm(eventId, {
+  const {form, queuedBag, saveBag, showQueuedBag} = useNewBagForm(event, {
     ...defaults,
     sectionId,
   });
@@ -80,6 +88,7 @@ export function NewBagScreen(props: StackProps<'NewBag'>) {
   const {eventId} = props.route.params;
   const {t} = useLocalization();
   const query = useRepositoryQuery(['newBag', eventId], async repository => ({
+    event: await repository.getEvent(eventId),
     sections: await repository.listSections(eventId),
     defaults: await repository.getNewBagDefaults(eventId),
   }));

@@ -4,6 +4,7 @@ import {View} from 'react-native';
 
 import type {Bag} from '../../models/bag';
 import {getEditDraftKey} from '../../models/draft';
+import type {CleanupEvent} from '../../models/event';
 import type {Section} from '../../models/section';
 import {
   useLocalization,
@@ -29,6 +30,7 @@ interface WeighBagsFormProps {
   /** Read once, on mount, since saved bags drop out of later results. */
   bagIds: string[];
   firstBag: Bag;
+  event: CleanupEvent;
   sections: Section[];
   onFinish(): void;
 }
@@ -40,19 +42,20 @@ interface WeighBagsFormProps {
 export function WeighBagsForm({
   bagIds,
   firstBag,
+  event,
   sections,
   onFinish,
 }: WeighBagsFormProps) {
   const styles = useStyles();
   const {showToast} = useStores().feedback;
-  const {t, format} = useLocalization();
+  const localization = useLocalization();
+  const {t} = localization;
   const {haptics} = useServices();
   const repository = useRepository();
   const {showMessage} = useDialogs();
   const [queuedIds] = useState(bagIds);
-  const {eventId} = firstBag;
-  const form = useBagForm(eventId, getEditDraftKey('bag', eventId), () =>
-    toBagFormValues(firstBag, format),
+  const form = useBagForm(event, getEditDraftKey('bag', event.id), () =>
+    toBagFormValues(firstBag, localization),
   );
   const [bagId, label, wasteType, sectionId] = useWatch({
     control: form.control,
@@ -71,7 +74,7 @@ export function WeighBagsForm({
     }
     try {
       form.resetValues(
-        toBagFormValues(await repository.getBag(nextBagId), format),
+        toBagFormValues(await repository.getBag(nextBagId), localization),
       );
     } catch {
       showMessage(
@@ -134,10 +137,7 @@ export function WeighBagsForm({
           />
         }
       />
-      <MeasurementFields
-        form={form}
-        autoFocus={firstBag.weightTenths === null}
-      />
+      <MeasurementFields form={form} autoFocus={firstBag.weight === null} />
     </FormScreen>
   );
 }

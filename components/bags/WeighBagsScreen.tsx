@@ -55,6 +55,7 @@ export function WeighBagsScreen({route}: StackProps<'WeighBags'>) {
       return {
         bagIds,
         firstBag: bagIds[0] ? await repository.getBag(bagIds[0]) : null,
+        event: await repository.getEvent(eventId),
         sections: await repository.listSections(eventId),
       };
     },
@@ -63,11 +64,12 @@ export function WeighBagsScreen({route}: StackProps<'WeighBags'>) {
 
   return (
     <QueryScreen title={title} query={query} hasForm={!isFinished}>
-      {({bagIds, firstBag, sections}) =>
+      {({bagIds, firstBag, event, sections}) =>
         firstBag && !isFinished ? (
           <WeighBagsForm
             bagIds={bagIds}
             firstBag={firstBag}
+            event={event}
             sections={sections}
             onFinish={() => setIsFinished(true)}
           />

@@ -3,17 +3,19 @@ import {useCallback} from 'react';
 import {useWatch} from 'react-hook-form';
 
 import {
-  bagFormSchema,
+  createBagFormSchema,
   type Bag,
   type BagFormValues,
   type BagInput,
 } from '../../models/bag';
+import type {CleanupEvent} from '../../models/event';
 import {encodeFieldError} from '../../models/fieldError';
 import type {RuleViolation} from '../../models/ruleError';
+import type {WeightUnit} from '../../models/weight';
 import {useRecordForm, type RecordForm} from '../../state/forms/useRecordForm';
 import type {Formatters} from '../../translation/formatters';
 
-const MEASUREMENT_FIELDS = ['weightTenths', 'pieceCount'] as const;
+const MEASUREMENT_FIELDS = ['weight', 'pieceCount'] as const;
 
 export interface BagEntry extends BagFormValues {
   /**
@@ -23,29 +25,34 @@ export interface BagEntry extends BagFormValues {
   queuedBag?: BagFormValues;
 }
 
-export type BagForm = RecordForm<BagEntry, BagInput>;
+export interface BagForm extends RecordForm<BagEntry, BagInput> {
+  weightUnit: WeightUnit;
+}
 
 export function useBagForm(
-  eventId: string,
+  {id: eventId, weightUnit}: CleanupEvent,
   draftKey: string,
   getDefaultValues: () => BagFormValues,
 ): BagForm {
-  return useRecordForm<BagEntry, BagInput>({
-    schema: bagFormSchema,
+  const form = useRecordForm<BagEntry, BagInput>({
+    schema: createBagFormSchema(weightUnit),
     getDefaultValues,
     draft: {formName: 'bag', key: draftKey, eventId, sectionId: null},
   });
+  return {...form, weightUnit};
 }
 
-export function toBagFormValues(bag: Bag, format: Formatters): BagFormValues {
+export function toBagFormValues(
+  bag: Bag,
+  {formatWeightParts}: Formatters,
+): BagFormValues {
   return {
     id: bag.id,
     eventId: bag.eventId,
     sectionId: bag.sectionId,
     label: bag.label,
     wasteType: bag.wasteType,
-    weightTenths:
-      bag.weightTenths === null ? '' : format.weightNumber(bag.weightTenths),
+    weight: bag.weight ? formatWeightParts(bag.weight).value : '',
     pieceCount: bag.pieceCount === null ? '' : String(bag.pieceCount),
     condition: bag.condition,
     notes: bag.notes ?? '',

@@ -4,6 +4,7 @@ import {useWatch} from 'react-hook-form';
 
 import type {BagFormValues, NewBagDefaults} from '../../models/bag';
 import {getNewRecordDraftKey} from '../../models/draft';
+import type {CleanupEvent} from '../../models/event';
 import {useLocalization, useServices} from '../../state/contexts';
 import {useStores} from '../../state/stores';
 import {useAction} from '../../state/useAction';
@@ -11,7 +12,8 @@ import {useCloseScreen} from '../../state/useCloseScreen';
 import {showLabelViolation, useBagForm, type BagEntry} from './useBagForm';
 
 /** The form that logs one bag after another. */
-export function useNewBagForm(eventId: string, defaults: NewBagDefaults) {
+export function useNewBagForm(event: CleanupEvent, defaults: NewBagDefaults) {
+  const eventId = event.id;
   const {t} = useLocalization();
   const {showToast, hideActionToast} = useStores().feedback;
   const {generateId, haptics} = useServices();
@@ -29,14 +31,14 @@ export function useNewBagForm(eventId: string, defaults: NewBagDefaults) {
       sectionId: sectionId ?? '',
       label,
       wasteType,
-      weightTenths: '',
+      weight: '',
       pieceCount: '',
       condition: 'intact',
       notes: '',
     };
   }
 
-  const form = useBagForm(eventId, getNewRecordDraftKey('bag', eventId), () =>
+  const form = useBagForm(event, getNewRecordDraftKey('bag', eventId), () =>
     createBlankValues(defaults),
   );
   const queuedBag = useWatch({control: form.control, name: 'queuedBag'});

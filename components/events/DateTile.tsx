@@ -8,14 +8,14 @@ import {AppText} from '../generic/AppText';
 
 export function DateTile({date}: {date: CalendarDate}) {
   const styles = useStyles();
-  const {format} = useLocalization();
+  const {formatInteger, formatMonth} = useLocalization();
   return (
     <View style={styles.tile}>
       <AppText variant="title" color="onPrimary">
-        {format.integer(Number(date.slice(-2)))}
+        {formatInteger(Number(date.slice(-2)))}
       </AppText>
       <AppText variant="small" color="onPrimary" style={styles.month}>
-        {format.month(date)}
+        {formatMonth(date)}
       </AppText>
     </View>
   );

@@ -20,12 +20,12 @@ interface EventCardProps {
 
 export function EventCard({event, onOpen, onOpenMenu}: EventCardProps) {
   const styles = useStyles();
-  const {t, format} = useLocalization();
+  const {t, formatDate, formatWeight} = useLocalization();
   const isNarrow = useIsNarrow();
   const isPlanned = event.status === 'planned';
   const figure = isPlanned
     ? t('count.sections', {count: event.sectionCount})
-    : format.weight(event.weightTenths);
+    : formatWeight(event.weight);
   const openIssues = t('count.openIssues', {count: event.openIssueCount});
 
   // The menu button is a sibling, since screen readers skip nested controls.
@@ -42,7 +42,7 @@ export function EventCard({event, onOpen, onOpenMenu}: EventCardProps) {
             ) : null}
             {isNarrow && (
               <AppText variant="detailStrong" color="primary">
-                {format.date(event.date)}
+                {formatDate(event.date)}
               </AppText>
             )}
           </View>

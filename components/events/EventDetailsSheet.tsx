@@ -10,12 +10,12 @@ interface EventDetailsSheetProps {
 }
 
 export function EventDetailsSheet({event, onDismiss}: EventDetailsSheetProps) {
-  const {t, format} = useLocalization();
+  const {t, formatLongDate} = useLocalization();
   return (
     <Sheet title={event.name} onDismiss={onDismiss}>
       <Card>
         <LabeledValue label={t('common.date')}>
-          {format.longDate(event.date)}
+          {formatLongDate(event.date)}
         </LabeledValue>
         <LabeledValue label={t('common.status')}>
           {t(`eventStatus.${event.status}`)}

@@ -1,6 +1,7 @@
 import {getEditDraftKey, getNewRecordDraftKey} from '../../models/draft';
 import {eventInputSchema, type CleanupEvent} from '../../models/event';
 import {getCalendarDate} from '../../models/time';
+import {DEFAULT_WEIGHT_UNIT} from '../../models/weight';
 import {useLocalization, useServices} from '../../state/contexts';
 import {useStores} from '../../state/stores';
 import {useRepositoryQuery} from '../../state/queries';
@@ -34,6 +35,7 @@ function EventForm({title, sourceEvent, route, navigation}: EventFormProps) {
       name: sourceEvent?.name ?? '',
       date: editedEvent?.date ?? getCalendarDate(clock.getTimestamp()),
       place: sourceEvent?.place ?? '',
+      weightUnit: sourceEvent?.weightUnit ?? DEFAULT_WEIGHT_UNIT,
       notes: editedEvent?.notes ?? '',
     }),
     draft: {

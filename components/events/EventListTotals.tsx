@@ -21,8 +21,8 @@ function FigureText({text, figure}: {text: string; figure: string}) {
 }
 
 export function EventListTotals({list}: {list: EventList}) {
-  const {t, format} = useLocalization();
-  const weight = format.weight(list.weightTenths);
+  const {t, formatInteger, formatWeight} = useLocalization();
+  const weight = formatWeight(list.weight);
   return (
     <AppText
       variant="detail"
@@ -31,7 +31,7 @@ export function EventListTotals({list}: {list: EventList}) {
       style={styles.totals}>
       <FigureText
         text={t('count.cleanups', {count: list.eventCount})}
-        figure={format.integer(list.eventCount)}
+        figure={formatInteger(list.eventCount)}
       />
       {' · '}
       <FigureText text={t('events.collected', {weight})} figure={weight} />

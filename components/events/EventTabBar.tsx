@@ -36,7 +36,7 @@ interface TabProps {
 
 function Tab({name, isSelected, hasLabel, onPress}: TabProps) {
   const styles = useStyles();
-  const {t, format} = useLocalization();
+  const {t, formatInteger} = useLocalization();
   const count = useEventOverview().openIssueCount;
   const hasBadge = name === 'Issues' && count > 0;
   const title = getTabTitle(t, name);
@@ -71,8 +71,8 @@ function Tab({name, isSelected, hasLabel, onPress}: TabProps) {
           allowFontScaling={false}
           style={styles.badge}>
           {count > MAX_BADGE_COUNT
-            ? `${format.integer(MAX_BADGE_COUNT)}+`
-            : format.integer(count)}
+            ? `${formatInteger(MAX_BADGE_COUNT)}+`
+            : formatInteger(count)}
         </Badge>
       )}
     </Touchable>

@@ -39,12 +39,12 @@ export function HeaderStatus({
   onAction,
 }: HeaderStatusProps) {
   const styles = useStyles();
-  const {t, format} = useLocalization();
+  const {t, formatDate, formatWeight} = useLocalization();
   const {height, fontScale} = useWindowDimensions();
   const isNarrow = useIsNarrow();
   const isCollapsed = isNarrow || height / fontScale < MIN_EXPANDED_HEIGHT;
   const {status, date} = overview.event;
-  const {weightTenths, bagCount} = overview.totals.collected;
+  const {weight, bagCount} = overview.totals.collected;
   return (
     <>
       <View style={styles.row}>
@@ -62,7 +62,7 @@ export function HeaderStatus({
                 maxFontSizeMultiplier={MAX_FONT_SCALE}>
                 {t(`eventStatus.${status}`)}
               </AppText>
-              {!isNarrow && ` · ${format.date(date)}`}
+              {!isNarrow && ` · ${formatDate(date)}`}
             </AppText>
           </View>
           {isCollapsed && (
@@ -71,7 +71,7 @@ export function HeaderStatus({
               color="onBarSecondary"
               maxFontSizeMultiplier={MAX_FONT_SCALE}>
               {joinDetails(
-                format.weight(weightTenths),
+                formatWeight(weight),
                 !isNarrow && t('count.bags', {count: bagCount}),
               )}
             </AppText>

@@ -8,17 +8,17 @@ import {AppText} from '../generic/AppText';
 const MAX_LARGE_CHARACTER_COUNT = 16;
 
 export function HeaderTotals({overview}: {overview: EventOverview}) {
-  const {t, format} = useLocalization();
-  const {weightTenths, bagCount, pieceCount} = overview.totals.collected;
+  const {t, formatInteger, formatWeightParts} = useLocalization();
+  const {weight, bagCount, pieceCount} = overview.totals.collected;
   const counts = [
     ['bags', bagCount],
     ['pieces', pieceCount],
     ['openIssues', overview.openIssueCount],
   ] as const;
   const figures = [
-    {value: format.weightNumber(weightTenths), unit: t('common.kg')},
+    formatWeightParts(weight),
     ...counts.map(([key, count]) => ({
-      value: format.integer(count),
+      value: formatInteger(count),
       unit: t(`unit.${key}`, {count}),
     })),
   ];

@@ -16,13 +16,13 @@ import {useField, type FieldProps} from './useField';
 export function DateField<Values extends FieldValues, Output>(
   props: FieldProps<Values, Output, CalendarDate>,
 ) {
-  const {format} = useLocalization();
+  const {formatLongDate} = useLocalization();
   const field = useField<Values, Output, CalendarDate>(props);
   return (
     <SystemPickerBox
       mode="date"
       label={props.label}
-      displayValue={format.longDate(field.value)}
+      displayValue={formatLongDate(field.value)}
       getValue={() => field.value}
       onChange={field.setValue}
     />
@@ -33,7 +33,7 @@ export function DateField<Values extends FieldValues, Output>(
 export function TimestampField<Values extends FieldValues, Output>(
   props: Omit<FieldProps<Values, Output, Timestamp | null>, 'label'>,
 ) {
-  const {t, format} = useLocalization();
+  const {t, formatDate, formatTime} = useLocalization();
   const {clock} = useServices();
   const {value, setValue} = useField<Values, Output, Timestamp | null>(props);
 
@@ -47,7 +47,7 @@ export function TimestampField<Values extends FieldValues, Output>(
         mode="date"
         label={t('common.date')}
         displayValue={
-          value ? format.date(getCalendarDate(value)) : t('common.today')
+          value ? formatDate(getCalendarDate(value)) : t('common.today')
         }
         getValue={() => getCalendarDate(getTimestamp())}
         onChange={date => setValue(replaceCalendarDate(getTimestamp(), date))}
@@ -55,7 +55,7 @@ export function TimestampField<Values extends FieldValues, Output>(
       <SystemPickerBox
         mode="time"
         label={t('common.time')}
-        displayValue={value ? format.time(value) : t('common.now')}
+        displayValue={value ? formatTime(value) : t('common.now')}
         getValue={() => getTimeOfDay(getTimestamp())}
         onChange={time => setValue(replaceTimeOfDay(getTimestamp(), time))}
       />

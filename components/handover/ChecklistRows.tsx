@@ -17,11 +17,11 @@ interface ChecklistRowProps {
 }
 
 function BagReadiness({bag}: {bag: ChecklistBag}) {
-  const {t, format} = useLocalization();
+  const {t, formatWeight} = useLocalization();
   if (bag.status === 'left_uncollected') {
     return <ItemStatusPill status={bag.status} />;
   }
-  if (bag.weightTenths === null) {
+  if (bag.weight === null) {
     return (
       <Pill tone="warning" icon="scale" label={t('handover.needsWeighing')} />
     );
@@ -31,9 +31,7 @@ function BagReadiness({bag}: {bag: ChecklistBag}) {
       <Pill tone="warning" icon="counter" label={t('handover.needsCounting')} />
     );
   }
-  return (
-    <AppText variant="bodyStrong">{format.weight(bag.weightTenths)}</AppText>
-  );
+  return <AppText variant="bodyStrong">{formatWeight(bag.weight)}</AppText>;
 }
 
 function BagCheckbox({

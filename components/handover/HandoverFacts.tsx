@@ -7,7 +7,7 @@ import {describeAmount} from './itemAmounts';
 
 export function HandoverFacts({handover}: {handover: HandoverRow}) {
   const localization = useLocalization();
-  const {t, format} = localization;
+  const {t, formatDateTime} = localization;
   return (
     <Card>
       <LabeledValue label={t('handover.recipient')}>
@@ -17,7 +17,7 @@ export function HandoverFacts({handover}: {handover: HandoverRow}) {
         {handover.recipientRole}
       </LabeledValue>
       <LabeledValue label={t('common.time')}>
-        {format.dateTime(handover.handedAt)}
+        {formatDateTime(handover.handedAt)}
       </LabeledValue>
       <LabeledValue label={t('itemStatus.handed_over')}>
         {describeAmount(localization, handover)}

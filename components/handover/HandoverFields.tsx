@@ -29,7 +29,7 @@ interface HandoverFieldsProps {
 }
 
 export function HandoverFields({form, recipients, links}: HandoverFieldsProps) {
-  const {t, format} = useLocalization();
+  const {t, formatDateTime, formatTime} = useLocalization();
   const {clock} = useServices();
   const [isSheetOpen, setIsSheetOpen] = useState(false);
   const {control} = form;
@@ -50,14 +50,14 @@ export function HandoverFields({form, recipients, links}: HandoverFieldsProps) {
       <RecipientFields form={form}>
         <PickerBox
           label={t('common.time')}
-          value={handedAt ? format.time(handedAt) : t('common.now')}
+          value={handedAt ? formatTime(handedAt) : t('common.now')}
           icon={null}
           onPress={openSheet}
         />
       </RecipientFields>
       {handedAt && getCalendarDate(handedAt) !== today ? (
         <AppText variant="detail" color="secondaryText">
-          {t('handover.recordedFor', {dateTime: format.dateTime(handedAt)})}
+          {t('handover.recordedFor', {dateTime: formatDateTime(handedAt)})}
         </AppText>
       ) : null}
       <ScrollView

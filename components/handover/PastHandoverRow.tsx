@@ -30,7 +30,7 @@ export function PastHandoverRow({handover, position}: PastHandoverRowProps) {
             </AppText>
           )}
           <AppText variant="detail" color="secondaryText" numberOfLines={3}>
-            {joinDetails(localization.format.dateTime(handedAt), recipientRole)}
+            {joinDetails(localization.formatDateTime(handedAt), recipientRole)}
           </AppText>
         </>
       }

@@ -48,7 +48,10 @@ export function SectionSelectionSheet({
         rows={groups}
         renderRow={({section, bags}, position) => {
           const isChecked = bags.every(selection.hasItem);
-          const amount = sumItems({bags, hazards: []});
+          const amount = sumItems(
+            {bags, hazards: []},
+            selection.amount.weight.unit,
+          );
           return (
             <ListRow
               title={section.name}

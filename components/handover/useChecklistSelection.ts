@@ -3,6 +3,7 @@ import {useWatch} from 'react-hook-form';
 
 import type {HandoverChecklist} from '../../models/handover';
 import type {ItemSelection} from '../../models/item';
+import {useEventOverview} from '../../state/currentEvent';
 import {sumItems} from './itemAmounts';
 import type {HandoverForm} from './useHandoverForm';
 
@@ -17,6 +18,7 @@ export function useChecklistSelection(
   checklist: HandoverChecklist,
 ) {
   const {control, getValues, setValue} = form.methods;
+  const {weightUnit} = useEventOverview().event;
   const bagIds = useWatch({control, name: 'bagIds'});
   const hazardIds = useWatch({control, name: 'hazardIds'});
 
@@ -27,13 +29,13 @@ export function useChecklistSelection(
     return {
       hasItem: (item: {id: string}) => idSet.has(item.id),
       isEmpty: bags.length + hazards.length === 0,
-      amount: sumItems({bags, hazards}),
+      amount: sumItems({bags, hazards}, weightUnit),
       getItemIds: () => ({
         bagIds: bags.map(bag => bag.id),
         hazardIds: hazards.map(hazard => hazard.id),
       }),
     };
-  }, [checklist, bagIds, hazardIds]);
+  }, [checklist, bagIds, hazardIds, weightUnit]);
 
   const setSelected = useCallback(
     (name: keyof ItemSelection, items: {id: string}[], isSelected: boolean) => {

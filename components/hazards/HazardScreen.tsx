@@ -67,7 +67,7 @@ function HazardEditForm({
 }
 
 function HazardCard({hazard, photos}: HazardProps) {
-  const {t, format} = useLocalization();
+  const {t, formatDateTime, formatInteger} = useLocalization();
   return (
     <Card>
       <FieldRow>
@@ -75,7 +75,7 @@ function HazardCard({hazard, photos}: HazardProps) {
           {t(`hazardCategory.${hazard.category}`)}
         </LabeledValue>
         <LabeledValue label={t('hazards.count')}>
-          {format.integer(hazard.count)}
+          {formatInteger(hazard.count)}
         </LabeledValue>
       </FieldRow>
       <FieldRow>
@@ -83,7 +83,7 @@ function HazardCard({hazard, photos}: HazardProps) {
           {hazard.sectionName}
         </LabeledValue>
         <LabeledValue label={t('bags.item.loggedAt')}>
-          {format.dateTime(hazard.createdAt)}
+          {formatDateTime(hazard.createdAt)}
         </LabeledValue>
       </FieldRow>
       <LabeledValue label={t('hazards.containment')}>

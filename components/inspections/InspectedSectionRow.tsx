@@ -15,7 +15,7 @@ export function InspectedSectionRow({
   section,
   beforePhoto,
 }: InspectedSectionRowProps) {
-  const {t, format} = useLocalization();
+  const {t, formatTime} = useLocalization();
   const navigation = useNavigation();
   if (!beforePhoto) {
     return <ListRow title={section.name} subtitle={section.startCondition} />;
@@ -24,7 +24,7 @@ export function InspectedSectionRow({
     <ListRow
       title={section.name}
       subtitle={t('photos.name.before', {
-        time: format.time(beforePhoto.takenAt),
+        time: formatTime(beforePhoto.takenAt),
       })}
       leading={<SectionThumbnail fileUri={beforePhoto.fileUri} />}
       hasChevron

@@ -33,7 +33,7 @@ function InspectionCard({
   photos,
   isDeletable,
 }: InspectionCardProps) {
-  const {t, format} = useLocalization();
+  const {t, formatDateTime} = useLocalization();
   const {showToast} = useStores().feedback;
   const navigation = useNavigation();
   const runAction = useAction();
@@ -65,7 +65,7 @@ function InspectionCard({
       <View style={styles.content}>
         <View style={styles.titleRow}>
           <AppText variant="rowTitle">
-            {format.dateTime(inspection.inspectedAt)}
+            {formatDateTime(inspection.inspectedAt)}
           </AppText>
           <Pill
             label={t(`inspectionResult.${inspection.result}`)}

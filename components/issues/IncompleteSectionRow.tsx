@@ -17,7 +17,7 @@ export function IncompleteSectionRow({
   section,
   position,
 }: IncompleteSectionRowProps) {
-  const {t, format} = useLocalization();
+  const {t, formatDate, formatTime} = useLocalization();
   const {event} = useEventOverview();
   const navigation = useNavigation();
   const {
@@ -30,8 +30,8 @@ export function IncompleteSectionRow({
   function describeInspection(inspectedAt: Timestamp): string {
     const date = getCalendarDate(inspectedAt);
     return date === event.date
-      ? t('issues.inspectedAtTime', {time: format.time(inspectedAt)})
-      : t('issues.inspectedOnDate', {date: format.date(date)});
+      ? t('issues.inspectedAtTime', {time: formatTime(inspectedAt)})
+      : t('issues.inspectedOnDate', {date: formatDate(date)});
   }
 
   return (

@@ -27,7 +27,7 @@ function IssuePill({issue}: {issue: Issue}) {
 
 /** What the issue is, where it is and how to get there. */
 export function IssueFacts({issue, photos}: {issue: Issue; photos: Photo[]}) {
-  const {t, format} = useLocalization();
+  const {t, formatWeight} = useLocalization();
   const isNarrow = useIsNarrow();
   return (
     <Card>
@@ -54,7 +54,7 @@ export function IssueFacts({issue, photos}: {issue: Issue; photos: Photo[]}) {
         <LabeledValue label={t('issues.contents')}>
           {joinDetails(
             t(`wasteType.${issue.wasteType}`),
-            issue.weightTenths !== null && format.weight(issue.weightTenths),
+            issue.weight !== null && formatWeight(issue.weight),
           )}
         </LabeledValue>
       ) : (

@@ -12,7 +12,7 @@ interface ResolutionNoticeProps {
 
 /** When and how `issue` was resolved. Renders nothing while it is open. */
 export function ResolutionNotice({issue, isEditable}: ResolutionNoticeProps) {
-  const {t, format} = useLocalization();
+  const {t, formatDateTime} = useLocalization();
   const {showToast} = useStores().feedback;
   const {confirmAction} = useDialogs();
   const runAction = useAction();
@@ -42,7 +42,7 @@ export function ResolutionNotice({issue, isEditable}: ResolutionNoticeProps) {
       tone="success"
       icon="check-circle"
       title={t('issues.resolvedAt', {
-        dateTime: format.dateTime(issue.resolvedAt),
+        dateTime: formatDateTime(issue.resolvedAt),
       })}
       message={note}
       action={

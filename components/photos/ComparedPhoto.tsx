@@ -31,7 +31,7 @@ export function ComparedPhoto({
   style,
 }: ComparedPhotoProps) {
   const styles = useStyles();
-  const {t, format} = useLocalization();
+  const {t, formatTime} = useLocalization();
   const navigation = useNavigation();
 
   if (!photo) {
@@ -53,7 +53,7 @@ export function ComparedPhoto({
   }
   const caption = joinDetails(
     t(`photoKind.${side}`),
-    format.time(photo.takenAt),
+    formatTime(photo.takenAt),
   );
   return (
     <Touchable

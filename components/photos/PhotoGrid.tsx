@@ -34,7 +34,7 @@ export function PhotoGrid({
 }: PhotoGridProps) {
   const styles = useStyles();
   const colors = useColors();
-  const {t, format} = useLocalization();
+  const {t, formatTime} = useLocalization();
   const columnCount = useWindowDimensions().width < WIDE_WINDOW_WIDTH ? 3 : 5;
   // Just under 100%, so that floating-point error cannot wrap a full row.
   const cellStyle = [styles.cell, {width: `${99.9 / columnCount}%` as const}];
@@ -44,7 +44,7 @@ export function PhotoGrid({
         <View key={photo.id} style={cellStyle}>
           <Touchable
             aria-label={t(`photos.name.${photo.kind}`, {
-              time: format.time(photo.takenAt),
+              time: formatTime(photo.takenAt),
             })}
             onPress={() => onOpenPhoto(photo)}
             style={styles.tile}>

@@ -20,7 +20,7 @@ import {PhotoKindChoice} from './PhotoKindChoice';
 function PhotoViewer({photo}: {photo: PhotoDetail}) {
   const localization = useLocalization();
   const {showToast} = useStores().feedback;
-  const {t, format} = localization;
+  const {t, formatDateTime} = localization;
   const services = useServices();
   const closeScreen = useCloseScreen();
   const runAction = useAction();
@@ -74,7 +74,7 @@ function PhotoViewer({photo}: {photo: PhotoDetail}) {
             <AppText variant="detail" color="secondaryText">
               {joinDetails(
                 t(`photoKind.${photo.kind}`),
-                format.dateTime(photo.takenAt),
+                formatDateTime(photo.takenAt),
               )}
             </AppText>
           </View>

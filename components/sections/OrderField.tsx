@@ -13,7 +13,7 @@ export function OrderField<Values extends FieldValues, Output>(
   props: FieldProps<Values, Output, number> & {otherSections: Section[]},
 ) {
   const {label, otherSections} = props;
-  const {t, format} = useLocalization();
+  const {t, formatInteger} = useLocalization();
   const field = useField<Values, Output, number>(props);
   const [isOpen, setIsOpen] = useState(false);
   const choiceLabels = [
@@ -22,7 +22,7 @@ export function OrderField<Values extends FieldValues, Output>(
   ];
 
   function formatOrder(sortOrder: number): string {
-    return joinDetails(format.integer(sortOrder), choiceLabels[sortOrder - 1]);
+    return joinDetails(formatInteger(sortOrder), choiceLabels[sortOrder - 1]);
   }
 
   return (

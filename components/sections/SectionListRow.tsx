@@ -21,8 +21,8 @@ export function SectionListRow({
   position,
   onPress,
 }: RowProps & {onPress(): void}) {
-  const {t, format} = useLocalization();
-  const {pollutionLevel, bagCount, weightTenths} = section;
+  const {t, formatWeight} = useLocalization();
+  const {pollutionLevel, bagCount, weight} = section;
   // Two wrapping lines, not a `trailing` column, which would squeeze the name.
   const endStyle = !useIsNarrow() && styles.end;
   return (
@@ -41,7 +41,7 @@ export function SectionListRow({
               ? t('bags.list.emptyTitle')
               : joinDetails(
                   t('count.bags', {count: bagCount}),
-                  format.weight(weightTenths),
+                  formatWeight(weight),
                 )}
           </AppText>
         </View>

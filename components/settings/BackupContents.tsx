@@ -21,7 +21,7 @@ const GROUP_TILES = {
 export function BackupContents({state}: {state: OpenBackupState}) {
   const {backup} = state;
   const isRestored = state.status === 'restored';
-  const {t, format} = useLocalization();
+  const {t, formatDate} = useLocalization();
   const groups: {key: keyof typeof GROUP_TILES; data: EventRecords[]}[] = [
     {key: isRestored ? 'restoredEvents' : 'newEvents', data: backup.newEvents},
     {key: 'skippedEvents', data: backup.skippedEvents},
@@ -34,7 +34,7 @@ export function BackupContents({state}: {state: OpenBackupState}) {
       t('count.photos', {count: photos.length}),
     );
     const dateAndStatus = joinDetails(
-      format.date(event.date),
+      formatDate(event.date),
       t(`eventStatus.${event.status}`),
     );
     return `${dateAndStatus}\n${counts}`;

@@ -13,7 +13,7 @@ import {Pill} from '../generic/Pill';
 import {useBackup} from './useBackup';
 
 export function BackupSettings() {
-  const {t, format} = useLocalization();
+  const {t, formatDateTime} = useLocalization();
   const navigation = useNavigation();
   const {saveBackup} = useBackup();
   const {showMessage} = useDialogs();
@@ -47,7 +47,7 @@ export function BackupSettings() {
               tone="success"
               icon="check"
               label={t('settings.lastBackup', {
-                dateTime: format.dateTime(lastBackupAt),
+                dateTime: formatDateTime(lastBackupAt),
               })}
             />
           ) : (

@@ -6,10 +6,10 @@ import type {OpenBackupState} from './useRestore';
 
 /** States the backup's time, and the outcome of restoring it. */
 export function RestoreNotice({state}: {state: OpenBackupState}) {
-  const {t, format} = useLocalization();
+  const {t, formatDateTime} = useLocalization();
   const count = state.backup.newEvents.length;
   const createdAt = t('backup.restore.createdAt', {
-    dateTime: format.dateTime(state.backup.createdAt),
+    dateTime: formatDateTime(state.backup.createdAt),
   });
   const notices = {
     inspected: {

@@ -1,6 +1,7 @@
 import {View} from 'react-native';
 
 import type {BagAmount} from '../../models/summary';
+import {listRatiosToHeaviest} from '../../models/weight';
 import {formatAmount, formatCounts} from '../../translation/totalsText';
 import {useLocalization} from '../../state/contexts';
 import {createThemedStyles} from '../../stylesheets/theme';
@@ -17,20 +18,16 @@ export function AmountChart({rows}: {rows: ChartRow[]}) {
   const styles = useStyles();
   const localization = useLocalization();
   const isNarrow = useIsNarrow();
-  const maxWeightTenths = Math.max(...rows.map(row => row.weightTenths));
+  const ratios = listRatiosToHeaviest(rows.map(row => row.weight));
 
   return (
     <Card style={styles.card}>
       {rows.map((row, index) => {
-        const weight = localization.format.weight(row.weightTenths);
+        const weight = localization.formatWeight(row.weight);
         const counts = formatCounts(localization, row);
-        const bar = row.weightTenths > 0 && (
-          <View
-            style={[
-              styles.bar,
-              {width: `${(100 * row.weightTenths) / maxWeightTenths}%`},
-            ]}
-          />
+        const ratio = ratios[index] ?? 0;
+        const bar = ratio > 0 && (
+          <View style={[styles.bar, {width: `${100 * ratio}%`}]} />
         );
         return (
           <View

@@ -1,6 +1,7 @@
 import {View} from 'react-native';
 
 import type {BagTotals} from '../../models/summary';
+import {getWeightRatio} from '../../models/weight';
 import {
   formatCounts,
   formatHandoverSplit,
@@ -18,12 +19,19 @@ const MAX_FIGURE_SCALE = 1.25;
 export function CollectedCard({totals}: {totals: BagTotals}) {
   const styles = useStyles();
   const localization = useLocalization();
-  const {t, format} = localization;
+  const {t, formatWeightParts} = localization;
   const {collected, handedOver, waiting} = totals;
+  const figure = formatWeightParts(collected.weight);
   const exclusions = listExclusions(localization, totals);
   const segments = [
-    {flex: handedOver.weightTenths, style: styles.handedOver},
-    {flex: waiting.weightTenths, style: styles.waiting},
+    {
+      flex: getWeightRatio(handedOver.weight, collected.weight),
+      style: styles.handedOver,
+    },
+    {
+      flex: getWeightRatio(waiting.weight, collected.weight),
+      style: styles.waiting,
+    },
   ].filter(segment => segment.flex > 0);
 
   return (
@@ -37,12 +45,12 @@ export function CollectedCard({totals}: {totals: BagTotals}) {
             variant="keyFigure"
             maxFontSizeMultiplier={MAX_FIGURE_SCALE}
             style={styles.figure}>
-            {format.weightNumber(collected.weightTenths)}{' '}
+            {figure.value}{' '}
             <AppText
               variant="header"
               maxFontSizeMultiplier={MAX_FIGURE_SCALE}
               style={styles.unit}>
-              {t('common.kg')}
+              {figure.unit}
             </AppText>
           </AppText>
           <AppText variant="detail" color="secondaryText" style={styles.figure}>

@@ -15,7 +15,7 @@ export function HazardsCard({
   categories: EventSummary['hazardCategories'];
 }) {
   const styles = useStyles();
-  const {t, format} = useLocalization();
+  const {t, formatInteger} = useLocalization();
   const isEmpty = categories.length === 0;
   const color = isEmpty ? 'secondaryText' : 'warning';
 
@@ -43,7 +43,7 @@ export function HazardsCard({
               variant="title"
               color={color}
               style={styles.category}>
-              {format.integer(count)}{' '}
+              {formatInteger(count)}{' '}
               <AppText
                 variant="detail"
                 color={color}

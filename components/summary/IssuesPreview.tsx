@@ -19,7 +19,7 @@ interface IssuesPreviewProps {
 
 /** The first rows of both lists of the Issues tab. */
 export function IssuesPreview({summary, onShowAll}: IssuesPreviewProps) {
-  const {t, format} = useLocalization();
+  const {t, formatInteger} = useLocalization();
   const {openIssues} = summary;
   const sections = summary.sections.filter(isIncompletelyCleaned);
   return (
@@ -28,7 +28,7 @@ export function IssuesPreview({summary, onShowAll}: IssuesPreviewProps) {
         <View>
           <GroupHeading
             title={t('issues.notFullyCleaned')}
-            trailing={format.integer(sections.length)}
+            trailing={formatInteger(sections.length)}
           />
           {sections.slice(0, MAX_ROW_COUNT).map((section, index, rows) => (
             <IncompleteSectionRow
@@ -43,7 +43,7 @@ export function IssuesPreview({summary, onShowAll}: IssuesPreviewProps) {
         <View>
           <GroupHeading
             title={t('issues.openIssues')}
-            trailing={format.integer(openIssues.length)}
+            trailing={formatInteger(openIssues.length)}
           />
           {openIssues.slice(0, MAX_ROW_COUNT).map((issue, index, rows) => (
             <IssueListRow

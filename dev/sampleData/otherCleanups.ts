@@ -1,3 +1,4 @@
+import {createWeight} from '../../models/weight';
 import {HARBOUR_OFFICE, MUNICIPAL_CREW} from './recipients';
 import type {SampleEvent} from './sampleWriter';
 
@@ -7,6 +8,7 @@ export const plannedCleanup: SampleEvent = {
     name: 'Dune path sweep',
     date: '2026-05-09',
     place: 'South dunes',
+    weightUnit: 'kg',
     notes: 'Nesting season: stay on the marked paths.',
   },
   async writeRecords(writer) {
@@ -26,6 +28,7 @@ export const collectedCleanup: SampleEvent = {
     name: 'Estuary litter pick',
     date: '2026-03-21',
     place: 'East bank, below the bridge',
+    weightUnit: 'kg',
     notes: null,
   },
   async writeRecords(writer) {
@@ -59,6 +62,7 @@ export const closedCleanup: SampleEvent = {
     name: 'After the storm',
     date: '2026-02-21',
     place: 'Harbour wall to the point',
+    weightUnit: 'kg',
     notes: 'Two days after the westerly gale.',
   },
   async writeRecords(writer) {
@@ -91,7 +95,7 @@ export const closedCleanup: SampleEvent = {
     const pointBagIds = await writer.addTypicalBags(point, 10);
     const netBagId = await writer.addBag(point, {
       wasteType: 'fishing_gear',
-      weightTenths: 420,
+      weight: createWeight(420, 'kg'),
       pieceCount: 1,
       condition: 'overfilled',
     });

@@ -7,6 +7,7 @@ import type {ItemSelection} from '../../models/item';
 import type {NewPhoto, PhotoKind} from '../../models/photo';
 import type {SectionInput} from '../../models/section';
 import type {TimeOfDay} from '../../models/time';
+import {createWeight} from '../../models/weight';
 import type {Repository} from '../../services/repository/types';
 import type {BrowserServices} from '../standIns/browserServices';
 import {encodeJpeg} from '../standIns/canvasImageResizer';
@@ -88,7 +89,7 @@ export function createSampleWriter(
       sectionId: section.id,
       label: `B-${String(bagCount).padStart(3, '0')}`,
       wasteType: 'plastic',
-      weightTenths: null,
+      weight: null,
       pieceCount: null,
       condition: 'intact',
       notes: null,
@@ -145,7 +146,7 @@ export function createSampleWriter(
         const {wasteType, kg, pieces} = pickRandom(random, TYPICAL_BAGS);
         const bagId = await addBag(section, {
           wasteType,
-          weightTenths: Math.round(kg * 10 * random(0.6, 1.4)),
+          weight: createWeight(Math.round(kg * 10 * random(0.6, 1.4)), 'kg'),
           pieceCount: Math.round(pieces * random(0.6, 1.4)),
           condition: random(0, 1) < 0.2 ? 'wet' : 'intact',
         });

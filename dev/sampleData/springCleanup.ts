@@ -1,3 +1,4 @@
+import {createWeight} from '../../models/weight';
 import {HARBOUR_OFFICE, MUNICIPAL_CREW} from './recipients';
 import type {SampleEvent, SampleWriter} from './sampleWriter';
 
@@ -141,14 +142,14 @@ async function recordAfternoon(
   });
   const tyreBagId = await writer.addBag(riverMouth, {
     wasteType: 'rubber',
-    weightTenths: 180,
+    weight: createWeight(180, 'kg'),
     pieceCount: 1,
     notes: 'Tyre filled with sand.',
   });
   await writer.markBagLeft(tyreBagId, 'Too heavy to carry over the rocks');
   await writer.addBag(riverMouth, {
     wasteType: 'fishing_gear',
-    weightTenths: 126,
+    weight: createWeight(126, 'kg'),
     pieceCount: 8,
     condition: 'wet',
   });
@@ -162,6 +163,7 @@ export const springCleanup: SampleEvent = {
     name: 'Spring cleanup',
     date: '2026-04-18',
     place: 'Gull Bay, north shore',
+    weightUnit: 'kg',
     notes: 'Low tide at 13:10. Bags go to the car park.',
   },
   async writeRecords(writer) {

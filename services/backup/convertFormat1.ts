@@ -15,6 +15,10 @@ function mapRecords(records: unknown, convert: (record: unknown) => unknown) {
   return Array.isArray(records) ? records.map(convert) : records;
 }
 
+function convertWeightTenths(tenths: unknown) {
+  return tenths === null ? null : {tenths, unit: 'kg'};
+}
+
 function getTimeKey(record: unknown, timeField: string): string {
   return JSON.stringify([
     getValueAtPath(record, ['sectionId']),
@@ -53,6 +57,7 @@ export function convertFormat1Event(records: unknown): unknown {
     event: addFields(records.event, {weightUnit: 'kg'}),
     bags: mapRecords(records.bags, bag =>
       addFields(bag, {
+        weight: convertWeightTenths(getValueAtPath(bag, ['weightTenths'])),
         isWeightEstimated: false,
         isPieceCountEstimated: false,
         undoneHandoverId: null,

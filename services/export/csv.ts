@@ -22,8 +22,10 @@ const FORMULA_PATTERN = /^[=+\-@\t\r＝＋－＠]/;
 /** These regions separate with semicolons even beside a decimal point. */
 const SEMICOLON_REGION_PATTERN = /-(CH|LI)\b/;
 
-function getDelimiter({format, languageTag}: Localization): string {
-  const usesDecimalComma = format.weightNumber(1).includes(',');
+function getDelimiter({languageTag}: Localization): string {
+  const usesDecimalComma = new Intl.NumberFormat(languageTag)
+    .format(0.1)
+    .includes(',');
   return usesDecimalComma || SEMICOLON_REGION_PATTERN.test(languageTag)
     ? ';'
     : ',';
@@ -74,14 +76,13 @@ function createCsv<Item extends Bag | HazardItem>(
 }
 
 function createBagsCsv(context: ReportContext): string {
-  const {t, format, records} = context;
+  const {t, formatWeightParts, records} = context;
   return createCsv(context, records.bags, [
     [t('bags.label'), bag => bag.label],
     [t('bags.wasteType'), bag => t(`wasteType.${bag.wasteType}`)],
     [
-      t('report.column.weight'),
-      ({weightTenths}) =>
-        weightTenths === null ? null : format.weightNumber(weightTenths),
+      t('report.column.weight', {unit: records.event.weightUnit}),
+      ({weight}) => weight && formatWeightParts(weight).value,
     ],
     [t('bags.pieces'), bag => bag.pieceCount],
     [t('bags.condition'), bag => t(`bagCondition.${bag.condition}`)],

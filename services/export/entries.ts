@@ -53,7 +53,7 @@ export function describeHandover(
   context: ReportContext,
   handover: HandoverRow,
 ): Entry {
-  const {t, format} = context;
+  const {t, formatDateTime} = context;
   const labels = context.listBags(handover.id).map(bag => bag.label);
   const hazardTitles = context
     .listHazards(handover.id)
@@ -61,7 +61,7 @@ export function describeHandover(
   return {
     title: joinDetails(handover.recipientName, handover.recipientRole),
     details: joinDetails(
-      format.dateTime(handover.handedAt),
+      formatDateTime(handover.handedAt),
       handover.bagCount > 0 && formatAmount(context, handover),
     ),
     fields: [
@@ -73,7 +73,7 @@ export function describeHandover(
 }
 
 export function describeInspection(
-  {t, format, listSpots}: ReportContext,
+  {t, formatDateTime, listSpots}: ReportContext,
   inspection: Inspection,
 ): Entry {
   return {
@@ -81,7 +81,7 @@ export function describeInspection(
       label: t('report.inspection'),
       value: t(`inspectionResult.${inspection.result}`),
     }),
-    details: format.dateTime(inspection.inspectedAt),
+    details: formatDateTime(inspection.inspectedAt),
     fields: [
       {label: t('common.notes'), value: inspection.notes},
       ...listSpots(inspection.id).map(spot => ({

@@ -19,11 +19,14 @@ interface RemainingWaste {
   incompleteSections: Field;
 }
 
-function listBagDetails({t, format}: ReportContext, bag: LeftBag): string[] {
+function listBagDetails(
+  {t, formatWeight}: ReportContext,
+  bag: LeftBag,
+): string[] {
   const wasteType = t(`wasteType.${bag.wasteType}`);
-  return bag.weightTenths === null
+  return bag.weight === null
     ? [wasteType]
-    : [wasteType, format.weight(bag.weightTenths)];
+    : [wasteType, formatWeight(bag.weight)];
 }
 
 function describeLeftBags(

@@ -84,11 +84,11 @@ function createBlock(
 }
 
 function createEventBlock(context: ReportContext): TextBlock {
-  const {t, format} = context;
+  const {t, formatLongDate} = context;
   const {event} = context.summary;
   const facts = formatFields(context, [
     {label: t('events.place'), value: event.place},
-    {label: t('common.date'), value: format.longDate(event.date)},
+    {label: t('common.date'), value: formatLongDate(event.date)},
     {label: t('common.status'), value: t(`eventStatus.${event.status}`)},
   ]);
   const notes = formatFields(context, [
@@ -102,17 +102,17 @@ function createEventBlock(context: ReportContext): TextBlock {
 
 /** The count, and its two parts unless every issue is still on the beach. */
 function formatOpenIssues(context: ReportContext): string[] {
-  const {t, format} = context;
+  const {t, formatInteger} = context;
   const {openIssues, openIssueCount} = context.summary;
-  const unsecuredText = describeUnsecuredHazards(context, format.integer);
+  const unsecuredText = describeUnsecuredHazards(context, formatInteger);
   const onBeachCount = openIssues.filter(isStillOnBeach).length;
   const parts = [
-    {label: t('report.stillOnBeach'), value: format.integer(onBeachCount)},
+    {label: t('report.stillOnBeach'), value: formatInteger(onBeachCount)},
     {label: t('report.unsecuredHazards'), value: unsecuredText},
   ];
   return [
     ...formatFields(context, [
-      {label: t('issues.openIssues'), value: format.integer(openIssueCount)},
+      {label: t('issues.openIssues'), value: formatInteger(openIssueCount)},
     ]),
     ...formatFields(context, unsecuredText ? parts : [], INDENT),
   ];
@@ -165,10 +165,10 @@ function createRemainingBlock(context: ReportContext): TextBlock {
 }
 
 function createHazardsBlock(context: ReportContext): TextBlock {
-  const {t, format, summary, records} = context;
+  const {t, formatInteger, summary, records} = context;
   const categoryFields = summary.hazardCategories.map(({category, count}) => ({
     label: t(`hazardCategory.${category}`),
-    value: format.integer(count),
+    value: formatInteger(count),
   }));
   const entries = records.hazards.flatMap(hazard =>
     formatEntry(context, describeHazard(context, hazard)),

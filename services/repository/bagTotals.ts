@@ -1,6 +1,12 @@
 import type {BagStatus} from '../../models/bag';
 import type {BagAmount, BagTotals, EventSummary} from '../../models/summary';
+import {createWeight, type WeightUnit} from '../../models/weight';
 import {selectRows, type Queryable} from './sql';
+import {
+  buildWeightUnitColumn,
+  mapWeightColumns,
+  type WithWeightColumns,
+} from './weights';
 
 /** Bags left uncollected count toward no collected total. */
 export const IS_COLLECTED = "bags.status <> 'left_uncollected'";
@@ -13,8 +19,11 @@ export const BAG_AMOUNT_COLUMNS = `
 
 export const IS_UNMEASURED = '(weightTenths IS NULL OR pieceCount IS NULL)';
 
-interface StatusTotals extends BagAmount {
+interface StatusTotals {
   status: BagStatus;
+  bagCount: number;
+  weightTenths: number;
+  pieceCount: number;
   unweighedCount: number;
   unmeasuredCount: number;
 }
@@ -26,9 +35,10 @@ function sumColumn(
   return rows.reduce((sum, row) => sum + row[column], 0);
 }
 
-/** Totals the bags that match `condition`. */
+/** Totals the bags that match `condition`, which must select within one event. */
 export async function selectBagTotals(
   database: Queryable,
+  weightUnit: WeightUnit,
   condition: string,
   parameters: string[],
 ): Promise<BagTotals> {
@@ -45,7 +55,7 @@ export async function selectBagTotals(
     const matches = rows.filter(row => statuses.includes(row.status));
     return {
       bagCount: sumColumn(matches, 'bagCount'),
-      weightTenths: sumColumn(matches, 'weightTenths'),
+      weight: createWeight(sumColumn(matches, 'weightTenths'), weightUnit),
       pieceCount: sumColumn(matches, 'pieceCount'),
     };
   }
@@ -60,13 +70,19 @@ export async function selectBagTotals(
   };
 }
 
-export function listWasteTypeTotals(database: Queryable, eventId: string) {
-  return selectRows<EventSummary['wasteTypes'][number]>(
+export async function listWasteTypeTotals(
+  database: Queryable,
+  eventId: string,
+) {
+  const rows = await selectRows<
+    WithWeightColumns<EventSummary['wasteTypes'][number]>
+  >(
     database,
-    `SELECT wasteType, ${BAG_AMOUNT_COLUMNS}
+    `SELECT wasteType, ${BAG_AMOUNT_COLUMNS}, ${buildWeightUnitColumn('bags')}
      FROM bags WHERE eventId = ? AND ${IS_COLLECTED}
      GROUP BY wasteType
      ORDER BY SUM(bags.weightTenths) DESC, bagCount DESC, wasteType`,
     [eventId],
   );
+  return rows.map(mapWeightColumns);
 }

@@ -1,40 +1,33 @@
 import {
   bagInputSchema,
-  bagSchema,
   hasMeasurements,
   type Bag,
   type BagFilter,
   type BagInput,
   type BagList,
-  type BagRow,
   type NewBagDefaults,
 } from '../../models/bag';
 import {toSearchKey} from '../../models/textKeys';
-import {assertLabelFree, getLabelColumns, getNextLabel} from './bagLabels';
+import {assertLabelFree, getNextLabel} from './bagLabels';
+import {selectBagRows, toBagColumns} from './bagRows';
 import {IS_UNMEASURED, selectBagTotals} from './bagTotals';
 import type {Transaction} from './database';
 import {deleteFormDraft} from './drafts';
 import {parseInput} from './guards';
-import {checkItemSave, deleteItem, listItemNameColumns} from './items';
+import {checkItemSave, deleteItem} from './items';
 import {markSectionStarted} from './sections';
 import {
   insertRows,
-  listColumns,
+  requireRow,
   selectIds,
   selectRow,
-  selectRows,
   updateRows,
   type Queryable,
 } from './sql';
-
-export const BAG_COLUMNS = listColumns('bags', bagSchema);
-export const SELECT_BAG_ROWS = `
-  SELECT ${BAG_COLUMNS}, ${listItemNameColumns('bags')} FROM bags`.trim();
+import {assertWeightUnit, getWeightUnit} from './weights';
 
 /** The status of a bag that is neither handed over nor left. */
-export function getWaitingStatus(
-  bag: Pick<Bag, 'weightTenths' | 'pieceCount'>,
-) {
+export function getWaitingStatus(bag: Pick<Bag, 'weight' | 'pieceCount'>) {
   return hasMeasurements(bag) ? 'filled' : 'open';
 }
 
@@ -67,14 +60,14 @@ export async function listBags(
   limit: number,
 ): Promise<BagList> {
   const {condition, parameters} = buildFilterCondition(eventId, filter);
-  const rows = await selectRows<BagRow>(
+  const rows = await selectBagRows(
     database,
-    `${SELECT_BAG_ROWS} WHERE ${condition}
-     ORDER BY rowid DESC LIMIT CAST(? AS INTEGER)`,
+    `WHERE ${condition} ORDER BY rowid DESC LIMIT CAST(? AS INTEGER)`,
     [...parameters, limit],
   );
   const {collected, left} = await selectBagTotals(
     database,
+    await getWeightUnit(database, eventId),
     condition,
     parameters,
   );
@@ -82,7 +75,7 @@ export async function listBags(
     rows,
     matchCount: collected.bagCount + left.bagCount,
     leftCount: left.bagCount,
-    weightTenths: collected.weightTenths,
+    weight: collected.weight,
     pieceCount: collected.pieceCount,
   };
 }
@@ -109,10 +102,9 @@ export function listUnmeasuredBagIds(database: Queryable, eventId: string) {
   );
 }
 
-export function getBag(database: Queryable, bagId: string) {
-  return selectRow<BagRow>(database, `${SELECT_BAG_ROWS} WHERE id = ?`, [
-    bagId,
-  ]);
+export async function getBag(database: Queryable, bagId: string) {
+  const [bag] = await selectBagRows(database, 'WHERE id = ?', [bagId]);
+  return requireRow(bag);
 }
 
 export async function getNewBagDefaults(
@@ -135,19 +127,34 @@ export async function getNewBagDefaults(
   return {...defaults, label: await getNextLabel(database, eventId)};
 }
 
+/** A changed measurement is no longer an estimate. */
+function getRemainingEstimates(storedBag: Bag, input: BagInput) {
+  return {
+    isWeightEstimated:
+      storedBag.isWeightEstimated &&
+      storedBag.weight?.tenths === input.weight?.tenths,
+    isPieceCountEstimated:
+      storedBag.isPieceCountEstimated &&
+      storedBag.pieceCount === input.pieceCount,
+  };
+}
+
 export async function saveBag(transaction: Transaction, input: BagInput) {
   const bag = parseInput(bagInputSchema, input);
   const storedBag = await checkItemSave(transaction, 'bag', bag);
   await assertLabelFree(transaction, bag);
+  assertWeightUnit(bag.weight, await getWeightUnit(transaction, bag.eventId));
   const {id, eventId, ...fields} = bag;
   const isLeft = storedBag?.status === 'left_uncollected';
   const columns = {
-    ...fields,
-    ...getLabelColumns(bag.label),
+    ...toBagColumns(fields),
     status: isLeft ? 'left_uncollected' : getWaitingStatus(bag),
   };
   if (storedBag) {
-    await updateRows(transaction, 'bags', [id], columns);
+    await updateRows(transaction, 'bags', [id], {
+      ...columns,
+      ...getRemainingEstimates(await getBag(transaction, id), bag),
+    });
   } else {
     await insertRows(transaction, 'bags', [
       {id, eventId, ...columns, createdAt: transaction.timestamp},

@@ -1,13 +1,12 @@
-import type {Bag} from '../../models/bag';
 import {eventRecordsSchema, type EventRecords} from '../../models/eventRecords';
 import type {Handover} from '../../models/handover';
 import type {Inspection} from '../../models/inspection';
 import type {Photo} from '../../models/photo';
 import {RuleError} from '../../models/ruleError';
-import {getLabelColumns} from './bagLabels';
-import {BAG_COLUMNS} from './bags';
+import {toNameKey} from '../../models/textKeys';
+import {listBagRecords, toBagColumns} from './bagRows';
 import type {Transaction} from './database';
-import {getEvent, getEventSearchKey} from './events';
+import {getEvent, getEventKeyColumns} from './events';
 import {parseInput} from './guards';
 import {HANDOVER_COLUMNS} from './handovers';
 import {listHazardRecords} from './hazards';
@@ -15,6 +14,7 @@ import {INSPECTION_COLUMNS, selectSpots} from './inspections';
 import {PHOTO_COLUMNS, toPhotoColumns} from './photos';
 import {listSections} from './sections';
 import {insertRows, selectRows, type ColumnValues, type Queryable} from './sql';
+import {assertWeightUnit} from './weights';
 
 /** Android reports no error codes, so only the message identifies the cause. */
 const CONSTRAINT_ERROR_PATTERN = /constraint/i;
@@ -34,7 +34,7 @@ export async function getEventRecords(
   return {
     event: await getEvent(database, eventId),
     sections: await listSections(database, eventId),
-    bags: await selectRecords<Bag>('bags', BAG_COLUMNS),
+    bags: await listBagRecords(database, eventId),
     hazards: await listHazardRecords(database, eventId),
     handovers: await selectRecords<Handover>('handovers', HANDOVER_COLUMNS),
     inspections: await selectRecords<Inspection>(
@@ -50,9 +50,12 @@ export async function getEventRecords(
 function toTableRows({event, ...records}: EventRecords) {
   const eventId = event.id;
   return {
-    sections: records.sections,
+    sections: records.sections.map(section => ({
+      ...section,
+      nameKey: toNameKey(section.name),
+    })),
     handovers: records.handovers,
-    bags: records.bags.map(bag => ({...bag, ...getLabelColumns(bag.label)})),
+    bags: records.bags.map(toBagColumns),
     hazards: records.hazards,
     inspections: records.inspections.map(row => ({...row, eventId})),
     spots: records.spots.map(spot => ({...spot, eventId})),
@@ -82,8 +85,9 @@ export async function insertEventRecords(
   for (const input of events) {
     const records = parseInput(eventRecordsSchema, input);
     const {event} = records;
+    records.bags.forEach(bag => assertWeightUnit(bag.weight, event.weightUnit));
     await insertCheckedRows(transaction, 'events', [
-      {...event, searchKey: getEventSearchKey(event)},
+      {...event, ...getEventKeyColumns(event)},
     ]);
     for (const [table, rows] of Object.entries(toTableRows(records))) {
       // The foreign keys would accept a row of any other stored event.

@@ -11,7 +11,8 @@ import {
   type EventTransition,
 } from '../../models/event';
 import {RuleError} from '../../models/ruleError';
-import {toSearchKey} from '../../models/textKeys';
+import {toNameKey, toSearchKey} from '../../models/textKeys';
+import {sumWeights} from '../../models/weight';
 import {IS_COLLECTED} from './bagTotals';
 import type {Transaction} from './database';
 import {deleteFormDraft, deleteRecordWithDrafts} from './drafts';
@@ -28,18 +29,26 @@ import {
   updateRows,
   type Queryable,
 } from './sql';
+import {
+  assertCanSetWeightUnit,
+  getLatestWeightUnit,
+  mapWeightColumns,
+  NEWEST_EVENT_FIRST,
+  type WithWeightColumns,
+} from './weights';
 
 export const EVENT_COLUMNS = listColumns('events', eventSchema);
-
-/** `julianday` applies the UTC offset, which a text comparison would ignore. */
-const NEWEST_FIRST = 'date DESC, julianday(createdAt) DESC, rowid DESC';
 
 const COLLECTED_WEIGHT = `(SELECT COALESCE(SUM(weightTenths), 0) FROM bags
   WHERE eventId = events.id AND ${IS_COLLECTED})`;
 
-/** A search key has no line break, so no match spans the name and the place. */
-export function getEventSearchKey({name, place}: EventInput): string {
-  return `${toSearchKey(name)}\n${toSearchKey(place ?? '')}`;
+export function getEventKeyColumns({name, place}: EventInput) {
+  return {
+    // A search key has no line break, so no match spans the name and the place.
+    searchKey: `${toSearchKey(name)}\n${toSearchKey(place ?? '')}`,
+    nameKey: toNameKey(name),
+    placeKey: place && toNameKey(place),
+  };
 }
 
 export async function listEvents(
@@ -51,23 +60,35 @@ export async function listEvents(
   // iOS may bind an empty string as NULL, which would match no event.
   const condition = searchKey ? 'instr(searchKey, ?) > 0' : '1';
   const parameters = searchKey ? [searchKey] : [];
-  const rows = await selectRows<EventRow>(
+  const rows = await selectRows<WithWeightColumns<EventRow>>(
     database,
     `SELECT ${EVENT_COLUMNS}, ${OPEN_ISSUE_COUNT_COLUMN},
        ${COLLECTED_WEIGHT} AS weightTenths,
        (SELECT COUNT(*) FROM sections WHERE eventId = events.id) AS sectionCount
      FROM events WHERE ${condition}
-     ORDER BY ${NEWEST_FIRST} LIMIT CAST(? AS INTEGER)`,
+     ORDER BY ${NEWEST_EVENT_FIRST} LIMIT CAST(? AS INTEGER)`,
     [...parameters, limit],
   );
-  const totals = await selectRow<Omit<EventList, 'rows'>>(
+  const unitTotals = await selectRows<
+    WithWeightColumns<Omit<EventList, 'rows'>>
+  >(
     database,
-    `SELECT COUNT(*) AS eventCount,
+    `SELECT weightUnit, COUNT(*) AS eventCount,
        COALESCE(SUM(${COLLECTED_WEIGHT}), 0) AS weightTenths
-     FROM events WHERE ${condition}`,
+     FROM events WHERE ${condition} GROUP BY weightUnit`,
     parameters,
   );
-  return {rows, ...totals};
+  return {
+    rows: rows.map(row => ({
+      ...mapWeightColumns(row),
+      weightUnit: row.weightUnit,
+    })),
+    eventCount: unitTotals.reduce((sum, row) => sum + row.eventCount, 0),
+    weight: sumWeights(
+      unitTotals.map(row => mapWeightColumns(row).weight),
+      await getLatestWeightUnit(database),
+    ),
+  };
 }
 
 export function listEventIds(database: Queryable) {
@@ -125,11 +146,12 @@ export async function saveEvent(transaction: Transaction, input: EventInput) {
   const {id, ...fields} = event;
   const columns = {
     ...fields,
-    searchKey: getEventSearchKey(event),
+    ...getEventKeyColumns(event),
     updatedAt: transaction.timestamp,
   };
   if (await hasRow(transaction, 'events', id)) {
     assertEventEditable(await getEventStatus(transaction, id));
+    await assertCanSetWeightUnit(transaction, id, event.weightUnit);
     await updateRows(transaction, 'events', [id], columns);
   } else {
     await insertRows(transaction, 'events', [

@@ -1,4 +1,3 @@
-import type {BagRow} from '../../models/bag';
 import {
   handoverCorrectionSchema,
   handoverInputSchema,
@@ -12,7 +11,7 @@ import {
   type Recipient,
 } from '../../models/handover';
 import {RuleError} from '../../models/ruleError';
-import {SELECT_BAG_ROWS} from './bags';
+import {selectBagRows} from './bagRows';
 import {BAG_AMOUNT_COLUMNS, IS_UNMEASURED} from './bagTotals';
 import type {Transaction} from './database';
 import {deleteFormDraft, deleteRecordWithDrafts} from './drafts';
@@ -30,6 +29,11 @@ import {
   updateRows,
   type Queryable,
 } from './sql';
+import {
+  buildWeightUnitColumn,
+  mapWeightColumns,
+  type WithWeightColumns,
+} from './weights';
 
 export const HANDOVER_COLUMNS = listColumns('handovers', handoverSchema);
 
@@ -40,9 +44,10 @@ async function selectHandoverRows(
   column: string,
   id: string,
 ): Promise<HandoverRow[]> {
-  const rows = await selectRows<HandoverRow>(
+  const rows = await selectRows<WithWeightColumns<HandoverRow>>(
     database,
     `SELECT ${HANDOVER_COLUMNS}, ${BAG_AMOUNT_COLUMNS},
+       ${buildWeightUnitColumn('handovers')},
        (SELECT COALESCE(SUM(count), 0) FROM hazards
         WHERE eventId = handovers.eventId AND handoverId = handovers.id
        ) AS hazardPieceCount,
@@ -56,7 +61,10 @@ async function selectHandoverRows(
      GROUP BY sequenceNumber ORDER BY sequenceNumber DESC`,
     [id],
   );
-  return rows.map(row => ({...row, isLatest: Boolean(row.isLatest)}));
+  return rows.map(row => ({
+    ...mapWeightColumns(row),
+    isLatest: Boolean(row.isLatest),
+  }));
 }
 
 export function listHandovers(database: Queryable, eventId: string) {
@@ -78,11 +86,10 @@ export async function getHandoverDetail(
   const parameters = [handover.eventId, handoverId];
   return {
     handover,
-    bags: await selectRows<BagRow>(
-      database,
-      `${SELECT_BAG_ROWS} ${clauses} LIMIT CAST(? AS INTEGER)`,
-      [...parameters, bagLimit],
-    ),
+    bags: await selectBagRows(database, `${clauses} LIMIT CAST(? AS INTEGER)`, [
+      ...parameters,
+      bagLimit,
+    ]),
     hazards: await selectHazardRows(database, clauses, parameters),
   };
 }
@@ -93,13 +100,15 @@ export async function getHandoverChecklist(
 ): Promise<HandoverChecklist> {
   const clauses =
     'WHERE eventId = ? AND handoverId IS NULL ORDER BY rowid DESC';
+  const bags = await selectRows<WithWeightColumns<ChecklistBag>>(
+    database,
+    `SELECT id, sectionId, label, wasteType, weightTenths, pieceCount, status,
+       ${buildWeightUnitColumn('bags')}
+     FROM bags ${clauses}`,
+    [eventId],
+  );
   return {
-    bags: await selectRows<ChecklistBag>(
-      database,
-      `SELECT id, sectionId, label, wasteType, weightTenths, pieceCount, status
-       FROM bags ${clauses}`,
-      [eventId],
-    ),
+    bags: bags.map(mapWeightColumns),
     hazards: await selectHazardRows(database, clauses, [eventId]),
   };
 }

@@ -17,6 +17,11 @@ import {
   updateRows,
   type Queryable,
 } from './sql';
+import {
+  buildWeightUnitColumn,
+  mapWeightColumns,
+  type WithWeightColumns,
+} from './weights';
 
 interface IssueSource {
   table: string;
@@ -47,8 +52,8 @@ const ISSUE_SOURCES: Record<IssueKind, IssueSource> = {
     table: 'bags',
     condition: "bags.status = 'left_uncollected'",
     resolvedAtColumn: 'resolvedAt',
-    detailColumns:
-      'label, wasteType, weightTenths, notes, leftReason, resolutionNote',
+    detailColumns: `label, wasteType, notes, leftReason, resolutionNote,
+      weightTenths, ${buildWeightUnitColumn('bags')}`,
   },
   spot: {
     table: 'spots',
@@ -77,7 +82,11 @@ export const OPEN_ISSUE_COUNT_COLUMN = `${ISSUE_KINDS.map(kind =>
   buildOpenIssueCount(kind, 'eventId = events.id'),
 ).join(' + ')} AS openIssueCount`;
 
-function selectIssues(
+type LeftBagIssue = Extract<Issue, {kind: 'left_bag'}>;
+type IssueColumns =
+  Exclude<Issue, LeftBagIssue> | WithWeightColumns<LeftBagIssue>;
+
+async function selectIssues(
   database: Queryable,
   kind: IssueKind,
   column: 'id' | 'eventId',
@@ -85,7 +94,7 @@ function selectIssues(
 ): Promise<Issue[]> {
   const {table, condition, resolvedAtColumn, detailColumns} =
     ISSUE_SOURCES[kind];
-  return selectRows<Issue>(
+  const rows = await selectRows<IssueColumns>(
     database,
     `SELECT '${kind}' AS kind, ${table}.id AS recordId,
        ${table}.eventId AS eventId, sectionId, sections.name AS sectionName,
@@ -94,6 +103,9 @@ function selectIssues(
      WHERE ${table}.${column} = ? AND ${condition}
      ORDER BY ${table}.rowid`,
     [value],
+  );
+  return rows.map(row =>
+    row.kind === 'left_bag' ? mapWeightColumns(row) : row,
   );
 }
 

@@ -8,6 +8,7 @@ import {
   type SectionRow,
   type SectionStatus,
 } from '../../models/section';
+import {toNameKey} from '../../models/textKeys';
 import {BAG_AMOUNT_COLUMNS, IS_COLLECTED} from './bagTotals';
 import type {Transaction} from './database';
 import {deleteFormDraft, deleteRecordWithDrafts} from './drafts';
@@ -31,6 +32,11 @@ import {
   updateRows,
   type Queryable,
 } from './sql';
+import {
+  buildWeightUnitColumn,
+  mapWeightColumns,
+  type WithWeightColumns,
+} from './weights';
 
 const SECTION_COLUMNS = listColumns('sections', sectionSchema);
 
@@ -46,10 +52,15 @@ export function listSections(database: Queryable, eventId: string) {
   );
 }
 
-function selectSectionRows(database: Queryable, column: string, id: string) {
-  return selectRows<SectionRow>(
+async function selectSectionRows(
+  database: Queryable,
+  column: string,
+  id: string,
+): Promise<SectionRow[]> {
+  const rows = await selectRows<WithWeightColumns<SectionRow>>(
     database,
     `SELECT ${SECTION_COLUMNS}, ${BAG_AMOUNT_COLUMNS},
+       ${buildWeightUnitColumn('sections')},
        ${buildOpenIssueCount('spot', IN_SECTION)} AS unresolvedSpotCount,
        (SELECT fileUri FROM photos WHERE ${IN_SECTION}
           AND (kind = 'before' OR ownerType = 'section')
@@ -64,6 +75,7 @@ function selectSectionRows(database: Queryable, column: string, id: string) {
      GROUP BY sections.id ORDER BY sortOrder`,
     [id],
   );
+  return rows.map(mapWeightColumns);
 }
 
 export function listSectionRows(database: Queryable, eventId: string) {
@@ -124,13 +136,14 @@ export async function saveSection(
 ) {
   const {newPhotos, ...section} = parseInput(sectionInputSchema, input);
   const {id, eventId, ...fields} = section;
+  const nameKey = toNameKey(section.name);
   if (await hasRow(transaction, 'sections', id)) {
     assertInEvent(await getEditableSection(transaction, id), eventId);
-    await updateRows(transaction, 'sections', [id], fields);
+    await updateRows(transaction, 'sections', [id], {...fields, nameKey});
   } else {
     assertEventEditable(await getEventStatus(transaction, eventId));
     await insertRows(transaction, 'sections', [
-      {...section, status: 'not_started'},
+      {...section, nameKey, status: 'not_started'},
     ]);
   }
   await renumberSections(transaction, eventId, section);
@@ -155,6 +168,7 @@ export async function copySections(
       id: transaction.generateId(),
       eventId: targetEventId,
       name,
+      nameKey: toNameKey(name),
       sortOrder,
       accessNotes,
       hazardNotes,

@@ -25,7 +25,12 @@ export async function getEventOverview(
      FROM events WHERE id = ?`,
     [eventId],
   );
-  const totals = await selectBagTotals(database, 'eventId = ?', [eventId]);
+  const totals = await selectBagTotals(
+    database,
+    event.weightUnit,
+    'eventId = ?',
+    [eventId],
+  );
   return {event, totals, openIssueCount};
 }
 

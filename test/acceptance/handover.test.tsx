@@ -34,7 +34,7 @@ test('check 7: one bag is handed over and a left bag becomes an open issue', asy
 test('check 8: a bag without a weight cannot be handed over', async () => {
   const {services, repository, event, section, addBag} =
     await createActiveCleanup();
-  await addBag(section, {label: 'B-001', weightTenths: null});
+  await addBag(section, {label: 'B-001', weight: null});
   await launchAtEvent(services, 'Handover');
 
   await pressControl('B-001');

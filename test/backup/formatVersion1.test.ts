@@ -1,5 +1,6 @@
 import expected from '../fixtures/version1/expected.json';
 import {createFixtureServices, readFixture} from '../fixtures/fixtureSupport';
+import {buildKilograms} from '../support/builders';
 import {
   createTestRepository,
   type TestRepository,
@@ -35,7 +36,15 @@ describe.each([
     // Later versions may add fields.
     expect(
       await Promise.all(eventIds.map(repository.getEventRecords)),
-    ).toMatchObject(expected.events);
+    ).toMatchObject(
+      expected.events.map(records => ({
+        ...records,
+        bags: records.bags.map(({weightTenths, ...bag}) => ({
+          ...bag,
+          weight: weightTenths && {tenths: weightTenths, unit: 'kg'},
+        })),
+      })),
+    );
   });
 
   test('yields every photo byte', async () => {
@@ -54,9 +63,9 @@ describe.each([
 
     expect(overview).toMatchObject({
       totals: {
-        handedOver: {bagCount: 3, weightTenths: 63, pieceCount: 30},
-        waiting: {bagCount: 5, weightTenths: 304, pieceCount: 260},
-        left: {bagCount: 2, weightTenths: 92, pieceCount: 70},
+        handedOver: {bagCount: 3, weight: buildKilograms(6.3), pieceCount: 30},
+        waiting: {bagCount: 5, weight: buildKilograms(30.4), pieceCount: 260},
+        left: {bagCount: 2, weight: buildKilograms(9.2), pieceCount: 70},
         unweighedCount: 1,
       },
       openIssueCount: 5,

@@ -162,12 +162,12 @@ describe('the manifest', () => {
   test('names the record and the field of an invalid value', () =>
     expectFailure(
       editManifest(archive, ({events}) => {
-        events[0].bags[1].weightTenths = 600;
+        events[0].bags[1].weight.tenths = 600;
       }),
       {
         code: 'invalidField',
         location: {
-          jsonPath: 'events[0].bags[1].weightTenths',
+          jsonPath: 'events[0].bags[1].weight',
           recordNames: ['Spring cleanup', 'B-002'],
         },
       },

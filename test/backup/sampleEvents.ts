@@ -1,6 +1,6 @@
 import {BAG_CONDITIONS, WASTE_TYPES} from '../../models/bag';
 import {HAZARD_CATEGORIES} from '../../models/hazard';
-import {buildSpot, type SectionKey} from '../support/builders';
+import {buildKilograms, buildSpot, type SectionKey} from '../support/builders';
 import type {TestRepository} from '../support/testRepository';
 
 const SPECIAL_TEXT = 'Tràigh, "north" <b>50%</b> {{count}} 🐚\nIt\'s line two';
@@ -13,7 +13,7 @@ async function addBags(device: TestRepository, section: SectionKey) {
     const bag = await device.addBag(section, {
       wasteType,
       condition: BAG_CONDITIONS[index % BAG_CONDITIONS.length],
-      weightTenths: isMeasured ? 10 * (index + 1) + 1 : null,
+      weight: isMeasured ? buildKilograms(index + 1.1) : null,
       pieceCount: isMeasured ? 10 * index : null,
       notes: index === 0 ? SPECIAL_TEXT : null,
     });

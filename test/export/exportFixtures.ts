@@ -8,7 +8,12 @@ import {exportPdfReport, exportReceipt} from '../../services/export/pdf';
 import {createTextReport} from '../../services/export/textReport';
 import {createLocalization} from '../../translation';
 import {resolveLocale} from '../../translation/locale';
-import {buildBag, buildSpot, createId} from '../support/builders';
+import {
+  buildBag,
+  buildKilograms,
+  buildSpot,
+  createId,
+} from '../support/builders';
 import type {FakeServices} from '../support/fakeServices';
 import {
   createTestRepository,
@@ -93,13 +98,23 @@ export async function createRecordedCleanup() {
     name: 'Pier',
     accessNotes: 'Ramp by the kiosk',
   });
-  const firstBag = await addBag(cove, {weightTenths: 35, pieceCount: 1200});
-  const secondBag = await addBag(cove, {weightTenths: 40, pieceCount: 60});
-  await addBag(pier, {wasteType: 'metal', weightTenths: 48, pieceCount: 5});
-  await addBag(pier, {weightTenths: null, pieceCount: null});
+  const firstBag = await addBag(cove, {
+    weight: buildKilograms(3.5),
+    pieceCount: 1200,
+  });
+  const secondBag = await addBag(cove, {
+    weight: buildKilograms(4),
+    pieceCount: 60,
+  });
+  await addBag(pier, {
+    wasteType: 'metal',
+    weight: buildKilograms(4.8),
+    pieceCount: 5,
+  });
+  await addBag(pier, {weight: null, pieceCount: null});
   const leftBag = await addBag(pier, {
     wasteType: 'rubber',
-    weightTenths: 180,
+    weight: buildKilograms(18),
     pieceCount: 1,
   });
   const glass = await addHazard(pier, {category: 'glass', count: 14});
@@ -128,6 +143,8 @@ export async function createLargeCleanup(
   const section = {...records.sections[0], id: createId(), eventId: event.id};
   const bags = Array.from({length: bagCount}, (_, index): Bag => ({
     ...buildBag(section, {label: `B-${index + 1}`}),
+    isWeightEstimated: false,
+    isPieceCountEstimated: false,
     status: 'filled',
     handoverId: null,
     leftReason: null,

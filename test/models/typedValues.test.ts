@@ -1,7 +1,10 @@
-import {bagFormSchema} from '../../models/bag';
+import {createBagFormSchema} from '../../models/bag';
 import {eventInputSchema} from '../../models/event';
 import {decodeFieldError} from '../../models/fieldError';
 import {hazardFormSchema} from '../../models/hazard';
+import {buildKilograms, buildPounds} from '../support/builders';
+
+const bagFormSchema = createBagFormSchema('kg');
 
 /** Returns the parsed value, or the error that the form would show. */
 function parseField(schema, field, text) {
@@ -12,7 +15,7 @@ function parseField(schema, field, text) {
 }
 
 describe('weight', () => {
-  const parseWeight = text => parseField(bagFormSchema, 'weightTenths', text);
+  const parseWeight = text => parseField(bagFormSchema, 'weight', text);
 
   test.each([
     ['3,5', 35],
@@ -28,15 +31,21 @@ describe('weight', () => {
     ['3.', 30],
     ['0.1', 1],
     ['50', 500],
-    [' ', null],
   ])('reads %p as %p tenths', (text, expectedTenths) => {
-    expect(parseWeight(text)).toBe(expectedTenths);
+    expect(parseWeight(text)).toEqual({tenths: expectedTenths, unit: 'kg'});
+  });
+
+  test('reads blank text as not weighed', () => {
+    expect(parseWeight(' ')).toBeNull();
   });
 
   test.each(['0', '0.0', '-1', '50.1', '60', '9'.repeat(400)])(
     'rejects a value out of range (%#)',
     text => {
-      expect(parseWeight(text)).toEqual({code: 'weightRange'});
+      expect(parseWeight(text)).toEqual({
+        code: 'weightRange',
+        maxWeight: buildKilograms(50),
+      });
     },
   );
 
@@ -47,16 +56,42 @@ describe('weight', () => {
   ])('rejects %p and suggests %i tenths', (text, suggestedTenths) => {
     expect(parseWeight(text)).toEqual({
       code: 'weightPrecision',
-      suggestedTenths,
+      suggestedWeight: {tenths: suggestedTenths, unit: 'kg'},
     });
   });
 
   test.each(['1e1', '3.5.1', '7 lb', '3 5', '0x10', '.', 'kg'])(
     'never reads %p as a number',
     text => {
-      expect(parseWeight(text)).toEqual({code: 'weightFormat'});
+      expect(parseWeight(text)).toEqual({code: 'weightFormat', unit: 'kg'});
     },
   );
+});
+
+describe('weight in pounds', () => {
+  const parseWeight = text =>
+    parseField(createBagFormSchema('lb'), 'weight', text);
+
+  test.each([
+    ['10', 10],
+    ['10 lb', 10],
+    ['10 lbs', 10],
+    ['10LBS.', 10],
+    ['110,2', 110.2],
+  ])('reads %p as %p lb', (text, pounds) => {
+    expect(parseWeight(text)).toEqual(buildPounds(pounds));
+  });
+
+  test('rejects 110.3 with the range in lb', () => {
+    expect(parseWeight('110.3')).toEqual({
+      code: 'weightRange',
+      maxWeight: buildPounds(110.2),
+    });
+  });
+
+  test('never reads 7 kg as a number', () => {
+    expect(parseWeight('7 kg')).toEqual({code: 'weightFormat', unit: 'lb'});
+  });
 });
 
 describe('piece count', () => {

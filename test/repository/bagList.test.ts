@@ -1,13 +1,14 @@
 import {EMPTY_BAG_FILTER} from '../../models/bag';
+import {buildKilograms} from '../support/builders';
 import {createActiveCleanup} from '../support/testRepository';
 
 async function createBags() {
   const cleanup = await createActiveCleanup();
   const {repository, event, section, addBag} = cleanup;
   const pier = await cleanup.addSection(event.id, {name: 'Pier'});
-  const open = await addBag(section, {label: 'Öl_1', weightTenths: null});
+  const open = await addBag(section, {label: 'Öl_1', weight: null});
   const filled = await addBag(pier, {label: '50%', wasteType: 'metal'});
-  const handed = await addBag(pier, {label: 'B-1', weightTenths: 10});
+  const handed = await addBag(pier, {label: 'B-1', weight: buildKilograms(1)});
   const left = await addBag(section, {label: 'B-2', pieceCount: null});
   await cleanup.addHandover(event.id, {bagIds: [handed.id]});
   await cleanup.markLeft(event.id, {bagIds: [left.id]});
@@ -49,7 +50,7 @@ test('totals the matches beyond the limit, without left bags', async () => {
     rows: [expect.objectContaining({label: 'B-2', sectionName: 'North cove'})],
     matchCount: 4,
     leftCount: 1,
-    weightTenths: 45,
+    weight: buildKilograms(4.5),
     pieceCount: 120,
   });
 });

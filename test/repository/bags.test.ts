@@ -1,34 +1,31 @@
-import {buildBag} from '../support/builders';
+import {buildBag, buildKilograms} from '../support/builders';
 import {createActiveCleanup} from '../support/testRepository';
 import {expectViolation} from './expectViolation';
 
 describe('status', () => {
   test.each([
-    [35, 40, 'filled'],
-    [35, 0, 'filled'],
+    [buildKilograms(3.5), 40, 'filled'],
+    [buildKilograms(3.5), 0, 'filled'],
     [null, 40, 'open'],
-    [35, null, 'open'],
-  ])(
-    '%s tenths and %s pieces is %s',
-    async (weightTenths, pieceCount, status) => {
-      const {repository, section, addBag} = await createActiveCleanup();
-      const bag = await addBag(section, {weightTenths, pieceCount});
-      expect(await repository.getBag(bag.id)).toMatchObject({...bag, status});
-    },
-  );
+    [buildKilograms(3.5), null, 'open'],
+  ])('%j and %s pieces is %s', async (weight, pieceCount, status) => {
+    const {repository, section, addBag} = await createActiveCleanup();
+    const bag = await addBag(section, {weight, pieceCount});
+    expect(await repository.getBag(bag.id)).toMatchObject({...bag, status});
+  });
 
   test('returns to open when an edit removes the weight', async () => {
     const {repository, section, addBag} = await createActiveCleanup();
     const bag = await addBag(section);
-    await repository.saveBag({...bag, weightTenths: null});
+    await repository.saveBag({...bag, weight: null});
     expect(await repository.getBag(bag.id)).toMatchObject({status: 'open'});
   });
 });
 
 test.each([
-  ['weightTenths', 0],
-  ['weightTenths', 501],
-  ['weightTenths', 34.5],
+  ['weight', {tenths: 0, unit: 'kg'}],
+  ['weight', {tenths: 501, unit: 'kg'}],
+  ['weight', {tenths: 1103, unit: 'lb'}],
   ['pieceCount', -1],
   ['pieceCount', 10_001],
   ['label', 'x'.repeat(21)],

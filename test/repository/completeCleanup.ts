@@ -7,7 +7,7 @@ export async function createCompleteCleanup() {
   const {event, section, storePhoto} = cleanup;
   const photo = await cleanup.addPhoto(section.id);
   const bag = await cleanup.addBag(section);
-  const leftBag = await cleanup.addBag(section, {weightTenths: null});
+  const leftBag = await cleanup.addBag(section, {weight: null});
   const hazard = await cleanup.addHazard(section, {
     secured: false,
     newPhotos: [await storePhoto()],

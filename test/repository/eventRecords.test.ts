@@ -54,7 +54,7 @@ describe('rejects inconsistent records', () => {
     ['bags', 0, {handoverId: null}],
     ['bags', 0, {status: 'filled'}],
     ['bags', 0, {status: 'open', handoverId: null}],
-    ['bags', 0, {weightTenths: null}],
+    ['bags', 0, {weight: null}],
     ['bags', 0, {leftReason: 'Tide'}],
     ['bags', 0, {resolvedAt: TIME, resolutionNote: 'Reported'}],
     ['bags', 1, {leftReason: null}],

@@ -1,4 +1,9 @@
-import {buildEvent, buildSpot, createId} from '../support/builders';
+import {
+  buildEvent,
+  buildKilograms,
+  buildSpot,
+  createId,
+} from '../support/builders';
 import {
   createActiveCleanup,
   createTestRepository,
@@ -98,12 +103,12 @@ describe('listEvents', () => {
 
   test('totals the matches beyond the limit', async () => {
     const {repository, addEvent, addBag, section} = await createActiveCleanup();
-    await addBag(section, {weightTenths: 35});
+    await addBag(section, {weight: buildKilograms(3.5)});
     await addEvent({date: '2026-05-01'});
     expect(await repository.listEvents('', 1)).toMatchObject({
-      rows: [{date: '2026-05-01', weightTenths: 0, sectionCount: 0}],
+      rows: [{date: '2026-05-01', weight: buildKilograms(0), sectionCount: 0}],
       eventCount: 2,
-      weightTenths: 35,
+      weight: buildKilograms(3.5),
     });
   });
 });
@@ -140,7 +145,7 @@ describe('changeEventStatus', () => {
     const {repository, event, section, addBag, addHazard} =
       await createActiveCleanup();
     await addBag(section);
-    await addBag(section, {weightTenths: null});
+    await addBag(section, {weight: null});
     await addHazard(section);
     await repository.changeEventStatus(event.id, 'finish');
     await expectViolation(

@@ -1,4 +1,4 @@
-import {createId} from '../support/builders';
+import {buildKilograms, createId} from '../support/builders';
 import {createActiveCleanup} from '../support/testRepository';
 import {expectViolation} from './expectViolation';
 
@@ -33,7 +33,7 @@ describe('confirmHandover', () => {
       handover: {
         handedAt: SYDNEY_TIME,
         bagCount: 1,
-        weightTenths: 35,
+        weight: buildKilograms(3.5),
         pieceCount: 40,
         hazardPieceCount: 3,
         isLatest: true,
@@ -57,7 +57,7 @@ describe('confirmHandover', () => {
     const {repository, event, section, bag, addBag, addHandover} =
       await createItems();
     const {id, label} = await addBag(section, {pieceCount: null});
-    await addBag(section, {weightTenths: null});
+    await addBag(section, {weight: null});
     await expectViolation(
       addHandover(event.id, {bagIds: [bag.id, id]}),
       'measurementsRequired',
@@ -184,7 +184,7 @@ test('the checklist has open and left items but no handed-over ones', async () =
   const {repository, event, section, selection, ...setup} = await createItems();
   await setup.markLeft(event.id, selection);
   await setup.handOverNewBag();
-  await setup.addBag(section, {weightTenths: null});
+  await setup.addBag(section, {weight: null});
   expect(await repository.getHandoverChecklist(event.id)).toMatchObject({
     bags: [{status: 'open'}, {status: 'left_uncollected'}],
     hazards: [{status: 'left_uncollected'}],

@@ -1,4 +1,4 @@
-import {buildSpot} from '../support/builders';
+import {buildKilograms, buildSpot} from '../support/builders';
 import {createActiveCleanup} from '../support/testRepository';
 import {expectViolation} from './expectViolation';
 
@@ -39,7 +39,13 @@ test('lists unsecured items, left items, then spots', async () => {
   expect(await repository.listIssues(event.id)).toMatchObject([
     {...common, ...keys.unsecured_hazard, category: 'sharps', count: 5},
     {...common, ...keys.left_hazard, leftReason},
-    {...common, ...keys.left_bag, leftReason, label: 'B-001', weightTenths: 35},
+    {
+      ...common,
+      ...keys.left_bag,
+      leftReason,
+      label: 'B-001',
+      weight: buildKilograms(3.5),
+    },
     {...common, ...keys.spot, spotType: 'scattered_small'},
   ]);
 });

@@ -150,7 +150,7 @@ describe.each([
 test('an unweighed left bag is open when it is unmarked', async () => {
   const {repository, event, section, addBag, markLeft} =
     await createActiveCleanup();
-  const bag = await addBag(section, {weightTenths: null});
+  const bag = await addBag(section, {weight: null});
   await markLeft(event.id, {bagIds: [bag.id]});
   await repository.unmarkLeftUncollected('bag', bag.id);
   expect(await repository.getBag(bag.id)).toMatchObject({status: 'open'});

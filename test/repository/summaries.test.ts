@@ -1,7 +1,8 @@
+import {buildKilograms} from '../support/builders';
 import {createActiveCleanup} from '../support/testRepository';
 
-function toAmount(bagCount, weightTenths, pieceCount) {
-  return {bagCount, weightTenths, pieceCount};
+function toAmount(bagCount, kilograms, pieceCount) {
+  return {bagCount, weight: buildKilograms(kilograms), pieceCount};
 }
 
 async function createReport() {
@@ -9,10 +10,20 @@ async function createReport() {
     await createActiveCleanup();
   const pier = await setup.addSection(event.id, {name: 'Pier'});
   await setup.addSection(event.id, {name: 'Dunes'});
-  const handed = await addBag(section, {weightTenths: 35, pieceCount: 10});
-  await addBag(pier, {wasteType: 'metal', weightTenths: 40, pieceCount: null});
-  await addBag(pier, {weightTenths: null, pieceCount: 7});
-  const left = await addBag(pier, {wasteType: 'wood', weightTenths: 500});
+  const handed = await addBag(section, {
+    weight: buildKilograms(3.5),
+    pieceCount: 10,
+  });
+  await addBag(pier, {
+    wasteType: 'metal',
+    weight: buildKilograms(4),
+    pieceCount: null,
+  });
+  await addBag(pier, {weight: null, pieceCount: 7});
+  const left = await addBag(pier, {
+    wasteType: 'wood',
+    weight: buildKilograms(50),
+  });
   const sharps = await addHazard(section, {category: 'sharps', count: 2});
   await addHazard(pier, {category: 'sharps', count: 3});
   await addHazard(pier, {category: 'battery', count: 4});
@@ -25,10 +36,10 @@ async function createReport() {
 test('splits the totals by status and keeps left bags apart', async () => {
   const {summary} = await createReport();
   expect(summary.totals).toEqual({
-    collected: toAmount(3, 75, 17),
-    handedOver: toAmount(1, 35, 10),
-    waiting: toAmount(2, 40, 7),
-    left: toAmount(1, 500, 40),
+    collected: toAmount(3, 7.5, 17),
+    handedOver: toAmount(1, 3.5, 10),
+    waiting: toAmount(2, 4, 7),
+    left: toAmount(1, 50, 40),
     unweighedCount: 1,
     unmeasuredCount: 2,
   });
@@ -37,16 +48,16 @@ test('splits the totals by status and keeps left bags apart', async () => {
 test('totals collected bags by waste type, heaviest first', async () => {
   const {summary} = await createReport();
   expect(summary.wasteTypes).toEqual([
-    {wasteType: 'metal', ...toAmount(1, 40, 0)},
-    {wasteType: 'plastic', ...toAmount(2, 35, 17)},
+    {wasteType: 'metal', ...toAmount(1, 4, 0)},
+    {wasteType: 'plastic', ...toAmount(2, 3.5, 17)},
   ]);
 });
 
 test('totals collected bags for every section, in order', async () => {
   const {summary} = await createReport();
   expect(summary.sections).toMatchObject([
-    {name: 'North cove', ...toAmount(1, 35, 10)},
-    {name: 'Pier', ...toAmount(2, 40, 7)},
+    {name: 'North cove', ...toAmount(1, 3.5, 10)},
+    {name: 'Pier', ...toAmount(2, 4, 7)},
     {name: 'Dunes', ...toAmount(0, 0, 0)},
   ]);
 });
@@ -70,8 +81,8 @@ test('lists the handovers of a report oldest first', async () => {
 test('sums ten bags of 0.1 kg to exactly 1.0 kg', async () => {
   const {repository, event, section, addBag} = await createActiveCleanup();
   for (let index = 0; index < 10; index += 1) {
-    await addBag(section, {weightTenths: 1});
+    await addBag(section, {weight: buildKilograms(0.1)});
   }
   const {totals} = await repository.getEventOverview(event.id);
-  expect(totals.collected.weightTenths).toBe(10);
+  expect(totals.collected.weight).toEqual(buildKilograms(1));
 });

@@ -92,13 +92,13 @@ test('names a truncated file', async () => {
 
 test('names the record and the field of an invalid value', async () => {
   const archive = editManifest(await createArchive(), ({events}) => {
-    events[0].bags[1].weightTenths = 600;
+    events[0].bags[1].weight.tenths = 600;
   });
 
   await chooseArchive(createFakeServices(), archive);
 
   expect(
-    screen.getByText(/Spring cleanup · B-002 · .*weightTenths$/),
+    screen.getByText(/Spring cleanup · B-002 · .*weight$/),
   ).toBeOnTheScreen();
 });
 

@@ -7,6 +7,7 @@ import {
   launchAtEvent,
   pressControl,
 } from '../support/app';
+import {buildKilograms} from '../support/builders';
 import {
   createActiveCleanup,
   createTestRepository,
@@ -94,7 +95,7 @@ describe('an editable bag', () => {
   async function openBag(languageTag = 'en-GB') {
     const context = await createActiveCleanup();
     await context.addBag(context.section);
-    await context.addBag(context.section, {weightTenths: 10});
+    await context.addBag(context.section, {weight: buildKilograms(1)});
     context.services.locale.languageTags = [languageTag];
     await launchAtEvent(context.services, 'Bags');
     await pressControl(/^B-001/);

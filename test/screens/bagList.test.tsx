@@ -10,6 +10,7 @@ import {
   pressControl,
   pressElement,
 } from '../support/app';
+import {buildKilograms} from '../support/builders';
 import {
   createActiveCleanup,
   createTestRepository,
@@ -26,8 +27,12 @@ async function openMixedList() {
   const pier = await context.addSection(event.id, {name: 'Pier'});
   await context.addHandover(event.id, {bagIds: [(await addBag(section)).id]});
   await context.markLeft(event.id, {bagIds: [(await addBag(section)).id]});
-  await addBag(pier, {wasteType: 'metal', weightTenths: 40, pieceCount: 1});
-  await addBag(pier, {weightTenths: null, pieceCount: null});
+  await addBag(pier, {
+    wasteType: 'metal',
+    weight: buildKilograms(4),
+    pieceCount: 1,
+  });
+  await addBag(pier, {weight: null, pieceCount: null});
   await launchAtEvent(context.services, 'Bags');
   return context;
 }

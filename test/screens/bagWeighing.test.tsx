@@ -10,14 +10,15 @@ import {
   launchAtEvent,
   pressControl,
 } from '../support/app';
+import {buildKilograms} from '../support/builders';
 import {createActiveCleanup} from '../support/testRepository';
 
 /** B-001 lacks both measurements, B-002 neither, and B-003 its piece count. */
 async function startWeighing() {
   const {services, section, addBag} = await createActiveCleanup();
-  await addBag(section, {weightTenths: null, pieceCount: null, notes: 'Nets'});
+  await addBag(section, {weight: null, pieceCount: null, notes: 'Nets'});
   await addBag(section);
-  await addBag(section, {weightTenths: 80, pieceCount: null});
+  await addBag(section, {weight: buildKilograms(8), pieceCount: null});
   await launchAtEvent(services, 'Bags');
   await pressControl('Weigh now');
   return services;
@@ -122,8 +123,8 @@ it('retries a failed read of the next bag', async () => {
 
 it('steps only through the bags that a handover names', async () => {
   const {services, section, addBag} = await createActiveCleanup();
-  await addBag(section, {weightTenths: null});
-  await addBag(section, {weightTenths: null});
+  await addBag(section, {weight: null});
+  await addBag(section, {weight: null});
   await launchAtEvent(services, 'Handover');
   await pressControl('B-002');
   await enterText('Recipient', 'Harbour office');

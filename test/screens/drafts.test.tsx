@@ -15,6 +15,7 @@ import {
   pressControl,
   pressElement,
 } from '../support/app';
+import {buildKilograms} from '../support/builders';
 import {createActiveCleanup} from '../support/testRepository';
 
 async function relaunchApp(services) {
@@ -24,7 +25,10 @@ async function relaunchApp(services) {
 
 async function openNewBagForm() {
   const context = await createActiveCleanup();
-  await context.addBag(context.section, {label: 'B-001', weightTenths: 35});
+  await context.addBag(context.section, {
+    label: 'B-001',
+    weight: buildKilograms(3.5),
+  });
   await launchAtEvent(context.services, 'Bags');
   await pressControl('Add bag');
   return context;

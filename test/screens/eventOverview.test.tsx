@@ -2,6 +2,7 @@ import {act, screen, within} from '@testing-library/react-native';
 import {DeviceEventEmitter, Dimensions} from 'react-native';
 
 import {getControl, launchAtEvent, openTab, pressControl} from '../support/app';
+import {buildKilograms} from '../support/builders';
 import {
   createActiveCleanup,
   createTestRepository,
@@ -27,7 +28,7 @@ describe('event header', () => {
   it('shows the totals without bags left uncollected', async () => {
     const {services, event, section, addBag, markLeft} =
       await createActiveCleanup();
-    await addBag(section, {weightTenths: 35, pieceCount: 1200});
+    await addBag(section, {weight: buildKilograms(3.5), pieceCount: 1200});
     const leftBag = await addBag(section);
     await markLeft(event.id, {bagIds: [leftBag.id]});
 

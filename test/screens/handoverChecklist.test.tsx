@@ -8,6 +8,7 @@ import {
   openTab,
   pressControl,
 } from '../support/app';
+import {buildKilograms} from '../support/builders';
 import {
   createActiveCleanup,
   createTestRepository,
@@ -18,7 +19,7 @@ describe('selection', () => {
     const {services, event, section, addBag, addHazard, markLeft} =
       await createActiveCleanup();
     await addBag(section);
-    await addBag(section, {weightTenths: null});
+    await addBag(section, {weight: null});
     await markLeft(event.id, {bagIds: [(await addBag(section)).id]});
     await addHazard(section);
     await launchAtEvent(services, 'Handover');
@@ -32,8 +33,8 @@ describe('selection', () => {
 
   test('shows the running count and weight on Confirm handover', async () => {
     const {services, section, addBag, addHazard} = await createActiveCleanup();
-    await addBag(section, {weightTenths: 35});
-    await addBag(section, {weightTenths: 40});
+    await addBag(section, {weight: buildKilograms(3.5)});
+    await addBag(section, {weight: buildKilograms(4)});
     await addHazard(section, {count: 2});
     await launchAtEvent(services, 'Handover');
 
@@ -51,7 +52,7 @@ describe('selection', () => {
       await createActiveCleanup();
     const pier = await addSection(event.id, {name: 'Pier'});
     await addBag(section);
-    await addBag(pier, {weightTenths: 20});
+    await addBag(pier, {weight: buildKilograms(2)});
     await addBag(pier, {pieceCount: null});
     await launchAtEvent(services, 'Handover');
 
@@ -77,7 +78,7 @@ describe('selection', () => {
 
   test('names the missing measurement of an open bag', async () => {
     const {services, section, addBag} = await createActiveCleanup();
-    await addBag(section, {weightTenths: null});
+    await addBag(section, {weight: null});
     await addBag(section, {pieceCount: null});
 
     await launchAtEvent(services, 'Handover');

@@ -193,8 +193,8 @@ test('restores the recipient and the selection after a kill', async () => {
 describe('with a ticked bag that lacks a weight', () => {
   async function confirmWithUnweighedBag() {
     const {services, section, addBag} = await createActiveCleanup();
-    await addBag(section, {weightTenths: null});
-    await addBag(section, {weightTenths: null});
+    await addBag(section, {weight: null});
+    await addBag(section, {weight: null});
     await addBag(section);
     await launchAtEvent(services, 'Handover');
     await pressControl('B-002');

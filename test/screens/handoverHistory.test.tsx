@@ -11,7 +11,7 @@ import {
   launchAtEvent,
   pressControl,
 } from '../support/app';
-import {buildDraft} from '../support/builders';
+import {buildDraft, buildKilograms} from '../support/builders';
 import {createActiveCleanup} from '../support/testRepository';
 
 const FIRST_HANDOVER = '1 bag · 3.5 kg';
@@ -22,13 +22,13 @@ async function createTwoHandovers() {
   const {event, section, addBag, addHazard, addHandover} = cleanup;
   await addHandover(event.id, {
     recipientName: 'Municipal crew',
-    bagIds: [(await addBag(section, {weightTenths: 35})).id],
+    bagIds: [(await addBag(section, {weight: buildKilograms(3.5)})).id],
   });
   await addHandover(event.id, {
     recipientName: 'Harbour office',
     recipientRole: 'Port authority',
     notes: 'Second truck',
-    bagIds: [(await addBag(section, {weightTenths: 40})).id],
+    bagIds: [(await addBag(section, {weight: buildKilograms(4)})).id],
     hazardIds: [(await addHazard(section)).id],
   });
   return cleanup;

@@ -17,7 +17,7 @@ const MARK_LEFT = 'Mark as left uncollected';
 
 async function openLeftSheet() {
   const {services, section, addBag} = await createActiveCleanup();
-  await addBag(section, {weightTenths: null});
+  await addBag(section, {weight: null});
   await launchAtEvent(services, 'Handover');
   await pressControl('B-001');
   await pressControl(MARK_LEFT);

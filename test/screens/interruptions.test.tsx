@@ -21,7 +21,7 @@ async function createCleanup() {
   await addBag(section, {label: 'B-001'});
   const handedBag = await addBag(section, {label: 'B-002'});
   const leftBag = await addBag(section, {label: 'B-003'});
-  await addBag(section, {label: 'B-004', weightTenths: null});
+  await addBag(section, {label: 'B-004', weight: null});
   await context.addHazard(section, {category: 'battery'});
   await context.addHandover(event.id, {bagIds: [handedBag.id]});
   await context.markLeft(event.id, {bagIds: [leftBag.id]});
@@ -43,7 +43,7 @@ const FORMS = [
     steps: ['Weigh now'],
     label: 'Weight',
     text: '17.3',
-    storedValue: '"weightTenths":173',
+    storedValue: '"weight":{"tenths":173,"unit":"kg"}',
     save: /^Save/,
   },
   {

@@ -25,7 +25,7 @@ it('shows left and unweighed bags apart from the total', async () => {
 it('counts left bags that have no weight', async () => {
   const {services, event, section, addBag, markLeft} =
     await createActiveCleanup();
-  const bag = await addBag(section, {weightTenths: null});
+  const bag = await addBag(section, {weight: null});
   await markLeft(event.id, {bagIds: [bag.id]});
   await launchAtEvent(services, 'Summary');
   expect(screen.getByText('1 bag left uncollected')).toBeOnTheScreen();

@@ -6,11 +6,20 @@ import type {HazardInput} from '../../models/hazard';
 import type {InspectionInput} from '../../models/inspection';
 import type {NewPhoto} from '../../models/photo';
 import type {SectionInput} from '../../models/section';
+import {createWeight} from '../../models/weight';
 
 export type SectionKey = Pick<SectionInput, 'id' | 'eventId'>;
 type SpotInput = InspectionInput['spots'][number];
 
 let createdIdCount = 0;
+
+export function buildKilograms(kilograms: number) {
+  return createWeight(Math.round(kilograms * 10), 'kg');
+}
+
+export function buildPounds(pounds: number) {
+  return createWeight(Math.round(pounds * 10), 'lb');
+}
 
 /** Differs from every ID of the fake `generateId`. */
 export function createId() {
@@ -25,6 +34,7 @@ export function buildEvent(overrides: Partial<EventInput> = {}): EventInput {
     name: 'Spring cleanup',
     date: '2026-04-18',
     place: null,
+    weightUnit: 'kg',
     notes: null,
     ...overrides,
   };
@@ -58,7 +68,7 @@ export function buildBag(
     sectionId: section.id,
     label: 'B-001',
     wasteType: 'plastic',
-    weightTenths: 35,
+    weight: buildKilograms(3.5),
     pieceCount: 40,
     condition: 'intact',
     notes: null,

@@ -23,7 +23,7 @@ function listColumns(
   total: BagAmount,
   hasStatusColumn: boolean,
 ): Column[] {
-  const {t, format} = context;
+  const {t, formatInteger, formatWeightParts} = context;
   const statusColumn: Column = {
     header: t('common.status'),
     widthPercent: 18,
@@ -52,22 +52,20 @@ function listColumns(
       getCell: bag => t(`bagCondition.${bag.condition}`),
     },
     {
-      header: t('report.column.weight'),
+      header: t('report.column.weight', {unit: total.weight.unit}),
       widthPercent: 13,
       isNumber: true,
-      total: format.weightNumber(total.weightTenths),
-      getCell: ({weightTenths}) =>
-        weightTenths === null
-          ? MISSING_VALUE
-          : format.weightNumber(weightTenths),
+      total: formatWeightParts(total.weight).value,
+      getCell: ({weight}) =>
+        weight === null ? MISSING_VALUE : formatWeightParts(weight).value,
     },
     {
       header: t('bags.pieces'),
       widthPercent: 9,
       isNumber: true,
-      total: format.integer(total.pieceCount),
+      total: formatInteger(total.pieceCount),
       getCell: ({pieceCount}) =>
-        pieceCount === null ? MISSING_VALUE : format.integer(pieceCount),
+        pieceCount === null ? MISSING_VALUE : formatInteger(pieceCount),
     },
     ...(hasStatusColumn ? [statusColumn] : []),
   ];

@@ -73,18 +73,18 @@ export function renderPill(
 
 /** Shows weight, bags and pieces of `amount`, then `lastFigure`. */
 export function renderKeyFigures(
-  {t, format}: Localization,
+  {t, formatInteger, formatWeightParts}: Localization,
   amount: BagAmount,
   lastFigure: KeyFigure,
 ): Markup {
   const figures: KeyFigure[] = [
-    {value: format.weightNumber(amount.weightTenths), unit: t('common.kg')},
+    formatWeightParts(amount.weight),
     {
-      value: format.integer(amount.bagCount),
+      value: formatInteger(amount.bagCount),
       unit: t('unit.bags', {count: amount.bagCount}),
     },
     {
-      value: format.integer(amount.pieceCount),
+      value: formatInteger(amount.pieceCount),
       unit: t('unit.pieces', {count: amount.pieceCount}),
     },
     lastFigure,

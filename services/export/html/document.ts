@@ -22,7 +22,7 @@ export function renderDisclaimer({t}: ReportContext): Markup {
 
 /** Puts `body` under the masthead, which names the event. */
 export function renderDocument(
-  {t, format, languageTag, summary: {event}}: ReportContext,
+  {t, formatDate, formatLongDate, languageTag, summary: {event}}: ReportContext,
   title: string,
   body: Content,
 ): string {
@@ -30,7 +30,7 @@ export function renderDocument(
     <html lang="${languageTag}">
       <head>
         <meta charset="utf-8" />
-        <title>${joinDetails(title, format.date(event.date))}</title>
+        <title>${joinDetails(title, formatDate(event.date))}</title>
         <style>
           ${STYLES}
         </style>
@@ -42,7 +42,7 @@ export function renderDocument(
             <strong>${title}</strong>
           </div>
           <h1>${event.name}</h1>
-          <p>${joinDetails(event.place, format.longDate(event.date))}</p>
+          <p>${joinDetails(event.place, formatLongDate(event.date))}</p>
         </header>
         ${body}
       </body>

@@ -1,3 +1,4 @@
+import {listRatiosToHeaviest} from '../../../models/weight';
 import {joinDetails} from '../../../translation/recordText';
 import {listAccessFields} from '../entries';
 import {describeRemainingWaste} from '../remainingWaste';
@@ -17,10 +18,10 @@ import {
 import {html, type Content, type Markup} from './markup';
 
 function renderTotals(context: ReportContext): Markup {
-  const {t, format} = context;
+  const {t, formatInteger} = context;
   const {event, totals, openIssueCount} = context.summary;
   const keyFigures = renderKeyFigures(context, totals.collected, {
-    value: format.integer(openIssueCount),
+    value: formatInteger(openIssueCount),
     unit: t('unit.openIssues', {count: openIssueCount}),
     isWarning: openIssueCount > 0,
   });
@@ -40,30 +41,35 @@ function renderTotals(context: ReportContext): Markup {
     </div>`;
 }
 
-function renderWasteTypeChart({t, format, summary}: ReportContext): Markup {
-  const maxWeightTenths = Math.max(
-    1,
-    ...summary.wasteTypes.map(row => row.weightTenths),
+function renderWasteTypeChart({
+  t,
+  formatWeight,
+  summary,
+}: ReportContext): Markup {
+  const ratios = listRatiosToHeaviest(
+    summary.wasteTypes.map(row => row.weight),
   );
-  const rows = summary.wasteTypes.map(({wasteType, weightTenths, bagCount}) => {
-    const widthPercent = Math.ceil((100 * weightTenths) / maxWeightTenths);
-    return html`<div class="row chart-row">
-      <div class="chart-label">${t(`wasteType.${wasteType}`)}</div>
-      <div class="fill">
-        <div class="bar" style="width: ${widthPercent}%"></div>
-      </div>
-      <div class="chart-value">${format.weight(weightTenths)}</div>
-      <div class="chart-detail secondary">
-        ${t('count.bags', {count: bagCount})}
-      </div>
-    </div>`;
-  });
+  const rows = summary.wasteTypes.map(
+    ({wasteType, weight, bagCount}, index) => {
+      const widthPercent = Math.ceil(100 * (ratios[index] ?? 0));
+      return html`<div class="row chart-row">
+        <div class="chart-label">${t(`wasteType.${wasteType}`)}</div>
+        <div class="fill">
+          <div class="bar" style="width: ${widthPercent}%"></div>
+        </div>
+        <div class="chart-value">${formatWeight(weight)}</div>
+        <div class="chart-detail secondary">
+          ${t('count.bags', {count: bagCount})}
+        </div>
+      </div>`;
+    },
+  );
   return html`<h2>${t('report.byWasteType')}</h2>
     <div class="card">${rows.length > 0 ? rows : t('report.noBags')}</div>`;
 }
 
 function renderHazardCategories(context: ReportContext): Markup {
-  const {t, format, summary} = context;
+  const {t, formatInteger, summary} = context;
   const heading = html`<h2>${t('hazards.listTitle')}</h2>`;
   if (summary.hazardCategories.length === 0) {
     return html`${heading}
@@ -78,7 +84,7 @@ function renderHazardCategories(context: ReportContext): Markup {
         ({category, count}) =>
           html`<p class="row spread category">
             <span>${t(`hazardCategory.${category}`)}</span>
-            <strong>${format.integer(count)}</strong>
+            <strong>${formatInteger(count)}</strong>
           </p>`,
       )}
       ${unsecuredText && html`<p class="footnote"><b>${unsecuredText}</b></p>`}
@@ -88,12 +94,11 @@ function renderHazardCategories(context: ReportContext): Markup {
 
 /** The counts come first, so page one has them when the list runs past it. */
 function renderRemainingWaste(context: ReportContext): Content {
-  const {t, format} = context;
+  const {t, formatInteger} = context;
   const {heading, sections, incompleteSections} =
     describeRemainingWaste(context);
   const sectionCounts = sections.map(
-    ({section, issueCount}) =>
-      `${section.name} (${format.integer(issueCount)})`,
+    ({section, issueCount}) => `${section.name} (${formatInteger(issueCount)})`,
   );
   return [
     html`<div class="unbreakable">

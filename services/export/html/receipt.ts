@@ -49,7 +49,7 @@ export function renderReceipt(
   context: ReportContext,
   handover: HandoverRow,
 ): string {
-  const {t, format} = context;
+  const {t, formatDateTime, formatInteger} = context;
   const {hazardPieceCount} = handover;
   return renderDocument(context, t('report.receipt.title'), [
     html`<h2>
@@ -59,12 +59,12 @@ export function renderReceipt(
       {label: t('report.column.role'), value: handover.recipientRole},
       {
         label: t('report.column.handedAt'),
-        value: format.dateTime(handover.handedAt),
+        value: formatDateTime(handover.handedAt),
       },
       {label: t('common.notes'), value: handover.notes},
     ]),
     renderKeyFigures(context, handover, {
-      value: format.integer(hazardPieceCount),
+      value: formatInteger(hazardPieceCount),
       unit: t('unit.hazards', {count: hazardPieceCount}),
       isWarning: hazardPieceCount > 0,
     }),

@@ -44,7 +44,7 @@ function renderPlaceholder(text: string): Markup {
 }
 
 function renderPhoto(context: ReportContext, photo: ReportPhoto): Markup {
-  const {t, format} = context;
+  const {t, formatDateTime} = context;
   const frame =
     photo.base64 === null
       ? renderPlaceholder(t('report.photo.missing'))
@@ -56,7 +56,7 @@ function renderPhoto(context: ReportContext, photo: ReportPhoto): Markup {
   const caption = joinDetails(
     getPhotoSubject(context, photo),
     context.getSectionName(photo),
-    format.dateTime(photo.takenAt),
+    formatDateTime(photo.takenAt),
   );
   return html`${frame}
     <p class="caption secondary">${caption}</p>`;

@@ -51,7 +51,7 @@ function saveItem(model, choices, type, storedItem) {
   const toKey = label => label?.trim().toUpperCase();
   return {
     violations: {
-      invalidInput: input.weightTenths > 500 || input.count === 0,
+      invalidInput: input.weight?.tenths > 500 || input.count === 0,
       eventClosed: model.status === 'closed',
       eventNotStarted: !storedItem && model.status === 'planned',
       collectionFinished: !storedItem && model.status === 'collection_done',

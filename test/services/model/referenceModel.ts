@@ -13,8 +13,7 @@ export function listSpots(sections) {
 
 export function isUnmeasuredBag(item) {
   return (
-    item.type === 'bag' &&
-    (item.weightTenths === null || item.pieceCount === null)
+    item.type === 'bag' && (item.weight === null || item.pieceCount === null)
   );
 }
 
@@ -74,7 +73,13 @@ function sumField(records, field) {
 function sumBags(bags) {
   return {
     bagCount: bags.length,
-    weightTenths: sumField(bags, 'weightTenths'),
+    weight: {
+      tenths: sumField(
+        bags.flatMap(bag => bag.weight ?? []),
+        'tenths',
+      ),
+      unit: 'kg',
+    },
     pieceCount: sumField(bags, 'pieceCount'),
   };
 }
@@ -101,10 +106,10 @@ export function calculateExpectedState(model) {
       handedOver: sumState('handed'),
       waiting: sumState('waiting'),
       left: sumState('left'),
-      unweighedCount: bags.filter(bag => bag.weightTenths === null).length,
+      unweighedCount: bags.filter(bag => bag.weight === null).length,
       unmeasuredCount: bags.filter(isUnmeasuredBag).length,
     },
-    listedWeightTenths: sumField(collectedBags, 'weightTenths'),
+    listedWeight: sumBags(collectedBags).weight,
     wasteTypes: summarizeGroups(collectedBags, 'wasteType', sumBags),
     hazardCategories: summarizeGroups(hazards, 'category', group =>
       sumField(group, 'count'),

@@ -34,7 +34,9 @@ const stepArbitrary = fc.record({
   bag: fc.record({
     label: fc.constantFrom(...'a A ä Ä b c d e f g h i'.split(' '), ' b '),
     wasteType: fc.constantFrom('plastic', 'metal', 'mixed'),
-    weightTenths: fc.option(fc.integer({min: 1, max: 520})),
+    weight: fc.option(
+      fc.integer({min: 1, max: 520}).map(tenths => ({tenths, unit: 'kg'})),
+    ),
     pieceCount: fc.option(fc.nat(10_000)),
   }),
   hazard: fc.record({
@@ -44,8 +46,8 @@ const stepArbitrary = fc.record({
   }),
 });
 
-function pickAmount({bagCount, weightTenths, pieceCount}) {
-  return {bagCount, weightTenths, pieceCount};
+function pickAmount({bagCount, weight, pieceCount}) {
+  return {bagCount, weight, pieceCount};
 }
 
 async function readActualState(repository, eventId) {
@@ -57,7 +59,7 @@ async function readActualState(repository, eventId) {
   return {
     status: summary.event.status,
     totals: summary.totals,
-    listedWeightTenths: rows[0].weightTenths,
+    listedWeight: rows[0].weight,
     wasteTypes: Object.fromEntries(
       summary.wasteTypes.map(row => [row.wasteType, pickAmount(row)]),
     ),

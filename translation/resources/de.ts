@@ -28,7 +28,6 @@ export const de: typeof en = {
     notes: 'Notizen',
     section: 'Abschnitt',
     status: 'Status',
-    kg: 'kg',
     secured: 'Gesichert',
     notSecured: 'Ungesichert',
     itemLeft: '{{item}} zurückgelassen',

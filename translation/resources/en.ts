@@ -26,7 +26,6 @@ export const en = {
     notes: 'Notes',
     section: 'Section',
     status: 'Status',
-    kg: 'kg',
     secured: 'Secured',
     notSecured: 'Not secured',
     itemLeft: '{{item}} left uncollected',

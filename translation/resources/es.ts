@@ -28,7 +28,6 @@ export const es: typeof en = {
     notes: 'Notas',
     section: 'Tramo',
     status: 'Estado',
-    kg: 'kg',
     secured: 'Asegurado',
     notSecured: 'Sin asegurar',
     itemLeft: '{{item}} sin recoger',

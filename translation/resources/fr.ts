@@ -28,7 +28,6 @@ export const fr: typeof en = {
     notes: 'Notes',
     section: 'Secteur',
     status: 'Statut',
-    kg: 'kg',
     secured: 'Sécurisé',
     notSecured: 'Non sécurisé',
     itemLeft: 'Laissé sur place\u00a0: {{item}}',

@@ -28,7 +28,6 @@ export const it: typeof en = {
     notes: 'Note',
     section: 'Tratto',
     status: 'Stato',
-    kg: 'kg',
     secured: 'In sicurezza',
     notSecured: 'Non in sicurezza',
     itemLeft: 'Lasciato sul posto: {{item}}',

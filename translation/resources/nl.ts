@@ -28,7 +28,6 @@ export const nl: typeof en = {
     notes: 'Notities',
     section: 'Vak',
     status: 'Status',
-    kg: 'kg',
     secured: 'Veiliggesteld',
     notSecured: 'Niet veiliggesteld',
     itemLeft: '{{item}} achtergelaten',

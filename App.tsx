@@ -1,10 +1,11 @@
 import {QueryClientProvider} from '@tanstack/react-query';
-import {useState} from 'react';
+import {useEffect} from 'react';
 import {GestureHandlerRootView} from 'react-native-gesture-handler';
 import {
   initialWindowMetrics,
   SafeAreaProvider,
 } from 'react-native-safe-area-context';
+import {useStore} from 'zustand';
 
 import {AppFrame} from './components/AppFrame';
 import {RecoveryBoundary} from './components/startup/RecoveryBoundary';
@@ -15,17 +16,26 @@ import {
   RepositoryContext,
   ServicesContext,
 } from './state/contexts';
-import {createQueryClient} from './state/queries';
+import {getRuntime} from './state/startup/runtime';
 import {useAppLocalization} from './state/startup/useAppLocalization';
-import {useStartup} from './state/startup/useStartup';
-import {createStores, StoresContext} from './state/stores';
+import {StoresContext} from './state/stores';
 
 function AppContent({services}: {services: Services}) {
-  const [queryClient] = useState(createQueryClient);
+  const {queryClient, stores, startup: startupStore} = getRuntime(services);
   const localization = useAppLocalization(services.locale);
-  const {startup, retryStartup} = useStartup(services);
+  const startup = useStore(startupStore.store);
   const repository =
     startup.status === 'ready' ? startup.session.repository : null;
+
+  useEffect(() => {
+    if (startup.status !== 'loading') {
+      services.hideLaunchScreen();
+    }
+  }, [services, startup.status]);
+
+  // A dialog or toast would call back into screens that have unmounted.
+  useEffect(() => stores.feedback.withdrawActions, [stores]);
+
   return (
     <ServicesContext value={services}>
       <RepositoryContext value={repository}>
@@ -35,7 +45,7 @@ function AppContent({services}: {services: Services}) {
               <SafeAreaProvider initialMetrics={initialWindowMetrics}>
                 <RecoveryBoundary>
                   <AppFrame>
-                    <StartupGate startup={startup} onRetry={retryStartup} />
+                    <StartupGate startupStore={startupStore} />
                   </AppFrame>
                 </RecoveryBoundary>
               </SafeAreaProvider>
@@ -48,9 +58,8 @@ function AppContent({services}: {services: Services}) {
 }
 
 export function App({services}: {services: Services}) {
-  const [stores] = useState(createStores);
   return (
-    <StoresContext value={stores}>
+    <StoresContext value={getRuntime(services).stores}>
       <AppContent services={services} />
     </StoresContext>
   );

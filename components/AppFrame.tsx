@@ -18,7 +18,8 @@ import {useToastLifetime} from './generic/useToastLifetime';
 
 function ScreenLayer({children}: {children: ReactNode}) {
   const isCovered = useFeedbackState(state => state.overlayIds.length > 0);
-  useToastLifetime();
+  useToastLifetime('success');
+  useToastLifetime('warning');
   return (
     <View aria-hidden={isCovered} collapsable={false} style={styles.fill}>
       {children}

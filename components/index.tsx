@@ -1,10 +1,9 @@
 import {
   NavigationContainer,
-  type InitialState,
   type NavigationState,
 } from '@react-navigation/native';
 import {createNativeStackNavigator} from '@react-navigation/native-stack';
-import {useMemo, useRef, type ReactNode} from 'react';
+import {useMemo, useRef, useState, type ReactNode} from 'react';
 
 import {useStores} from '../state/stores';
 import {createNavigationTheme, useAppColorScheme} from '../stylesheets/theme';
@@ -36,18 +35,23 @@ function renderScreen({children}: {children: ReactNode}) {
   return <StackScreenLayout>{children}</StackScreenLayout>;
 }
 
-export function AppNavigator({initialState}: {initialState?: InitialState}) {
-  const {hideConfirmationToast} = useStores().feedback;
+/** With `isRestoring`, it opens the screens that were open last. */
+export function AppNavigator({isRestoring}: {isRestoring: boolean}) {
+  const {feedback, navigation} = useStores();
+  const [initialState] = useState(
+    isRestoring ? navigation.store.getState().initialState : undefined,
+  );
   const scheme = useAppColorScheme();
   const theme = useMemo(() => createNavigationTheme(scheme), [scheme]);
   const animation = useReducedMotion() ? 'none' : 'default';
   const stackIndex = useRef(initialState?.index ?? 0);
 
-  /** A toast stays on the way back from a save, but not over a pushed screen. */
   function handleStateChange(state: NavigationState | undefined) {
+    navigation.cacheNavigationState(state);
+    // A toast stays on the way back from a save, but not over a pushed screen.
     const index = state?.index ?? 0;
     if (index > stackIndex.current) {
-      hideConfirmationToast();
+      feedback.hideConfirmationToast();
     }
     stackIndex.current = index;
   }

@@ -1,36 +1,29 @@
-import {useCallback, useRef} from 'react';
+import {useCallback} from 'react';
 
 import {describeWriteError} from '../translation/errorText';
 import {useLocalization} from './contexts';
 import {useRepositoryWrite, type RepositoryCall} from './queries';
 import {useDialogs} from './useDialogs';
+import {useInFlight} from './useInFlight';
 
 /**
  * Returns a function for writes outside a form. It shows a failure in a
- * dialog, and resolves with whether the write succeeded. A call during the
- * previous write is a double tap, and resolves with false.
+ * dialog, and resolves with whether the write ran and succeeded.
  */
 export function useAction() {
   const runWrite = useRepositoryWrite();
+  const {runOnce} = useInFlight();
   const {showMessage} = useDialogs();
   const {t} = useLocalization();
-  const isWriting = useRef(false);
   return useCallback(
     async (write: RepositoryCall<unknown>): Promise<boolean> => {
-      if (isWriting.current) {
-        return false;
-      }
-      isWriting.current = true;
       try {
-        await runWrite(write);
-        return true;
+        return (await runOnce(() => runWrite(write).then(() => true))) ?? false;
       } catch (error) {
         showMessage(t('error.actionFailedTitle'), describeWriteError(t, error));
         return false;
-      } finally {
-        isWriting.current = false;
       }
     },
-    [runWrite, showMessage, t],
+    [runOnce, runWrite, showMessage, t],
   );
 }

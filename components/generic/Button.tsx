@@ -1,3 +1,4 @@
+import {useContext} from 'react';
 import {View, type StyleProp, type ViewStyle} from 'react-native';
 
 import type {ColorName} from '../../stylesheets/colors';
@@ -8,6 +9,7 @@ import {
 } from '../../stylesheets/metrics';
 import {createThemedStyles} from '../../stylesheets/theme';
 import {AppText} from './AppText';
+import {StartGuardContext} from './DoubleTapGuard';
 import {Icon, type IconName} from './Icon';
 import {Touchable} from './Touchable';
 
@@ -42,12 +44,16 @@ export function Button({
   style,
 }: ButtonProps) {
   const styles = useStyles();
+  const startGuard = useContext(StartGuardContext);
   const color = LABEL_COLORS[variant];
   const isText = variant === 'text' || variant === 'destructiveText';
   return (
     <Touchable
       aria-label={accessibilityLabel}
-      onPress={onPress}
+      onPress={() => {
+        startGuard();
+        onPress();
+      }}
       style={[styles.button, styles[variant], style]}>
       {icon && <Icon name={icon} size={isText ? 18 : 22} color={color} />}
       <View style={styles.labels}>

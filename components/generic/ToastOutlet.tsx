@@ -3,6 +3,7 @@ import {useContext} from 'react';
 import {View} from 'react-native';
 
 import {useFeedbackState, useStores} from '../../state/stores';
+import type {ToastTone} from '../../state/stores/feedbackStore';
 import {TILE_RADIUS, TOUCH_TARGET_SIZE} from '../../stylesheets/metrics';
 import {createThemedStyles} from '../../stylesheets/theme';
 import {AppText} from './AppText';
@@ -12,15 +13,15 @@ import {Touchable} from './Touchable';
 /** Above this, three lines beside an action hold too few words. */
 const MAX_FONT_SCALE = 1.5;
 
-function CurrentToast() {
+function Toast({tone}: {tone: ToastTone}) {
   const styles = useStyles();
   const {hideToast} = useStores().feedback;
-  const toast = useFeedbackState(state => state.toast);
+  const toast = useFeedbackState(state => state.toasts[tone]);
   if (!toast) {
     return null;
   }
   const {message, action} = toast;
-  const isWarning = toast.tone === 'warning';
+  const isWarning = tone === 'warning';
   return (
     <View style={styles.toast}>
       <Icon
@@ -39,7 +40,7 @@ function CurrentToast() {
         <Touchable
           style={styles.action}
           onPress={() => {
-            hideToast();
+            hideToast(tone);
             action.onPress();
           }}>
           <AppText
@@ -54,14 +55,23 @@ function CurrentToast() {
   );
 }
 
-function FocusedScreenToast() {
-  return useIsFocused() ? <CurrentToast /> : null;
+function CurrentToasts() {
+  return (
+    <>
+      <Toast tone="success" />
+      <Toast tone="warning" />
+    </>
+  );
 }
 
-/** Shows the toast in the focused screen, so that it clears that screen's bars. */
+function FocusedScreenToasts() {
+  return useIsFocused() ? <CurrentToasts /> : null;
+}
+
+/** Shows the toasts in the focused screen, so that they clear its bars. */
 export function ToastOutlet() {
   const isInNavigator = useContext(NavigationContext) !== undefined;
-  return isInNavigator ? <FocusedScreenToast /> : <CurrentToast />;
+  return isInNavigator ? <FocusedScreenToasts /> : <CurrentToasts />;
 }
 
 const useStyles = createThemedStyles(colors => ({

@@ -1,7 +1,8 @@
-import {useContext, useState} from 'react';
+import {useContext} from 'react';
+import {useStore} from 'zustand';
 
 import {useServices} from '../../state/contexts';
-import type {Session, Startup} from '../../state/startup/useStartup';
+import type {Session, StartupStore} from '../../state/startup/startupStore';
 import {AppNavigator} from '..';
 import {LoadingState} from '../generic/QueryView';
 import {ProgressOutlet} from '../generic/ProgressOutlet';
@@ -9,41 +10,44 @@ import {DatabaseFailureScreen} from './DatabaseFailureScreen';
 import {DisclaimerScreen} from './DisclaimerScreen';
 import {HasRecoveredContext} from './RecoveryBoundary';
 
-function OpenSession({session}: {session: Session}) {
-  const {disclaimerFlag} = useServices();
+interface OpenSessionProps {
+  session: Session;
+  onChange(changes: Partial<Session>): void;
+}
+
+function OpenSession({session, onChange}: OpenSessionProps) {
+  const {disclaimerFlag, logError} = useServices();
   const hasRecovered = useContext(HasRecoveredContext);
-  const [isAccepted, setIsAccepted] = useState(session.isDisclaimerAccepted);
 
   function acceptDisclaimer() {
-    setIsAccepted(true);
+    onChange({isDisclaimerAccepted: true});
     // If the flag cannot be stored, the notice shows again at the next launch.
-    disclaimerFlag.set().catch(() => undefined);
+    disclaimerFlag
+      .set()
+      .catch(error => logError('store the disclaimer flag', error));
   }
 
-  if (hasRecovered) {
-    // The restored screens may be the ones that threw the error.
-    return <AppNavigator />;
-  }
-  return isAccepted ? (
-    <AppNavigator initialState={session.navigationState} />
+  // After a recovery, the last screens may be the ones that threw the error.
+  return session.isDisclaimerAccepted || hasRecovered ? (
+    <AppNavigator isRestoring={!hasRecovered} />
   ) : (
     <DisclaimerScreen onAccept={acceptDisclaimer} />
   );
 }
 
-interface StartupGateProps {
-  startup: Startup;
-  onRetry(): void;
-}
+export function StartupGate({startupStore}: {startupStore: StartupStore}) {
+  const {store, startSession, updateSession} = startupStore;
+  const startup = useStore(store);
 
-export function StartupGate({startup, onRetry}: StartupGateProps) {
   return (
     <>
       {startup.status === 'loading' && <LoadingState />}
       {startup.status === 'failed' && (
-        <DatabaseFailureScreen error={startup.error} onRetry={onRetry} />
+        <DatabaseFailureScreen error={startup.error} onRetry={startSession} />
       )}
-      {startup.status === 'ready' && <OpenSession session={startup.session} />}
+      {startup.status === 'ready' && (
+        <OpenSession session={startup.session} onChange={updateSession} />
+      )}
       <ProgressOutlet />
     </>
   );

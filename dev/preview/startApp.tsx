@@ -5,6 +5,7 @@ import {loadSampleData} from '../sampleData';
 import {createBrowserServices} from '../standIns/browserServices';
 import {emulateFontScale} from './fontScale';
 import {getOption} from './options';
+import {emulateBoxOnly} from './pointerEvents';
 import {addSimulatedFaults} from './simulatedFaults';
 
 export async function startApp(root: Root): Promise<void> {
@@ -20,5 +21,6 @@ export async function startApp(root: Root): Promise<void> {
   if (fontScale > 0) {
     emulateFontScale(fontScale);
   }
+  emulateBoxOnly();
   root.render(<App services={addSimulatedFaults(services)} />);
 }

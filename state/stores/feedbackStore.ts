@@ -1,8 +1,10 @@
 import {createStore} from 'zustand';
 
+export type ToastTone = 'success' | 'warning';
+
 interface Toast {
   message: string;
-  tone?: 'success' | 'warning';
+  tone?: ToastTone;
   action?: {label: string; onPress(): void};
 }
 
@@ -24,7 +26,8 @@ interface OpenDialog extends DialogRequest<unknown> {
 }
 
 export interface FeedbackState {
-  toast: Toast | null;
+  /** One for each tone, so that a confirmation cannot replace a warning. */
+  toasts: Partial<Record<ToastTone, Toast>>;
   dialog: OpenDialog | null;
   /** From bottom to top. Screen readers reach only the top layer. */
   overlayIds: string[];
@@ -32,31 +35,38 @@ export interface FeedbackState {
 
 export function createFeedbackStore() {
   const store = createStore<FeedbackState>(() => ({
-    toast: null,
+    toasts: {},
     dialog: null,
     overlayIds: [],
   }));
 
+  function setToast(tone: ToastTone, toast: Toast | undefined) {
+    store.setState(({toasts}) => ({toasts: {...toasts, [tone]: toast}}));
+  }
+
   function showToast(toast: Toast) {
-    store.setState({toast});
+    setToast(toast.tone ?? 'success', toast);
   }
 
-  function hideToast() {
-    store.setState({toast: null});
+  function hideToast(tone: ToastTone) {
+    setToast(tone, undefined);
   }
 
-  /** Hides the toast unless it is a warning, which keeps its full duration. */
   function hideConfirmationToast() {
-    if (store.getState().toast?.tone !== 'warning') {
-      hideToast();
+    hideToast('success');
+  }
+
+  /** Hides the confirmation if it offers an action. */
+  function hideActionToast() {
+    if (store.getState().toasts.success?.action) {
+      hideConfirmationToast();
     }
   }
 
-  /** Hides the toast if it offers an action. */
-  function hideActionToast() {
-    if (store.getState().toast?.action) {
-      hideToast();
-    }
+  /** Dismisses the dialog, and the confirmation if it offers an action. */
+  function withdrawActions() {
+    store.getState().dialog?.close(null);
+    hideActionToast();
   }
 
   /** Resolves with the pressed button's value, or null when dismissed. */
@@ -90,6 +100,7 @@ export function createFeedbackStore() {
     hideToast,
     hideConfirmationToast,
     hideActionToast,
+    withdrawActions,
     showDialog,
     addOverlay,
   };

@@ -6,6 +6,7 @@ import type {Settings} from '../../models/settings';
 import {useRequiredContext} from '../contexts';
 import {createBagFilterStore} from './bagFilterStore';
 import {createFeedbackStore, type FeedbackState} from './feedbackStore';
+import {createNavigationStore} from './navigationStore';
 import {createProgressStore, type ProgressState} from './progressStore';
 import {createSettingsStore} from './settingsStore';
 
@@ -14,6 +15,7 @@ export function createStores() {
   return {
     bagFilter: createBagFilterStore(),
     feedback: createFeedbackStore(),
+    navigation: createNavigationStore(),
     progress: createProgressStore(),
     settings: createSettingsStore(),
   };

@@ -1,7 +1,7 @@
-import {fireEvent} from '@testing-library/react-native';
+import {fireEvent, screen} from '@testing-library/react-native';
 
 import {
-  advanceTime,
+  doubleTapControl,
   flushUpdates,
   getControl,
   launchAtEvent,
@@ -9,14 +9,6 @@ import {
   waitUntilTouchable,
 } from '../support/app';
 import {createActiveCleanup} from '../support/testRepository';
-
-/** Presses `firstName`, and 300 ms later the control that has replaced it. */
-async function doubleTapControl(firstName: string, secondName: string) {
-  await pressControl(firstName);
-  await advanceTime(240);
-  fireEvent.press(getControl(secondName));
-  await flushUpdates();
-}
 
 async function openSection() {
   const context = await createActiveCleanup();
@@ -79,4 +71,63 @@ test('does not repeat a write that is still running', async () => {
   await flushUpdates();
 
   expect(getControl('Start follow-up inspection')).toBeOnTheScreen();
+});
+
+test('removes one spot', async () => {
+  await openSection();
+  await pressControl('Mark cleaned');
+  await pressControl('Start follow-up inspection');
+  await pressControl('Add spot');
+  await pressControl('Add spot');
+
+  await doubleTapControl('Remove spot 1');
+
+  expect(screen.getAllByLabelText('Description')).toHaveLength(1);
+});
+
+test('keeps the selection of Select all ready', async () => {
+  const {services, section, addBag} = await createActiveCleanup();
+  await addBag(section);
+  await launchAtEvent(services, 'Handover');
+
+  await doubleTapControl('Select all ready', /^Clear/);
+
+  expect(getControl(/^B-001/)).toBeChecked();
+});
+
+test('does not reopen the export menu', async () => {
+  const {services} = await createActiveCleanup();
+  await launchAtEvent(services, 'Summary');
+  await pressControl('Export');
+
+  await doubleTapControl(/^Share text report/, 'Export');
+
+  expect(screen.queryByText('Share text report')).toBeNull();
+});
+
+describe('in the weighing queue', () => {
+  async function openQueue(bagCount: number) {
+    const {services, section, addBag} = await createActiveCleanup();
+    for (let index = 0; index < bagCount; index += 1) {
+      await addBag(section, {pieceCount: null});
+    }
+    await launchAtEvent(services, 'Bags');
+    await pressControl('Weigh now');
+  }
+
+  test('skips one bag', async () => {
+    await openQueue(3);
+
+    await doubleTapControl('Skip');
+
+    expect(screen.getByText('2 of 3')).toBeOnTheScreen();
+  });
+
+  test('leaves the result open after the last bag', async () => {
+    await openQueue(1);
+
+    await doubleTapControl('Save and next', 'Done');
+
+    expect(getControl('Done')).toBeOnTheScreen();
+  });
 });

@@ -37,6 +37,15 @@ export async function flushUpdates() {
   }
 }
 
+/** The services object of the running process, which identifies its runtime. */
+let processServices: FakeServices;
+
+async function mountApp() {
+  jest.mocked(AppState.addEventListener).mockClear();
+  render(<App services={processServices} />);
+  await flushUpdates();
+}
+
 /** Launches the app. With the same `services` again, it is a relaunch. */
 export async function launchApp(
   services: FakeServices,
@@ -46,9 +55,20 @@ export async function launchApp(
   // The test's own repository reads what the app writes.
   services.database.isConnectionShared = true;
   useUndoneHandoverStore.setState(useUndoneHandoverStore.getInitialState());
-  jest.mocked(AppState.addEventListener).mockClear();
-  render(<App services={services} />);
+  processServices = {...services};
+  await mountApp();
+}
+
+/**
+ * Android destroys and recreates the activity: `App` unmounts and mounts again
+ * in the same process. `whileDestroyed` runs in between.
+ */
+export async function recreateActivity(whileDestroyed = () => {}) {
+  screen.unmount();
   await flushUpdates();
+  whileDestroyed();
+  await flushUpdates();
+  await mountApp();
 }
 
 /** Ends the process: no timer fires and nothing more reaches the database. */
@@ -101,6 +121,17 @@ export async function pressElement(element: Element) {
 
 export async function pressControl(name: Name) {
   await pressElement(getControl(name));
+}
+
+/** Presses `firstName`, and 300 ms later whatever `secondName` then matches. */
+export async function doubleTapControl(
+  firstName: Name,
+  secondName = firstName,
+) {
+  await pressControl(firstName);
+  await advanceTime(240);
+  fireEvent.press(getControl(secondName));
+  await flushUpdates();
 }
 
 export async function longPressControl(name: Name) {

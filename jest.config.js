@@ -8,8 +8,8 @@ function createNodeProject(displayName, directories, setupFiles = []) {
     testEnvironment: 'node',
     testMatch: matchTests(directories),
     setupFiles,
-    // The plural rules polyfill is published only as ES modules.
-    transformIgnorePatterns: ['/node_modules/(?!@formatjs/)'],
+    // The plural rules polyfill and ExifReader's source are ES modules.
+    transformIgnorePatterns: ['/node_modules/(?!@formatjs/|exifreader/)'],
   };
 }
 
@@ -26,7 +26,7 @@ function createPlatformProject(platform, directories) {
       '<rootDir>/test/support/reactNativeSetup.ts',
     ],
     transformIgnorePatterns: preset.transformIgnorePatterns.map(pattern =>
-      pattern.replace('(?!(', '(?!(@formatjs|@shopify/flash-list|'),
+      pattern.replace('(?!(', '(?!(@formatjs|@shopify/flash-list|exifreader|'),
     ),
   };
 }

@@ -19,8 +19,11 @@ export const newPhotoSchema = z.object({
   /** A file name in the photo directory, without path separators. */
   fileUri: z.string().regex(/^[\w-]{1,100}\.jpg$/),
   takenAt: timestampSchema,
+  /** `added`: the time of taking is unknown, and `takenAt` is the import time. */
+  timeSource: z.enum(['taken', 'added']),
 });
 export type NewPhoto = z.output<typeof newPhotoSchema>;
+export type PhotoTime = Pick<NewPhoto, 'takenAt' | 'timeSource'>;
 
 export const photoSchema = newPhotoSchema.extend({
   eventId: idSchema,

@@ -26,6 +26,16 @@ export function toTimestamp(instant: Date): Timestamp {
   return localTime.toISOString().replace('Z', formatUtcOffset(offsetMinutes));
 }
 
+/** Reads `date` and `time`, with optional seconds, in the device's time zone. */
+export function toDeviceTimestamp(
+  date: CalendarDate,
+  time: TimeOfDay,
+): Timestamp {
+  const [year = 0, month = 1, day] = date.split('-').map(Number);
+  const [hours, minutes, seconds = 0] = time.split(':').map(Number);
+  return toTimestamp(new Date(year, month - 1, day, hours, minutes, seconds));
+}
+
 export function getCalendarDate(timestamp: Timestamp): CalendarDate {
   return timestamp.slice(0, 10);
 }

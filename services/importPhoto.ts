@@ -1,35 +1,58 @@
-import type {NewPhoto, PhotoKind} from '../models/photo';
+import type {NewPhoto, PhotoKind, PhotoTime} from '../models/photo';
+import {readOriginalTime} from './photoTime';
 import type {Repository} from './repository/types';
-import type {ResizeOptions, Services} from './types';
+import type {PickedPhoto, ResizeOptions, Services} from './types';
 
 const STORED_PHOTO_SIZE: ResizeOptions = {maxSide: 2048, quality: 70};
 
+/** Never rejects, because a photo without a readable time is still a photo. */
+async function getPhotoTime(
+  {files, clock, logError}: Services,
+  {path, source}: PickedPhoto,
+): Promise<PhotoTime> {
+  const now = clock.getTimestamp();
+  if (source === 'camera') {
+    return {takenAt: now, timeSource: 'taken'};
+  }
+  try {
+    const takenAt = await readOriginalTime(await files.readBase64(path));
+    if (takenAt) {
+      return {takenAt, timeSource: 'taken'};
+    }
+  } catch (error) {
+    logError('Reading the EXIF time', error);
+  }
+  return {takenAt: now, timeSource: 'added'};
+}
+
 /**
- * Resizes the temporary file `sourcePath` into the photo directory. Deletes
- * the temporary files whether or not it succeeds.
+ * Resizes `pickedPhoto` into the photo directory. Deletes the temporary files
+ * whether or not it succeeds.
  */
 export async function importPhoto(
-  {imageResizer, files, clock, generateId}: Services,
+  services: Services,
   repository: Repository,
-  sourcePath: string,
+  pickedPhoto: PickedPhoto,
   kind: PhotoKind,
 ): Promise<NewPhoto> {
+  const {imageResizer, files, generateId, logError} = services;
   const id = generateId();
-  const photo = {id, kind, fileUri: `${id}.jpg`, takenAt: clock.getTimestamp()};
-  const temporaryPaths = [sourcePath];
+  const fileUri = `${id}.jpg`;
+  const time = await getPhotoTime(services, pickedPhoto);
+  const temporaryPaths = [pickedPhoto.path];
   try {
     const resizedPath = await imageResizer.resizeImage(
-      sourcePath,
+      pickedPhoto.path,
       STORED_PHOTO_SIZE,
     );
     temporaryPaths.push(resizedPath);
-    await repository.storePhotoFiles([
-      {sourcePath: resizedPath, fileUri: photo.fileUri},
-    ]);
-    return photo;
+    await repository.storePhotoFiles([{sourcePath: resizedPath, fileUri}]);
+    return {id, kind, fileUri, ...time};
   } finally {
-    await Promise.allSettled(
-      temporaryPaths.map(path => files.deletePath(path)),
-    );
+    for (const path of temporaryPaths) {
+      await files
+        .deletePath(path)
+        .catch(error => logError('Deleting a temporary photo', error));
+    }
   }
 }

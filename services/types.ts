@@ -47,16 +47,24 @@ export interface FileSystem {
 /** `unavailable` means that the device has no camera. */
 export type CameraPermission = 'granted' | 'denied' | 'unavailable';
 
+export interface PickedPhoto {
+  /** A temporary file that the caller deletes. */
+  path: string;
+  source: 'camera' | 'gallery';
+  /** The file name that the user knows, where the system reveals it. */
+  name: string | null;
+}
+
 export interface Camera {
   /** Never prompts. */
   checkPermission(): Promise<CameraPermission>;
   /** Prompts if the system still allows it. */
   requestPermission(): Promise<CameraPermission>;
   openSettings(): Promise<void>;
-  /** Returns a temporary file that the caller deletes, or null on cancel. */
-  takePhoto(): Promise<string | null>;
-  /** Returns a temporary copy that the caller deletes, or null on cancel. */
-  chooseFromGallery(): Promise<string | null>;
+  /** Returns one photo, or none on cancel. */
+  takePhoto(): Promise<PickedPhoto[]>;
+  /** Returns unchanged copies of the selected photos, or none on cancel. */
+  chooseFromGallery(): Promise<PickedPhoto[]>;
 }
 
 export interface ResizeOptions {

@@ -3,6 +3,7 @@ import {useNavigation} from '@react-navigation/native';
 import type {Photo} from '../../models/photo';
 import type {Section} from '../../models/section';
 import {useLocalization} from '../../state/contexts';
+import {formatPhotoName} from '../../translation/photoText';
 import {ListRow} from '../generic/ListRow';
 import {SectionThumbnail} from '../photos/SectionThumbnail';
 
@@ -15,7 +16,7 @@ export function InspectedSectionRow({
   section,
   beforePhoto,
 }: InspectedSectionRowProps) {
-  const {t, formatTime} = useLocalization();
+  const localization = useLocalization();
   const navigation = useNavigation();
   if (!beforePhoto) {
     return <ListRow title={section.name} subtitle={section.startCondition} />;
@@ -23,9 +24,7 @@ export function InspectedSectionRow({
   return (
     <ListRow
       title={section.name}
-      subtitle={t('photos.name.before', {
-        time: formatTime(beforePhoto.takenAt),
-      })}
+      subtitle={formatPhotoName(localization, beforePhoto)}
       leading={<SectionThumbnail fileUri={beforePhoto.fileUri} />}
       hasChevron
       onPress={() => navigation.navigate('Photo', {photoId: beforePhoto.id})}

@@ -5,7 +5,7 @@ import type {Photo} from '../../models/photo';
 import {useLocalization} from '../../state/contexts';
 import {CARD_RADIUS} from '../../stylesheets/metrics';
 import {createThemedStyles} from '../../stylesheets/theme';
-import {joinDetails} from '../../translation/recordText';
+import {formatPhotoCaption} from '../../translation/photoText';
 import {AppText} from '../generic/AppText';
 import {Button} from '../generic/Button';
 import {Icon} from '../generic/Icon';
@@ -31,7 +31,8 @@ export function ComparedPhoto({
   style,
 }: ComparedPhotoProps) {
   const styles = useStyles();
-  const {t, formatTime} = useLocalization();
+  const localization = useLocalization();
+  const {t} = localization;
   const navigation = useNavigation();
 
   if (!photo) {
@@ -51,10 +52,7 @@ export function ComparedPhoto({
       </View>
     );
   }
-  const caption = joinDetails(
-    t(`photoKind.${side}`),
-    formatTime(photo.takenAt),
-  );
+  const caption = formatPhotoCaption(localization, photo);
   return (
     <Touchable
       aria-label={`${caption}, ${t('photos.title')}`}

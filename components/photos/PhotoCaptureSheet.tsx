@@ -1,7 +1,7 @@
 import {useEffect, useRef, useState} from 'react';
 
 import type {PhotoKind} from '../../models/photo';
-import type {CameraPermission} from '../../services/types';
+import type {CameraPermission, PickedPhoto} from '../../services/types';
 import {useLocalization, useServices} from '../../state/contexts';
 import {useStores} from '../../state/stores';
 import {useAppStateListener} from '../../state/useAppStateListener';
@@ -16,8 +16,7 @@ interface PhotoCaptureSheetProps {
   isKindFixed?: boolean;
   /** Awaited before the camera or gallery opens, which may kill the app. */
   onBeforeLaunch?(): Promise<void>;
-  /** Receives a temporary file. */
-  onCapture(sourcePath: string, kind: PhotoKind): void;
+  onCapture(pickedPhotos: PickedPhoto[], kind: PhotoKind): void;
   onDismiss(): void;
 }
 
@@ -57,17 +56,17 @@ export function PhotoCaptureSheet({
   const [kind, setKind] = useState(initialKind);
   const isLaunching = useRef(false);
 
-  async function capturePhoto(launchPicker: () => Promise<string | null>) {
+  async function capturePhoto(launchPicker: () => Promise<PickedPhoto[]>) {
     if (isLaunching.current) {
       return;
     }
     isLaunching.current = true;
     try {
       await onBeforeLaunch?.();
-      const sourcePath = await launchPicker();
-      if (sourcePath) {
+      const pickedPhotos = await launchPicker();
+      if (pickedPhotos.length > 0) {
         onDismiss();
-        onCapture(sourcePath, kind);
+        onCapture(pickedPhotos, kind);
       }
     } catch {
       onDismiss();

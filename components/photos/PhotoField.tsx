@@ -4,6 +4,7 @@ import type {FieldPathByValue} from 'react-hook-form';
 import {View} from 'react-native';
 
 import type {NewPhoto, Photo, PhotoKind} from '../../models/photo';
+import type {PickedPhoto} from '../../services/types';
 import {useLocalization} from '../../state/contexts';
 import type {FormValues} from '../../state/forms/useFormDraft';
 import type {RecordForm} from '../../state/forms/useRecordForm';
@@ -57,9 +58,9 @@ export function PhotoField<Values extends FormValues, Output>({
     mountedField.current?.setValue([...mountedField.current.value, photo]);
   }
 
-  async function addPhoto(sourcePath: string, photoKind: PhotoKind) {
+  async function addPhoto(pickedPhoto: PickedPhoto, photoKind: PhotoKind) {
     setImportCount(count => count + 1);
-    setHasFailed(!(await form.addPhoto(sourcePath, photoKind, attachPhoto)));
+    setHasFailed(!(await form.addPhoto(pickedPhoto, photoKind, attachPhoto)));
     setImportCount(count => count - 1);
   }
 
@@ -91,7 +92,9 @@ export function PhotoField<Values extends FormValues, Output>({
           initialKind={kind}
           isKindFixed={isKindFixed}
           onBeforeLaunch={form.writeDraft}
-          onCapture={addPhoto}
+          onCapture={(photos, photoKind) =>
+            photos.forEach(photo => addPhoto(photo, photoKind))
+          }
           onDismiss={() => setIsCapturing(false)}
         />
       )}

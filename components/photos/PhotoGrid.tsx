@@ -9,6 +9,7 @@ import type {NewPhoto} from '../../models/photo';
 import {useLocalization} from '../../state/contexts';
 import {BUTTON_HEIGHT, TILE_RADIUS} from '../../stylesheets/metrics';
 import {createThemedStyles, useColors} from '../../stylesheets/theme';
+import {formatPhotoName} from '../../translation/photoText';
 import {AppText} from '../generic/AppText';
 import {Icon} from '../generic/Icon';
 import {Touchable} from '../generic/Touchable';
@@ -34,7 +35,8 @@ export function PhotoGrid({
 }: PhotoGridProps) {
   const styles = useStyles();
   const colors = useColors();
-  const {t, formatTime} = useLocalization();
+  const localization = useLocalization();
+  const {t} = localization;
   const columnCount = useWindowDimensions().width < WIDE_WINDOW_WIDTH ? 3 : 5;
   // Just under 100%, so that floating-point error cannot wrap a full row.
   const cellStyle = [styles.cell, {width: `${99.9 / columnCount}%` as const}];
@@ -43,9 +45,7 @@ export function PhotoGrid({
       {photos.map(photo => (
         <View key={photo.id} style={cellStyle}>
           <Touchable
-            aria-label={t(`photos.name.${photo.kind}`, {
-              time: formatTime(photo.takenAt),
-            })}
+            aria-label={formatPhotoName(localization, photo)}
             onPress={() => onOpenPhoto(photo)}
             style={styles.tile}>
             <PhotoImage

@@ -8,7 +8,7 @@ import {useRepositoryQuery} from '../../state/queries';
 import {useAction} from '../../state/useAction';
 import {useCloseScreen} from '../../state/useCloseScreen';
 import {useDialogs} from '../../state/useDialogs';
-import {joinDetails} from '../../translation/recordText';
+import {formatPhotoCaption} from '../../translation/photoText';
 import {AppText} from '../generic/AppText';
 import type {HeaderAction} from '../generic/Header';
 import {QueryScreen} from '../generic/QueryView';
@@ -20,7 +20,7 @@ import {PhotoKindChoice} from './PhotoKindChoice';
 function PhotoViewer({photo}: {photo: PhotoDetail}) {
   const localization = useLocalization();
   const {showToast} = useStores().feedback;
-  const {t, formatDateTime} = localization;
+  const {t} = localization;
   const services = useServices();
   const closeScreen = useCloseScreen();
   const runAction = useAction();
@@ -72,10 +72,7 @@ function PhotoViewer({photo}: {photo: PhotoDetail}) {
               {photo.sectionName}
             </AppText>
             <AppText variant="detail" color="secondaryText">
-              {joinDetails(
-                t(`photoKind.${photo.kind}`),
-                formatDateTime(photo.takenAt),
-              )}
+              {formatPhotoCaption(localization, photo)}
             </AppText>
           </View>
           {photo.isEditable && (

@@ -1,6 +1,7 @@
 import {useState} from 'react';
 
 import type {PhotoKind} from '../../models/photo';
+import type {PickedPhoto} from '../../services/types';
 import {useLocalization} from '../../state/contexts';
 import {useStores} from '../../state/stores';
 import {useRepositoryWrite} from '../../state/queries';
@@ -16,8 +17,8 @@ export function useSectionPhotoCapture(sectionId: string) {
   // Null while the sheet is closed.
   const [initialKind, setInitialKind] = useState<PhotoKind | null>(null);
 
-  async function savePhoto(sourcePath: string, kind: PhotoKind) {
-    const isSaved = await addPhoto(sourcePath, kind, photo =>
+  async function savePhoto(pickedPhoto: PickedPhoto, kind: PhotoKind) {
+    const isSaved = await addPhoto(pickedPhoto, kind, photo =>
       runWrite(repository => repository.addSectionPhoto(sectionId, photo)),
     );
     if (isSaved) {
@@ -31,7 +32,9 @@ export function useSectionPhotoCapture(sectionId: string) {
     captureSheet: initialKind && (
       <PhotoCaptureSheet
         initialKind={initialKind}
-        onCapture={savePhoto}
+        onCapture={(photos, kind) =>
+          photos.forEach(photo => savePhoto(photo, kind))
+        }
         onDismiss={() => setInitialKind(null)}
       />
     ),

@@ -61,7 +61,13 @@ export function createSampleWriter(
     const sourcePath = files.writeTemporaryFile(fileUri, bytes);
     await repository.storePhotoFiles([{sourcePath, fileUri}]);
     await files.deletePath(sourcePath);
-    return {id, kind, fileUri, takenAt: clock.getTimestamp()};
+    return {
+      id,
+      kind,
+      fileUri,
+      takenAt: clock.getTimestamp(),
+      timeSource: 'taken',
+    };
   }
 
   function storeBeachPhoto(

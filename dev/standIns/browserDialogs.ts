@@ -1,26 +1,54 @@
+import type {PickedPhoto} from '../../services/types';
 import type {BrowserFileSystem} from './browserFileSystem';
 import {getFileName} from './memoryFileSystem';
 
-/** Returns the path of a temporary copy, or null on cancel. */
-export async function chooseFile(
+/** Returns temporary copies, or none on cancel. */
+async function chooseFiles(
   files: BrowserFileSystem,
-  accept: string,
-): Promise<string | null> {
+  options: Partial<Pick<HTMLInputElement, 'accept' | 'multiple'>>,
+) {
   const input = Object.assign(document.createElement('input'), {
     type: 'file',
-    accept,
+    ...options,
   });
   await new Promise(resolve => {
     input.onchange = resolve;
     input.oncancel = resolve;
     input.click();
   });
-  const file = input.files?.[0];
-  if (!file) {
-    return null;
-  }
-  const bytes = new Uint8Array(await file.arrayBuffer());
-  return files.writeTemporaryFile(file.name, bytes);
+  return Promise.all(
+    Array.from(input.files ?? [], async file => {
+      const bytes = new Uint8Array(await file.arrayBuffer());
+      return {
+        name: file.name,
+        path: files.writeTemporaryFile(file.name, bytes),
+      };
+    }),
+  );
+}
+
+/** Returns the path of a temporary copy, or null on cancel. */
+export async function chooseFile(
+  files: BrowserFileSystem,
+): Promise<string | null> {
+  const [file] = await chooseFiles(files, {});
+  return file?.path ?? null;
+}
+
+export async function choosePhotos(
+  files: BrowserFileSystem,
+  source: PickedPhoto['source'],
+): Promise<PickedPhoto[]> {
+  const isGallery = source === 'gallery';
+  const copies = await chooseFiles(files, {
+    accept: 'image/*',
+    multiple: isGallery,
+  });
+  return copies.map(({path, name}) => ({
+    path,
+    source,
+    name: isGallery ? name : null,
+  }));
 }
 
 /** The printer stand-in writes HTML, so a PDF downloads as `<name>.pdf.html`. */

@@ -5,7 +5,12 @@ import {systemClock} from '../../services/systemClock';
 import type {BackButton, Services} from '../../services/types';
 import {createBackButton} from './backButton';
 import {createBrowserDatabase} from './browserDatabase';
-import {chooseFile, downloadFile, showTextDialog} from './browserDialogs';
+import {
+  chooseFile,
+  choosePhotos,
+  downloadFile,
+  showTextDialog,
+} from './browserDialogs';
 import {
   openBrowserFileSystem,
   type BrowserFileSystem,
@@ -62,8 +67,8 @@ export async function createBrowserServices(): Promise<BrowserServices> {
       requestPermission: async () => 'granted',
       openSettings: () =>
         showTextDialog('Settings', 'A phone opens its app settings here.'),
-      takePhoto: () => chooseFile(files, 'image/*'),
-      chooseFromGallery: () => chooseFile(files, 'image/*'),
+      takePhoto: () => choosePhotos(files, 'camera'),
+      chooseFromGallery: () => choosePhotos(files, 'gallery'),
     },
     imageResizer: createCanvasImageResizer(files),
     sharing: {
@@ -83,7 +88,7 @@ export async function createBrowserServices(): Promise<BrowserServices> {
         downloadFile(files, path, mimeType);
         return true;
       },
-      pickFile: () => chooseFile(files, ''),
+      pickFile: () => chooseFile(files),
     },
     dateTimePicker: {presentation: 'inline', Component: DateTimeInput},
     haptics: {playConfirmation() {}},

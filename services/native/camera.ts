@@ -13,19 +13,40 @@ import {
   type PermissionStatus,
 } from 'react-native-permissions';
 
-import type {Camera, CameraPermission} from '../types';
+import type {Camera, CameraPermission, PickedPhoto} from '../types';
 import {toFilePath} from './fileUris';
 
-function getAssetPath(response: ImagePickerResponse): string | null {
+/** The iOS picker holds every selected photo in memory at once. */
+const MAX_SELECTION_COUNT = 20;
+
+function toPickedPhotos(
+  response: ImagePickerResponse,
+  source: PickedPhoto['source'],
+): PickedPhoto[] {
   if (response.didCancel) {
-    return null;
+    return [];
   }
-  const uri = response.assets?.[0]?.uri;
-  if (!uri) {
+  // The other file names are random.
+  const hasNames = source === 'gallery' && Platform.OS === 'android';
+  const photos = (response.assets ?? []).flatMap(({uri, fileName = null}) =>
+    uri
+      ? {path: toFilePath(uri), source, name: hasNames ? fileName : null}
+      : [],
+  );
+  if (photos.length === 0) {
     const {errorCode, errorMessage = 'no message'} = response;
     throw new Error(`Image picker failed (${errorCode}): ${errorMessage}`);
   }
-  return toFilePath(uri);
+  return photos;
+}
+
+function launchGallery(): Promise<ImagePickerResponse> {
+  return launchImageLibrary({
+    mediaType: 'photo',
+    selectionLimit: MAX_SELECTION_COUNT,
+    // Android would convert HEIC to JPEG and drop the EXIF time.
+    assetRepresentationMode: Platform.OS === 'android' ? 'current' : 'auto',
+  });
 }
 
 export function createCamera(): Camera {
@@ -48,14 +69,15 @@ export function createCamera(): Camera {
 
   /** Ignores a second launch, which would replace the first one's callback. */
   async function runPicker(
+    source: PickedPhoto['source'],
     launchPicker: () => Promise<ImagePickerResponse>,
-  ): Promise<string | null> {
+  ): Promise<PickedPhoto[]> {
     if (isPickerOpen) {
-      return null;
+      return [];
     }
     isPickerOpen = true;
     try {
-      return getAssetPath(await launchPicker());
+      return toPickedPhotos(await launchPicker(), source);
     } finally {
       isPickerOpen = false;
     }
@@ -79,8 +101,7 @@ export function createCamera(): Camera {
     checkPermission: async () => toCameraPermission(await check(permission)),
     requestPermission,
     openSettings: () => openSettings('application'),
-    takePhoto: () => runPicker(launchPermittedCamera),
-    chooseFromGallery: () =>
-      runPicker(() => launchImageLibrary({mediaType: 'photo'})),
+    takePhoto: () => runPicker('camera', launchPermittedCamera),
+    chooseFromGallery: () => runPicker('gallery', launchGallery),
   };
 }

@@ -2,6 +2,7 @@ import {useEffect, useRef, useState} from 'react';
 
 import type {NewPhoto, PhotoKind} from '../../models/photo';
 import {importPhoto} from '../../services/importPhoto';
+import type {PickedPhoto} from '../../services/types';
 import {useLocalization, useRepository, useServices} from '../contexts';
 import {useStores} from '../stores';
 
@@ -41,14 +42,14 @@ export function usePhotoImports() {
   }
 
   async function runImport(
-    sourcePath: string,
+    pickedPhoto: PickedPhoto,
     kind: PhotoKind,
     attachPhoto: AttachPhoto,
   ): Promise<boolean> {
     changePendingCount(1);
     hasLatestFailed.current = false;
     try {
-      const photo = await importPhoto(services, repository, sourcePath, kind);
+      const photo = await importPhoto(services, repository, pickedPhoto, kind);
       fileUris.push(photo.fileUri);
       await attachPhoto(photo);
       return true;
@@ -63,11 +64,11 @@ export function usePhotoImports() {
 
   /** Resolves with whether the photo was stored and attached. */
   function addPhoto(
-    sourcePath: string,
+    pickedPhoto: PickedPhoto,
     kind: PhotoKind,
     attachPhoto: AttachPhoto,
   ): Promise<boolean> {
-    const photoImport = runImport(sourcePath, kind, attachPhoto);
+    const photoImport = runImport(pickedPhoto, kind, attachPhoto);
     imports.push(photoImport);
     return photoImport;
   }

@@ -13,6 +13,11 @@ jest.mock('react-native-image-picker', () => ({
 }));
 
 const PHOTO_RESPONSE = {assets: [{uri: 'file:///cache/North%20cove.jpg'}]};
+const CAMERA_PHOTO = {
+  path: '/cache/North cove.jpg',
+  source: 'camera',
+  name: null,
+};
 
 function setPermissionStatus(status) {
   check.mockResolvedValue(status);
@@ -47,7 +52,7 @@ it("checks the platform's camera permission without prompting", async () => {
 });
 
 it('returns the decoded path of the photo', async () => {
-  expect(await createCamera().takePhoto()).toBe('/cache/North cove.jpg');
+  expect(await createCamera().takePhoto()).toEqual([CAMERA_PHOTO]);
 });
 
 it.each(['denied', 'blocked'])(
@@ -63,15 +68,31 @@ it.each(['denied', 'blocked'])(
 it('opens the gallery when the camera permission is blocked', async () => {
   setPermissionStatus('blocked');
 
-  expect(await createCamera().chooseFromGallery()).toBe(
-    '/cache/North cove.jpg',
+  expect(await createCamera().chooseFromGallery()).toMatchObject([
+    {path: '/cache/North cove.jpg', source: 'gallery'},
+  ]);
+});
+
+it('returns every selected photo, with its name on Android', async () => {
+  const names = ['IMG_1.jpg', 'IMG_2.jpg'];
+  launchImageLibrary.mockResolvedValue({
+    assets: names.map(name => ({uri: `file:///cache/${name}`, fileName: name})),
+  });
+
+  const photos = await createCamera().chooseFromGallery();
+
+  expect(launchImageLibrary).toHaveBeenCalledWith(
+    expect.objectContaining({selectionLimit: 20}),
+  );
+  expect(photos.map(photo => photo.name)).toEqual(
+    Platform.OS === 'android' ? names : [null, null],
   );
 });
 
-it('returns null when the user cancels', async () => {
+it('returns no photo when the user cancels', async () => {
   launchCamera.mockResolvedValue({didCancel: true});
 
-  expect(await createCamera().takePhoto()).toBeNull();
+  expect(await createCamera().takePhoto()).toEqual([]);
 });
 
 it('reports unavailable after a launch finds no camera', async () => {
@@ -85,12 +106,12 @@ it('reports unavailable after a launch finds no camera', async () => {
 it('ignores a second launch while a picker is open', async () => {
   const camera = createCamera();
 
-  const paths = await Promise.all([
+  const results = await Promise.all([
     camera.takePhoto(),
     camera.chooseFromGallery(),
   ]);
 
-  expect(paths).toEqual(['/cache/North cove.jpg', null]);
+  expect(results).toEqual([[CAMERA_PHOTO], []]);
   expect(launchImageLibrary).not.toHaveBeenCalled();
 });
 
@@ -99,5 +120,5 @@ it('launches again after a picker error', async () => {
   const camera = createCamera();
   await expect(camera.takePhoto()).rejects.toThrow('others');
 
-  expect(await camera.takePhoto()).toBe('/cache/North cove.jpg');
+  expect(await camera.takePhoto()).toEqual([CAMERA_PHOTO]);
 });

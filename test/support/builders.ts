@@ -146,6 +146,7 @@ export function buildPhoto(overrides: Partial<NewPhoto> = {}): NewPhoto {
     kind: 'before',
     fileUri: `${id}.jpg`,
     takenAt: '2026-04-18T09:00:00.000+02:00',
+    timeSource: 'taken',
     ...overrides,
   };
 }

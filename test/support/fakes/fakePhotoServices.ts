@@ -13,13 +13,23 @@ export function createFakeCamera(files: MemoryFileSystem) {
       throw camera.error;
     }
     if (camera.isCancelling) {
-      return null;
+      return [];
     }
     const distinctBytes = strToU8(`${source} ${camera.launches.length}`);
-    return files.writeTemporaryFile(
-      'photo.jpg',
-      Uint8Array.of(...JPEG_SIGNATURE, ...distinctBytes, ...JPEG_END_MARKER),
-    );
+    const defaultFile = {
+      name: null,
+      bytes: Uint8Array.of(
+        ...JPEG_SIGNATURE,
+        ...distinctBytes,
+        ...JPEG_END_MARKER,
+      ),
+    };
+    const selection = source === 'gallery' ? camera.galleryFiles : null;
+    return (selection ?? [defaultFile]).map(({name, bytes}) => ({
+      path: files.writeTemporaryFile(name ?? 'photo.jpg', bytes),
+      source,
+      name,
+    }));
   }
 
   const camera = {
@@ -27,6 +37,8 @@ export function createFakeCamera(files: MemoryFileSystem) {
     isCancelling: false,
     /** While set, the camera and the gallery reject with it. */
     error: null as Error | null,
+    /** The gallery's selection. Null selects one photo without EXIF data. */
+    galleryFiles: null as {name: string | null; bytes: Uint8Array}[] | null,
     launches: [] as ('camera' | 'gallery')[],
     openSettingsCount: 0,
     checkPermission: async () => camera.permission,

@@ -30,7 +30,10 @@ async function prepareDirectories(files: FileSystem): Promise<void> {
 
 /** Rejects with `DatabaseOpenError`, before any file is changed. */
 export async function openRepository(
-  services: Pick<Services, 'database' | 'files' | 'clock' | 'generateId'>,
+  services: Pick<
+    Services,
+    'database' | 'files' | 'clock' | 'generateId' | 'locale'
+  >,
 ): Promise<Repository> {
   const database = await openDatabase(services);
   const fileQueue = createPhotoFileQueue(database, services.files);

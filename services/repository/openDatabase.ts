@@ -1,4 +1,4 @@
-import type {Services} from '../types';
+import type {DeviceLocale, Services} from '../types';
 import {createDatabase, type Database} from './database';
 import {DatabaseOpenError, type DatabaseOpenFailure} from './databaseOpenError';
 import {MIGRATIONS} from './migrations';
@@ -34,13 +34,16 @@ async function readSchemaVersion(database: Queryable): Promise<number> {
   return version;
 }
 
-async function upgradeSchema(database: Database): Promise<void> {
+async function upgradeSchema(
+  database: Database,
+  locale: DeviceLocale,
+): Promise<void> {
   const version = await database.runRead(readSchemaVersion);
   if (version === MIGRATIONS.length) {
     return;
   }
   try {
-    await runMigrations(database, MIGRATIONS, version);
+    await runMigrations(database, MIGRATIONS, version, locale);
   } catch (error) {
     throw toOpenError(error, 'migrationFailed');
   }
@@ -53,12 +56,12 @@ async function probeDatabase(database: Queryable): Promise<void> {
 
 /** Rejects with `DatabaseOpenError`. */
 export async function openDatabase(
-  services: Pick<Services, 'database' | 'clock' | 'generateId'>,
+  services: Pick<Services, 'database' | 'clock' | 'generateId' | 'locale'>,
 ): Promise<Database> {
   let database: Database | undefined;
   try {
     database = createDatabase(await services.database.open(), services);
-    await upgradeSchema(database);
+    await upgradeSchema(database, services.locale);
     await database.runRead(queryable => setForeignKeys(queryable, true));
     await database.runRead(probeDatabase);
     return database;

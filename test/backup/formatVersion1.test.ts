@@ -82,8 +82,14 @@ test('the version 1 database yields its settings', async () => {
 test('the version 1 database yields its draft with the photo', async () => {
   const device = await openDatabaseFixture();
 
-  expect(await device.repository.getLatestDraft()).toMatchObject(
-    expected.draft,
+  const draft = await device.repository.getLatestDraft();
+
+  expect(draft).toMatchObject({
+    ...expected.draft,
+    valuesJson: expect.any(String),
+  });
+  expect(JSON.parse(draft.valuesJson)).toMatchObject(
+    JSON.parse(expected.draft.valuesJson),
   );
   expectPhotoBytes(device, expected.draft.fileUris);
 });

@@ -38,7 +38,7 @@ async function readTables({database}, tables = VERSION_1_TABLES) {
 async function migrateFixture(services, migration) {
   const database = createDatabase(await services.database.open(), services);
   await database.runRead(queryable => setForeignKeys(queryable, true));
-  await runMigrations(database, [jest.fn(), migration], 1);
+  await runMigrations(database, [jest.fn(), migration], 1, services.locale);
 }
 
 describe('rebuilding a table', () => {

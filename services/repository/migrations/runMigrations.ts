@@ -1,8 +1,12 @@
+import type {DeviceLocale} from '../../types';
 import type {Database, Transaction} from '../database';
 import type {Queryable} from '../sql';
 
 /** Runs with foreign keys off: a DELETE in it does not cascade. */
-export type Migration = (transaction: Transaction) => Promise<void>;
+export type Migration = (
+  transaction: Transaction,
+  locale: DeviceLocale,
+) => Promise<void>;
 
 /** SQLite ignores this pragma inside a transaction, so it is read back. */
 export async function setForeignKeys(database: Queryable, isEnabled: boolean) {
@@ -29,11 +33,12 @@ export async function runMigrations(
   database: Database,
   migrations: Migration[],
   version: number,
+  locale: DeviceLocale,
 ) {
   await database.runRead(queryable => setForeignKeys(queryable, false));
   await database.runTransaction(async transaction => {
     for (const migrate of migrations.slice(version)) {
-      await migrate(transaction);
+      await migrate(transaction, locale);
     }
     await assertForeignKeysValid(transaction);
     await transaction.execute(`PRAGMA user_version = ${migrations.length}`);

@@ -1,5 +1,7 @@
+import type {DeviceLocale} from '../../../types';
 import type {Transaction} from '../../database';
 import {addBackupMarkers} from './backupMarkers';
+import {convertDrafts} from './drafts';
 import {rebuildBags, rebuildHazards} from './items';
 import {addNameKeys} from './nameKeys';
 import {addPhotoTimeSource} from './photos';
@@ -7,7 +9,10 @@ import {addResolvingInspections} from './spots';
 import {createUndoneHandovers} from './undoneHandovers';
 import {addWeightUnit} from './weightUnit';
 
-export async function migrateToVersion2(transaction: Transaction) {
+export async function migrateToVersion2(
+  transaction: Transaction,
+  locale: DeviceLocale,
+) {
   await addWeightUnit(transaction);
   await addNameKeys(transaction);
   await createUndoneHandovers(transaction);
@@ -15,6 +20,7 @@ export async function migrateToVersion2(transaction: Transaction) {
   await rebuildHazards(transaction);
   await addResolvingInspections(transaction);
   await addPhotoTimeSource(transaction);
+  await convertDrafts(transaction, locale);
   // Last, because its triggers list the final columns of each table.
   await addBackupMarkers(transaction);
 }

@@ -1,9 +1,6 @@
 import type {Queryable} from '../../sql';
 
-/**
- * The columns are those of `handovers`. A `sequenceNumber` can repeat, because
- * the next handover takes the number that an undo has freed.
- */
+/** The columns are those of `handovers`; a row keeps its values in both. */
 export async function createUndoneHandovers(database: Queryable) {
   await database.execute(`CREATE TABLE undoneHandovers (
     id TEXT NOT NULL PRIMARY KEY,
@@ -13,6 +10,7 @@ export async function createUndoneHandovers(database: Queryable) {
     recipientRole TEXT,
     handedAt TEXT NOT NULL,
     notes TEXT,
-    UNIQUE (eventId, id)
+    UNIQUE (eventId, id),
+    UNIQUE (eventId, sequenceNumber)
   )`);
 }

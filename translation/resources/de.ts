@@ -209,6 +209,10 @@ export const de: typeof en = {
     invalid: 'Prüfe diese Eingabe',
     timeAhead:
       'Diese Zeit liegt in der Zukunft. Prüfe neben der Uhrzeit auch das Datum.',
+    shareRange:
+      'Auf jeden Sack müssen {{min}} bis {{max}} entfallen. Prüfe die Summe und die Zahl der Säcke.',
+    weightAmbiguous:
+      'Lass das Tausendertrennzeichen weg und nutze höchstens eine Nachkommastelle',
   },
   error: {
     actionFailedTitle: 'Das hat nicht geklappt',
@@ -364,6 +368,9 @@ export const de: typeof en = {
     earlierPlaces: 'Frühere Orte',
     placeHistory: 'Verlauf dieses Orts',
     exportPlace: 'Alle Besuche hier exportieren',
+    weightUnit: 'Gewichtseinheit',
+    weightUnitFixed:
+      'Die Einheit steht fest, weil diese Aktion gewogene Säcke hat.',
   },
   sections: {
     add: 'Neuer Abschnitt',
@@ -559,6 +566,10 @@ export const de: typeof en = {
       move: 'Verschieben',
       emptyHint: 'Hake die Säcke an, die du verschieben willst',
       handedOverHint: 'Übergebene Säcke lassen sich nicht verschieben',
+      deleteMessage:
+        'Die gewählten Säcke werden mit Messwerten und Notizen aus dieser Aktion entfernt. Das lässt sich nicht rückgängig machen.',
+      deleted_one: '{{count, number}} Sack gelöscht',
+      deleted_other: '{{count, number}} Säcke gelöscht',
     },
     weighing: {
       title: 'Säcke wiegen',
@@ -576,6 +587,7 @@ export const de: typeof en = {
       remainingMessage:
         'Vor der Übergabe braucht ein Sack Gewicht und Stückzahl.',
       restart: 'Rest wiegen',
+      previous: 'Voriger Sack',
     },
     item: {
       start: {
@@ -613,6 +625,31 @@ export const de: typeof en = {
         'Der Sack davor ist gespeichert. Für diesen hast du nichts eingegeben.',
       finish: 'Ohne ihn beenden',
       save: 'Leeren Sack speichern',
+    },
+    batch: {
+      title: 'Mehrere erfassen',
+      bagCount: 'Zahl der Säcke',
+      totalWeight: 'Gesamtgewicht',
+      totalPieces: 'Teile gesamt',
+      labels: '{{first}} bis {{last}}',
+      hintTitle: 'Vom Zettel oder von der Plattformwaage',
+      hint: 'Summen sind optional. Sie werden gleichmäßig verteilt und als geschätzt markiert.',
+      shares: 'Je etwa {{share}}, als geschätzt markiert.',
+      staysOpen:
+        'Die Säcke bleiben offen, bis jeder Gewicht und Stückzahl hat.',
+      saved: '{{count, number}} Säcke gespeichert',
+      discardTitle: 'Diese neuen Säcke verwerfen?',
+    },
+    split: {
+      action: 'Auf {{count, number}} Säcke aufteilen',
+      detail: 'Je etwa {{weight}}',
+      saved: '{{label}} als {{count, number}} Säcke gespeichert',
+    },
+    continueLabel: '{{label}} verwenden',
+    estimate: {
+      title: 'Geschätzt: {{values}}',
+      message:
+        'Das ist ein Anteil an einer Summe. Ein Wert, den du änderst, gilt als gemessen.',
     },
   },
   hazards: {

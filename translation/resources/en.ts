@@ -210,6 +210,10 @@ export const en = {
     invalid: 'Check this entry',
     timeAhead:
       'This time is still in the future. Check the date as well as the time.',
+    shareRange:
+      'Each bag must get from {{min}} to {{max}}. Check the total and the number of bags.',
+    weightAmbiguous:
+      'Leave out the thousands separator, and use one decimal place at most',
   },
   error: {
     actionFailedTitle: 'That did not work',
@@ -357,6 +361,9 @@ export const en = {
     earlierPlaces: 'Earlier places',
     placeHistory: 'History of this place',
     exportPlace: 'Export all visits here',
+    weightUnit: 'Weight unit',
+    weightUnitFixed:
+      'The unit is fixed, because this cleanup has weighed bags.',
   },
   sections: {
     add: 'Add section',
@@ -549,6 +556,10 @@ export const en = {
       move: 'Move',
       emptyHint: 'Tick the bags that you want to move',
       handedOverHint: 'Handed-over bags cannot be moved',
+      deleteMessage:
+        'The selected bags, their measurements and their notes are removed from this cleanup. This cannot be undone.',
+      deleted_one: '{{count, number}} bag deleted',
+      deleted_other: '{{count, number}} bags deleted',
     },
     weighing: {
       title: 'Weigh bags',
@@ -565,6 +576,7 @@ export const en = {
       remainingMessage:
         'A bag needs a weight and a piece count before it can be handed over.',
       restart: 'Weigh the rest',
+      previous: 'Previous bag',
     },
     /** Text that bags and dangerous items share. */
     item: {
@@ -603,6 +615,31 @@ export const en = {
         'The bag before it is saved. You have entered nothing for this one.',
       finish: 'Finish without it',
       save: 'Save empty bag',
+    },
+    batch: {
+      title: 'Add several',
+      bagCount: 'Number of bags',
+      totalWeight: 'Total weight',
+      totalPieces: 'Total pieces',
+      labels: '{{first}} to {{last}}',
+      hintTitle: 'From a paper sheet or a platform scale',
+      hint: 'Totals are optional. They are shared evenly and marked as estimated.',
+      shares: 'About {{share}} each, marked as estimated.',
+      staysOpen:
+        'The bags stay open until each has a weight and a piece count.',
+      saved: '{{count, number}} bags saved',
+      discardTitle: 'Discard these new bags?',
+    },
+    split: {
+      action: 'Split into {{count, number}} bags',
+      detail: 'About {{weight}} each',
+      saved: '{{label}} saved as {{count, number}} bags',
+    },
+    continueLabel: 'Use {{label}}',
+    estimate: {
+      title: 'Estimated: {{values}}',
+      message:
+        'This is a share of a total. A value that you change counts as measured.',
     },
   },
   hazards: {

@@ -210,6 +210,9 @@ export const es: typeof en = {
     invalid: 'Revisa este dato',
     timeAhead:
       'Esta hora aún no ha llegado. Revisa la fecha además de la hora.',
+    shareRange:
+      'A cada bolsa le deben corresponder de {{min}} a {{max}}. Revisa el total y el número de bolsas.',
+    weightAmbiguous: 'Omite el separador de miles y usa un decimal como máximo',
   },
   error: {
     actionFailedTitle: 'No ha funcionado',
@@ -360,6 +363,9 @@ export const es: typeof en = {
     earlierPlaces: 'Lugares anteriores',
     placeHistory: 'Historial de este lugar',
     exportPlace: 'Exportar todas las visitas aquí',
+    weightUnit: 'Unidad de peso',
+    weightUnitFixed:
+      'La unidad es fija porque esta limpieza tiene bolsas pesadas.',
   },
   sections: {
     add: 'Añadir tramo',
@@ -550,6 +556,10 @@ export const es: typeof en = {
       move: 'Mover',
       emptyHint: 'Marca las bolsas que quieras mover',
       handedOverHint: 'Las bolsas entregadas no se pueden mover',
+      deleteMessage:
+        'Las bolsas seleccionadas, sus medidas y sus notas se borran de esta limpieza. No se puede deshacer.',
+      deleted_one: '{{count, number}} bolsa eliminada',
+      deleted_other: '{{count, number}} bolsas eliminadas',
     },
     weighing: {
       title: 'Pesar bolsas',
@@ -567,6 +577,7 @@ export const es: typeof en = {
       remainingMessage:
         'Para entregar una bolsa hacen falta su peso y su número de piezas.',
       restart: 'Pesar el resto',
+      previous: 'Bolsa anterior',
     },
     item: {
       start: {
@@ -604,6 +615,31 @@ export const es: typeof en = {
         'La bolsa anterior está guardada. Para esta no has introducido nada.',
       finish: 'Terminar sin ella',
       save: 'Guardar bolsa vacía',
+    },
+    batch: {
+      title: 'Añadir varias',
+      bagCount: 'N.º de bolsas',
+      totalWeight: 'Peso total',
+      totalPieces: 'Total de piezas',
+      labels: 'De {{first}} a {{last}}',
+      hintTitle: 'De una hoja de papel o una báscula de plataforma',
+      hint: 'Los totales son opcionales. Se reparten por igual y se marcan como estimados.',
+      shares: 'Cada una, aprox. {{share}}, marcado como estimado.',
+      staysOpen:
+        'Las bolsas quedan abiertas hasta que cada una tenga peso y número de piezas.',
+      saved: '{{count, number}} bolsas guardadas',
+      discardTitle: '¿Descartar estas bolsas nuevas?',
+    },
+    split: {
+      action: 'Dividir en {{count, number}} bolsas',
+      detail: 'Aprox. {{weight}} cada una',
+      saved: '{{label}} guardada como {{count, number}} bolsas',
+    },
+    continueLabel: 'Usar {{label}}',
+    estimate: {
+      title: 'Estimado: {{values}}',
+      message:
+        'Es una parte de un total. Un valor que cambies cuenta como medido.',
     },
   },
   hazards: {

@@ -212,6 +212,10 @@ export const fr: typeof en = {
     invalid: 'Vérifiez cette saisie',
     timeAhead:
       'Cette heure est dans le futur. Vérifiez la date en plus de l’heure.',
+    shareRange:
+      'Chaque sac doit recevoir de {{min}} à {{max}}. Vérifiez le total et le nombre de sacs.',
+    weightAmbiguous:
+      'Omettez le séparateur de milliers et utilisez une décimale au plus',
   },
   error: {
     actionFailedTitle: 'Cela n’a pas fonctionné',
@@ -367,6 +371,9 @@ export const fr: typeof en = {
     earlierPlaces: 'Lieux précédents',
     placeHistory: 'Historique de ce lieu',
     exportPlace: 'Exporter toutes les visites ici',
+    weightUnit: 'Unité de poids',
+    weightUnitFixed:
+      'L’unité est fixée, car des sacs de ce nettoyage ont été pesés.',
   },
   sections: {
     add: 'Ajouter un secteur',
@@ -561,6 +568,10 @@ export const fr: typeof en = {
       move: 'Déplacer',
       emptyHint: 'Cochez les sacs à déplacer',
       handedOverHint: 'Les sacs remis ne peuvent pas être déplacés',
+      deleteMessage:
+        'Les sacs cochés, leurs mesures et leurs notes sont retirés de ce nettoyage. Cette action est définitive.',
+      deleted_one: '{{count, number}} sac supprimé',
+      deleted_other: '{{count, number}} sacs supprimés',
     },
     weighing: {
       title: 'Peser les sacs',
@@ -578,6 +589,7 @@ export const fr: typeof en = {
       remainingMessage:
         'Pour être remis, un sac doit avoir un poids et un nombre de pièces.',
       restart: 'Peser le reste',
+      previous: 'Sac précédent',
     },
     item: {
       start: {
@@ -616,6 +628,31 @@ export const fr: typeof en = {
         'Le sac précédent est enregistré. Vous n’avez rien saisi pour celui-ci.',
       finish: 'Terminer sans ce sac',
       save: 'Enregistrer le sac vide',
+    },
+    batch: {
+      title: 'Ajouter plusieurs',
+      bagCount: 'Nombre de sacs',
+      totalWeight: 'Poids total',
+      totalPieces: 'Total des pièces',
+      labels: '{{first}} à {{last}}',
+      hintTitle: 'D’après une fiche ou une balance à plateau',
+      hint: 'Les totaux sont facultatifs. Ils sont répartis à parts égales et signalés comme estimés.',
+      shares: 'Environ {{share}} par sac, signalé comme estimé.',
+      staysOpen:
+        'Les sacs restent ouverts jusqu’à ce que chacun ait un poids et un nombre de pièces.',
+      saved: '{{count, number}} sacs enregistrés',
+      discardTitle: 'Abandonner ces nouveaux sacs\u00a0?',
+    },
+    split: {
+      action: 'Répartir en {{count, number}} sacs',
+      detail: 'Environ {{weight}} chacun',
+      saved: '{{label}} enregistré en {{count, number}} sacs',
+    },
+    continueLabel: 'Utiliser {{label}}',
+    estimate: {
+      title: 'Estimation\u00a0: {{values}}',
+      message:
+        'Il s’agit d’une part d’un total. Une valeur que vous modifiez compte comme mesurée.',
     },
   },
   hazards: {

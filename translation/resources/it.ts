@@ -211,6 +211,10 @@ export const it: typeof en = {
     invalid: 'Controlla questo dato',
     timeAhead:
       'Quest’ora è nel futuro. Controlla anche la data, oltre all’ora.',
+    shareRange:
+      'A ogni sacco devono spettare da {{min}} a {{max}}. Controlla il totale e il numero di sacchi.',
+    weightAmbiguous:
+      'Ometti il separatore delle migliaia e usa al massimo un decimale',
   },
   error: {
     actionFailedTitle: 'Non ha funzionato',
@@ -361,6 +365,9 @@ export const it: typeof en = {
     earlierPlaces: 'Luoghi precedenti',
     placeHistory: 'Storico di questo luogo',
     exportPlace: 'Esporta tutte le visite qui',
+    weightUnit: 'Unità di peso',
+    weightUnitFixed:
+      'L’unità è fissa perché in questa pulizia ci sono sacchi pesati.',
   },
   sections: {
     add: 'Aggiungi tratto',
@@ -556,6 +563,10 @@ export const it: typeof en = {
       move: 'Sposta',
       emptyHint: 'Spunta i sacchi da spostare',
       handedOverHint: 'I sacchi consegnati non si possono spostare',
+      deleteMessage:
+        'I sacchi selezionati, con misure e note, vengono rimossi da questa pulizia. Non si può annullare.',
+      deleted_one: '{{count, number}} sacco eliminato',
+      deleted_other: '{{count, number}} sacchi eliminati',
     },
     weighing: {
       title: 'Pesa i sacchi',
@@ -573,6 +584,7 @@ export const it: typeof en = {
       remainingMessage:
         'Per consegnare un sacco servono peso e numero di pezzi.',
       restart: 'Pesa il resto',
+      previous: 'Sacco precedente',
     },
     item: {
       start: {
@@ -610,6 +622,31 @@ export const it: typeof en = {
         'Il sacco precedente è salvato. Per questo non hai inserito nulla.',
       finish: 'Termina senza questo sacco',
       save: 'Salva sacco vuoto',
+    },
+    batch: {
+      title: 'Aggiungi più sacchi',
+      bagCount: 'N. di sacchi',
+      totalWeight: 'Peso totale',
+      totalPieces: 'Pezzi totali',
+      labels: 'Da {{first}} a {{last}}',
+      hintTitle: 'Da un foglio o da una bilancia a piattaforma',
+      hint: 'I totali sono facoltativi. Vengono ripartiti in parti uguali e segnati come stimati.',
+      shares: 'Circa {{share}} ciascuno, segnato come stimato.',
+      staysOpen:
+        'I sacchi restano aperti finché ognuno non ha peso e numero di pezzi.',
+      saved: '{{count, number}} sacchi salvati',
+      discardTitle: 'Scartare questi nuovi sacchi?',
+    },
+    split: {
+      action: 'Dividi in {{count, number}} sacchi',
+      detail: 'Circa {{weight}} ciascuno',
+      saved: '{{label}} salvato come {{count, number}} sacchi',
+    },
+    continueLabel: 'Usa {{label}}',
+    estimate: {
+      title: 'Stima: {{values}}',
+      message:
+        'È una quota di un totale. Un valore che modifichi conta come misurato.',
     },
   },
   hazards: {

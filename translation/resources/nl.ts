@@ -210,6 +210,10 @@ export const nl: typeof en = {
     invalid: 'Controleer deze invoer',
     timeAhead:
       'Deze tijd ligt in de toekomst. Controleer naast de tijd ook de datum.',
+    shareRange:
+      'Elke zak moet {{min}} tot {{max}} krijgen. Controleer het totaal en het aantal zakken.',
+    weightAmbiguous:
+      'Laat het scheidingsteken voor duizendtallen weg en gebruik hoogstens één decimaal',
   },
   error: {
     actionFailedTitle: 'Dat is niet gelukt',
@@ -366,6 +370,9 @@ export const nl: typeof en = {
     earlierPlaces: 'Eerdere plaatsen',
     placeHistory: 'Geschiedenis van deze plaats',
     exportPlace: 'Alle bezoeken hier exporteren',
+    weightUnit: 'Gewichtseenheid',
+    weightUnitFixed:
+      'De eenheid ligt vast, omdat deze actie gewogen zakken heeft.',
   },
   sections: {
     add: 'Vak toevoegen',
@@ -560,6 +567,10 @@ export const nl: typeof en = {
       move: 'Verplaatsen',
       emptyHint: 'Vink de zakken aan die je wilt verplaatsen',
       handedOverHint: 'Overgedragen zakken kun je niet verplaatsen',
+      deleteMessage:
+        'De gekozen zakken verdwijnen met metingen en notities uit deze actie. Dit kun je niet ongedaan maken.',
+      deleted_one: '{{count, number}} zak verwijderd',
+      deleted_other: '{{count, number}} zakken verwijderd',
     },
     weighing: {
       title: 'Zakken wegen',
@@ -577,6 +588,7 @@ export const nl: typeof en = {
       remainingMessage:
         'Voor de overdracht heeft een zak een gewicht en een aantal stuks nodig.',
       restart: 'De rest wegen',
+      previous: 'Vorige zak',
     },
     item: {
       start: {
@@ -613,6 +625,31 @@ export const nl: typeof en = {
       message: 'De vorige zak is opgeslagen. Voor deze heb je niets ingevuld.',
       finish: 'Afronden zonder deze zak',
       save: 'Lege zak opslaan',
+    },
+    batch: {
+      title: 'Meerdere toevoegen',
+      bagCount: 'Aantal zakken',
+      totalWeight: 'Totaal gewicht',
+      totalPieces: 'Totaal stuks',
+      labels: '{{first}} t/m {{last}}',
+      hintTitle: 'Van een turflijst of een platformweegschaal',
+      hint: 'Totalen zijn optioneel. Ze worden gelijk verdeeld en als geschat gemarkeerd.',
+      shares: 'Elk ongeveer {{share}}, als geschat gemarkeerd.',
+      staysOpen:
+        'De zakken blijven open tot ze elk een gewicht en een aantal stuks hebben.',
+      saved: '{{count, number}} zakken opgeslagen',
+      discardTitle: 'Deze nieuwe zakken weggooien?',
+    },
+    split: {
+      action: 'Verdelen over {{count, number}} zakken',
+      detail: 'Elk ongeveer {{weight}}',
+      saved: '{{label}} opgeslagen als {{count, number}} zakken',
+    },
+    continueLabel: '{{label}} gebruiken',
+    estimate: {
+      title: 'Geschat: {{values}}',
+      message:
+        'Dit is een deel van een totaal. Een waarde die je wijzigt, telt als gemeten.',
     },
   },
   hazards: {

@@ -1,5 +1,10 @@
 import {openRepository} from '../../services/repository';
+import {
+  createBrowserDatabase,
+  createBufferedConnection,
+} from '../standIns/browserDatabase';
 import type {BrowserServices} from '../standIns/browserServices';
+import {EARLIER_CLEANUPS} from './earlierCleanups';
 import {withLongNames} from './longNames';
 import {closedCleanup, collectedCleanup, plannedCleanup} from './otherCleanups';
 import {createSampleClock} from './sampleClock';
@@ -7,6 +12,7 @@ import {createSampleWriter} from './sampleWriter';
 import {springCleanup} from './springCleanup';
 
 const SAMPLE_EVENTS = [
+  ...EARLIER_CLEANUPS,
   closedCleanup,
   collectedCleanup,
   springCleanup,
@@ -19,7 +25,11 @@ export async function loadSampleData(
   {hasLongNames}: {hasLongNames: boolean},
 ): Promise<void> {
   const clock = createSampleClock();
-  const baseRepository = await openRepository({...services, clock});
+  const database = createBrowserDatabase(
+    services.files,
+    createBufferedConnection,
+  );
+  const baseRepository = await openRepository({...services, clock, database});
   const repository = hasLongNames
     ? withLongNames(baseRepository)
     : baseRepository;

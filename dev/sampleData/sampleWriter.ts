@@ -28,7 +28,7 @@ const TYPICAL_BAGS: {wasteType: WasteType; kg: number; pieces: number}[] = [
   {wasteType: 'metal', kg: 4.5, pieces: 30},
 ];
 
-interface SampleSection {
+export interface SampleSection {
   id: string;
   landmark: Landmark;
 }
@@ -210,6 +210,7 @@ export function createSampleWriter(
       section: SampleSection,
       notes: string | null,
       sampleSpots: SampleSpot[] = [],
+      {hasPhoto = true} = {},
     ) {
       const spots = [];
       for (const {picture, ...fields} of sampleSpots) {
@@ -223,7 +224,9 @@ export function createSampleWriter(
         result: spots.length > 0 ? 'needs_recleaning' : 'clean',
         inspectedAt: null,
         notes,
-        newPhotos: [await storeBeachPhoto('after', section, spots.length)],
+        newPhotos: hasPhoto
+          ? [await storeBeachPhoto('after', section, spots.length)]
+          : [],
         spots,
         resolvedSpotIds: [],
       });

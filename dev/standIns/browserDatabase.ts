@@ -12,13 +12,21 @@ const WRITE_STATEMENT = /^\s*(INSERT|UPDATE|DELETE|REPLACE|CREATE|ALTER|DROP)/i;
 const MAX_IMMEDIATE_SAVE_BYTES = 2 * 1024 ** 2;
 const DEFERRED_SAVE_MILLISECONDS = 2000;
 
+/** Saves the database only when it closes, which suits a bulk load. */
+export function createBufferedConnection(
+  database: Database,
+  files: BrowserFileSystem,
+): SqlConnection {
+  return createSqlJsConnection(database, contents =>
+    files.writePersistentFile(DATABASE_PATH, contents),
+  );
+}
+
 function createPersistentConnection(
   database: Database,
   files: BrowserFileSystem,
 ): SqlConnection {
-  const connection = createSqlJsConnection(database, contents =>
-    files.writePersistentFile(DATABASE_PATH, contents),
-  );
+  const connection = createBufferedConnection(database, files);
   let hasUnsavedChanges = false;
 
   async function saveCommittedChanges(): Promise<void> {
@@ -52,6 +60,7 @@ function createPersistentConnection(
 
 export function createBrowserDatabase(
   files: BrowserFileSystem,
+  createConnection = createPersistentConnection,
 ): DatabaseDriver {
   return {
     async open() {
@@ -59,7 +68,7 @@ export function createBrowserDatabase(
       const contents = files.hasFile(DATABASE_PATH)
         ? files.readBytes(DATABASE_PATH)
         : null;
-      return createPersistentConnection(new sqlJs.Database(contents), files);
+      return createConnection(new sqlJs.Database(contents), files);
     },
     listFilePaths: async () => files.listFiles(DATABASE_PATH),
   };

@@ -83,7 +83,8 @@ export function EventTabBar({state, navigation, insets}: BottomTabBarProps) {
   const styles = useStyles();
   const hasLabels = useHasTabLabels();
   if (useIsKeyboardVisible()) {
-    return null;
+    // `AppFrame` lets the keyboard cover the bottom inset, so it must stay.
+    return <View style={{paddingBottom: insets.bottom}} />;
   }
   return (
     <View

@@ -1,5 +1,4 @@
 import {act, screen} from '@testing-library/react-native';
-import {DeviceEventEmitter} from 'react-native';
 
 import {
   enterText,
@@ -10,6 +9,7 @@ import {
   pressControl,
   pressElement,
 } from '../support/app';
+import {showKeyboard} from '../support/keyboard';
 import {buildKilograms} from '../support/builders';
 import {
   createActiveCleanup,
@@ -79,11 +79,7 @@ describe('the list', () => {
     await openMixedList();
     await pressControl('Search bags');
 
-    await act(async () =>
-      DeviceEventEmitter.emit('keyboardDidShow', {
-        endCoordinates: {screenY: 340, height: 300},
-      }),
-    );
+    await showKeyboard();
 
     expect(screen.getByRole('searchbox')).toBeOnTheScreen();
     expect(screen.queryByText(/^(Status|Add bag)$/)).toBeNull();

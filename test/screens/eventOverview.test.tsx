@@ -1,8 +1,9 @@
-import {act, screen, within} from '@testing-library/react-native';
-import {DeviceEventEmitter, Dimensions} from 'react-native';
+import {screen, within} from '@testing-library/react-native';
+import {Dimensions} from 'react-native';
 
 import {getControl, launchAtEvent, openTab, pressControl} from '../support/app';
 import {buildKilograms} from '../support/builders';
+import {hideKeyboard, showKeyboard} from '../support/keyboard';
 import {
   createActiveCleanup,
   createTestRepository,
@@ -11,11 +12,6 @@ import {
 function setWindow(width: number, height: number, fontScale = 1) {
   const window = {width, height, fontScale, scale: 2};
   Dimensions.set({window, screen: window});
-}
-
-function emitKeyboardEvent(eventName: 'keyboardDidShow' | 'keyboardDidHide') {
-  const endCoordinates = {screenX: 0, screenY: 544, width: 390, height: 300};
-  return act(async () => DeviceEventEmitter.emit(eventName, {endCoordinates}));
 }
 
 function queryTabLabel(name: string) {
@@ -53,7 +49,7 @@ describe('event header', () => {
   it('keeps the action in the menu while the keyboard is open', async () => {
     const {services} = await createActiveCleanup();
     await launchAtEvent(services);
-    await emitKeyboardEvent('keyboardDidShow');
+    await showKeyboard();
     expect(screen.queryByText('Finish collection')).toBeNull();
 
     await pressControl('More actions');
@@ -140,9 +136,9 @@ describe('tab bar', () => {
     const {services} = await createActiveCleanup();
     await launchAtEvent(services);
 
-    await emitKeyboardEvent('keyboardDidShow');
+    await showKeyboard();
     expect(screen.queryAllByRole('tab')).toHaveLength(0);
-    await emitKeyboardEvent('keyboardDidHide');
+    await hideKeyboard();
 
     expect(screen.getAllByRole('tab')).toHaveLength(6);
   });

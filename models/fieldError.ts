@@ -12,6 +12,7 @@ export type FieldError =
   | {code: 'weightPrecision'; suggestedWeight: Weight}
   | {code: 'countFormat'}
   | {code: 'countRange'; min: number; max: number}
+  | {code: 'timeAhead'}
   | {code: 'cleanWithSpots'}
   | {code: 'invalid'};
 

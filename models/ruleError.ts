@@ -30,6 +30,7 @@ export type RuleViolation =
   | {code: 'itemHandedOver'}
   | {code: 'noItemsSelected'}
   | {code: 'measurementsRequired'; bags: {id: string; label: string}[]}
+  | {code: 'timeAhead'}
   | {code: 'handoverNotLatest'}
   | {code: 'inspectionNotLatest'}
   | {code: 'resolutionNoteRequired'};

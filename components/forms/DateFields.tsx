@@ -1,4 +1,5 @@
 import type {FieldValues} from 'react-hook-form';
+import {View} from 'react-native';
 
 import {
   getCalendarDate,
@@ -9,6 +10,7 @@ import {
   type Timestamp,
 } from '../../models/time';
 import {useLocalization, useServices} from '../../state/contexts';
+import {FieldError} from './FieldError';
 import {FieldRow} from './FieldRow';
 import {SystemPickerBox} from './SystemPickerBox';
 import {useField, type FieldProps} from './useField';
@@ -35,30 +37,37 @@ export function TimestampField<Values extends FieldValues, Output>(
 ) {
   const {t, formatDate, formatTime} = useLocalization();
   const {clock} = useServices();
-  const {value, setValue} = useField<Values, Output, Timestamp | null>(props);
+  const {value, setValue, error, containerRef} = useField<
+    Values,
+    Output,
+    Timestamp | null
+  >(props);
 
   function getTimestamp(): Timestamp {
     return value ?? clock.getTimestamp();
   }
 
   return (
-    <FieldRow>
-      <SystemPickerBox
-        mode="date"
-        label={t('common.date')}
-        displayValue={
-          value ? formatDate(getCalendarDate(value)) : t('common.today')
-        }
-        getValue={() => getCalendarDate(getTimestamp())}
-        onChange={date => setValue(replaceCalendarDate(getTimestamp(), date))}
-      />
-      <SystemPickerBox
-        mode="time"
-        label={t('common.time')}
-        displayValue={value ? formatTime(value) : t('common.now')}
-        getValue={() => getTimeOfDay(getTimestamp())}
-        onChange={time => setValue(replaceTimeOfDay(getTimestamp(), time))}
-      />
-    </FieldRow>
+    <View ref={containerRef} collapsable={false}>
+      <FieldRow>
+        <SystemPickerBox
+          mode="date"
+          label={t('common.date')}
+          displayValue={
+            value ? formatDate(getCalendarDate(value)) : t('common.today')
+          }
+          getValue={() => getCalendarDate(getTimestamp())}
+          onChange={date => setValue(replaceCalendarDate(getTimestamp(), date))}
+        />
+        <SystemPickerBox
+          mode="time"
+          label={t('common.time')}
+          displayValue={value ? formatTime(value) : t('common.now')}
+          getValue={() => getTimeOfDay(getTimestamp())}
+          onChange={time => setValue(replaceTimeOfDay(getTimestamp(), time))}
+        />
+      </FieldRow>
+      <FieldError message={error} />
+    </View>
   );
 }

@@ -8,6 +8,9 @@ import {
 } from '../../models/event';
 import {RuleError} from '../../models/ruleError';
 import type {Section} from '../../models/section';
+import type {Timestamp} from '../../models/time';
+import {isTimeAhead} from '../../models/typedTime';
+import type {Transaction} from './database';
 import {selectRow, type Queryable} from './sql';
 
 type SectionState = Pick<Section, 'eventId' | 'status' | 'sortOrder'> & {
@@ -45,6 +48,16 @@ export function assertCanAddItems(status: EventStatus): void {
     throw new RuleError({
       code: status === 'planned' ? 'eventNotStarted' : 'collectionFinished',
     });
+  }
+}
+
+export function assertTimeNotAhead(
+  transaction: Transaction,
+  typedTime: Timestamp | null,
+  storedTime?: Timestamp,
+): void {
+  if (isTimeAhead(typedTime, transaction.timestamp, storedTime)) {
+    throw new RuleError({code: 'timeAhead'});
   }
 }
 

@@ -32,7 +32,8 @@ export type StackRoutes = {
   PastHandover: {eventId: string; handoverId: string};
   HandoverCorrection: {eventId: string; handoverId: string};
   Inspection: {eventId: string; sectionId: string};
-  Issue: {eventId: string} & IssueKey;
+  /** `isEarlier` allows resolving the issue although its event is closed. */
+  Issue: {eventId: string; isEarlier?: boolean} & IssueKey;
   Photo: {photoId: string};
   Compare: {eventId: string; sectionId?: string};
   Settings: undefined;

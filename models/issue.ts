@@ -1,13 +1,14 @@
 import type {WasteType} from './bag';
 import type {HazardCategory} from './hazard';
 import type {SpotType} from './inspection';
-import type {Timestamp} from './time';
+import type {CalendarDate, Timestamp} from './time';
 import type {Weight} from './weight';
 
 interface IssueFields {
   /** The ID of the spot, bag or dangerous item. */
   recordId: string;
   eventId: string;
+  eventDate: CalendarDate;
   sectionId: string;
   sectionName: string;
   accessNotes: string | null;
@@ -32,6 +33,7 @@ export type Issue = IssueFields &
         kind: 'unsecured_hazard';
         /** Null until the item is handed over. */
         recipientName: string | null;
+        secured: boolean;
       } & HazardFields)
     | ({kind: 'left_hazard'} & HazardFields & LeftItemFields)
     | ({
@@ -50,6 +52,20 @@ export type IssueKind = Issue['kind'];
 export interface IssueKey {
   kind: IssueKind;
   recordId: string;
+}
+
+/** `key` as one string, for list keys and draft keys. */
+export function getIssueId({kind, recordId}: IssueKey): string {
+  return `${kind}:${recordId}`;
+}
+
+/** Reopening clears `secured`, which a handover has made read-only. */
+export function canReopenIssue(issue: Issue): boolean {
+  return !(
+    issue.kind === 'unsecured_hazard' &&
+    issue.secured &&
+    issue.recipientName !== null
+  );
 }
 
 export function requiresResolutionNote(kind: IssueKind): boolean {

@@ -6,6 +6,7 @@ import {useLocalization} from '../../state/contexts';
 import {getIssueTitle, joinDetails} from '../../translation/recordText';
 import {AppText} from '../generic/AppText';
 import {Card} from '../generic/Card';
+import {GroupHeading} from '../generic/GroupHeading';
 import {LabeledValue} from '../generic/LabeledValue';
 import {Pill} from '../generic/Pill';
 import {NotSecuredPill} from '../records/StatusPills';
@@ -25,9 +26,23 @@ function IssuePill({issue}: {issue: Issue}) {
   );
 }
 
+interface IssueFactsProps {
+  issue: Issue;
+  photos: Photo[];
+  /** The section's own spot photos, which show what was left there. */
+  sectionPhotos: Photo[];
+  /** Given for an issue of an earlier visit. */
+  eventName?: string;
+}
+
 /** What the issue is, where it is and how to get there. */
-export function IssueFacts({issue, photos}: {issue: Issue; photos: Photo[]}) {
-  const {t, formatWeight} = useLocalization();
+export function IssueFacts({
+  issue,
+  photos,
+  sectionPhotos,
+  eventName,
+}: IssueFactsProps) {
+  const {t, formatDate, formatWeight} = useLocalization();
   const isNarrow = useIsNarrow();
   return (
     <Card>
@@ -62,6 +77,14 @@ export function IssueFacts({issue, photos}: {issue: Issue; photos: Photo[]}) {
           {issue.description}
         </LabeledValue>
       )}
+      {issue.kind === 'left_bag' && (
+        <LabeledValue label={t('common.notes')}>{issue.notes}</LabeledValue>
+      )}
+      {eventName !== undefined && (
+        <LabeledValue label={t('issues.earlier.cleanup')}>
+          {joinDetails(eventName, formatDate(issue.eventDate))}
+        </LabeledValue>
+      )}
       <LabeledValue label={t('common.section')}>
         {issue.sectionName}
       </LabeledValue>
@@ -69,6 +92,12 @@ export function IssueFacts({issue, photos}: {issue: Issue; photos: Photo[]}) {
         {issue.accessNotes}
       </LabeledValue>
       <SavedPhotos photos={photos} />
+      {sectionPhotos.length > 0 && (
+        <View>
+          <GroupHeading title={t('issues.sectionSpotPhotos')} />
+          <SavedPhotos photos={sectionPhotos} />
+        </View>
+      )}
     </Card>
   );
 }

@@ -1,14 +1,20 @@
 import * as z from 'zod';
 
 import {getEditDraftKey} from '../../models/draft';
-import {isEventEditable} from '../../models/event';
+import {isEventEditable, type CleanupEvent} from '../../models/event';
 import {idSchema, notesSchema, requiredNotesSchema} from '../../models/fields';
-import {requiresResolutionNote} from '../../models/issue';
+import {
+  getIssueId,
+  requiresResolutionNote,
+  type IssueKey,
+} from '../../models/issue';
 import {getViolation} from '../../models/ruleError';
+import type {Repository} from '../../services/repository/types';
 import {useLocalization} from '../../state/contexts';
 import {useStores} from '../../state/stores';
 import {useRepositoryQuery} from '../../state/queries';
 import {useCloseScreen} from '../../state/useCloseScreen';
+import {useDialogs} from '../../state/useDialogs';
 import {useRecordForm} from '../../state/forms/useRecordForm';
 import {getHazardTitle} from '../../translation/recordText';
 import {SaveError} from '../forms/SaveError';
@@ -26,20 +32,34 @@ import {IssueFacts} from './IssueFacts';
 import {IssueLinks} from './IssueLinks';
 import {ResolutionNotice} from './ResolutionNotice';
 
+const MAX_SECTION_PHOTO_COUNT = 12;
+
+async function readIssueDetail(repository: Repository, key: IssueKey) {
+  const issue = await repository.getIssue(key);
+  const sectionPhotos =
+    'leftReason' in issue
+      ? await repository.listOwnerPhotos(issue.sectionId)
+      : [];
+  return {
+    issue,
+    event: await repository.getEvent(issue.eventId),
+    photos: await repository.listOwnerPhotos(issue.recordId),
+    sectionPhotos: sectionPhotos
+      .filter(photo => photo.kind === 'spot')
+      .slice(-MAX_SECTION_PHOTO_COUNT),
+  };
+}
+
 export function IssueScreen({route, navigation}: StackProps<'Issue'>) {
   const {showToast} = useStores().feedback;
-  const {eventId, kind, recordId} = route.params;
-  const {t} = useLocalization();
+  const {eventId, kind, recordId, isEarlier} = route.params;
+  const {t, formatDate} = useLocalization();
+  const {confirmAction} = useDialogs();
   const closeScreen = useCloseScreen();
   const unmarkLeft = useUnmarkLeft();
   const isLeftItem = requiresResolutionNote(kind);
-  const query = useRepositoryQuery(
-    ['issue', kind, recordId],
-    async repository => ({
-      issue: await repository.getIssue({kind, recordId}),
-      event: await repository.getEvent(eventId),
-      photos: await repository.listOwnerPhotos(recordId),
-    }),
+  const query = useRepositoryQuery(['issue', kind, recordId], repository =>
+    readIssueDetail(repository, {kind, recordId}),
   );
   const form = useRecordForm({
     schema: z.object({
@@ -49,16 +69,37 @@ export function IssueScreen({route, navigation}: StackProps<'Issue'>) {
     getDefaultValues: () => ({id: recordId, note: ''}),
     draft: {
       formName: 'issue',
-      key: getEditDraftKey('issue', `${kind}:${recordId}`),
+      key: getEditDraftKey('issue', getIssueId(route.params)),
       eventId,
       sectionId: null,
     },
   });
 
-  function resolveIssue() {
+  /** A missing note is reported first, so that the question is asked once. */
+  async function confirmReopening(event: CleanupEvent): Promise<boolean> {
+    return (
+      (await form.methods.trigger('note', {shouldFocus: true})) &&
+      confirmAction({
+        title: t('issues.earlier.resolveTitle'),
+        message: t('issues.earlier.resolveMessage', {
+          name: event.name,
+          date: formatDate(event.date),
+        }),
+        confirmLabel: t('issues.earlier.resolveConfirm'),
+      })
+    );
+  }
+
+  async function resolveIssue(event: CleanupEvent) {
+    const isClosed = !isEventEditable(event.status);
+    if (isClosed && !(await confirmReopening(event))) {
+      return;
+    }
     form.submitForm({
       save: (repository, {note}) =>
-        repository.resolveIssue({kind, recordId}, note),
+        isClosed
+          ? repository.resolveIssueOfClosedEvent({kind, recordId}, note)
+          : repository.resolveIssue({kind, recordId}, note),
       onSaved: () => {
         showToast({message: t('issues.resolvedToast')});
         closeScreen();
@@ -92,9 +133,10 @@ export function IssueScreen({route, navigation}: StackProps<'Issue'>) {
 
   return (
     <QueryScreen title={t('issues.title')} query={query}>
-      {({issue, event, photos}) => {
+      {({issue, event, ...photoLists}) => {
         const isEditable = isEventEditable(event.status);
-        const canResolve = isEditable && issue.resolvedAt === null;
+        const canResolve =
+          (isEditable || isEarlier) && issue.resolvedAt === null;
         return (
           <Screen
             title={t('issues.title')}
@@ -105,15 +147,19 @@ export function IssueScreen({route, navigation}: StackProps<'Issue'>) {
                   <Button
                     icon="check"
                     label={t('issues.resolve')}
-                    onPress={resolveIssue}
+                    onPress={() => resolveIssue(event)}
                   />
                 </>
               )
             }>
             <ScrollBody>
-              {!isEditable && <ClosedEventNotice />}
+              {!isEditable && !canResolve && <ClosedEventNotice />}
               <ResolutionNotice issue={issue} isEditable={isEditable} />
-              <IssueFacts issue={issue} photos={photos} />
+              <IssueFacts
+                {...photoLists}
+                issue={issue}
+                eventName={isEarlier ? event.name : undefined}
+              />
               {canResolve && isLeftItem && (
                 <TextField
                   control={form.control}

@@ -2,7 +2,11 @@ import type {Issue} from '../../models/issue';
 import type {Tone} from '../../stylesheets/colors';
 import type {IconName} from '../generic/Icon';
 import {IconTile} from '../generic/IconTile';
-import {HAZARD_CATEGORY_ICONS, SPOT_TYPE_ICONS} from '../records/recordIcons';
+import {
+  HAZARD_CATEGORY_ICONS,
+  SPOT_TYPE_ICONS,
+  WASTE_TYPE_ICONS,
+} from '../records/recordIcons';
 
 function getIssueIcon(issue: Issue): IconName {
   switch (issue.kind) {
@@ -10,7 +14,7 @@ function getIssueIcon(issue: Issue): IconName {
     case 'left_hazard':
       return HAZARD_CATEGORY_ICONS[issue.category];
     case 'left_bag':
-      return 'sack';
+      return WASTE_TYPE_ICONS[issue.wasteType];
     case 'spot':
       return SPOT_TYPE_ICONS[issue.spotType];
   }

@@ -1,7 +1,7 @@
 import {memo, useState} from 'react';
 import {StyleSheet, View} from 'react-native';
 
-import type {Issue} from '../../models/issue';
+import {getIssueId, type Issue} from '../../models/issue';
 import {isIncompletelyCleaned, type SectionRow} from '../../models/section';
 import {useLocalization} from '../../state/contexts';
 import {useEventOverview} from '../../state/currentEvent';
@@ -24,19 +24,17 @@ import {Notice} from '../generic/Notice';
 import {QueryView} from '../generic/QueryView';
 import {ScreenBody} from '../generic/ScreenBody';
 import {Touchable} from '../generic/Touchable';
+import {EarlierIssuesHeading} from './EarlierIssues';
 import {IncompleteSectionRow} from './IncompleteSectionRow';
 import {IssueListRow} from './IssueListRow';
-
-function getIssueKey(issue: Issue): string {
-  return `${issue.kind}:${issue.recordId}`;
-}
 
 interface IssueListProps {
   sections: SectionRow[];
   issues: Issue[];
+  earlierIssues: Issue[];
 }
 
-function IssueList({sections, issues}: IssueListProps) {
+function IssueList({sections, issues, earlierIssues}: IssueListProps) {
   const {t} = useLocalization();
   const [isExpanded, setIsExpanded] = useState(false);
   const openIssues = issues.filter(issue => issue.resolvedAt === null);
@@ -44,9 +42,14 @@ function IssueList({sections, issues}: IssueListProps) {
   const entries = [
     ...createGroupEntries('notFullyCleaned', sections, section => section.id),
     ...(openIssues.length > 0
-      ? createGroupEntries('openIssues', openIssues, getIssueKey)
-      : [createHeadingEntry('allClear')]),
-    ...createGroupEntries('resolved', resolvedIssues, getIssueKey).filter(
+      ? createGroupEntries('openIssues', openIssues, getIssueId)
+      : [
+          createHeadingEntry(
+            earlierIssues.length > 0 ? 'noOwnIssues' : 'allClear',
+          ),
+        ]),
+    ...createGroupEntries('earlier', earlierIssues, getIssueId),
+    ...createGroupEntries('resolved', resolvedIssues, getIssueId).filter(
       entry => isExpanded || entry.type === 'heading',
     ),
   ];
@@ -63,6 +66,18 @@ function IssueList({sections, issues}: IssueListProps) {
               title={t('issues.allClearTitle')}
               message={t('issues.allClearMessage')}
             />
+          </View>
+        );
+      case 'noOwnIssues':
+        return (
+          <AppText color="secondaryText" style={styles.notice}>
+            {t('issues.earlier.noneOwn')}
+          </AppText>
+        );
+      case 'earlier':
+        return (
+          <View style={styles.heading}>
+            <EarlierIssuesHeading issueCount={earlierIssues.length} />
           </View>
         );
       case 'resolved':
@@ -99,7 +114,13 @@ function IssueList({sections, issues}: IssueListProps) {
           <IncompleteSectionRow section={entry.row} position={entry.position} />
         );
       default:
-        return <IssueListRow issue={entry.row} position={entry.position} />;
+        return (
+          <IssueListRow
+            issue={entry.row}
+            isEarlier={entry.type === 'earlier'}
+            position={entry.position}
+          />
+        );
     }
   }
 
@@ -119,14 +140,15 @@ export function IssuesTab() {
         isIncompletelyCleaned,
       ),
       issues: await repository.listIssues(event.id),
+      earlierIssues: await repository.listEarlierIssues(event.id, null),
     }),
   );
   return (
     <ScreenBody hasBottomInset={false}>
       <QueryView query={query}>
-        {({sections, issues}) =>
-          sections.length + issues.length > 0 ? (
-            <MemoizedIssueList sections={sections} issues={issues} />
+        {lists =>
+          Object.values(lists).some(list => list.length > 0) ? (
+            <MemoizedIssueList {...lists} />
           ) : (
             <EmptyState
               icon="flag-checkered"

@@ -1,4 +1,4 @@
-import type {Issue} from '../../models/issue';
+import {canReopenIssue, type Issue} from '../../models/issue';
 import {useLocalization} from '../../state/contexts';
 import {useStores} from '../../state/stores';
 import {useAction} from '../../state/useAction';
@@ -46,7 +46,7 @@ export function ResolutionNotice({issue, isEditable}: ResolutionNoticeProps) {
       })}
       message={note}
       action={
-        isEditable
+        isEditable && canReopenIssue(issue)
           ? {label: t('issues.reopen'), onPress: reopenIssue}
           : undefined
       }

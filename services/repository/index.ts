@@ -2,6 +2,7 @@ import type {FileSystem, Services} from '../types';
 import * as bags from './bags';
 import type {Transaction} from './database';
 import * as drafts from './drafts';
+import * as earlierIssues from './earlierIssues';
 import * as eventRecords from './eventRecords';
 import * as events from './events';
 import * as handovers from './handovers';
@@ -120,6 +121,10 @@ export async function openRepository(
     getIssue: bindRead(issues.getIssue),
     resolveIssue: bindWrite(issues.resolveIssue),
     reopenIssue: bindWrite(issues.reopenIssue),
+    listEarlierIssues: bindRead(earlierIssues.listEarlierIssues),
+    resolveIssueOfClosedEvent: bindWrite(
+      earlierIssues.resolveIssueOfClosedEvent,
+    ),
 
     listSectionPhotos: bindRead(photos.listSectionPhotos),
     listOwnerPhotos: bindRead(photos.listOwnerPhotos),

@@ -1,5 +1,6 @@
 import {notesSchema} from '../../models/fields';
 import {
+  canReopenIssue,
   requiresResolutionNote,
   type Issue,
   type IssueKey,
@@ -10,13 +11,7 @@ import type {Timestamp} from '../../models/time';
 import type {Transaction} from './database';
 import {deleteFormDraft} from './drafts';
 import {assertEventEditable, getEventStatus, parseInput} from './guards';
-import {
-  requireRow,
-  selectIds,
-  selectRows,
-  updateRows,
-  type Queryable,
-} from './sql';
+import {requireRow, selectRows, updateRows, type Queryable} from './sql';
 import {
   buildWeightUnitColumn,
   mapWeightColumns,
@@ -38,7 +33,7 @@ const ISSUE_SOURCES: Record<IssueKind, IssueSource> = {
     table: 'hazards',
     condition: '(secured = 0 OR unsecuredResolvedAt IS NOT NULL)',
     resolvedAtColumn: 'unsecuredResolvedAt',
-    detailColumns: `category, count, description,
+    detailColumns: `category, count, description, secured,
       (SELECT recipientName FROM handovers
        WHERE handovers.id = handoverId) AS recipientName`,
   },
@@ -86,39 +81,78 @@ type LeftBagIssue = Extract<Issue, {kind: 'left_bag'}>;
 type IssueColumns =
   Exclude<Issue, LeftBagIssue> | WithWeightColumns<LeftBagIssue>;
 
-async function selectIssues(
+function toIssue(row: IssueColumns): Issue {
+  switch (row.kind) {
+    case 'left_bag':
+      return mapWeightColumns(row);
+    case 'unsecured_hazard':
+      return {...row, secured: Boolean(row.secured)};
+    default:
+      return row;
+  }
+}
+
+async function selectIssuesOfKind(
   database: Queryable,
   kind: IssueKind,
-  column: 'id' | 'eventId',
-  value: string,
+  scope: string,
+  parameters: string[],
 ): Promise<Issue[]> {
   const {table, condition, resolvedAtColumn, detailColumns} =
     ISSUE_SOURCES[kind];
   const rows = await selectRows<IssueColumns>(
     database,
-    `SELECT '${kind}' AS kind, ${table}.id AS recordId,
-       ${table}.eventId AS eventId, sectionId, sections.name AS sectionName,
-       accessNotes, ${resolvedAtColumn} AS resolvedAt, ${detailColumns}
-     FROM ${table} JOIN sections ON sections.id = sectionId
-     WHERE ${table}.${column} = ? AND ${condition}
-     ORDER BY ${table}.rowid`,
-    [value],
+    `SELECT '${kind}' AS kind, id AS recordId, eventId, sectionId,
+       (SELECT date FROM events WHERE id = eventId) AS eventDate,
+       (SELECT name FROM sections WHERE id = sectionId) AS sectionName,
+       (SELECT accessNotes FROM sections WHERE id = sectionId) AS accessNotes,
+       ${resolvedAtColumn} AS resolvedAt, ${detailColumns}
+     FROM ${table} WHERE ${scope} AND ${condition}
+     ORDER BY eventDate DESC, rowid`,
+    parameters,
   );
-  return rows.map(row =>
-    row.kind === 'left_bag' ? mapWeightColumns(row) : row,
-  );
+  return rows.map(toIssue);
 }
 
-export async function listIssues(database: Queryable, eventId: string) {
+async function selectIssues(
+  database: Queryable,
+  getScope: (source: IssueSource) => string,
+  parameters: string[],
+) {
   const issuesByKind: Issue[][] = [];
   for (const kind of ISSUE_KINDS) {
-    issuesByKind.push(await selectIssues(database, kind, 'eventId', eventId));
+    const scope = getScope(ISSUE_SOURCES[kind]);
+    issuesByKind.push(
+      await selectIssuesOfKind(database, kind, scope, parameters),
+    );
   }
   return issuesByKind.flat();
 }
 
+/**
+ * `scope` is a condition on `eventId` and `sectionId`. Within a kind, the
+ * latest event comes first.
+ */
+export function selectOpenIssues(
+  database: Queryable,
+  scope: string,
+  parameters: string[],
+) {
+  return selectIssues(
+    database,
+    ({resolvedAtColumn}) => `${scope} AND ${resolvedAtColumn} IS NULL`,
+    parameters,
+  );
+}
+
+export function listIssues(database: Queryable, eventId: string) {
+  return selectIssues(database, () => 'eventId = ?', [eventId]);
+}
+
 export async function getIssue(database: Queryable, key: IssueKey) {
-  const [issue] = await selectIssues(database, key.kind, 'id', key.recordId);
+  const [issue] = await selectIssuesOfKind(database, key.kind, 'id = ?', [
+    key.recordId,
+  ]);
   return requireRow(issue);
 }
 
@@ -139,7 +173,7 @@ export async function writeResolution(
   if (kind === 'unsecured_hazard') {
     await transaction.execute(
       `UPDATE hazards
-       SET unsecuredResolvedAt = ?,
+       SET unsecuredResolvedAt = ?, undoneResolvedAt = NULL,
          secured = CASE status WHEN 'handed_over' THEN secured ELSE ? END
        WHERE id = ?`,
       [resolvedAt, Number(resolved), recordId],
@@ -169,25 +203,9 @@ export async function resolveIssue(
   await deleteFormDraft(transaction, 'issue', key.recordId);
 }
 
-/** Reopening clears `secured`, which a handover has made read-only. */
-async function assertNotHandedOverSecured(
-  database: Queryable,
-  hazardId: string,
-) {
-  const hazardIds = await selectIds(
-    database,
-    "SELECT id FROM hazards WHERE id = ? AND secured AND status = 'handed_over'",
-    [hazardId],
-  );
-  if (hazardIds.length > 0) {
-    throw new RuleError({code: 'itemHandedOver'});
-  }
-}
-
 export async function reopenIssue(transaction: Transaction, key: IssueKey) {
-  await getEditableIssue(transaction, key);
-  if (key.kind === 'unsecured_hazard') {
-    await assertNotHandedOverSecured(transaction, key.recordId);
+  if (!canReopenIssue(await getEditableIssue(transaction, key))) {
+    throw new RuleError({code: 'itemHandedOver'});
   }
   await writeResolution(transaction, key, null, null);
 }

@@ -5,6 +5,7 @@ import type {
   EventSummary,
 } from '../../models/summary';
 import {listWasteTypeTotals, selectBagTotals} from './bagTotals';
+import {EARLIER_ISSUE_COUNT_COLUMN} from './earlierIssues';
 import {getEventRecords} from './eventRecords';
 import {EVENT_COLUMNS} from './events';
 import {listHandovers} from './handovers';
@@ -17,13 +18,14 @@ export async function getEventOverview(
   database: Queryable,
   eventId: string,
 ): Promise<EventOverview> {
-  const {openIssueCount, ...event} = await selectRow<
-    CleanupEvent & {openIssueCount: number}
+  const {openIssueCount, earlierIssueCount, ...event} = await selectRow<
+    CleanupEvent & Pick<EventOverview, 'openIssueCount' | 'earlierIssueCount'>
   >(
     database,
-    `SELECT ${EVENT_COLUMNS}, ${OPEN_ISSUE_COUNT_COLUMN}
+    `SELECT ${EVENT_COLUMNS}, ${OPEN_ISSUE_COUNT_COLUMN},
+       ${EARLIER_ISSUE_COUNT_COLUMN}
      FROM events WHERE id = ?`,
-    [eventId],
+    [eventId, eventId],
   );
   const totals = await selectBagTotals(
     database,
@@ -31,7 +33,7 @@ export async function getEventOverview(
     'eventId = ?',
     [eventId],
   );
-  return {event, totals, openIssueCount};
+  return {event, totals, openIssueCount, earlierIssueCount};
 }
 
 export async function getEventSummary(

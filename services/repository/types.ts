@@ -131,6 +131,13 @@ interface InspectionMethods {
   getIssue(key: IssueKey): Promise<Issue>;
   resolveIssue(key: IssueKey, note: string | null): Promise<void>;
   reopenIssue(key: IssueKey): Promise<void>;
+  /** The open issues of earlier visits. A null `sectionId` matches all. */
+  listEarlierIssues(
+    eventId: string,
+    sectionId: string | null,
+  ): Promise<Issue[]>;
+  /** Reopens the issue's event, resolves the issue and closes the event. */
+  resolveIssueOfClosedEvent(key: IssueKey, note: string | null): Promise<void>;
 }
 
 interface PhotoMethods {

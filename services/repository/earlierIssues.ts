@@ -1,0 +1,44 @@
+import type {IssueKey} from '../../models/issue';
+import type {Transaction} from './database';
+import {EARLIER_SECTION_IDS, EARLIER_VISIT_IDS} from './earlierVisits';
+import {changeEventStatus} from './events';
+import {
+  getIssue,
+  OPEN_ISSUE_COUNT_COLUMN,
+  resolveIssue,
+  selectOpenIssues,
+} from './issues';
+import type {Queryable} from './sql';
+
+/** A result column whose one parameter is the ID of an event. */
+export const EARLIER_ISSUE_COUNT_COLUMN = `(
+  SELECT COALESCE(SUM(openIssueCount), 0) FROM (
+    SELECT ${OPEN_ISSUE_COUNT_COLUMN} FROM events
+    WHERE id IN ${EARLIER_VISIT_IDS})
+  ) AS earlierIssueCount`;
+
+export function listEarlierIssues(
+  database: Queryable,
+  eventId: string,
+  sectionId: string | null,
+) {
+  const scope = `eventId IN ${EARLIER_VISIT_IDS}`;
+  return sectionId === null
+    ? selectOpenIssues(database, scope, [eventId])
+    : selectOpenIssues(
+        database,
+        `${scope} AND sectionId IN ${EARLIER_SECTION_IDS}`,
+        [eventId, sectionId],
+      );
+}
+
+export async function resolveIssueOfClosedEvent(
+  transaction: Transaction,
+  key: IssueKey,
+  note: string | null,
+) {
+  const {eventId} = await getIssue(transaction, key);
+  await changeEventStatus(transaction, eventId, 'reopen');
+  await resolveIssue(transaction, key, note);
+  await changeEventStatus(transaction, eventId, 'close');
+}

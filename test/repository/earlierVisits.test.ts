@@ -1,0 +1,129 @@
+import {buildSpot} from '../support/builders';
+import {expectAtomicWrite} from '../support/faultInjection';
+import {createTestRepository} from '../support/testRepository';
+import {expectViolation} from './expectViolation';
+
+const JANUARY = {date: '2026-01-10', place: 'Seal Cove'};
+const FEBRUARY = {date: '2026-02-14', place: 'Seal Cove'};
+
+/** An active event whose one section has a bag that is left uncollected. */
+async function addVisit(context, overrides, sectionName = 'North cove') {
+  const event = await context.addActiveEvent(overrides);
+  const section = await context.addSection(event.id, {name: sectionName});
+  const bag = await context.addBag(section);
+  await context.markLeft(event.id, {bagIds: [bag.id]});
+  return {event, section, key: {kind: 'left_bag', recordId: bag.id}};
+}
+
+async function countEarlierIssues(firstEvent, secondEvent) {
+  const context = await createTestRepository();
+  await addVisit(context, firstEvent);
+  const {event} = await addVisit(context, secondEvent);
+  return (await context.repository.listEarlierIssues(event.id, null)).length;
+}
+
+describe('an earlier visit', () => {
+  test.each([
+    ['the same folded place', {place: ' séal  cove', name: 'Other'}, {}],
+    ['the same name and no place', {place: null}, {place: null}],
+    ['the same date and an earlier creation', {date: FEBRUARY.date}, {}],
+  ])('is an event with %s', async (_name, first, second) => {
+    expect(
+      await countEarlierIssues(
+        {...JANUARY, ...first},
+        {...FEBRUARY, ...second},
+      ),
+    ).toBe(1);
+  });
+
+  test.each([
+    ['another place', {place: 'Gull Bay'}, {}],
+    ['a later date', {date: '2026-03-01'}, {}],
+    ['another name and no place', {place: null, name: 'Other'}, {place: null}],
+    ['a place, for an event without one', {}, {place: null}],
+  ])('is not an event with %s', async (_name, first, second) => {
+    expect(
+      await countEarlierIssues(
+        {...JANUARY, ...first},
+        {...FEBRUARY, ...second},
+      ),
+    ).toBe(0);
+  });
+});
+
+test('lists the open issues of every kind, with their date', async () => {
+  const context = await createTestRepository();
+  const {repository} = context;
+  const {section, key} = await addVisit(context, JANUARY);
+  await context.addHazard(section, {secured: false});
+  await context.addInspection(section.id, {spots: [buildSpot()]});
+  await repository.resolveIssue(key, 'Collected by the council');
+  const {event} = await addVisit(context, FEBRUARY);
+
+  expect(await repository.listEarlierIssues(event.id, null)).toMatchObject([
+    {kind: 'unsecured_hazard', eventDate: JANUARY.date},
+    {kind: 'spot', eventDate: JANUARY.date},
+  ]);
+});
+
+test('counts earlier issues apart from those of the event', async () => {
+  const context = await createTestRepository();
+  await addVisit(context, JANUARY);
+  await addVisit(context, JANUARY);
+  const {event} = await addVisit(context, FEBRUARY);
+
+  expect(await context.repository.getEventOverview(event.id)).toMatchObject({
+    openIssueCount: 1,
+    earlierIssueCount: 2,
+  });
+});
+
+test('matches sections by their folded name', async () => {
+  const context = await createTestRepository();
+  const {key} = await addVisit(context, JANUARY, 'NORTH  cove');
+  await addVisit(context, JANUARY, 'Pier');
+  const {event, section} = await addVisit(context, FEBRUARY);
+
+  expect(
+    await context.repository.listEarlierIssues(event.id, section.id),
+  ).toMatchObject([key]);
+});
+
+describe('resolveIssueOfClosedEvent', () => {
+  async function addClosedVisit(context) {
+    const visit = await addVisit(context, JANUARY);
+    await context.closeEvent(visit.event.id);
+    return visit;
+  }
+
+  test('resolves the issue and leaves the event closed', async () => {
+    const context = await createTestRepository();
+    const {event, key} = await addClosedVisit(context);
+
+    await context.repository.resolveIssueOfClosedEvent(key, 'Dug out');
+
+    expect(await context.repository.getEventOverview(event.id)).toMatchObject({
+      event: {status: 'closed'},
+      openIssueCount: 0,
+    });
+  });
+
+  test('leaves the event closed when the note is missing', async () => {
+    const context = await createTestRepository();
+    const {repository} = context;
+    const {event, key} = await addClosedVisit(context);
+
+    await expectViolation(
+      repository.resolveIssueOfClosedEvent(key, null),
+      'resolutionNoteRequired',
+    );
+
+    expect((await repository.getEvent(event.id)).status).toBe('closed');
+  });
+
+  test('is atomic', () =>
+    expectAtomicWrite(async context => {
+      const {key} = await addClosedVisit(context);
+      return () => context.repository.resolveIssueOfClosedEvent(key, 'Dug out');
+    }));
+});

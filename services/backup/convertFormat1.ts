@@ -44,6 +44,19 @@ function convertSpots({spots, inspections}: JsonObject) {
   });
 }
 
+/** Returns a `cleaning` section without items to `not_started`. */
+function convertSections({sections, bags, hazards}: JsonObject) {
+  const startedIds = new Set(
+    [bags, hazards].flat().map(item => getValueAtPath(item, ['sectionId'])),
+  );
+  return mapRecords(sections, section =>
+    getValueAtPath(section, ['status']) === 'cleaning' &&
+    !startedIds.has(getValueAtPath(section, ['id']))
+      ? addFields(section, {status: 'not_started'})
+      : section,
+  );
+}
+
 /**
  * Gives one unvalidated element of a format 1 manifest's `events` the fields of
  * format 2, with the values that migration 2 gives a version 1 database.
@@ -55,6 +68,7 @@ export function convertFormat1Event(records: unknown): unknown {
   return {
     ...records,
     event: addFields(records.event, {weightUnit: 'kg'}),
+    sections: convertSections(records),
     bags: mapRecords(records.bags, bag =>
       addFields(bag, {
         weight: convertWeightTenths(getValueAtPath(bag, ['weightTenths'])),

@@ -15,7 +15,7 @@ import type {Transaction} from './database';
 import {deleteFormDraft} from './drafts';
 import {parseInput} from './guards';
 import {checkItemSave, deleteItem} from './items';
-import {markSectionStarted} from './sections';
+import {updateStartedSections} from './sections';
 import {
   insertRows,
   requireRow,
@@ -160,7 +160,7 @@ export async function saveBag(transaction: Transaction, input: BagInput) {
       {id, eventId, ...columns, createdAt: transaction.timestamp},
     ]);
   }
-  await markSectionStarted(transaction, bag.sectionId);
+  await updateStartedSections(transaction, eventId);
   await deleteFormDraft(transaction, 'bag', id);
 }
 

@@ -12,7 +12,7 @@ import {parseInput} from './guards';
 import {buildOpenIssueCondition} from './issues';
 import {checkItemSave, deleteItem, listItemNameColumns} from './items';
 import {insertPhotos} from './photos';
-import {markSectionStarted} from './sections';
+import {updateStartedSections} from './sections';
 import {
   insertRows,
   listColumns,
@@ -99,7 +99,7 @@ export async function saveHazard(transaction: Transaction, input: HazardInput) {
     {eventId, sectionId: hazard.sectionId, ownerType: 'hazard', ownerId: id},
     newPhotos.map(photo => ({...photo, kind: 'spot'})),
   );
-  await markSectionStarted(transaction, hazard.sectionId);
+  await updateStartedSections(transaction, eventId);
   await deleteFormDraft(transaction, 'hazard', id);
 }
 

@@ -17,7 +17,7 @@ import {
   getEventStatus,
   parseInput,
 } from './guards';
-import {markSectionStarted} from './sections';
+import {updateStartedSections} from './sections';
 import {executeWithInList, requireRow, updateRows, type Queryable} from './sql';
 
 interface ItemState {
@@ -145,7 +145,7 @@ export async function moveItems(
   const {eventId} = await getEditableSection(transaction, sectionId);
   await checkSelection(transaction, eventId, selection);
   await updateSelection(transaction, selection, {sectionId});
-  await markSectionStarted(transaction, sectionId);
+  await updateStartedSections(transaction, eventId);
 }
 
 export async function deleteItem(
@@ -156,4 +156,5 @@ export async function deleteItem(
   const item = await getItemInEditableEvent(transaction, itemType, itemId);
   assertNotHandedOver(item);
   await deleteRecordWithDrafts(transaction, ITEM_TABLES[itemType], itemId);
+  await updateStartedSections(transaction, item.eventId);
 }

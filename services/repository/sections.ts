@@ -43,6 +43,12 @@ const SECTION_COLUMNS = listColumns('sections', sectionSchema);
 /** Matches the leading columns of the indexes on a section's records. */
 const IN_SECTION = 'eventId = sections.eventId AND sectionId = sections.id';
 
+/** The status of a row of `sections` that is not marked cleaned. */
+const UNCLEANED_STATUS = `CASE
+  WHEN EXISTS (SELECT 1 FROM bags WHERE ${IN_SECTION})
+    OR EXISTS (SELECT 1 FROM hazards WHERE ${IN_SECTION})
+  THEN 'cleaning' ELSE 'not_started' END`;
+
 export function listSections(database: Queryable, eventId: string) {
   return selectRows<Section>(
     database,
@@ -198,15 +204,16 @@ export function setSectionStatus(
   return updateRows(transaction, 'sections', [sectionId], {status});
 }
 
-/** Call when the section receives a bag or a dangerous item. */
-export async function markSectionStarted(
+/** Call after an item of the event is added, moved or deleted. */
+export async function updateStartedSections(
   transaction: Transaction,
-  sectionId: string,
+  eventId: string,
 ) {
   await transaction.execute(
-    `UPDATE sections SET status = 'cleaning'
-     WHERE id = ? AND status = 'not_started'`,
-    [sectionId],
+    `UPDATE sections SET status = ${UNCLEANED_STATUS}
+     WHERE eventId = ? AND status IN ('not_started', 'cleaning')
+       AND status <> ${UNCLEANED_STATUS}`,
+    [eventId],
   );
 }
 
@@ -233,11 +240,9 @@ export async function unmarkSectionCleaned(
         : 'sectionHasInspection',
     });
   }
-  const counts = await countSectionItems(transaction, sectionId);
-  await setSectionStatus(
-    transaction,
-    sectionId,
-    counts.bagCount + counts.hazardCount > 0 ? 'cleaning' : 'not_started',
+  await transaction.execute(
+    `UPDATE sections SET status = ${UNCLEANED_STATUS} WHERE id = ?`,
+    [sectionId],
   );
 }
 

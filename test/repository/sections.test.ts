@@ -53,6 +53,41 @@ describe('status', () => {
     expect(await getStatus(repository, section)).toBe('cleaning');
   });
 
+  test.each([
+    ['addBag', 'deleteBag'],
+    ['addHazard', 'deleteHazard'],
+  ])('is not started after %s and %s', async (addMethod, deleteMethod) => {
+    const {repository, section, ...setup} = await createActiveCleanup();
+    await repository[deleteMethod]((await setup[addMethod](section)).id);
+    expect(await getStatus(repository, section)).toBe('not_started');
+  });
+
+  test.each([
+    [
+      'moveItems',
+      (repository, bag, {id}) =>
+        repository.moveItems({bagIds: [bag.id], hazardIds: []}, id),
+    ],
+    [
+      'saveBag',
+      (repository, bag, {id}) => repository.saveBag({...bag, sectionId: id}),
+    ],
+  ])('is not started after %s moves the only bag', async (_, moveBag) => {
+    const {repository, event, section, addSection, addBag} =
+      await createActiveCleanup();
+    const pier = await addSection(event.id, {name: 'Pier'});
+    await moveBag(repository, await addBag(section), pier);
+    expect(await getStatus(repository, section)).toBe('not_started');
+  });
+
+  test('stays cleaning while a dangerous item remains', async () => {
+    const {repository, section, addBag, addHazard} =
+      await createActiveCleanup();
+    await addHazard(section);
+    await repository.deleteBag((await addBag(section)).id);
+    expect(await getStatus(repository, section)).toBe('cleaning');
+  });
+
   test('stays cleaned after another bag and after an edit', async () => {
     const {repository, section, addBag} = await createActiveCleanup();
     await repository.markSectionCleaned(section.id);

@@ -11,12 +11,6 @@ import {
 } from './operationSupport';
 import {isUnmeasuredBag} from './referenceModel';
 
-function startSection(section) {
-  if (section.progress === 'not_started') {
-    section.progress = 'cleaning';
-  }
-}
-
 function setItemState(item, state, handoverId = null) {
   item.isLeftResolved &&= item.state === state;
   Object.assign(item, {state, handoverId});
@@ -72,7 +66,6 @@ function saveItem(model, choices, type, storedItem) {
       } else {
         model.items.push({...input, type, state: 'waiting'});
       }
-      startSection(section);
     },
   };
 }
@@ -122,7 +115,6 @@ export const ITEM_OPERATIONS = {
         run: repository => repository.moveItems(selection, section.id),
         apply() {
           items.forEach(item => Object.assign(item, {sectionId: section.id}));
-          startSection(section);
         },
       }
     );

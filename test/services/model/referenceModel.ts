@@ -61,9 +61,16 @@ function getItemStatus(item) {
   return isUnmeasuredBag(item) ? 'open' : 'filled';
 }
 
-function getSectionStatus({inspections, progress}) {
-  const result = inspections.at(-1)?.result;
-  return result === 'clean' ? 'inspected_clean' : (result ?? progress);
+export function hasItems(model, section) {
+  return model.items.some(item => item.sectionId === section.id);
+}
+
+function getSectionStatus(model, section) {
+  if (!section.isCleaned) {
+    return hasItems(model, section) ? 'cleaning' : 'not_started';
+  }
+  const result = section.inspections.at(-1)?.result;
+  return result === 'clean' ? 'inspected_clean' : (result ?? 'cleaned');
 }
 
 function sumField(records, field) {
@@ -117,7 +124,7 @@ export function calculateExpectedState(model) {
     sections: model.sections.map((section, index) => ({
       id: section.id,
       sortOrder: index + 1,
-      status: getSectionStatus(section),
+      status: getSectionStatus(model, section),
       amount: sumBags(
         collectedBags.filter(bag => bag.sectionId === section.id),
       ),

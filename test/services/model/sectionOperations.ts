@@ -1,6 +1,6 @@
 import {buildInspection, buildSection, buildSpot} from '../../support/builders';
 import {pickElement, removeElement} from './operationSupport';
-import {listSpots} from './referenceModel';
+import {hasItems, listSpots} from './referenceModel';
 
 /** Defines an operation on one section, which a closed event always rejects. */
 function defineSectionOperation(createOperation) {
@@ -14,10 +14,6 @@ function defineSectionOperation(createOperation) {
   };
 }
 
-function hasItems(model, section) {
-  return model.items.some(item => item.sectionId === section.id);
-}
-
 export const SECTION_OPERATIONS = {
   addSection(model, {index}) {
     const section = buildSection(model.eventId, {sortOrder: (index % 4) + 1});
@@ -27,7 +23,7 @@ export const SECTION_OPERATIONS = {
       apply: () =>
         model.sections.splice(section.sortOrder - 1, 0, {
           ...section,
-          progress: 'not_started',
+          isCleaned: false,
           inspections: [],
         }),
     };
@@ -46,19 +42,17 @@ export const SECTION_OPERATIONS = {
     apply: () => removeElement(model.sections, section),
   })),
   markCleaned: defineSectionOperation(section => ({
-    violations: {invalidStatusChange: section.progress === 'cleaned'},
+    violations: {invalidStatusChange: section.isCleaned},
     run: repository => repository.markSectionCleaned(section.id),
-    apply: () => Object.assign(section, {progress: 'cleaned'}),
+    apply: () => Object.assign(section, {isCleaned: true}),
   })),
-  unmarkCleaned: defineSectionOperation((section, model) => ({
+  unmarkCleaned: defineSectionOperation(section => ({
     violations: {
-      invalidStatusChange: section.progress !== 'cleaned',
+      invalidStatusChange: !section.isCleaned,
       sectionHasInspection: section.inspections.length > 0,
     },
     run: repository => repository.unmarkSectionCleaned(section.id),
-    apply() {
-      section.progress = hasItems(model, section) ? 'cleaning' : 'not_started';
-    },
+    apply: () => Object.assign(section, {isCleaned: false}),
   })),
   inspect: defineSectionOperation((section, _model, {otherIndex, flag}) => {
     const resolvedSpots = listSpots([section]).slice(0, otherIndex % 2);
@@ -71,8 +65,7 @@ export const SECTION_OPERATIONS = {
       violations: {
         invalidInput: !flag && inspection.spots.length > 0,
         sectionNotCleaned:
-          section.progress !== 'cleaned' ||
-          section.inspections.at(-1)?.result === 'clean',
+          !section.isCleaned || section.inspections.at(-1)?.result === 'clean',
       },
       run: repository => repository.saveInspection(inspection),
       apply() {

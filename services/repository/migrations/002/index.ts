@@ -5,6 +5,7 @@ import {convertDrafts} from './drafts';
 import {rebuildBags, rebuildHazards} from './items';
 import {addNameKeys} from './nameKeys';
 import {addPhotoTimeSource} from './photos';
+import {resetEmptySections} from './sectionStatuses';
 import {addResolvingInspections} from './spots';
 import {createUndoneHandovers} from './undoneHandovers';
 import {addWeightUnit} from './weightUnit';
@@ -18,6 +19,7 @@ export async function migrateToVersion2(
   await createUndoneHandovers(transaction);
   await rebuildBags(transaction);
   await rebuildHazards(transaction);
+  await resetEmptySections(transaction);
   await addResolvingInspections(transaction);
   await addPhotoTimeSource(transaction);
   await convertDrafts(transaction, locale);

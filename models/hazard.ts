@@ -69,6 +69,11 @@ export const hazardSchema = hazardFieldsSchema.extend({
 });
 export type HazardItem = z.output<typeof hazardSchema>;
 
+/** The number of dangerous items, as opposed to the number of entries. */
+export function sumHazardCounts(hazards: Pick<HazardItem, 'count'>[]): number {
+  return hazards.reduce((sum, hazard) => sum + hazard.count, 0);
+}
+
 export interface HazardRow extends HazardItem, ItemRowNames {
   isUnsecuredIssueOpen: boolean;
 }

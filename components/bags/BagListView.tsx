@@ -18,6 +18,7 @@ import {Button} from '../generic/Button';
 import {EmptyState} from '../generic/EmptyState';
 import {GroupHeading} from '../generic/GroupHeading';
 import {getRowPosition} from '../generic/ListRow';
+import {useHeaderCollapseOnScroll} from '../generic/useHeaderCollapse';
 import {isItemEditable} from '../items/isItemEditable';
 import {ListTotals} from '../items/ListTotals';
 import {BagFilterBar} from './BagFilterBar';
@@ -78,6 +79,7 @@ export function BagListView({
   const {setBagFilter} = useStores().bagFilter;
   const {t} = localization;
   const {event} = useEventOverview();
+  const handleScroll = useHeaderCollapseOnScroll();
   const {rows, matchCount, leftCount} = list;
   const {isSelecting, selectedIds, toggleBag} = selection;
   const canMoveBags = isEventEditable(event.status) && sections.length > 1;
@@ -124,6 +126,7 @@ export function BagListView({
   return (
     <FlashList
       data={rows}
+      onScroll={handleScroll}
       keyExtractor={bag => bag.id}
       renderItem={renderRow}
       onEndReached={onEndReached}

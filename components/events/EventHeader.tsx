@@ -8,15 +8,16 @@ import {
 } from '../../models/event';
 import type {EventOverview} from '../../models/summary';
 import {useLocalization} from '../../state/contexts';
+import {joinDetails} from '../../translation/recordText';
 import {Header} from '../generic/Header';
 import type {IconName} from '../generic/Icon';
 import {MenuSheet, type MenuItem} from '../generic/MenuSheet';
 import {useBackAction} from '../generic/Screen';
+import {useIsNarrow} from '../generic/useIsNarrow';
 import {CloseBlockedSheet} from './CloseBlockedSheet';
 import {EventDetailsSheet} from './EventDetailsSheet';
-import {HeaderStatus} from './HeaderStatus';
+import {describeCollected, HeaderStatus} from './HeaderStatus';
 import {useEventMenuItems} from './useEventMenuItems';
-import {useIsKeyboardVisible} from '../generic/useIsKeyboardVisible';
 import {useStatusChange} from './useStatusChange';
 
 const TRANSITION_ICONS: Record<EventTransition, IconName> = {
@@ -31,19 +32,23 @@ interface EventHeaderProps {
   overview: EventOverview;
   /** Null unless the event is `collection_done`. */
   closeBlockers: CloseBlockers | null;
+  /** Leaves two lines. The status action is then the menu's first item. */
+  isCollapsed: boolean;
   onDeleted(): void;
 }
 
 export function EventHeader({
   overview,
   closeBlockers,
+  isCollapsed,
   onDeleted,
 }: EventHeaderProps) {
   const {event} = overview;
-  const {t} = useLocalization();
+  const localization = useLocalization();
+  const {t} = localization;
   const navigation = useNavigation();
   const backAction = useBackAction();
-  const isKeyboardVisible = useIsKeyboardVisible();
+  const isNarrow = useIsNarrow();
   const getMenuItems = useEventMenuItems(onDeleted);
   const [sheet, setSheet] = useState<'menu' | 'details' | 'blockers' | null>(
     null,
@@ -72,6 +77,14 @@ export function EventHeader({
     <>
       <Header
         title={event.name}
+        subtitle={
+          isCollapsed
+            ? joinDetails(
+                t(`eventStatus.${event.status}`),
+                describeCollected(localization, overview, isNarrow),
+              )
+            : undefined
+        }
         leftAction={backAction}
         rightActions={[
           {
@@ -80,7 +93,7 @@ export function EventHeader({
             onPress: () => setSheet('menu'),
           },
         ]}>
-        {!isKeyboardVisible && (
+        {!isCollapsed && (
           <HeaderStatus
             overview={overview}
             actionLabel={t(`eventTransition.${nextTransition}`)}

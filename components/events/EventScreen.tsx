@@ -6,15 +6,20 @@ import {EventOverviewContext} from '../../state/currentEvent';
 import {useRepositoryQuery} from '../../state/queries';
 import {useCloseScreen} from '../../state/useCloseScreen';
 import {QueryScreen} from '../generic/QueryView';
+import {HeaderCollapseContext} from '../generic/useHeaderCollapse';
+import {useIsKeyboardVisible} from '../generic/useIsKeyboardVisible';
 import type {StackProps} from '../routes';
 import {EventHeader} from './EventHeader';
 import {EventTabs} from './EventTabs';
+import {useCollapseRequests} from './useCollapseRequests';
 
 export function EventScreen({route}: StackProps<'Event'>) {
   const {eventId} = route.params;
   const {t} = useLocalization();
   const closeScreen = useCloseScreen();
   const [isDeleted, setIsDeleted] = useState(false);
+  const {isCollapsed, requestCollapse} = useCollapseRequests();
+  const isKeyboardVisible = useIsKeyboardVisible();
   const query = useRepositoryQuery(['event', eventId], async repository => {
     const overview = await repository.getEventOverview(eventId);
     const closeBlockers =
@@ -38,9 +43,12 @@ export function EventScreen({route}: StackProps<'Event'>) {
           <EventHeader
             overview={overview}
             closeBlockers={closeBlockers}
+            isCollapsed={isCollapsed || isKeyboardVisible}
             onDeleted={() => setIsDeleted(true)}
           />
-          {!isDeleted && <EventTabs />}
+          <HeaderCollapseContext value={requestCollapse}>
+            {!isDeleted && <EventTabs />}
+          </HeaderCollapseContext>
         </EventOverviewContext>
       )}
     </QueryScreen>

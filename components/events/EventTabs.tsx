@@ -2,7 +2,8 @@ import {
   createBottomTabNavigator,
   type BottomTabBarProps,
 } from '@react-navigation/bottom-tabs';
-import type {ReactElement} from 'react';
+import {useNavigationState} from '@react-navigation/native';
+import {useContext, type ReactElement} from 'react';
 import {View} from 'react-native';
 
 import {useLocalization} from '../../state/contexts';
@@ -11,6 +12,7 @@ import {SCREEN_MARGIN} from '../../stylesheets/metrics';
 import {createThemedStyles} from '../../stylesheets/theme';
 import {BagsTab} from '../bags/BagsTab';
 import {AppText} from '../generic/AppText';
+import {HeaderCollapseContext} from '../generic/useHeaderCollapse';
 import {HandoverTab} from '../handover/HandoverTab';
 import {HazardsTab} from '../hazards/HazardsTab';
 import {IssuesTab} from '../issues/IssuesTab';
@@ -45,13 +47,27 @@ function TabTitle({name}: {name: TabName}) {
   );
 }
 
-function renderTab(props: {route: {name: TabName}; children: ReactElement}) {
-  return (
-    <>
-      <TabTitle name={props.route.name} />
-      {props.children}
-    </>
+interface TabLayoutProps {
+  route: {name: TabName; key: string};
+  children: ReactElement;
+}
+
+/** A tab stays mounted while it is hidden, and must then leave the header alone. */
+function TabLayout({route, children}: TabLayoutProps) {
+  const requestCollapse = useContext(HeaderCollapseContext);
+  const isShown = useNavigationState(
+    state => state.routes[state.index]?.key === route.key,
   );
+  return (
+    <HeaderCollapseContext value={isShown ? requestCollapse : null}>
+      <TabTitle name={route.name} />
+      {children}
+    </HeaderCollapseContext>
+  );
+}
+
+function renderTab(props: TabLayoutProps) {
+  return <TabLayout {...props} />;
 }
 
 function renderTabBar(props: BottomTabBarProps) {

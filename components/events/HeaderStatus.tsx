@@ -6,6 +6,7 @@ import {useLocalization} from '../../state/contexts';
 import type {ColorName} from '../../stylesheets/colors';
 import {SCREEN_MARGIN, TOUCH_TARGET_SIZE} from '../../stylesheets/metrics';
 import {createThemedStyles} from '../../stylesheets/theme';
+import type {Localization} from '../../translation';
 import {joinDetails} from '../../translation/recordText';
 import {AppText} from '../generic/AppText';
 import {Icon, type IconName} from '../generic/Icon';
@@ -24,6 +25,18 @@ const STATUS_ICONS: Record<EventStatus, {name: IconName; color: ColorName}> = {
   closed: {name: 'lock', color: 'onBarSecondary'},
 };
 
+/** `199.2 kg · 42 bags`, or only the weight where `isNarrow`. */
+export function describeCollected(
+  {t, formatWeight}: Localization,
+  {totals: {collected}}: EventOverview,
+  isNarrow: boolean,
+): string {
+  return joinDetails(
+    formatWeight(collected.weight),
+    !isNarrow && t('count.bags', {count: collected.bagCount}),
+  );
+}
+
 interface HeaderStatusProps {
   overview: EventOverview;
   actionLabel: string;
@@ -31,7 +44,7 @@ interface HeaderStatusProps {
   onAction(): void;
 }
 
-/** The status, its action and the totals, which shrink to a line when collapsed. */
+/** The status, its action and the totals, which are one line on a small screen. */
 export function HeaderStatus({
   overview,
   actionLabel,
@@ -39,12 +52,13 @@ export function HeaderStatus({
   onAction,
 }: HeaderStatusProps) {
   const styles = useStyles();
-  const {t, formatDate, formatWeight} = useLocalization();
+  const localization = useLocalization();
+  const {t, formatDate} = localization;
   const {height, fontScale} = useWindowDimensions();
   const isNarrow = useIsNarrow();
-  const isCollapsed = isNarrow || height / fontScale < MIN_EXPANDED_HEIGHT;
+  const isCompact = isNarrow || height / fontScale < MIN_EXPANDED_HEIGHT;
   const {status, date} = overview.event;
-  const {weight, bagCount} = overview.totals.collected;
+
   return (
     <>
       <View style={styles.row}>
@@ -65,15 +79,12 @@ export function HeaderStatus({
               {!isNarrow && ` · ${formatDate(date)}`}
             </AppText>
           </View>
-          {isCollapsed && (
+          {isCompact && (
             <AppText
               variant="detail"
               color="onBarSecondary"
               maxFontSizeMultiplier={MAX_FONT_SCALE}>
-              {joinDetails(
-                formatWeight(weight),
-                !isNarrow && t('count.bags', {count: bagCount}),
-              )}
+              {describeCollected(localization, overview, isNarrow)}
             </AppText>
           )}
         </View>
@@ -93,7 +104,7 @@ export function HeaderStatus({
           </View>
         </Touchable>
       </View>
-      {!isCollapsed && <HeaderTotals overview={overview} />}
+      {!isCompact && <HeaderTotals overview={overview} />}
     </>
   );
 }

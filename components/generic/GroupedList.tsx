@@ -8,6 +8,7 @@ import {StyleSheet} from 'react-native';
 
 import {SCREEN_MARGIN} from '../../stylesheets/metrics';
 import {getRowPosition} from './ListRow';
+import {useHeaderCollapseOnScroll} from './useHeaderCollapse';
 
 interface ListEntry {
   type: string;
@@ -47,6 +48,7 @@ export function GroupedList<Entry extends ListEntry>(
   return (
     <FlashList
       {...props}
+      onScroll={useHeaderCollapseOnScroll()}
       keyExtractor={entry => entry.key}
       getItemType={entry => entry.type}
       maintainVisibleContentPosition={{disabled: true}}

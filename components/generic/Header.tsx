@@ -8,6 +8,8 @@ import {AppText} from './AppText';
 import {Icon, type IconName} from './Icon';
 import {IconButton} from './IconButton';
 
+const MAX_FONT_SCALE = 1.3;
+
 export interface HeaderAction {
   icon: IconName;
   label: string;
@@ -16,6 +18,8 @@ export interface HeaderAction {
 
 interface HeaderProps {
   title: string;
+  /** A second line, which limits the title to one. */
+  subtitle?: string;
   titleIcon?: IconName;
   leftAction?: HeaderAction;
   rightActions?: HeaderAction[];
@@ -25,6 +29,7 @@ interface HeaderProps {
 
 export function Header({
   title,
+  subtitle,
   titleIcon,
   leftAction,
   rightActions = [],
@@ -53,16 +58,26 @@ export function Header({
           </View>
           <View style={styles.title}>
             {titleIcon && <Icon name={titleIcon} size={22} color="onBar" />}
-            <AppText
-              role="heading"
-              variant="header"
-              color="onBar"
-              align="center"
-              numberOfLines={2}
-              maxFontSizeMultiplier={1.3}
-              style={styles.titleText}>
-              {title}
-            </AppText>
+            <View style={styles.titleText}>
+              <AppText
+                role="heading"
+                variant="header"
+                color="onBar"
+                align="center"
+                numberOfLines={subtitle ? 1 : 2}
+                maxFontSizeMultiplier={MAX_FONT_SCALE}>
+                {title}
+              </AppText>
+              {subtitle ? (
+                <AppText
+                  variant="caption"
+                  color="onBar"
+                  align="center"
+                  maxFontSizeMultiplier={MAX_FONT_SCALE}>
+                  {subtitle}
+                </AppText>
+              ) : null}
+            </View>
           </View>
           <View style={[styles.rightActions, sideStyle]}>
             {rightActions.map(action => (

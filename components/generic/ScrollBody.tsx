@@ -8,6 +8,7 @@ import {
 import {ScrollView, StyleSheet, View} from 'react-native';
 
 import {SCREEN_MARGIN} from '../../stylesheets/metrics';
+import {useHeaderCollapseOnScroll} from './useHeaderCollapse';
 
 /** Leaves room for a field's error message or a toast. */
 const REVEAL_MARGIN = 72;
@@ -25,6 +26,7 @@ export function ScrollBody({children}: {children: ReactNode}) {
   const content = useRef<View>(null);
   const viewport = useRef({offset: 0, height: 0});
   const activeField = useRef<FieldRef | null>(null);
+  const collapseHeader = useHeaderCollapseOnScroll();
 
   const revealField = useCallback((field: FieldRef) => {
     activeField.current = field;
@@ -58,6 +60,7 @@ export function ScrollBody({children}: {children: ReactNode}) {
       onLayout={event => handleHeightChange(event.nativeEvent.layout.height)}
       onScroll={event => {
         viewport.current.offset = event.nativeEvent.contentOffset.y;
+        collapseHeader(event);
       }}>
       <View ref={content} collapsable={false} style={styles.content}>
         <RevealFieldContext value={revealField}>{children}</RevealFieldContext>

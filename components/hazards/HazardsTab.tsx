@@ -3,7 +3,11 @@ import {memo} from 'react';
 import {StyleSheet} from 'react-native';
 
 import {isEventEditable} from '../../models/event';
-import {HAZARD_CATEGORIES, type HazardRow} from '../../models/hazard';
+import {
+  HAZARD_CATEGORIES,
+  sumHazardCounts,
+  type HazardRow,
+} from '../../models/hazard';
 import {useLocalization} from '../../state/contexts';
 import {useEventOverview} from '../../state/currentEvent';
 import {useRepositoryQuery} from '../../state/queries';
@@ -18,6 +22,7 @@ import {GroupHeading} from '../generic/GroupHeading';
 import {getRowPosition} from '../generic/ListRow';
 import {QueryView} from '../generic/QueryView';
 import {ScreenBody} from '../generic/ScreenBody';
+import {useHeaderCollapseOnScroll} from '../generic/useHeaderCollapse';
 import {ListTotals} from '../items/ListTotals';
 import {useAddItemAction} from '../items/useAddItemAction';
 import {HazardListRow} from './HazardListRow';
@@ -25,20 +30,22 @@ import {HazardListRow} from './HazardListRow';
 function sumByCategory(hazards: HazardRow[]) {
   return HAZARD_CATEGORIES.map(category => ({
     category,
-    count: hazards
-      .filter(hazard => hazard.category === category)
-      .reduce((sum, hazard) => sum + hazard.count, 0),
+    count: sumHazardCounts(
+      hazards.filter(hazard => hazard.category === category),
+    ),
   })).filter(({count}) => count > 0);
 }
 
 function HazardList({hazards}: {hazards: HazardRow[]}) {
   const {t} = useLocalization();
-  const unsecuredCount = hazards.filter(
-    hazard => hazard.isUnsecuredIssueOpen,
-  ).length;
+  const handleScroll = useHeaderCollapseOnScroll();
+  const unsecuredCount = sumHazardCounts(
+    hazards.filter(hazard => hazard.isUnsecuredIssueOpen),
+  );
   return (
     <FlashList
       data={hazards}
+      onScroll={handleScroll}
       keyExtractor={hazard => hazard.id}
       renderItem={({item, index}) => (
         <HazardListRow

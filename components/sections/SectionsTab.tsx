@@ -19,6 +19,7 @@ import {GroupHeading} from '../generic/GroupHeading';
 import {getRowPosition} from '../generic/ListRow';
 import {QueryView} from '../generic/QueryView';
 import {ScreenBody} from '../generic/ScreenBody';
+import {useHeaderCollapseOnScroll} from '../generic/useHeaderCollapse';
 import type {TabProps} from '../routes';
 import {SectionListRow, SectionOrderRow} from './SectionListRow';
 
@@ -37,6 +38,7 @@ export function SectionsTab({navigation}: TabProps<'Sections'>) {
   const {t} = useLocalization();
   const {id: eventId, status} = useEventOverview().event;
   const runAction = useAction();
+  const handleScroll = useHeaderCollapseOnScroll();
   const query = useRepositoryQuery(['sectionRows', eventId], repository =>
     repository.listSectionRows(eventId),
   );
@@ -96,6 +98,7 @@ export function SectionsTab({navigation}: TabProps<'Sections'>) {
     return (
       <FlashList
         data={sections}
+        onScroll={handleScroll}
         keyExtractor={section => section.id}
         renderItem={renderRow}
         ListHeaderComponent={

@@ -1,7 +1,18 @@
-import {screen, within} from '@testing-library/react-native';
+import {
+  fireEvent,
+  isHiddenFromAccessibility,
+  screen,
+  within,
+} from '@testing-library/react-native';
 import {Dimensions} from 'react-native';
 
-import {getControl, launchAtEvent, openTab, pressControl} from '../support/app';
+import {
+  flushUpdates,
+  getControl,
+  launchAtEvent,
+  openTab,
+  pressControl,
+} from '../support/app';
 import {buildKilograms} from '../support/builders';
 import {hideKeyboard, showKeyboard} from '../support/keyboard';
 import {
@@ -16,6 +27,33 @@ function setWindow(width: number, height: number, fontScale = 1) {
 
 function queryTabLabel(name: string) {
   return within(screen.getByRole('tab', {name})).queryByText(name);
+}
+
+const COLLAPSED_LINE = 'Active · 3.5 kg · 1 bag';
+
+async function launchWithRecords(tabName: string) {
+  const {services, section, addBag, addHazard} = await createActiveCleanup();
+  await addBag(section);
+  await addHazard(section, {secured: false});
+  await launchAtEvent(services, tabName);
+}
+
+/** Scrolls the vertical list of the tab that is shown. */
+async function scrollTab(offset: number) {
+  const list = screen.UNSAFE_root.find(
+    element =>
+      element.type === 'RCTScrollView' &&
+      !element.props.horizontal &&
+      !isHiddenFromAccessibility(element),
+  );
+  fireEvent.scroll(list, {
+    nativeEvent: {
+      contentOffset: {x: 0, y: offset},
+      contentSize: {width: 390, height: 2000},
+      layoutMeasurement: {width: 390, height: 600},
+    },
+  });
+  await flushUpdates();
 }
 
 beforeEach(() => setWindow(390, 844));
@@ -44,6 +82,50 @@ describe('event header', () => {
     expect(screen.queryByLabelText('0 pieces')).toBeNull();
     expect(screen.getByText('0.0 kg · 0 bags')).toBeOnTheScreen();
     expect(getControl('Finish collection')).toBeOnTheScreen();
+  });
+
+  it.each(['Sections', 'Bags', 'Dangerous items', 'Issues', 'Summary'])(
+    'collapses to status and total when %s scrolls',
+    async tabName => {
+      await launchWithRecords(tabName);
+
+      await scrollTab(300);
+
+      expect(screen.getByText(COLLAPSED_LINE)).toBeOnTheScreen();
+      expect(screen.queryByText('Finish collection')).toBeNull();
+    },
+  );
+
+  it('expands only when the list is back at its top', async () => {
+    await launchWithRecords('Bags');
+    await scrollTab(300);
+
+    await scrollTab(20);
+    expect(screen.getByText(COLLAPSED_LINE)).toBeOnTheScreen();
+    await scrollTab(0);
+
+    expect(getControl('Finish collection')).toBeOnTheScreen();
+  });
+
+  it('follows the scroll offset of the tab that is shown', async () => {
+    await launchWithRecords('Bags');
+    await scrollTab(300);
+
+    await openTab('Sections');
+    expect(screen.queryByText(COLLAPSED_LINE)).toBeNull();
+    await openTab('Bags');
+
+    expect(screen.getByText(COLLAPSED_LINE)).toBeOnTheScreen();
+  });
+
+  it('offers the status action in the menu while collapsed', async () => {
+    await launchWithRecords('Bags');
+    await scrollTab(300);
+
+    await pressControl('More actions');
+    await pressControl('Finish collection');
+
+    expect(screen.getByText(/^Collection done · /)).toBeOnTheScreen();
   });
 
   it('keeps the action in the menu while the keyboard is open', async () => {

@@ -213,6 +213,8 @@ export const de: typeof en = {
       'Auf jeden Sack müssen {{min}} bis {{max}} entfallen. Prüfe die Summe und die Zahl der Säcke.',
     weightAmbiguous:
       'Lass das Tausendertrennzeichen weg und nutze höchstens eine Nachkommastelle',
+    beforePreviousInspection:
+      'Die vorherige Kontrolle war am {{time}}. Wähle diese oder eine spätere Zeit.',
   },
   error: {
     actionFailedTitle: 'Das hat nicht geklappt',
@@ -252,6 +254,8 @@ export const de: typeof en = {
       'Die Gewichtseinheit dieser Aktion wurde geändert. Gib das Gewicht neu ein.',
     timeAhead:
       'Diese Zeit liegt in der Zukunft. Prüfe neben der Uhrzeit auch das Datum.',
+    inspectionBeforePrevious:
+      'Eine Kontrolle kann nicht vor der vorherigen liegen.',
   },
   shell: {
     disclaimerTitle: 'Bevor du loslegst',
@@ -428,7 +432,7 @@ export const de: typeof en = {
     earlierVisits: 'Frühere Besuche',
     reorderHint: 'Abschnitt wählen und mit den Pfeilen verschieben',
     describe: 'Abschnitt beschreiben',
-    describeHint: 'Verschmutzung, Ausgangszustand, Zugang und Gefahren',
+    describeHint: 'Verschmutzung, Zustand vorher, Zugang und Gefahren',
   },
   photos: {
     title: 'Foto',

@@ -214,6 +214,8 @@ export const en = {
       'Each bag must get from {{min}} to {{max}}. Check the total and the number of bags.',
     weightAmbiguous:
       'Leave out the thousands separator, and use one decimal place at most',
+    beforePreviousInspection:
+      'The previous inspection was on {{time}}. Choose that time or a later one.',
   },
   error: {
     actionFailedTitle: 'That did not work',
@@ -247,6 +249,8 @@ export const en = {
       'The weight unit of this cleanup has changed. Enter the weight again.',
     timeAhead:
       'This time is still in the future. Check the date as well as the time.',
+    inspectionBeforePrevious:
+      'An inspection cannot be dated before the previous one.',
   },
   shell: {
     disclaimerTitle: 'Before you start',

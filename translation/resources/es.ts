@@ -213,6 +213,8 @@ export const es: typeof en = {
     shareRange:
       'A cada bolsa le deben corresponder de {{min}} a {{max}}. Revisa el total y el número de bolsas.',
     weightAmbiguous: 'Omite el separador de miles y usa un decimal como máximo',
+    beforePreviousInspection:
+      'La revisión anterior fue el {{time}}. Elige esa hora o una posterior.',
   },
   error: {
     actionFailedTitle: 'No ha funcionado',
@@ -249,6 +251,8 @@ export const es: typeof en = {
       'La unidad de peso de esta limpieza ha cambiado. Vuelve a escribir el peso.',
     timeAhead:
       'Esta hora aún no ha llegado. Revisa la fecha además de la hora.',
+    inspectionBeforePrevious:
+      'Una revisión no puede tener una fecha anterior a la revisión previa.',
   },
   shell: {
     disclaimerTitle: 'Antes de empezar',
@@ -421,7 +425,7 @@ export const es: typeof en = {
     earlierVisits: 'Visitas anteriores',
     reorderHint: 'Elige un tramo y muévelo con las flechas',
     describe: 'Describir este tramo',
-    describeHint: 'Nivel de contaminación, estado inicial, acceso y peligros',
+    describeHint: 'Suciedad, estado inicial, acceso y peligros',
   },
   photos: {
     title: 'Foto',

@@ -216,6 +216,8 @@ export const fr: typeof en = {
       'Chaque sac doit recevoir de {{min}} à {{max}}. Vérifiez le total et le nombre de sacs.',
     weightAmbiguous:
       'Omettez le séparateur de milliers et utilisez une décimale au plus',
+    beforePreviousInspection:
+      'Le contrôle précédent date du {{time}}. Choisissez cette heure ou une heure ultérieure.',
   },
   error: {
     actionFailedTitle: 'Cela n’a pas fonctionné',
@@ -255,6 +257,8 @@ export const fr: typeof en = {
       'L’unité de poids de ce nettoyage a changé. Saisissez de nouveau le poids.',
     timeAhead:
       'Cette heure est dans le futur. Vérifiez la date en plus de l’heure.',
+    inspectionBeforePrevious:
+      'Un contrôle ne peut pas être daté d’avant le précédent.',
   },
   shell: {
     disclaimerTitle: 'Avant de commencer',
@@ -429,7 +433,7 @@ export const fr: typeof en = {
     earlierVisits: 'Visites précédentes',
     reorderHint: 'Choisissez un secteur, puis déplacez-le avec les flèches',
     describe: 'Décrire ce secteur',
-    describeHint: 'Niveau de pollution, état initial, accès et dangers',
+    describeHint: 'Pollution, état initial, accès et dangers',
   },
   photos: {
     title: 'Photo',

@@ -215,6 +215,8 @@ export const it: typeof en = {
       'A ogni sacco devono spettare da {{min}} a {{max}}. Controlla il totale e il numero di sacchi.',
     weightAmbiguous:
       'Ometti il separatore delle migliaia e usa al massimo un decimale',
+    beforePreviousInspection:
+      'Il controllo precedente è del {{time}}. Scegli quell’ora o una successiva.',
   },
   error: {
     actionFailedTitle: 'Non ha funzionato',
@@ -251,6 +253,8 @@ export const it: typeof en = {
       'L’unità di peso di questa pulizia è cambiata. Inserisci di nuovo il peso.',
     timeAhead:
       'Quest’ora è nel futuro. Controlla anche la data, oltre all’ora.',
+    inspectionBeforePrevious:
+      'Un controllo non può avere una data anteriore al precedente.',
   },
   shell: {
     disclaimerTitle: 'Prima di iniziare',
@@ -423,7 +427,7 @@ export const it: typeof en = {
     earlierVisits: 'Visite precedenti',
     reorderHint: 'Scegli un tratto e spostalo con le frecce',
     describe: 'Descrivi questo tratto',
-    describeHint: 'Livello di inquinamento, stato iniziale, accesso e pericoli',
+    describeHint: 'Livello di sporco, stato iniziale, accesso e pericoli',
   },
   photos: {
     title: 'Foto',

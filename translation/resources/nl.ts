@@ -214,6 +214,8 @@ export const nl: typeof en = {
       'Elke zak moet {{min}} tot {{max}} krijgen. Controleer het totaal en het aantal zakken.',
     weightAmbiguous:
       'Laat het scheidingsteken voor duizendtallen weg en gebruik hoogstens één decimaal',
+    beforePreviousInspection:
+      'De vorige controle was op {{time}}. Kies die tijd of een latere.',
   },
   error: {
     actionFailedTitle: 'Dat is niet gelukt',
@@ -253,6 +255,7 @@ export const nl: typeof en = {
       'De gewichtseenheid van deze actie is gewijzigd. Vul het gewicht opnieuw in.',
     timeAhead:
       'Deze tijd ligt in de toekomst. Controleer naast de tijd ook de datum.',
+    inspectionBeforePrevious: 'Een controle kan niet vóór de vorige liggen.',
   },
   shell: {
     disclaimerTitle: 'Voordat je begint',

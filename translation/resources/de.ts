@@ -568,8 +568,9 @@ export const de: typeof en = {
       selectAll: 'Alle wählen',
       clear: 'Keine wählen',
       move: 'Verschieben',
-      emptyHint: 'Hake die Säcke an, die du verschieben willst',
-      handedOverHint: 'Übergebene Säcke lassen sich nicht verschieben',
+      emptyHint: 'Hake zuerst mindestens einen Sack an',
+      handedOverHint:
+        'Übergebene Säcke lassen sich weder verschieben noch löschen',
       deleteMessage:
         'Die gewählten Säcke werden mit Messwerten und Notizen aus dieser Aktion entfernt. Das lässt sich nicht rückgängig machen.',
       deleted_one: '{{count, number}} Sack gelöscht',

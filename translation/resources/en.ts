@@ -558,8 +558,8 @@ export const en = {
       selectAll: 'Select all',
       clear: 'Select none',
       move: 'Move',
-      emptyHint: 'Tick the bags that you want to move',
-      handedOverHint: 'Handed-over bags cannot be moved',
+      emptyHint: 'Tick at least one bag first',
+      handedOverHint: 'Handed-over bags cannot be moved or deleted',
       deleteMessage:
         'The selected bags, their measurements and their notes are removed from this cleanup. This cannot be undone.',
       deleted_one: '{{count, number}} bag deleted',

@@ -558,8 +558,8 @@ export const es: typeof en = {
       selectAll: 'Marcar todas',
       clear: 'Desmarcar todas',
       move: 'Mover',
-      emptyHint: 'Marca las bolsas que quieras mover',
-      handedOverHint: 'Las bolsas entregadas no se pueden mover',
+      emptyHint: 'Marca primero al menos una bolsa',
+      handedOverHint: 'Las bolsas entregadas no se pueden mover ni eliminar',
       deleteMessage:
         'Las bolsas seleccionadas, sus medidas y sus notas se borran de esta limpieza. No se puede deshacer.',
       deleted_one: '{{count, number}} bolsa eliminada',

@@ -570,8 +570,8 @@ export const fr: typeof en = {
       selectAll: 'Tout cocher',
       clear: 'Tout décocher',
       move: 'Déplacer',
-      emptyHint: 'Cochez les sacs à déplacer',
-      handedOverHint: 'Les sacs remis ne peuvent pas être déplacés',
+      emptyHint: 'Cochez d’abord au moins un sac',
+      handedOverHint: 'Les sacs remis ne peuvent être ni déplacés ni supprimés',
       deleteMessage:
         'Les sacs cochés, leurs mesures et leurs notes sont retirés de ce nettoyage. Cette action est définitive.',
       deleted_one: '{{count, number}} sac supprimé',

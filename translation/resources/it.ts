@@ -565,8 +565,9 @@ export const it: typeof en = {
       selectAll: 'Seleziona tutti',
       clear: 'Deseleziona',
       move: 'Sposta',
-      emptyHint: 'Spunta i sacchi da spostare',
-      handedOverHint: 'I sacchi consegnati non si possono spostare',
+      emptyHint: 'Spunta prima almeno un sacco',
+      handedOverHint:
+        'I sacchi consegnati non si possono spostare né eliminare',
       deleteMessage:
         'I sacchi selezionati, con misure e note, vengono rimossi da questa pulizia. Non si può annullare.',
       deleted_one: '{{count, number}} sacco eliminato',

@@ -568,8 +568,9 @@ export const nl: typeof en = {
       selectAll: 'Alles kiezen',
       clear: 'Niets kiezen',
       move: 'Verplaatsen',
-      emptyHint: 'Vink de zakken aan die je wilt verplaatsen',
-      handedOverHint: 'Overgedragen zakken kun je niet verplaatsen',
+      emptyHint: 'Vink eerst minstens één zak aan',
+      handedOverHint:
+        'Overgedragen zakken kun je niet verplaatsen of verwijderen',
       deleteMessage:
         'De gekozen zakken verdwijnen met metingen en notities uit deze actie. Dit kun je niet ongedaan maken.',
       deleted_one: '{{count, number}} zak verwijderd',

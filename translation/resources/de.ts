@@ -1058,6 +1058,34 @@ export const de: typeof en = {
       failedTitle: 'Es wurde nichts eingespielt',
       failedMessage:
         'Das Handy konnte das Backup nicht lesen oder speichern. Prüfe den freien Speicher und versuche es noch einmal.',
+      differentEvents: 'Auf diesem Handy anders',
+      differentNote:
+        'Der Stand auf diesem Handy bleibt, wie er ist. Eine Kopie ist eine eigene Aktion und zählt in Summen und Statistik mit, bis du sie löschst.',
+      identicalEvents: 'Ausgelassen: auf diesem Handy gleich',
+      someDiffer_one:
+        '{{count, number}} Aktion weicht vom Stand auf diesem Handy ab.',
+      someDiffer_other:
+        '{{count, number}} Aktionen weichen vom Stand auf diesem Handy ab.',
+      inBackup: 'Im Backup',
+      onDevice: 'Auf diesem Handy',
+      onlyInBackup: 'Nur im Backup',
+      onlyOnDevice: 'Nur auf diesem Handy',
+      changed: 'In beiden, mit Unterschieden',
+      creationTime: 'Erstellungszeit',
+      spots_one: '{{count, number}} Stelle',
+      spots_other: '{{count, number}} Stellen',
+      addCopy: 'Als Kopie hinzufügen',
+      copyName: '{{name}} (Kopie)',
+      copyAdded: 'Hinzugefügt als „{{name}}“',
+      damagedPhotos_one:
+        '{{count, number}} Foto fehlt in diesem Backup oder ist beschädigt',
+      damagedPhotos_other:
+        '{{count, number}} Fotos fehlen in diesem Backup oder sind beschädigt',
+      restIntact: 'Alles andere darin ist unversehrt.',
+      withoutPhotos_one: 'ohne {{count, number}} Foto',
+      withoutPhotos_other: 'ohne {{count, number}} Fotos',
+      damagedInSections: 'Fehlend oder beschädigt: {{photos}}',
+      reporter: 'Berichte nennen künftig: {{reporter}}',
     },
     failure: {
       unreadableFile:
@@ -1093,6 +1121,20 @@ export const de: typeof en = {
         'Die Einträge in diesem Backup sind größer als die erlaubten {{megabytes, number}} MB.',
       notEnoughStorage:
         'Auf diesem Handy ist zu wenig Speicher frei. Nötig sind etwa {{megabytes, number}} MB. Gib Platz frei und versuche es noch einmal.',
+      tooManyValues:
+        'Diese Datei enthält mehr Einträge, als ein Backup haben darf. Versuche das Original.',
+    },
+    overLimitSingle:
+      'Diese Aktion ist größer, als in ein Backup passt: {{gigabytes, number}} GB, {{entryCount, number}} Dateien und {{megabytes, number}} MB an Einträgen. Exportiere ihren Bericht und ihre Fotos und lösche dann die Fotos, die du hier nicht brauchst.',
+    status: {
+      current: 'Alle Aktionen sind gesichert',
+      changed_one: '{{count, number}} Aktion hat ungesicherte Änderungen',
+      changed_other: '{{count, number}} Aktionen haben ungesicherte Änderungen',
+      notice_one:
+        '{{count, number}} beendete Aktion hat ungesicherte Änderungen.',
+      notice_other:
+        '{{count, number}} beendete Aktionen haben ungesicherte Änderungen.',
+      notNow: 'Nicht jetzt',
     },
   },
   reporter: {
@@ -1169,5 +1211,19 @@ export const de: typeof en = {
       createdOn: 'Stand: {{date}}',
       plannedNotCounted: 'Geplante Aktionen zählen nicht mit.',
     },
+  },
+  closing: {
+    collectedUnit: '{{unit}} gesammelt',
+    openIssues_one: '{{count, number}} Problem bleibt offen',
+    openIssues_other: '{{count, number}} Probleme bleiben offen',
+    openIssuesMessage_one:
+      'Es steht im Bericht und erscheint beim nächsten Besuch.',
+    openIssuesMessage_other:
+      'Sie stehen im Bericht und erscheinen beim nächsten Besuch.',
+    heading: 'Bevor du gehst',
+    pdfDetail: 'Für die Behörde',
+    notBackedUp: 'Die abgeschlossene Aktion ist noch nicht gesichert',
+    backedUp: 'Gesichert: {{dateTime}}',
+    repeatDetail: 'Den nächsten Besuch planen',
   },
 };

@@ -1044,6 +1044,34 @@ export const en = {
       failedTitle: 'Nothing was restored',
       failedMessage:
         'The phone could not read or store the backup. Check the free storage space and try again.',
+      differentEvents: 'Different on this phone',
+      differentNote:
+        'The version on this phone stays as it is. A copy is a separate cleanup, and counts in totals and statistics until you delete it.',
+      identicalEvents: 'Skipped: the same on this phone',
+      someDiffer_one:
+        '{{count, number}} cleanup differs from its version on this phone.',
+      someDiffer_other:
+        '{{count, number}} cleanups differ from their versions on this phone.',
+      inBackup: 'In the backup',
+      onDevice: 'On this phone',
+      onlyInBackup: 'Only in the backup',
+      onlyOnDevice: 'Only on this phone',
+      changed: 'In both, with differences',
+      creationTime: 'Time of creation',
+      spots_one: '{{count, number}} spot',
+      spots_other: '{{count, number}} spots',
+      addCopy: 'Add as a copy',
+      copyName: '{{name}} (copy)',
+      copyAdded: 'Added as “{{name}}”',
+      damagedPhotos_one:
+        '{{count, number}} photo is missing or damaged in this backup',
+      damagedPhotos_other:
+        '{{count, number}} photos are missing or damaged in this backup',
+      restIntact: 'Everything else in it is intact.',
+      withoutPhotos_one: 'without {{count, number}} photo',
+      withoutPhotos_other: 'without {{count, number}} photos',
+      damagedInSections: 'Missing or damaged: {{photos}}',
+      reporter: 'Reports will name: {{reporter}}',
     },
     failure: {
       unreadableFile:
@@ -1077,6 +1105,22 @@ export const en = {
         'The records in this backup are larger than the limit of {{megabytes, number}} MB.',
       notEnoughStorage:
         'There is not enough storage on this phone. About {{megabytes, number}} MB must be free. Free up some space and try again.',
+      tooManyValues:
+        'This file holds more records than a backup can. Try the original backup.',
+    },
+    overLimitSingle:
+      'This cleanup is more than one backup can hold: {{gigabytes, number}} GB, {{entryCount, number}} files and {{megabytes, number}} MB of records. Export its report and its photos from the Summary tab, then delete the photos that you do not need here.',
+    status: {
+      current: 'Every cleanup is backed up',
+      changed_one:
+        '{{count, number}} cleanup has changes that are not backed up',
+      changed_other:
+        '{{count, number}} cleanups have changes that are not backed up',
+      notice_one:
+        '{{count, number}} finished cleanup has changes that are not backed up.',
+      notice_other:
+        '{{count, number}} finished cleanups have changes that are not backed up.',
+      notNow: 'Not now',
     },
   },
   reporter: {
@@ -1151,5 +1195,18 @@ export const en = {
       createdOn: 'As recorded on {{date}}',
       plannedNotCounted: 'Planned cleanups are not counted.',
     },
+  },
+  closing: {
+    collectedUnit: '{{unit}} collected',
+    openIssues_one: '{{count, number}} issue stays open',
+    openIssues_other: '{{count, number}} issues stay open',
+    openIssuesMessage_one: 'It is in the report, and shows at your next visit.',
+    openIssuesMessage_other:
+      'They are in the report, and show at your next visit.',
+    heading: 'Before you go',
+    pdfDetail: 'For the authority',
+    notBackedUp: 'The closed cleanup is not backed up yet',
+    backedUp: 'Backed up: {{dateTime}}',
+    repeatDetail: 'Plan the next visit',
   },
 };

@@ -1048,6 +1048,34 @@ export const es: typeof en = {
       failedTitle: 'No se ha restaurado nada',
       failedMessage:
         'El móvil no ha podido leer o guardar la copia. Comprueba el espacio libre e inténtalo de nuevo.',
+      differentEvents: 'Distintas en este móvil',
+      differentNote:
+        'La versión de este móvil queda como está. Un duplicado es otra limpieza y cuenta en totales y estadísticas hasta que lo elimines.',
+      identicalEvents: 'Omitidas: iguales en este móvil',
+      someDiffer_one:
+        '{{count, number}} limpieza difiere de su versión en este móvil.',
+      someDiffer_other:
+        '{{count, number}} limpiezas difieren de sus versiones en este móvil.',
+      inBackup: 'En la copia',
+      onDevice: 'En este móvil',
+      onlyInBackup: 'Solo en la copia',
+      onlyOnDevice: 'Solo en este móvil',
+      changed: 'En ambos, con diferencias',
+      creationTime: 'Hora de creación',
+      spots_one: '{{count, number}} punto',
+      spots_other: '{{count, number}} puntos',
+      addCopy: 'Añadir como duplicado',
+      copyName: '{{name}} (duplicado)',
+      copyAdded: 'Añadida como «{{name}}»',
+      damagedPhotos_one:
+        '{{count, number}} foto falta o está dañada en esta copia',
+      damagedPhotos_other:
+        '{{count, number}} fotos faltan o están dañadas en esta copia',
+      restIntact: 'Todo lo demás está intacto.',
+      withoutPhotos_one: 'sin {{count, number}} foto',
+      withoutPhotos_other: 'sin {{count, number}} fotos',
+      damagedInSections: 'Faltan o están dañadas: {{photos}}',
+      reporter: 'Los informes indicarán: {{reporter}}',
     },
     failure: {
       unreadableFile:
@@ -1083,6 +1111,20 @@ export const es: typeof en = {
         'Los registros de esta copia superan el límite de {{megabytes, number}} MB.',
       notEnoughStorage:
         'No hay espacio suficiente en este móvil. Hacen falta unos {{megabytes, number}} MB libres. Libera espacio e inténtalo de nuevo.',
+      tooManyValues:
+        'Este archivo tiene más registros de los que caben en una copia. Prueba con la copia original.',
+    },
+    overLimitSingle:
+      'Esta limpieza no cabe en una copia: {{gigabytes, number}} GB, {{entryCount, number}} archivos y {{megabytes, number}} MB de registros. Exporta su informe y sus fotos, y luego elimina las fotos que no necesites aquí.',
+    status: {
+      current: 'Todas las limpiezas tienen copia',
+      changed_one: '{{count, number}} limpieza tiene cambios sin copia',
+      changed_other: '{{count, number}} limpiezas tienen cambios sin copia',
+      notice_one:
+        '{{count, number}} limpieza terminada tiene cambios sin copia.',
+      notice_other:
+        '{{count, number}} limpiezas terminadas tienen cambios sin copia.',
+      notNow: 'Ahora no',
     },
   },
   reporter: {
@@ -1158,5 +1200,19 @@ export const es: typeof en = {
       createdOn: 'Datos a {{date}}',
       plannedNotCounted: 'Las limpiezas previstas no cuentan.',
     },
+  },
+  closing: {
+    collectedUnit: '{{unit}} recogidos',
+    openIssues_one: '{{count, number}} incidencia sigue abierta',
+    openIssues_other: '{{count, number}} incidencias siguen abiertas',
+    openIssuesMessage_one:
+      'Figura en el informe y aparecerá en tu próxima visita.',
+    openIssuesMessage_other:
+      'Figuran en el informe y aparecerán en tu próxima visita.',
+    heading: 'Antes de irte',
+    pdfDetail: 'Para la autoridad',
+    notBackedUp: 'La limpieza cerrada aún no tiene copia',
+    backedUp: 'Copia guardada: {{dateTime}}',
+    repeatDetail: 'Planifica la próxima visita',
   },
 };

@@ -1059,6 +1059,34 @@ export const fr: typeof en = {
       failedTitle: 'Rien n’a été restauré',
       failedMessage:
         'Le téléphone n’a pas pu lire ou stocker la sauvegarde. Vérifiez l’espace libre et réessayez.',
+      differentEvents: 'Différents sur ce téléphone',
+      differentNote:
+        'La version de ce téléphone reste telle quelle. Une copie est un nettoyage à part, compté dans les totaux et les statistiques jusqu’à sa suppression.',
+      identicalEvents: 'Ignorés\u00a0: identiques sur ce téléphone',
+      someDiffer_one:
+        '{{count, number}} nettoyage diffère de sa version sur ce téléphone.',
+      someDiffer_other:
+        '{{count, number}} nettoyages diffèrent de leur version sur ce téléphone.',
+      inBackup: 'Dans la sauvegarde',
+      onDevice: 'Sur ce téléphone',
+      onlyInBackup: 'Seulement dans la sauvegarde',
+      onlyOnDevice: 'Seulement sur ce téléphone',
+      changed: 'Dans les deux, avec des différences',
+      creationTime: 'Heure de création',
+      spots_one: '{{count, number}} point',
+      spots_other: '{{count, number}} points',
+      addCopy: 'Ajouter comme copie',
+      copyName: '{{name}} (copie)',
+      copyAdded: 'Ajouté sous le nom «\u00a0{{name}}\u00a0»',
+      damagedPhotos_one:
+        '{{count, number}} photo est absente ou endommagée dans cette sauvegarde',
+      damagedPhotos_other:
+        '{{count, number}} photos sont absentes ou endommagées dans cette sauvegarde',
+      restIntact: 'Tout le reste est intact.',
+      withoutPhotos_one: 'sans {{count, number}} photo',
+      withoutPhotos_other: 'sans {{count, number}} photos',
+      damagedInSections: 'Absentes ou endommagées\u00a0: {{photos}}',
+      reporter: 'Les rapports indiqueront\u00a0: {{reporter}}',
     },
     failure: {
       unreadableFile:
@@ -1094,6 +1122,22 @@ export const fr: typeof en = {
         'Les données de cette sauvegarde dépassent la limite de {{megabytes, number}} Mo.',
       notEnoughStorage:
         'Ce téléphone manque d’espace. Il faut environ {{megabytes, number}} Mo libres. Libérez de l’espace et réessayez.',
+      tooManyValues:
+        'Ce fichier contient plus de fiches qu’une sauvegarde ne le peut. Essayez la sauvegarde d’origine.',
+    },
+    overLimitSingle:
+      'Ce nettoyage dépasse ce qu’une sauvegarde peut contenir\u00a0: {{gigabytes, number}} Go, {{entryCount, number}} fichiers et {{megabytes, number}} Mo de données. Exportez son rapport et ses photos, puis supprimez les photos inutiles ici.',
+    status: {
+      current: 'Tous les nettoyages sont sauvegardés',
+      changed_one:
+        '{{count, number}} nettoyage a des modifications non sauvegardées',
+      changed_other:
+        '{{count, number}} nettoyages ont des modifications non sauvegardées',
+      notice_one:
+        '{{count, number}} nettoyage terminé a des modifications non sauvegardées.',
+      notice_other:
+        '{{count, number}} nettoyages terminés ont des modifications non sauvegardées.',
+      notNow: 'Pas maintenant',
     },
   },
   reporter: {
@@ -1170,5 +1214,19 @@ export const fr: typeof en = {
       createdOn: 'Données au {{date}}',
       plannedNotCounted: 'Les nettoyages prévus ne comptent pas.',
     },
+  },
+  closing: {
+    collectedUnit: '{{unit}} ramassés',
+    openIssues_one: '{{count, number}} problème reste à régler',
+    openIssues_other: '{{count, number}} problèmes restent à régler',
+    openIssuesMessage_one:
+      'Il figure dans le rapport et s’affichera à votre prochaine visite.',
+    openIssuesMessage_other:
+      'Ils figurent dans le rapport et s’afficheront à votre prochaine visite.',
+    heading: 'Avant de partir',
+    pdfDetail: 'Pour les autorités',
+    notBackedUp: 'Le nettoyage clôturé n’est pas encore sauvegardé',
+    backedUp: 'Sauvegardé\u00a0: {{dateTime}}',
+    repeatDetail: 'Planifier la prochaine visite',
   },
 };

@@ -1057,6 +1057,34 @@ export const it: typeof en = {
       failedTitle: 'Non è stato ripristinato nulla',
       failedMessage:
         'Il telefono non è riuscito a leggere o salvare il backup. Controlla lo spazio libero e riprova.',
+      differentEvents: 'Diverse su questo telefono',
+      differentNote:
+        'La versione su questo telefono resta com’è. Una copia è una pulizia a parte e conta nei totali e nelle statistiche finché non la elimini.',
+      identicalEvents: 'Saltate: uguali su questo telefono',
+      someDiffer_one:
+        '{{count, number}} pulizia è diversa dalla versione su questo telefono.',
+      someDiffer_other:
+        '{{count, number}} pulizie sono diverse dalle versioni su questo telefono.',
+      inBackup: 'Nel backup',
+      onDevice: 'Su questo telefono',
+      onlyInBackup: 'Solo nel backup',
+      onlyOnDevice: 'Solo su questo telefono',
+      changed: 'In entrambi, con differenze',
+      creationTime: 'Ora di creazione',
+      spots_one: '{{count, number}} punto',
+      spots_other: '{{count, number}} punti',
+      addCopy: 'Aggiungi come copia',
+      copyName: '{{name}} (copia)',
+      copyAdded: 'Aggiunta come «{{name}}»',
+      damagedPhotos_one:
+        '{{count, number}} foto manca o è danneggiata in questo backup',
+      damagedPhotos_other:
+        '{{count, number}} foto mancano o sono danneggiate in questo backup',
+      restIntact: 'Tutto il resto è integro.',
+      withoutPhotos_one: 'senza {{count, number}} foto',
+      withoutPhotos_other: 'senza {{count, number}} foto',
+      damagedInSections: 'Mancanti o danneggiate: {{photos}}',
+      reporter: 'I rapporti indicheranno: {{reporter}}',
     },
     failure: {
       unreadableFile:
@@ -1091,6 +1119,20 @@ export const it: typeof en = {
         'I dati di questo backup superano il limite di {{megabytes, number}} MB.',
       notEnoughStorage:
         'Lo spazio su questo telefono non basta. Servono circa {{megabytes, number}} MB liberi. Libera spazio e riprova.',
+      tooManyValues:
+        'Questo file contiene più voci di quante un backup possa averne. Prova il backup originale.',
+    },
+    overLimitSingle:
+      'Questa pulizia supera quanto può contenere un backup: {{gigabytes, number}} GB, {{entryCount, number}} file e {{megabytes, number}} MB di dati. Esporta il rapporto e le foto, poi elimina le foto che qui non servono.',
+    status: {
+      current: 'Tutte le pulizie sono in un backup',
+      changed_one: '{{count, number}} pulizia ha modifiche senza backup',
+      changed_other: '{{count, number}} pulizie hanno modifiche senza backup',
+      notice_one:
+        '{{count, number}} pulizia conclusa ha modifiche senza backup.',
+      notice_other:
+        '{{count, number}} pulizie concluse hanno modifiche senza backup.',
+      notNow: 'Non ora',
     },
   },
   reporter: {
@@ -1165,5 +1207,18 @@ export const it: typeof en = {
       createdOn: 'Dati al {{date}}',
       plannedNotCounted: 'Le pulizie in programma non contano.',
     },
+  },
+  closing: {
+    collectedUnit: '{{unit}} raccolti',
+    openIssues_one: '{{count, number}} problema resta aperto',
+    openIssues_other: '{{count, number}} problemi restano aperti',
+    openIssuesMessage_one: 'È nel rapporto e comparirà alla prossima visita.',
+    openIssuesMessage_other:
+      'Sono nel rapporto e compariranno alla prossima visita.',
+    heading: 'Prima di andare',
+    pdfDetail: 'Per le autorità',
+    notBackedUp: 'La pulizia chiusa non è ancora in un backup',
+    backedUp: 'Backup salvato: {{dateTime}}',
+    repeatDetail: 'Pianifica la prossima visita',
   },
 };

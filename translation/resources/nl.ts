@@ -1059,6 +1059,34 @@ export const nl: typeof en = {
       failedTitle: 'Er is niets teruggezet',
       failedMessage:
         'De telefoon kon de back-up niet lezen of opslaan. Controleer de vrije ruimte en probeer het opnieuw.',
+      differentEvents: 'Anders op deze telefoon',
+      differentNote:
+        'De versie op deze telefoon blijft zoals ze is. Een kopie is een aparte actie en telt mee in totalen en statistieken tot je haar verwijdert.',
+      identicalEvents: 'Overgeslagen: gelijk op deze telefoon',
+      someDiffer_one:
+        '{{count, number}} actie wijkt af van de versie op deze telefoon.',
+      someDiffer_other:
+        '{{count, number}} acties wijken af van de versies op deze telefoon.',
+      inBackup: 'In de back-up',
+      onDevice: 'Op deze telefoon',
+      onlyInBackup: 'Alleen in de back-up',
+      onlyOnDevice: 'Alleen op deze telefoon',
+      changed: 'In beide, met verschillen',
+      creationTime: 'Tijd van aanmaken',
+      spots_one: '{{count, number}} plek',
+      spots_other: '{{count, number}} plekken',
+      addCopy: 'Toevoegen als kopie',
+      copyName: '{{name}} (kopie)',
+      copyAdded: 'Toegevoegd als ‘{{name}}’',
+      damagedPhotos_one:
+        '{{count, number}} foto ontbreekt of is beschadigd in deze back-up',
+      damagedPhotos_other:
+        '{{count, number}} foto’s ontbreken of zijn beschadigd in deze back-up',
+      restIntact: 'Al het andere is intact.',
+      withoutPhotos_one: 'zonder {{count, number}} foto',
+      withoutPhotos_other: 'zonder {{count, number}} foto’s',
+      damagedInSections: 'Ontbrekend of beschadigd: {{photos}}',
+      reporter: 'Rapporten vermelden voortaan: {{reporter}}',
     },
     failure: {
       unreadableFile:
@@ -1094,6 +1122,21 @@ export const nl: typeof en = {
         'De gegevens in deze back-up zijn groter dan de limiet van {{megabytes, number}} MB.',
       notEnoughStorage:
         'Er is te weinig ruimte op deze telefoon. Er moet ongeveer {{megabytes, number}} MB vrij zijn. Maak ruimte vrij en probeer het opnieuw.',
+      tooManyValues:
+        'Dit bestand bevat meer gegevens dan in een back-up passen. Probeer de originele back-up.',
+    },
+    overLimitSingle:
+      'Deze actie past niet in één back-up: {{gigabytes, number}} GB, {{entryCount, number}} bestanden en {{megabytes, number}} MB aan gegevens. Exporteer het rapport en de foto’s, en verwijder daarna de foto’s die je hier niet nodig hebt.',
+    status: {
+      current: 'Van elke actie is een back-up',
+      changed_one: '{{count, number}} actie heeft wijzigingen zonder back-up',
+      changed_other:
+        '{{count, number}} acties hebben wijzigingen zonder back-up',
+      notice_one:
+        '{{count, number}} afgeronde actie heeft wijzigingen zonder back-up.',
+      notice_other:
+        '{{count, number}} afgeronde acties hebben wijzigingen zonder back-up.',
+      notNow: 'Niet nu',
     },
   },
   reporter: {
@@ -1169,5 +1212,19 @@ export const nl: typeof en = {
       createdOn: 'Stand van {{date}}',
       plannedNotCounted: 'Geplande acties tellen niet mee.',
     },
+  },
+  closing: {
+    collectedUnit: '{{unit}} verzameld',
+    openIssues_one: '{{count, number}} punt blijft open',
+    openIssues_other: '{{count, number}} punten blijven open',
+    openIssuesMessage_one:
+      'Het staat in het rapport en verschijnt bij je volgende bezoek.',
+    openIssuesMessage_other:
+      'Ze staan in het rapport en verschijnen bij je volgende bezoek.',
+    heading: 'Voor je gaat',
+    pdfDetail: 'Voor de instantie',
+    notBackedUp: 'Van de afgesloten actie is nog geen back-up',
+    backedUp: 'Back-up opgeslagen: {{dateTime}}',
+    repeatDetail: 'Plan het volgende bezoek',
   },
 };

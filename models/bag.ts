@@ -1,5 +1,6 @@
 import * as z from 'zod';
 
+import {MAX_LABEL_LENGTH} from './bagLabel';
 import {
   createCountSchema,
   createRequiredTextSchema,
@@ -44,17 +45,18 @@ export const MAX_BAG_WEIGHTS: Record<WeightUnit, Weight> = {
   kg: createWeight(500, 'kg'),
   lb: createWeight(1102, 'lb'),
 };
+export const MAX_PIECE_COUNT = 10_000;
 
 const bagWeightSchema = weightSchema.refine(
   ({tenths, unit}) => tenths >= 1 && tenths <= MAX_BAG_WEIGHTS[unit].tenths,
 );
-const pieceCountSchema = createCountSchema(0, 10_000).nullable();
+const pieceCountSchema = createCountSchema(0, MAX_PIECE_COUNT).nullable();
 
 export const bagInputSchema = z.object({
   id: idSchema,
   eventId: idSchema,
   sectionId: sectionIdSchema,
-  label: createRequiredTextSchema(20),
+  label: createRequiredTextSchema(MAX_LABEL_LENGTH),
   wasteType: z.enum(WASTE_TYPES),
   /** In the unit of the event. */
   weight: bagWeightSchema.nullable(),

@@ -10,6 +10,9 @@ export type FieldError =
   | {code: 'weightFormat'; unit: WeightUnit}
   | {code: 'weightRange'; maxWeight: Weight}
   | {code: 'weightPrecision'; suggestedWeight: Weight}
+  | {code: 'weightAmbiguous'}
+  /** A total that gives a bag less than a tenth or more than `maxWeight`. */
+  | {code: 'shareRange'; maxWeight: Weight}
   | {code: 'countFormat'}
   | {code: 'countRange'; min: number; max: number}
   | {code: 'timeAhead'}

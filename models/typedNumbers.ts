@@ -8,6 +8,9 @@ import {createWeight, type Weight, type WeightUnit} from './weight';
 const ZERO_CODE_POINTS = [0x0660, 0x06f0, 0x0966, 0xff10];
 
 const DECIMAL_PATTERN = /^([-−]?)(?=.*\d)(\d*)(?:[.,٫．，](\d*))?$/;
+/** A thousands separator that cannot be a decimal one: `1 200`, `1,200.5`. */
+const THOUSANDS_SEPARATOR_PATTERN =
+  /^([1-9]\d?)(?:[\s'’٬](?=\d{3}(?!\d))|,(?=\d{3}\.)|\.(?=\d{3},))/;
 const UNIT_SUFFIX_PATTERNS: Record<WeightUnit, RegExp> = {
   kg: /\s*kgs?\.?$/i,
   lb: /\s*lbs?\.?$/i,
@@ -24,10 +27,16 @@ function toAsciiDigit(character: string): string {
 }
 
 /** Returns tenths of `maxWeight.unit`. Never rounds or converts. */
-function parseTenths(text: string, maxWeight: Weight): number | FieldError {
+function parseTenths(
+  text: string,
+  maxWeight: Weight,
+  rangeError: FieldError,
+): number | FieldError {
   const {unit} = maxWeight;
   const match = DECIMAL_PATTERN.exec(
-    text.replace(UNIT_SUFFIX_PATTERNS[unit], ''),
+    text
+      .replace(UNIT_SUFFIX_PATTERNS[unit], '')
+      .replace(THOUSANDS_SEPARATOR_PATTERN, '$1'),
   );
   if (!match) {
     return {code: 'weightFormat', unit};
@@ -37,9 +46,16 @@ function parseTenths(text: string, maxWeight: Weight): number | FieldError {
     `${integerDigits}${fractionDigits[0] ?? 0}.${fractionDigits.slice(1)}`,
   );
   if (sign || tenths === 0 || tenths > maxWeight.tenths) {
-    return {code: 'weightRange', maxWeight};
+    return rangeError;
   }
   // Three fraction digits are ambiguous: `1,000` may be a grouped integer.
+  if (
+    fractionDigits.length === 3 &&
+    tenths >= 10 &&
+    tenths * 1000 <= maxWeight.tenths
+  ) {
+    return {code: 'weightAmbiguous'};
+  }
   if (!Number.isInteger(tenths) || fractionDigits.length > 2) {
     return {
       code: 'weightPrecision',
@@ -76,9 +92,14 @@ function createNumberTextSchema(parse: (text: string) => number | FieldError) {
 }
 
 /** Accepts a weight over 0 and up to `maxWeight`, in the unit of `maxWeight`. */
-export function createWeightTextSchema(maxWeight: Weight) {
-  return createNumberTextSchema(text => parseTenths(text, maxWeight)).transform(
-    tenths => (tenths === null ? null : createWeight(tenths, maxWeight.unit)),
+export function createWeightTextSchema(
+  maxWeight: Weight,
+  rangeError: FieldError = {code: 'weightRange', maxWeight},
+) {
+  return createNumberTextSchema(text =>
+    parseTenths(text, maxWeight, rangeError),
+  ).transform(tenths =>
+    tenths === null ? null : createWeight(tenths, maxWeight.unit),
   );
 }
 

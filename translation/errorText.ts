@@ -13,7 +13,7 @@ export function describeWriteError(t: TFunction, error: unknown): string {
 
 /** `message` is the encoded `FieldError` that a schema produced. */
 export function describeFieldError(
-  {t, formatWeightParts}: Localization,
+  {t, formatWeight, formatWeightParts}: Localization,
   message: string,
 ): string {
   const error = decodeFieldError(message);
@@ -33,6 +33,11 @@ export function describeFieldError(
       return t('fieldError.weightRange', {
         max: error.maxWeight.tenths / 10,
         unit: error.maxWeight.unit,
+      });
+    case 'shareRange':
+      return t('fieldError.shareRange', {
+        min: formatWeight(createWeight(1, error.maxWeight.unit)),
+        max: formatWeight(error.maxWeight),
       });
     case 'weightPrecision':
       return t('fieldError.weightPrecision', {

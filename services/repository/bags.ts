@@ -10,13 +10,14 @@ import {
 import {toSearchKey} from '../../models/textKeys';
 import {assertLabelFree, getNextLabel} from './bagLabels';
 import {selectBagRows, toBagColumns} from './bagRows';
-import {IS_UNMEASURED, selectBagTotals} from './bagTotals';
+import {IS_COLLECTED, IS_UNMEASURED, selectBagTotals} from './bagTotals';
 import type {Transaction} from './database';
 import {deleteFormDraft} from './drafts';
-import {parseInput} from './guards';
-import {checkItemSave, deleteItem} from './items';
+import {assertEventEditable, getEventStatus, parseInput} from './guards';
+import {checkItemSave, checkSelection, deleteItem} from './items';
 import {updateStartedSections} from './sections';
 import {
+  executeWithInList,
   insertRows,
   requireRow,
   selectIds,
@@ -29,6 +30,22 @@ import {assertWeightUnit, getWeightUnit} from './weights';
 /** The status of a bag that is neither handed over nor left. */
 export function getWaitingStatus(bag: Pick<Bag, 'weight' | 'pieceCount'>) {
   return hasMeasurements(bag) ? 'filled' : 'open';
+}
+
+const COMPACT_LABEL = "replace(replace(searchKey, '-', ''), ' ', '')";
+
+/** Ignores hyphens, spaces and the number's leading zeros: `b7` finds B-007. */
+function buildSearchCondition(searchKey: string) {
+  const [, prefix, digits] =
+    /^(\D+)0*(\d+)$/.exec(searchKey.replace(/[- ]/g, '')) ?? [];
+  if (!prefix || !digits) {
+    return {condition: 'instr(searchKey, ?) > 0', parameters: [searchKey]};
+  }
+  return {
+    condition: `(instr(searchKey, ?) > 0 OR (instr(${COMPACT_LABEL}, ?) = 1
+      AND ltrim(substr(${COMPACT_LABEL}, length(?) + 1), '0') = ?))`,
+    parameters: [searchKey, prefix, prefix, digits],
+  };
 }
 
 function buildFilterCondition(eventId: string, filter: BagFilter) {
@@ -44,7 +61,12 @@ function buildFilterCondition(eventId: string, filter: BagFilter) {
 
   addCondition('sectionId = ?', filter.sectionId);
   addCondition('wasteType = ?', filter.wasteType);
-  addCondition('instr(searchKey, ?) > 0', toSearchKey(filter.search));
+  const searchKey = toSearchKey(filter.search);
+  if (searchKey) {
+    const search = buildSearchCondition(searchKey);
+    conditions.push(search.condition);
+    parameters.push(...search.parameters);
+  }
   if (filter.status === 'waiting') {
     conditions.push("status IN ('open', 'filled')");
   } else {
@@ -94,12 +116,19 @@ export function listMovableBagIds(
   );
 }
 
-export function listUnmeasuredBagIds(database: Queryable, eventId: string) {
-  return selectIds(
+export async function listUnmeasuredBagIds(
+  database: Queryable,
+  eventId: string,
+  requestedIds?: string[],
+) {
+  const bagIds = await selectIds(
     database,
-    `SELECT id FROM bags WHERE eventId = ? AND ${IS_UNMEASURED} ORDER BY rowid`,
+    `SELECT id FROM bags WHERE eventId = ? AND ${IS_UNMEASURED}
+     ${requestedIds ? '' : `AND ${IS_COLLECTED}`} ORDER BY rowid`,
     [eventId],
   );
+  const includedIds = new Set(requestedIds ?? bagIds);
+  return bagIds.filter(id => includedIds.has(id));
 }
 
 export async function getBag(database: Queryable, bagId: string) {
@@ -166,4 +195,26 @@ export async function saveBag(transaction: Transaction, input: BagInput) {
 
 export function deleteBag(transaction: Transaction, bagId: string) {
   return deleteItem(transaction, 'bag', bagId);
+}
+
+export async function deleteBags(
+  transaction: Transaction,
+  eventId: string,
+  bagIds: string[],
+) {
+  assertEventEditable(await getEventStatus(transaction, eventId));
+  await checkSelection(transaction, eventId, {bagIds, hazardIds: []});
+  await executeWithInList(
+    transaction,
+    'DELETE FROM drafts WHERE recordId IN',
+    [],
+    bagIds,
+  );
+  await executeWithInList(
+    transaction,
+    'DELETE FROM bags WHERE id IN',
+    [],
+    bagIds,
+  );
+  await updateStartedSections(transaction, eventId);
 }

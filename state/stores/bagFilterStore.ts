@@ -1,11 +1,31 @@
 import {createStore} from 'zustand';
 
-import {EMPTY_BAG_FILTER, type BagFilter} from '../../models/bag';
+import {EMPTY_BAG_FILTER, type Bag, type BagFilter} from '../../models/bag';
+import {toSearchKey} from '../../models/textKeys';
 
 interface BagFilterState {
   /** The event that `filter` applies to. */
   currentEventId: string | null;
   filter: BagFilter;
+}
+
+/** An unknown `label` or `status` matches no criterion. */
+type SavedBag = Pick<Bag, 'eventId' | 'sectionId' | 'wasteType'> &
+  Partial<Pick<Bag, 'label' | 'status'>>;
+
+function getMatchingCriteria(
+  {search, sectionId, wasteType, status}: BagFilter,
+  bag: SavedBag,
+): BagFilter {
+  const isWaiting = bag.status === 'open' || bag.status === 'filled';
+  const hasStatus = status === 'waiting' ? isWaiting : status === bag.status;
+  const hasText = toSearchKey(bag.label ?? '').includes(toSearchKey(search));
+  return {
+    search: hasText ? search : '',
+    sectionId: sectionId === bag.sectionId ? sectionId : null,
+    wasteType: wasteType === bag.wasteType ? wasteType : null,
+    status: hasStatus ? status : null,
+  };
 }
 
 export function createBagFilterStore() {
@@ -22,5 +42,13 @@ export function createBagFilterStore() {
     });
   }
 
-  return {store, setBagFilter};
+  /** Drops each criterion of the filter that could hide a bag just saved. */
+  function revealBag(bag: SavedBag) {
+    const {currentEventId, filter} = store.getState();
+    if (currentEventId === bag.eventId) {
+      setBagFilter(bag.eventId, getMatchingCriteria(filter, bag));
+    }
+  }
+
+  return {store, setBagFilter, revealBag};
 }

@@ -1,4 +1,5 @@
 import {createBagFormSchema} from '../../models/bag';
+import {createBagBatchFormSchema} from '../../models/bagBatch';
 import {eventInputSchema} from '../../models/event';
 import {decodeFieldError} from '../../models/fieldError';
 import {hazardFormSchema} from '../../models/hazard';
@@ -91,6 +92,24 @@ describe('weight in pounds', () => {
 
   test('never reads 7 kg as a number', () => {
     expect(parseWeight('7 kg')).toEqual({code: 'weightFormat', unit: 'lb'});
+  });
+});
+
+describe('total weight', () => {
+  const parseTotal = text =>
+    parseField(createBagBatchFormSchema('kg'), 'weight', text);
+
+  test.each([
+    ['1200', 1200],
+    ['1 200', 1200],
+    ['1,200.5', 1200.5],
+    ['1.200,5 kg', 1200.5],
+  ])('reads %p as %p kg', (text, kilograms) => {
+    expect(parseTotal(text)).toEqual(buildKilograms(kilograms));
+  });
+
+  test.each(['1,200', '1.200'])('rejects %p as ambiguous', text => {
+    expect(parseTotal(text)).toEqual({code: 'weightAmbiguous'});
   });
 });
 

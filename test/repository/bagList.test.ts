@@ -62,10 +62,35 @@ test('excludes handed-over bags from the movable ones', async () => {
   ).toEqual([left.id, filled.id, open.id]);
 });
 
-test('lists the unmeasured bags, oldest first', async () => {
-  const {repository, event, open, left} = await createBags();
-  expect(await repository.listUnmeasuredBagIds(event.id)).toEqual([
-    open.id,
-    left.id,
-  ]);
+test('omits a left bag from the unmeasured bags', async () => {
+  const {repository, event, open} = await createBags();
+  expect(await repository.listUnmeasuredBagIds(event.id)).toEqual([open.id]);
+});
+
+test('lists an unmeasured left bag when its ID is requested', async () => {
+  const {repository, event, filled, left} = await createBags();
+  expect(
+    await repository.listUnmeasuredBagIds(event.id, [filled.id, left.id]),
+  ).toEqual([left.id]);
+});
+
+test.each([
+  ['b7', ['B-007']],
+  ['B 07', ['B-007']],
+  ['b-7', ['B-007']],
+  ['B199', ['B-199']],
+  ['n14', ['N-014']],
+  ['b-0', ['B-070', 'B-007']],
+  ['7', ['B-070', 'B-007']],
+])('the search %p finds %j', async (search, expectedLabels) => {
+  const {repository, event, section, addBag} = await createActiveCleanup();
+  for (const label of ['B-007', 'B-070', 'B-199', 'N-014']) {
+    await addBag(section, {label});
+  }
+  const {rows} = await repository.listBags(
+    event.id,
+    {...EMPTY_BAG_FILTER, search},
+    50,
+  );
+  expect(rows.map(row => row.label)).toEqual(expectedLabels);
 });

@@ -64,8 +64,10 @@ function expectDirectlyAboveKeyboard(element) {
 describe.each([0, 34, 48])('with a bottom inset of %i', inset => {
   async function openTabWithBag(tabName) {
     initialWindowMetrics.insets.bottom = inset;
-    const {services, section, addBag} = await createActiveCleanup();
+    const {services, event, section, addBag, addSection} =
+      await createActiveCleanup();
     await addBag(section);
+    await addSection(event.id, {name: 'Pier'});
     await launchAtEvent(services, tabName);
   }
 

@@ -2,12 +2,18 @@ import {useLocalization} from '../../state/contexts';
 import {useCloseScreen} from '../../state/useCloseScreen';
 import {Header, type HeaderAction} from './Header';
 import {ScreenBody, type ScreenBodyProps} from './ScreenBody';
+import {ToastOutlet} from './ToastOutlet';
 
-export interface ScreenProps extends Omit<ScreenBodyProps, 'hasBottomInset'> {
+export interface ScreenProps extends Omit<
+  ScreenBodyProps,
+  'hasBottomInset' | 'hasToasts'
+> {
   title: string;
   /** Forms use `close`. */
   backIcon?: 'back' | 'close';
   rightActions?: HeaderAction[];
+  /** Moves the toasts into the header, where they cover no field. */
+  hasFields?: boolean;
 }
 
 export function useBackAction(
@@ -27,6 +33,7 @@ export function Screen({
   title,
   backIcon,
   rightActions,
+  hasFields,
   ...bodyProps
 }: ScreenProps) {
   return (
@@ -35,8 +42,9 @@ export function Screen({
         title={title}
         leftAction={useBackAction(backIcon)}
         rightActions={rightActions}
+        titleOverlay={hasFields && <ToastOutlet isCompact />}
       />
-      <ScreenBody {...bodyProps} hasBottomInset />
+      <ScreenBody {...bodyProps} hasBottomInset hasToasts={!hasFields} />
     </>
   );
 }

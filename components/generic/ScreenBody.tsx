@@ -13,6 +13,8 @@ export interface ScreenBodyProps {
   floatingButton?: ReactNode;
   /** False above the tab bar, which covers the bottom inset itself. */
   hasBottomInset: boolean;
+  /** False where the header shows the toasts. */
+  hasToasts?: boolean;
 }
 
 /** Everything below the header: content, toast, floating button and footer. */
@@ -21,6 +23,7 @@ export function ScreenBody({
   footer,
   floatingButton,
   hasBottomInset,
+  hasToasts = true,
 }: ScreenBodyProps) {
   const styles = useStyles();
   const insets = useSafeAreaInsets();
@@ -32,7 +35,7 @@ export function ScreenBody({
         <View style={[styles.fill, styles.column]}>
           {children}
           <View style={styles.floating}>
-            <ToastOutlet />
+            {hasToasts && <ToastOutlet />}
             {floatingButton}
           </View>
         </View>

@@ -12,8 +12,15 @@ import {Touchable} from './Touchable';
 
 /** Above this, three lines beside an action hold too few words. */
 const MAX_FONT_SCALE = 1.5;
+/** At this scale, two lines still fit the header. */
+const MAX_COMPACT_FONT_SCALE = 1.2;
 
-function Toast({tone}: {tone: ToastTone}) {
+interface ToastOutletProps {
+  /** Fits the toasts into the header. */
+  isCompact?: boolean;
+}
+
+function Toast({tone, isCompact}: ToastOutletProps & {tone: ToastTone}) {
   const styles = useStyles();
   const {hideToast} = useStores().feedback;
   const toast = useFeedbackState(state => state.toasts[tone]);
@@ -22,31 +29,35 @@ function Toast({tone}: {tone: ToastTone}) {
   }
   const {message, action} = toast;
   const isWarning = tone === 'warning';
+  const maxFontScale = isCompact ? MAX_COMPACT_FONT_SCALE : MAX_FONT_SCALE;
   return (
-    <View style={styles.toast}>
+    <View
+      testID="toast"
+      style={[styles.toast, isCompact && styles.compactToast]}>
       <Icon
         name={isWarning ? 'alert' : 'check-circle'}
         size={18}
         color={isWarning ? 'barWarning' : 'barSuccess'}
       />
       <AppText
+        variant={isCompact ? 'detail' : 'body'}
         color="onOverlay"
-        numberOfLines={3}
-        maxFontSizeMultiplier={MAX_FONT_SCALE}
-        style={styles.message}>
+        numberOfLines={isCompact ? undefined : 3}
+        maxFontSizeMultiplier={maxFontScale}
+        style={[styles.message, !isCompact && styles.paddedMessage]}>
         {message}
       </AppText>
       {action && (
         <Touchable
-          style={styles.action}
+          style={[styles.action, isCompact && styles.compactAction]}
           onPress={() => {
             hideToast(tone);
             action.onPress();
           }}>
           <AppText
-            variant="bodyStrong"
+            variant={isCompact ? 'detailStrong' : 'bodyStrong'}
             color="overlayAction"
-            maxFontSizeMultiplier={MAX_FONT_SCALE}>
+            maxFontSizeMultiplier={maxFontScale}>
             {action.label}
           </AppText>
         </Touchable>
@@ -55,23 +66,27 @@ function Toast({tone}: {tone: ToastTone}) {
   );
 }
 
-function CurrentToasts() {
+function CurrentToasts(props: ToastOutletProps) {
   return (
     <>
-      <Toast tone="success" />
-      <Toast tone="warning" />
+      <Toast {...props} tone="success" />
+      <Toast {...props} tone="warning" />
     </>
   );
 }
 
-function FocusedScreenToasts() {
-  return useIsFocused() ? <CurrentToasts /> : null;
+function FocusedScreenToasts(props: ToastOutletProps) {
+  return useIsFocused() ? <CurrentToasts {...props} /> : null;
 }
 
 /** Shows the toasts in the focused screen, so that they clear its bars. */
-export function ToastOutlet() {
+export function ToastOutlet(props: ToastOutletProps) {
   const isInNavigator = useContext(NavigationContext) !== undefined;
-  return isInNavigator ? <FocusedScreenToasts /> : <CurrentToasts />;
+  return isInNavigator ? (
+    <FocusedScreenToasts {...props} />
+  ) : (
+    <CurrentToasts {...props} />
+  );
 }
 
 const useStyles = createThemedStyles(colors => ({
@@ -85,11 +100,14 @@ const useStyles = createThemedStyles(colors => ({
     borderRadius: TILE_RADIUS,
     backgroundColor: colors.overlay,
   },
-  message: {flex: 1, paddingVertical: 8, paddingRight: 8},
+  compactToast: {flexGrow: 1, gap: 6, paddingLeft: 10},
+  message: {flex: 1},
+  paddedMessage: {paddingVertical: 8, paddingRight: 8},
   action: {
     justifyContent: 'center',
     minHeight: TOUCH_TARGET_SIZE,
     paddingHorizontal: 16,
     borderRadius: TILE_RADIUS,
   },
+  compactAction: {minWidth: TOUCH_TARGET_SIZE, paddingHorizontal: 10},
 }));

@@ -8,11 +8,13 @@ export type FormName =
   | 'handoverCorrection'
   | 'leftItems'
   | 'inspection'
-  | 'issue';
+  | 'issue'
+  /** Not a form: marks a photo between its picker and its record. */
+  | 'photo';
 
 /** The unsaved values of one open form. */
 export interface Draft {
-  /** Identifies the form: its name, `new` or `edit`, and its target. */
+  /** Identifies the form: its record type, `new` or `edit`, and its target. */
   key: string;
   formName: FormName;
   /** Saving this record through `formName` deletes the draft. */
@@ -20,6 +22,7 @@ export interface Draft {
   /** Deleting this event or section deletes the draft. */
   eventId: string | null;
   sectionId: string | null;
+  /** All values of a new record, or the changed values of a stored one. */
   valuesJson: string;
   /** The navigation state that shows the form after a restart. */
   navigationStateJson: string;
@@ -37,4 +40,8 @@ export function getNewRecordDraftKey(
 
 export function getEditDraftKey(formName: FormName, recordId: string): string {
   return `${formName}:edit:${recordId}`;
+}
+
+export function isEditDraftKey(key: string): boolean {
+  return key.includes(':edit:');
 }

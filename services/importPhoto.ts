@@ -5,6 +5,22 @@ import type {PickedPhoto, ResizeOptions, Services} from './types';
 
 const STORED_PHOTO_SIZE: ResizeOptions = {maxSide: 2048, quality: 70};
 
+/** With less free space, a failed resize is blamed on storage. */
+const RESIZE_SPACE_BYTES = 10_000_000;
+
+export class UnreadableImageError extends Error {}
+
+async function resizePhoto({imageResizer, files}: Services, path: string) {
+  try {
+    return await imageResizer.resizeImage(path, STORED_PHOTO_SIZE);
+  } catch (error) {
+    if ((await files.getFreeSpace()) < RESIZE_SPACE_BYTES) {
+      throw error;
+    }
+    throw new UnreadableImageError(`Cannot resize ${path}: ${error}`);
+  }
+}
+
 /** Never rejects, because a photo without a readable time is still a photo. */
 async function getPhotoTime(
   {files, clock, logError}: Services,
@@ -35,16 +51,13 @@ export async function importPhoto(
   pickedPhoto: PickedPhoto,
   kind: PhotoKind,
 ): Promise<NewPhoto> {
-  const {imageResizer, files, generateId, logError} = services;
+  const {files, generateId, logError} = services;
   const id = generateId();
   const fileUri = `${id}.jpg`;
   const time = await getPhotoTime(services, pickedPhoto);
   const temporaryPaths = [pickedPhoto.path];
   try {
-    const resizedPath = await imageResizer.resizeImage(
-      pickedPhoto.path,
-      STORED_PHOTO_SIZE,
-    );
+    const resizedPath = await resizePhoto(services, pickedPhoto.path);
     temporaryPaths.push(resizedPath);
     await repository.storePhotoFiles([{sourcePath: resizedPath, fileUri}]);
     return {id, kind, fileUri, ...time};

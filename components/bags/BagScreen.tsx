@@ -57,7 +57,7 @@ function BagEditForm({bag, event, sections}: BagEditFormProps) {
     <FormScreen
       title={bag.label}
       rightActions={[deleteAction]}
-      saveError={form.saveError}
+      form={form}
       buttons={<Button label={t('common.save')} onPress={saveBag} />}>
       <LeftItemNotice itemType="bag" item={bag} name={bag.label} />
       <BagFields form={form} sections={sections} />

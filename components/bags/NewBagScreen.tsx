@@ -6,8 +6,6 @@ import {useRepositoryQuery} from '../../state/queries';
 import {FormScreen} from '../forms/FormScreen';
 import {Button} from '../generic/Button';
 import {ButtonRow} from '../generic/ButtonRow';
-import {DoubleTapGuard} from '../generic/DoubleTapGuard';
-import {Notice} from '../generic/Notice';
 import {QueryScreen} from '../generic/QueryView';
 import {SectionRequiredScreen} from '../items/SectionRequiredScreen';
 import type {StackProps} from '../routes';
@@ -30,7 +28,7 @@ function NewBagForm({
 }: NewBagFormProps) {
   const {eventId, sectionId = defaults.sectionId} = route.params;
   const {t} = useLocalization();
-  const {form, queuedBag, saveBag, showQueuedBag} = useNewBagForm(event, {
+  const {form, saveAndClose, saveAndContinue} = useNewBagForm(event, {
     ...defaults,
     sectionId,
   });
@@ -53,32 +51,17 @@ function NewBagForm({
           onPress: openHazardForm,
         },
       ]}
-      saveError={form.saveError}
+      form={form}
       buttons={
-        // A second tap must not save the queued bag that follows.
-        <DoubleTapGuard contentKey={queuedBag?.id}>
-          <ButtonRow>
-            <Button
-              variant="secondary"
-              label={t('common.save')}
-              onPress={() => saveBag('close')}
-            />
-            <Button
-              label={t('bags.saveAndNew')}
-              onPress={() => saveBag('continue')}
-            />
-          </ButtonRow>
-        </DoubleTapGuard>
+        <ButtonRow>
+          <Button
+            variant="secondary"
+            label={t('common.save')}
+            onPress={saveAndClose}
+          />
+          <Button label={t('bags.saveAndNew')} onPress={saveAndContinue} />
+        </ButtonRow>
       }>
-      {queuedBag && (
-        <Notice
-          tone="primary"
-          icon="undo"
-          title={t('bags.undo.queuedTitle', {label: queuedBag.label})}
-          message={t('bags.undo.queuedMessage')}
-          action={{label: t('bags.undo.discardUndone'), onPress: showQueuedBag}}
-        />
-      )}
       <BagFields form={form} sections={sections} autoFocus />
     </FormScreen>
   );

@@ -3,7 +3,6 @@ import {useWatch} from 'react-hook-form';
 import {View} from 'react-native';
 
 import type {Bag} from '../../models/bag';
-import {getEditDraftKey} from '../../models/draft';
 import type {CleanupEvent} from '../../models/event';
 import type {Section} from '../../models/section';
 import {
@@ -11,6 +10,7 @@ import {
   useRepository,
   useServices,
 } from '../../state/contexts';
+import {useRepositoryQuery} from '../../state/queries';
 import {useStores} from '../../state/stores';
 import {useDialogs} from '../../state/useDialogs';
 import {createThemedStyles} from '../../stylesheets/theme';
@@ -30,18 +30,17 @@ interface WeighBagsFormProps {
   /** Read once, on mount, since saved bags drop out of later results. */
   bagIds: string[];
   firstBag: Bag;
+  draftKey: string;
   event: CleanupEvent;
   sections: Section[];
   onFinish(): void;
 }
 
-/**
- * One form serves every bag, so that the keyboard stays open. Its `id` value
- * is the current bag, so a restored draft returns to its own bag.
- */
+/** One form serves every bag, so that the keyboard stays open. */
 export function WeighBagsForm({
   bagIds,
   firstBag,
+  draftKey,
   event,
   sections,
   onFinish,
@@ -50,11 +49,11 @@ export function WeighBagsForm({
   const {showToast} = useStores().feedback;
   const localization = useLocalization();
   const {t} = localization;
-  const {haptics} = useServices();
+  const {haptics, logError} = useServices();
   const repository = useRepository();
   const {showMessage} = useDialogs();
   const [queuedIds] = useState(bagIds);
-  const form = useBagForm(event, getEditDraftKey('bag', event.id), () =>
+  const form = useBagForm(event, draftKey, () =>
     toBagFormValues(firstBag, localization),
   );
   const [bagId, label, wasteType, sectionId] = useWatch({
@@ -63,11 +62,16 @@ export function WeighBagsForm({
   });
   const position = queuedIds.indexOf(bagId) + 1;
   const total = queuedIds.length;
+  const nextBagId = queuedIds[position];
+  // Read ahead, so that keys typed during the write reach the next bag.
+  const {data: nextBag} = useRepositoryQuery(
+    ['nextBagToWeigh', nextBagId],
+    async () => (nextBagId ? repository.getBag(nextBagId) : null),
+  );
   useMeasurementFocus(form);
   useAnnouncement(label);
 
   async function showNextBag() {
-    const nextBagId = queuedIds[position];
     if (nextBagId === undefined) {
       onFinish();
       return;
@@ -76,7 +80,8 @@ export function WeighBagsForm({
       form.resetValues(
         toBagFormValues(await repository.getBag(nextBagId), localization),
       );
-    } catch {
+    } catch (error) {
+      logError('read the next bag to weigh', error);
       showMessage(
         t('bags.weighing.nextFailedTitle'),
         t('bags.weighing.nextFailedMessage'),
@@ -85,12 +90,18 @@ export function WeighBagsForm({
   }
 
   function saveAndContinue() {
+    const isNextBagRead = nextBag && nextBag.id === nextBagId;
     form.submitForm({
       save: (_, input) => repository.saveBag(input),
+      getNextValues: isNextBagRead
+        ? () => toBagFormValues(nextBag, localization)
+        : undefined,
       onSaved: () => {
         haptics.playConfirmation();
         showToast({message: t('common.saved', {name: label})});
-        showNextBag();
+        if (!isNextBagRead) {
+          showNextBag();
+        }
       },
     });
   }
@@ -104,7 +115,7 @@ export function WeighBagsForm({
   return (
     <FormScreen
       title={t('bags.weighing.bagTitle', {label})}
-      saveError={form.saveError}
+      form={form}
       buttons={
         <ButtonRow>
           <Button

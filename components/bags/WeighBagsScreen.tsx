@@ -1,5 +1,6 @@
 import {useState} from 'react';
 
+import {getEditDraftKey} from '../../models/draft';
 import {useLocalization} from '../../state/contexts';
 import {useRepositoryQuery} from '../../state/queries';
 import {useCloseScreen} from '../../state/useCloseScreen';
@@ -46,15 +47,18 @@ export function WeighBagsScreen({route}: StackProps<'WeighBags'>) {
   const {t} = useLocalization();
   const closeScreen = useCloseScreen();
   const [isFinished, setIsFinished] = useState(false);
+  const draftKey = getEditDraftKey('bag', eventId);
   const query = useRepositoryQuery(
     ['weighBags', eventId, requestedIds],
     async repository => {
       const unmeasuredIds = await repository.listUnmeasuredBagIds(eventId);
       const includedIds = new Set(requestedIds ?? unmeasuredIds);
       const bagIds = unmeasuredIds.filter(id => includedIds.has(id));
+      const draft = await repository.getDraft(draftKey);
+      const firstId = bagIds.find(id => id === draft?.recordId) ?? bagIds[0];
       return {
         bagIds,
-        firstBag: bagIds[0] ? await repository.getBag(bagIds[0]) : null,
+        firstBag: firstId ? await repository.getBag(firstId) : null,
         event: await repository.getEvent(eventId),
         sections: await repository.listSections(eventId),
       };
@@ -69,6 +73,7 @@ export function WeighBagsScreen({route}: StackProps<'WeighBags'>) {
           <WeighBagsForm
             bagIds={bagIds}
             firstBag={firstBag}
+            draftKey={draftKey}
             event={event}
             sections={sections}
             onFinish={() => setIsFinished(true)}

@@ -8,24 +8,18 @@ import {
   type BagFormValues,
   type BagInput,
 } from '../../models/bag';
+import {isEditDraftKey} from '../../models/draft';
 import type {CleanupEvent} from '../../models/event';
 import {encodeFieldError} from '../../models/fieldError';
 import type {RuleViolation} from '../../models/ruleError';
 import type {WeightUnit} from '../../models/weight';
+import {useLocalization} from '../../state/contexts';
 import {useRecordForm, type RecordForm} from '../../state/forms/useRecordForm';
 import type {Formatters} from '../../translation/formatters';
 
 const MEASUREMENT_FIELDS = ['weight', 'pieceCount'] as const;
 
-export interface BagEntry extends BagFormValues {
-  /**
-   * The next bag's entries, while Undo has put the previous bag back in the
-   * form. As a form value, it is part of the draft.
-   */
-  queuedBag?: BagFormValues;
-}
-
-export interface BagForm extends RecordForm<BagEntry, BagInput> {
+export interface BagForm extends RecordForm<BagFormValues, BagInput> {
   weightUnit: WeightUnit;
 }
 
@@ -34,9 +28,14 @@ export function useBagForm(
   draftKey: string,
   getDefaultValues: () => BagFormValues,
 ): BagForm {
-  const form = useRecordForm<BagEntry, BagInput>({
+  const {t} = useLocalization();
+  const form = useRecordForm<BagFormValues, BagInput>({
     schema: createBagFormSchema(weightUnit),
     getDefaultValues,
+    getDiscardTitle: ({label}) =>
+      isEditDraftKey(draftKey)
+        ? t('form.discardQuestion.changes', {name: label})
+        : t('form.discardQuestion.bag', {label}),
     draft: {formName: 'bag', key: draftKey, eventId, sectionId: null},
   });
   return {...form, weightUnit};
@@ -80,16 +79,17 @@ export function showLabelViolation(
  * the form moves to another bag or section. It is an effect, because a reset
  * drops the field refs until the next render.
  */
-export function useMeasurementFocus({methods, control}: BagForm) {
+export function useMeasurementFocus({methods, control, isLoading}: BagForm) {
   const [bagId, sectionId] = useWatch({control, name: ['id', 'sectionId']});
   useFocusEffect(
     useCallback(() => {
       const emptyField = MEASUREMENT_FIELDS.find(
         name => methods.getValues(name) === '',
       );
-      if (emptyField && bagId && sectionId) {
+      const isReady = !isLoading && !methods.getFieldState('label').invalid;
+      if (emptyField && bagId && sectionId && isReady) {
         methods.setFocus(emptyField);
       }
-    }, [methods, bagId, sectionId]),
+    }, [methods, bagId, sectionId, isLoading]),
   );
 }

@@ -1,24 +1,22 @@
-import {useFocusEffect} from '@react-navigation/native';
-import {useCallback} from 'react';
-import {useWatch} from 'react-hook-form';
+import {useState} from 'react';
 
 import type {BagFormValues, NewBagDefaults} from '../../models/bag';
 import {getNewRecordDraftKey} from '../../models/draft';
 import type {CleanupEvent} from '../../models/event';
+import type {Repository} from '../../services/repository/types';
 import {useLocalization, useServices} from '../../state/contexts';
 import {useStores} from '../../state/stores';
-import {useAction} from '../../state/useAction';
 import {useCloseScreen} from '../../state/useCloseScreen';
-import {showLabelViolation, useBagForm, type BagEntry} from './useBagForm';
+import {showLabelViolation, useBagForm} from './useBagForm';
 
 /** The form that logs one bag after another. */
 export function useNewBagForm(event: CleanupEvent, defaults: NewBagDefaults) {
   const eventId = event.id;
   const {t} = useLocalization();
-  const {showToast, hideActionToast} = useStores().feedback;
-  const {generateId, haptics} = useServices();
+  const {showToast, showDialog} = useStores().feedback;
+  const {generateId, haptics, logError} = useServices();
   const closeScreen = useCloseScreen();
-  const runAction = useAction();
+  const [isAfterMeasuredBag, setIsAfterMeasuredBag] = useState(false);
 
   function createBlankValues({
     label,
@@ -41,69 +39,67 @@ export function useNewBagForm(event: CleanupEvent, defaults: NewBagDefaults) {
   const form = useBagForm(event, getNewRecordDraftKey('bag', eventId), () =>
     createBlankValues(defaults),
   );
-  const queuedBag = useWatch({control: form.control, name: 'queuedBag'});
 
-  // The toast's action needs this form.
-  useFocusEffect(useCallback(() => hideActionToast, [hideActionToast]));
-
-  async function undoSave(savedValues: BagEntry) {
-    const {id, label} = savedValues;
-    if (await runAction(repository => repository.deleteBag(id))) {
-      form.fillValues({
-        ...savedValues,
-        queuedBag: form.checkHasChanges()
-          ? form.methods.getValues()
-          : undefined,
-      });
-      showToast({message: t('bags.undo.removed', {label})});
+  /** The bag is stored by then, so a failed read gives an empty label. */
+  async function readNextLabel(repository: Repository): Promise<string> {
+    try {
+      return (await repository.getNewBagDefaults(eventId)).label;
+    } catch (error) {
+      logError('read the next bag label', error);
+      return '';
     }
   }
 
-  function showQueuedBag() {
-    const values = form.methods.getValues('queuedBag');
-    if (values) {
-      form.fillValues(values);
-    }
-  }
-
-  /** `nextLabel` is empty when it could not be read. */
-  function startNextBag(label: string, nextLabel: string) {
-    const savedValues = form.methods.getValues();
-    form.resetValues(createBlankValues({...savedValues, label: nextLabel}));
-    if (savedValues.queuedBag) {
-      form.fillValues(savedValues.queuedBag);
-    }
-    showToast({
-      message: form.methods.getValues('label')
-        ? t('common.saved', {name: label})
-        : t('bags.savedWithoutNextLabel', {label}),
-      action: {label: t('common.undo'), onPress: () => undoSave(savedValues)},
-    });
-  }
-
-  function saveBag(nextStep: 'close' | 'continue') {
-    // Closing would lose a queued bag.
-    const isContinuing = nextStep === 'continue' || queuedBag !== undefined;
+  function saveAndContinue() {
     form.submitForm({
       save: async (repository, input) => {
         await repository.saveBag(input);
-        // The bag is stored, so a failed read must not reject the save.
-        return isContinuing
-          ? repository.getNewBagDefaults(eventId).catch(() => null)
-          : null;
+        return readNextLabel(repository);
       },
+      getNextValues: createBlankValues,
       onViolation: violation => showLabelViolation(form, violation),
-      onSaved: ({label}, nextDefaults) => {
+      onSaved: ({label, weight, pieceCount}, nextLabel) => {
+        form.updateDefaultValues({label: nextLabel});
+        setIsAfterMeasuredBag(weight !== null || pieceCount !== null);
         haptics.playConfirmation();
-        if (isContinuing) {
-          startNextBag(label, nextDefaults?.label ?? '');
-        } else {
-          showToast({message: t('common.saved', {name: label})});
-          closeScreen();
-        }
+        showToast({
+          message: nextLabel
+            ? t('common.saved', {name: label})
+            : t('bags.savedWithoutNextLabel', {label}),
+        });
       },
     });
   }
 
-  return {form, queuedBag, saveBag, showQueuedBag};
+  function askAboutEmptyBag() {
+    return showDialog<'finish' | 'save'>({
+      title: t('bags.emptyBag.title', {label: form.methods.getValues('label')}),
+      message: t('bags.emptyBag.message'),
+      buttons: [
+        {label: t('bags.emptyBag.finish'), value: 'finish', variant: 'primary'},
+        {label: t('bags.emptyBag.save'), value: 'save', variant: 'secondary'},
+      ],
+    });
+  }
+
+  /** Save on the untouched form after a measured bag usually means "done". */
+  async function saveAndClose() {
+    const isAmbiguous = isAfterMeasuredBag && !form.hasUnsavedInput();
+    const choice = isAmbiguous ? await askAboutEmptyBag() : 'save';
+    if (choice === 'finish') {
+      closeScreen();
+    } else if (choice === 'save') {
+      form.submitForm({
+        save: (repository, input) => repository.saveBag(input),
+        onViolation: violation => showLabelViolation(form, violation),
+        onSaved: ({label}) => {
+          haptics.playConfirmation();
+          showToast({message: t('common.saved', {name: label})});
+          closeScreen();
+        },
+      });
+    }
+  }
+
+  return {form, saveAndClose, saveAndContinue};
 }

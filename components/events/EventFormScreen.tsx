@@ -38,6 +38,10 @@ function EventForm({title, sourceEvent, route, navigation}: EventFormProps) {
       weightUnit: sourceEvent?.weightUnit ?? DEFAULT_WEIGHT_UNIT,
       notes: editedEvent?.notes ?? '',
     }),
+    getDiscardTitle: () =>
+      editedEvent
+        ? t('form.discardQuestion.changes', {name: editedEvent.name})
+        : t('form.discardQuestion.event'),
     draft: {
       formName: 'event',
       key: eventId
@@ -87,7 +91,7 @@ function EventForm({title, sourceEvent, route, navigation}: EventFormProps) {
   return (
     <FormScreen
       title={title}
-      saveError={form.saveError}
+      form={form}
       buttons={<Button label={t('common.save')} onPress={saveEvent} />}>
       {repeatedEventId ? (
         <Notice tone="primary" icon="repeat" title={t('events.repeatHint')} />

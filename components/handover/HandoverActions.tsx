@@ -7,7 +7,6 @@ import {useLocalization} from '../../state/contexts';
 import {useStores} from '../../state/stores';
 import {FieldError} from '../forms/FieldError';
 import {SaveError} from '../forms/SaveError';
-import {DoubleTapGuard} from '../generic/DoubleTapGuard';
 import {HandoverButtons} from './HandoverButtons';
 import {describeAmount} from './itemAmounts';
 import {LeftItemsSheet} from './LeftItemsSheet';
@@ -34,7 +33,6 @@ export function HandoverActions({
   const navigation = useNavigation();
   const {control, setValue} = form.methods;
   const isLeftSheetOpen = useWatch({control, name: 'isLeftSheetOpen'});
-  const formId = useWatch({control, name: 'id'});
   const [hasSelectionError, setHasSelectionError] = useState(false);
   if (hasSelectionError && !selection.isEmpty) {
     setHasSelectionError(false);
@@ -109,14 +107,11 @@ export function HandoverActions({
       <FieldError
         message={hasSelectionError ? t('error.noItemsSelected') : null}
       />
-      {/* A second tap must not confirm the queued handover that follows. */}
-      <DoubleTapGuard contentKey={formId}>
-        <HandoverButtons
-          selectionText={describeAmount(localization, selection.amount)}
-          onMarkLeft={openLeftSheet}
-          onConfirm={confirmHandover}
-        />
-      </DoubleTapGuard>
+      <HandoverButtons
+        selectionText={describeAmount(localization, selection.amount)}
+        onMarkLeft={openLeftSheet}
+        onConfirm={confirmHandover}
+      />
       {isLeftSheetOpen && (
         <LeftItemsSheet
           eventId={eventId}

@@ -26,6 +26,8 @@ function CorrectionForm({handover}: {handover: Handover}) {
       handedAt: handover.handedAt,
       notes: handover.notes ?? '',
     }),
+    getDiscardTitle: () =>
+      t('form.discardQuestion.handoverChanges', {name: handover.recipientName}),
     draft: {
       formName: 'handoverCorrection',
       key: getEditDraftKey('handoverCorrection', handover.id),
@@ -47,7 +49,7 @@ function CorrectionForm({handover}: {handover: Handover}) {
   return (
     <FormScreen
       title={t('handover.correct')}
-      saveError={form.saveError}
+      form={form}
       buttons={<Button label={t('common.save')} onPress={saveCorrection} />}>
       <TextField
         control={form.control}

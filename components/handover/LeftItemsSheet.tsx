@@ -32,6 +32,7 @@ export function LeftItemsSheet({
   const form = useRecordForm({
     schema: leftReasonFormSchema,
     getDefaultValues: () => ({id: eventId, leftReason: ''}),
+    getDiscardTitle: () => t('form.discardQuestion.leftItems'),
     draft: {
       formName: 'leftItems',
       key: getNewRecordDraftKey('leftItems', eventId),
@@ -62,6 +63,9 @@ export function LeftItemsSheet({
     }
   }
 
+  if (form.isLoading) {
+    return null;
+  }
   return (
     <Sheet
       title={t('handover.leftTitle')}

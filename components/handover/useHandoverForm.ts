@@ -4,7 +4,7 @@ import * as z from 'zod';
 import {getNewRecordDraftKey} from '../../models/draft';
 import {canHandOver, type CleanupEvent} from '../../models/event';
 import {handoverInputSchema, type HandoverInput} from '../../models/handover';
-import {useServices} from '../../state/contexts';
+import {useLocalization, useServices} from '../../state/contexts';
 import {
   setUndoneHandover,
   useUndoneHandoverStore,
@@ -46,6 +46,7 @@ function pickEntries(source?: HandoverEntries): HandoverEntries {
  * the unsaved entries that it replaces.
  */
 export function useHandoverForm(event: CleanupEvent) {
+  const {t} = useLocalization();
   const {generateId} = useServices();
   const undoneHandover = useUndoneHandoverStore(state => state.handover);
   const isReadOnly = !canHandOver(event.status);
@@ -66,6 +67,8 @@ export function useHandoverForm(event: CleanupEvent) {
   const form = useRecordForm({
     schema: handoverFormSchema,
     getDefaultValues: createValues,
+    getDiscardTitle: () =>
+      t('form.discardQuestion.handover', {name: event.name}),
     draft: {
       formName: 'handover',
       key: getNewRecordDraftKey('handover', event.id),
@@ -80,8 +83,8 @@ export function useHandoverForm(event: CleanupEvent) {
 
   /** Writes the draft at once, because no handover row holds these entries. */
   function refillForm(entries: HandoverEntries, queue: HandoverEntries[]) {
-    form.fillValues(createValues(entries, queue));
-    form.writeDraft();
+    form.methods.reset(createValues(entries, queue));
+    form.syncDraft();
   }
 
   /** Replaces the entries with the first queued ones, or clears the form. */
@@ -100,23 +103,21 @@ export function useHandoverForm(event: CleanupEvent) {
     }
   }, [isReadOnly]);
 
-  const handleUndo = useEffectEvent(async (handover: HandoverInput) => {
+  const handleUndo = useEffectEvent((handover: HandoverInput) => {
     setUndoneHandover(null);
-    // The undo may have mounted this form, whose draft is then still loading.
-    await form.waitForDraft();
     const values = form.methods.getValues();
     refillForm(
       handover,
-      form.checkHasChanges()
+      form.hasUnsavedInput()
         ? [pickEntries(values), ...values.queuedHandovers]
         : [],
     );
   });
   useEffect(() => {
-    if (undoneHandover?.eventId === event.id) {
+    if (undoneHandover?.eventId === event.id && !form.isLoading) {
       handleUndo(undoneHandover);
     }
-  }, [undoneHandover, event.id]);
+  }, [undoneHandover, event.id, form.isLoading]);
 
   return {...form, startNextHandover};
 }

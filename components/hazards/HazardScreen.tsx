@@ -36,6 +36,7 @@ function HazardEditForm({
   const {form, saveHazard} = useHazardForm({
     eventId,
     draftKey: getEditDraftKey('hazard', id),
+    discardTitle: t('form.discardQuestion.changes', {name}),
     getDefaultValues: () => ({
       id,
       eventId,
@@ -58,7 +59,7 @@ function HazardEditForm({
     <FormScreen
       title={name}
       rightActions={[deleteAction]}
-      saveError={form.saveError}
+      form={form}
       buttons={<Button label={t('common.save')} onPress={saveHazard} />}>
       <LeftItemNotice itemType="hazard" item={hazard} name={name} />
       <HazardFields form={form} sections={sections} savedPhotos={photos} />

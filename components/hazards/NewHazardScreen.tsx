@@ -22,6 +22,7 @@ function NewHazardForm({eventId, sectionId, sections}: NewHazardFormProps) {
   const {form, saveHazard} = useHazardForm({
     eventId,
     draftKey: getNewRecordDraftKey('hazard', eventId),
+    discardTitle: t('form.discardQuestion.hazard'),
     getDefaultValues: () => ({
       id: generateId(),
       eventId,
@@ -37,7 +38,7 @@ function NewHazardForm({eventId, sectionId, sections}: NewHazardFormProps) {
   return (
     <FormScreen
       title={t('hazards.newTitle')}
-      saveError={form.saveError}
+      form={form}
       buttons={<Button label={t('common.save')} onPress={saveHazard} />}>
       <HazardFields form={form} sections={sections} />
     </FormScreen>

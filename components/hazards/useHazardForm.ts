@@ -8,6 +8,7 @@ import {getHazardTitle} from '../../translation/recordText';
 interface HazardFormOptions {
   eventId: string;
   draftKey: string;
+  discardTitle: string;
   getDefaultValues(): HazardFormValues;
 }
 
@@ -15,6 +16,7 @@ interface HazardFormOptions {
 export function useHazardForm({
   eventId,
   draftKey,
+  discardTitle,
   getDefaultValues,
 }: HazardFormOptions) {
   const {t} = useLocalization();
@@ -24,6 +26,7 @@ export function useHazardForm({
   const form = useRecordForm({
     schema: hazardFormSchema,
     getDefaultValues,
+    getDiscardTitle: () => discardTitle,
     draft: {formName: 'hazard', key: draftKey, eventId, sectionId: null},
     getPhotos: values => values.newPhotos,
   });

@@ -95,7 +95,7 @@ function InspectionFields({
   return (
     <FormScreen
       title={t('inspections.title')}
-      saveError={form.saveError}
+      form={form}
       buttons={<Button label={t('common.save')} onPress={saveInspection} />}>
       <InspectedSectionRow section={section} beforePhoto={beforePhoto} />
       {section.hazardNotes ? (

@@ -46,6 +46,7 @@ export function SpotFields({form, index, onRemove}: SpotFieldsProps) {
       <PhotoField
         form={form}
         name={`spots.${index}.newPhotos`}
+        ownerId={form.methods.getValues(`spots.${index}.id`)}
         kind="spot"
         isKindFixed
       />

@@ -1,12 +1,13 @@
 import {getNewRecordDraftKey} from '../../models/draft';
 import {inspectionInputSchema} from '../../models/inspection';
 import type {Section} from '../../models/section';
-import {useServices} from '../../state/contexts';
+import {useLocalization, useServices} from '../../state/contexts';
 import {useRecordForm} from '../../state/forms/useRecordForm';
 
 export type InspectionForm = ReturnType<typeof useInspectionForm>;
 
 export function useInspectionForm(section: Section) {
+  const {t} = useLocalization();
   const {generateId} = useServices();
   return useRecordForm({
     schema: inspectionInputSchema,
@@ -23,6 +24,8 @@ export function useInspectionForm(section: Section) {
       spots: [],
       resolvedSpotIds: [],
     }),
+    getDiscardTitle: () =>
+      t('form.discardQuestion.inspection', {name: section.name}),
     draft: {
       formName: 'inspection',
       key: getNewRecordDraftKey('inspection', section.id),

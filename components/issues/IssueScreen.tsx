@@ -67,6 +67,7 @@ export function IssueScreen({route, navigation}: StackProps<'Issue'>) {
       note: isLeftItem ? requiredNotesSchema : notesSchema,
     }),
     getDefaultValues: () => ({id: recordId, note: ''}),
+    getDiscardTitle: () => t('form.discardQuestion.issue'),
     draft: {
       formName: 'issue',
       key: getEditDraftKey('issue', getIssueId(route.params)),

@@ -66,9 +66,11 @@ function ItemNotesForm(props: ItemDetailProps) {
   const form = useRecordForm({
     schema: notesFormSchema,
     getDefaultValues: () => ({id: item.id, notes: item.notes ?? ''}),
+    getDiscardTitle: () => t('form.discardQuestion.changes', {name}),
+    // The key of the item's own form, so that the notes stay when its handover is undone.
     draft: {
       formName: 'itemNotes',
-      key: getEditDraftKey('itemNotes', item.id),
+      key: getEditDraftKey(itemType, item.id),
       eventId: item.eventId,
       sectionId: null,
     },
@@ -88,7 +90,7 @@ function ItemNotesForm(props: ItemDetailProps) {
   return (
     <FormScreen
       title={name}
-      saveError={form.saveError}
+      form={form}
       buttons={<Button label={t('bags.item.saveNotes')} onPress={saveNotes} />}>
       <HandoverNotice {...props} />
       {children}

@@ -18,6 +18,7 @@ import {ScrollBody} from '../generic/ScrollBody';
 import type {StackProps} from '../routes';
 import {PollutionMeter} from '../records/PollutionMeter';
 import {PhotoComparison} from './PhotoComparison';
+import {PhotoImportStatus} from './PhotoImportStatus';
 import {useSectionPhotoCapture} from './useSectionPhotoCapture';
 
 interface Comparison {
@@ -69,9 +70,8 @@ function SectionComparison({
   onChangeSection,
 }: Comparison & {onChangeSection(sectionId: string): void}) {
   const {t} = useLocalization();
-  const {startCapture, isImporting, captureSheet} = useSectionPhotoCapture(
-    section.id,
-  );
+  const {startCapture, imports, isImporting, captureSheet} =
+    useSectionPhotoCapture(section.id);
   const hasBeforePhoto = photos.some(photo => photo.kind === 'before');
   const addPhotoAction = {
     icon: 'camera-plus-outline',
@@ -91,6 +91,7 @@ function SectionComparison({
         {isImporting && (
           <Notice tone="primary" icon="timer-sand" title={t('photos.saving')} />
         )}
+        <PhotoImportStatus imports={imports} />
         <PhotoComparison
           photos={photos}
           onCapture={isEditable ? startCapture : undefined}

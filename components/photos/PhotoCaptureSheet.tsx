@@ -1,10 +1,12 @@
-import {useEffect, useRef, useState} from 'react';
+import {useEffect, useState} from 'react';
 
 import type {PhotoKind} from '../../models/photo';
-import type {CameraPermission, PickedPhoto} from '../../services/types';
+import type {CameraPermission} from '../../services/types';
 import {useLocalization, useServices} from '../../state/contexts';
+import type {PickPhotos} from '../../state/forms/usePhotoImports';
 import {useStores} from '../../state/stores';
 import {useAppStateListener} from '../../state/useAppStateListener';
+import {useInFlight} from '../../state/useInFlight';
 import {Button} from '../generic/Button';
 import {Notice} from '../generic/Notice';
 import {Sheet} from '../generic/Sheet';
@@ -14,9 +16,8 @@ interface PhotoCaptureSheetProps {
   initialKind: PhotoKind;
   /** Set where the owner fixes the kind, as a dangerous item does. */
   isKindFixed?: boolean;
-  /** Awaited before the camera or gallery opens, which may kill the app. */
-  onBeforeLaunch?(): Promise<void>;
-  onCapture(pickedPhotos: PickedPhoto[], kind: PhotoKind): void;
+  /** Must call `pickPhotos`, which opens the camera or the gallery. */
+  onCapture(pickPhotos: PickPhotos, kind: PhotoKind): Promise<void>;
   onDismiss(): void;
 }
 
@@ -45,35 +46,33 @@ function useCameraPermission(): CameraPermission | null {
 export function PhotoCaptureSheet({
   initialKind,
   isKindFixed,
-  onBeforeLaunch,
   onCapture,
   onDismiss,
 }: PhotoCaptureSheetProps) {
   const {t} = useLocalization();
   const {showToast} = useStores().feedback;
-  const {camera} = useServices();
+  const {camera, logError} = useServices();
   const permission = useCameraPermission();
   const [kind, setKind] = useState(initialKind);
-  const isLaunching = useRef(false);
+  const {runOnce} = useInFlight();
 
-  async function capturePhoto(launchPicker: () => Promise<PickedPhoto[]>) {
-    if (isLaunching.current) {
-      return;
-    }
-    isLaunching.current = true;
+  async function runPicker(launchPicker: PickPhotos) {
     try {
-      await onBeforeLaunch?.();
       const pickedPhotos = await launchPicker();
       if (pickedPhotos.length > 0) {
         onDismiss();
-        onCapture(pickedPhotos, kind);
       }
-    } catch {
+      return pickedPhotos;
+    } catch (error) {
+      logError('pick a photo', error);
       onDismiss();
       showToast({message: t('photos.notSaved'), tone: 'warning'});
-    } finally {
-      isLaunching.current = false;
+      return [];
     }
+  }
+
+  function capturePhoto(launchPicker: PickPhotos) {
+    runOnce(() => onCapture(() => runPicker(launchPicker), kind));
   }
 
   return (

@@ -1,23 +1,26 @@
 import {useNavigation} from '@react-navigation/native';
-import {useEffect, useRef, useState} from 'react';
+import {useEffect, useEffectEvent, useState} from 'react';
 import type {FieldPathByValue} from 'react-hook-form';
 import {View} from 'react-native';
 
 import type {NewPhoto, Photo, PhotoKind} from '../../models/photo';
-import type {PickedPhoto} from '../../services/types';
-import {useLocalization} from '../../state/contexts';
-import type {FormValues} from '../../state/forms/useFormDraft';
+import type {FormValues} from '../../state/forms/useFormValues';
+import {usePhotoImports} from '../../state/forms/usePhotoImports';
 import type {RecordForm} from '../../state/forms/useRecordForm';
-import {FieldError} from '../forms/FieldError';
+import {useStores} from '../../state/stores';
+import {isImporting} from '../../state/stores/photoImportStore';
 import {useField} from '../forms/useField';
 import {GroupHeading} from '../generic/GroupHeading';
 import {NewPhotoPreview} from './NewPhotoPreview';
 import {PhotoCaptureSheet} from './PhotoCaptureSheet';
 import {PhotoGrid} from './PhotoGrid';
+import {PhotoImportStatus} from './PhotoImportStatus';
 
 interface PhotoFieldProps<Values extends FormValues, Output> {
   form: RecordForm<Values, Output>;
   name: FieldPathByValue<Values, NewPhoto[]>;
+  /** Identifies the field when `name` can change, as a spot's index does. */
+  ownerId?: string;
   label?: string;
   kind: PhotoKind;
   isKindFixed?: boolean;
@@ -28,41 +31,38 @@ interface PhotoFieldProps<Values extends FormValues, Output> {
 export function PhotoField<Values extends FormValues, Output>({
   form,
   name,
+  ownerId = name,
   label,
   kind,
   isKindFixed,
   savedPhotos = [],
 }: PhotoFieldProps<Values, Output>) {
-  const {t} = useLocalization();
+  const {store} = useStores().photoImports;
   const navigation = useNavigation();
   const field = useField<Values, Output, NewPhoto[]>({
     control: form.control,
     name,
   });
   const [isCapturing, setIsCapturing] = useState(false);
-  const [importCount, setImportCount] = useState(0);
-  const [hasFailed, setHasFailed] = useState(false);
+  const {imports, addPhotos, takeStoredPhotos} = usePhotoImports(ownerId);
   const [previewedId, setPreviewedId] = useState<string | null>(null);
   const previewedPhoto = field.value.find(photo => photo.id === previewedId);
 
-  // An import outlasts renders, and `name` changes when a spot is removed.
-  const mountedField = useRef<typeof field | null>(null);
-  useEffect(() => {
-    mountedField.current = field;
-    return () => {
-      mountedField.current = null;
-    };
+  // A subscription, so that a save that waits for an import finds its photo.
+  const attachPhotos = useEffectEvent(() => {
+    const photos = takeStoredPhotos();
+    if (photos.length > 0) {
+      field.setValue([
+        ...(form.methods.getValues(name) as NewPhoto[]),
+        ...photos,
+      ]);
+      form.syncDraft();
+    }
   });
-
-  function attachPhoto(photo: NewPhoto) {
-    mountedField.current?.setValue([...mountedField.current.value, photo]);
-  }
-
-  async function addPhoto(pickedPhoto: PickedPhoto, photoKind: PhotoKind) {
-    setImportCount(count => count + 1);
-    setHasFailed(!(await form.addPhoto(pickedPhoto, photoKind, attachPhoto)));
-    setImportCount(count => count - 1);
-  }
+  useEffect(() => {
+    attachPhotos();
+    return store.subscribe(() => attachPhotos());
+  }, [store]);
 
   function openPhoto({id}: NewPhoto) {
     if (savedPhotos.some(photo => photo.id === id)) {
@@ -82,19 +82,19 @@ export function PhotoField<Values extends FormValues, Output>({
       {label ? <GroupHeading title={label} /> : null}
       <PhotoGrid
         photos={[...savedPhotos, ...unsavedPhotos]}
-        isImporting={importCount > 0}
+        isImporting={imports.some(isImporting)}
         onOpenPhoto={openPhoto}
         onAddPhoto={() => setIsCapturing(true)}
       />
-      <FieldError message={hasFailed ? t('photos.notSavedHint') : null} />
+      <PhotoImportStatus imports={imports} />
       {isCapturing && (
         <PhotoCaptureSheet
           initialKind={kind}
           isKindFixed={isKindFixed}
-          onBeforeLaunch={form.writeDraft}
-          onCapture={(photos, photoKind) =>
-            photos.forEach(photo => addPhoto(photo, photoKind))
-          }
+          onCapture={async (pickPhotos, photoKind) => {
+            await form.syncDraft();
+            await addPhotos(pickPhotos, photoKind);
+          }}
           onDismiss={() => setIsCapturing(false)}
         />
       )}

@@ -1,13 +1,10 @@
 import {useEffect, useState} from 'react';
+import {useWatch} from 'react-hook-form';
 import type * as z from 'zod';
 
 import {getEditDraftKey, getNewRecordDraftKey} from '../../models/draft';
 import type {Photo} from '../../models/photo';
-import {
-  sectionInputSchema,
-  type Section,
-  type SectionInput,
-} from '../../models/section';
+import {sectionInputSchema, type Section} from '../../models/section';
 import {useLocalization, useServices} from '../../state/contexts';
 import {useStores} from '../../state/stores';
 import {useRepositoryQuery} from '../../state/queries';
@@ -38,7 +35,7 @@ function SectionForm(props: SectionFormProps) {
   const {t} = useLocalization();
   const {generateId} = useServices();
   const closeScreen = useCloseScreen();
-  const [addedCount, setAddedCount] = useState(0);
+  const [isContinuing, setIsContinuing] = useState(false);
   const section = sections.find(({id}) => id === sectionId);
 
   function createValues(sortOrder: number): z.input<typeof sectionInputSchema> {
@@ -60,6 +57,10 @@ function SectionForm(props: SectionFormProps) {
     getDefaultValues: () =>
       createValues(section?.sortOrder ?? sections.length + 1),
     getPhotos: values => values.newPhotos,
+    getDiscardTitle: () =>
+      section
+        ? t('form.discardQuestion.changes', {name: section.name})
+        : t('form.discardQuestion.section'),
     draft: {
       formName: 'section',
       key: sectionId
@@ -71,42 +72,55 @@ function SectionForm(props: SectionFormProps) {
   });
 
   // An effect, because the reset drops the field's ref until the next render.
+  const formId = useWatch({control: form.control, name: 'id'});
   useEffect(() => {
-    if (addedCount > 0) {
+    if (isContinuing) {
       form.methods.setFocus('name');
     }
-  }, [addedCount, form.methods]);
+  }, [formId, isContinuing, form.methods]);
 
-  function saveSection(onSaved: (input: SectionInput) => void) {
+  function startNextSection({sortOrder}: {sortOrder: number}) {
+    setIsContinuing(true);
+    return createValues(sortOrder + 1);
+  }
+
+  function saveSection(nextStep: 'close' | 'continue') {
     form.submitForm({
       save: (repository, input) => repository.saveSection(input),
-      onSaved: input => {
-        showToast({message: t('common.saved', {name: input.name})});
-        onSaved(input);
+      getNextValues: nextStep === 'continue' ? startNextSection : undefined,
+      onSaved: ({name}) => {
+        showToast({message: t('common.saved', {name})});
+        if (nextStep === 'close') {
+          closeScreen();
+        }
       },
     });
   }
 
-  function startNextSection(savedInput: SectionInput) {
-    form.resetValues(createValues(savedInput.sortOrder + 1));
-    setAddedCount(addedCount + 1);
+  /** After Save and new, Save on the untouched form has nothing left to do. */
+  function saveAndClose() {
+    if (isContinuing && !form.hasUnsavedInput()) {
+      closeScreen();
+    } else {
+      saveSection('close');
+    }
   }
 
   return (
     <FormScreen
       title={title}
-      saveError={form.saveError}
+      form={form}
       buttons={
         <ButtonRow>
           <Button
             variant={sectionId ? 'primary' : 'secondary'}
             label={t('common.save')}
-            onPress={() => saveSection(closeScreen)}
+            onPress={saveAndClose}
           />
           {!sectionId && (
             <Button
               label={t('bags.saveAndNew')}
-              onPress={() => saveSection(startNextSection)}
+              onPress={() => saveSection('continue')}
             />
           )}
         </ButtonRow>
@@ -130,7 +144,6 @@ function SectionForm(props: SectionFormProps) {
         label={t('sections.pollutionLevel')}
       />
       <PhotoField
-        key={addedCount}
         form={form}
         name="newPhotos"
         label={t('photos.heading')}

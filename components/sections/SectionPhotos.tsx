@@ -7,6 +7,7 @@ import {useLocalization} from '../../state/contexts';
 import {Button} from '../generic/Button';
 import {GroupHeading} from '../generic/GroupHeading';
 import {PhotoGrid} from '../photos/PhotoGrid';
+import {PhotoImportStatus} from '../photos/PhotoImportStatus';
 import {useSectionPhotoCapture} from '../photos/useSectionPhotoCapture';
 import {EmptyGroup} from './EmptyGroup';
 import type {SectionDetail} from './useSectionDetail';
@@ -48,6 +49,7 @@ export function SectionPhotos({event, section, photos}: SectionDetail) {
         onOpenPhoto={({id}) => navigation.navigate('Photo', {photoId: id})}
         onAddPhoto={isEditable ? addPhoto : undefined}
       />
+      <PhotoImportStatus imports={capture.imports} />
       {capture.captureSheet}
     </View>
   );

@@ -1,8 +1,9 @@
-import {useContext} from 'react';
+import {useContext, useEffect} from 'react';
 import {useStore} from 'zustand';
 
-import {useServices} from '../../state/contexts';
+import {useLocalization, useServices} from '../../state/contexts';
 import type {Session, StartupStore} from '../../state/startup/startupStore';
+import {useStores} from '../../state/stores';
 import {AppNavigator} from '..';
 import {LoadingState} from '../generic/QueryView';
 import {ProgressOutlet} from '../generic/ProgressOutlet';
@@ -18,6 +19,15 @@ interface OpenSessionProps {
 function OpenSession({session, onChange}: OpenSessionProps) {
   const {disclaimerFlag, logError} = useServices();
   const hasRecovered = useContext(HasRecoveredContext);
+  const {t} = useLocalization();
+  const {showToast} = useStores().feedback;
+
+  useEffect(() => {
+    if (session.hasLostPhoto) {
+      showToast({message: t('photos.notSaved'), tone: 'warning'});
+      onChange({hasLostPhoto: false});
+    }
+  }, [onChange, session.hasLostPhoto, showToast, t]);
 
   function acceptDisclaimer() {
     onChange({isDisclaimerAccepted: true});

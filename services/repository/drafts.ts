@@ -74,6 +74,14 @@ export async function deleteFormDraft(
   );
 }
 
+/** Resolves with the number of photos that a kill has interrupted. */
+export async function deletePhotoDrafts(transaction: Transaction) {
+  const clauses = "FROM drafts WHERE formName = 'photo'";
+  const rows = await transaction.execute(`SELECT key ${clauses}`);
+  await transaction.execute(`DELETE ${clauses}`);
+  return rows.length;
+}
+
 /** Deletes the row with `id` and the drafts of every form for that record. */
 export async function deleteRecordWithDrafts(
   transaction: Transaction,

@@ -137,6 +137,7 @@ export async function openRepository(
     getLatestDraft: bindRead(drafts.getLatestDraft),
     saveDraft: bindWrite(drafts.saveDraft),
     deleteDraft: bindWrite(drafts.deleteDraft),
+    deletePhotoDrafts: bindWrite(drafts.deletePhotoDrafts),
 
     getSettings: bindRead(settings.getSettings),
     updateSettings: bindWrite(settings.updateSettings),

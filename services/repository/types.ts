@@ -168,6 +168,8 @@ interface AppDataMethods {
   getLatestDraft(): Promise<Draft | null>;
   saveDraft(draft: Draft): Promise<void>;
   deleteDraft(key: string): Promise<void>;
+  /** Call at startup. Resolves with the number of interrupted photos. */
+  deletePhotoDrafts(): Promise<number>;
   getSettings(): Promise<Settings>;
   updateSettings(changes: Partial<Settings>): Promise<void>;
   /** In insertion order. */

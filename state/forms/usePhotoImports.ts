@@ -1,92 +1,111 @@
-import {useEffect, useRef, useState} from 'react';
+import {useRoute} from '@react-navigation/native';
+import {useStore} from 'zustand';
+import {useShallow} from 'zustand/react/shallow';
 
+import {getNewRecordDraftKey} from '../../models/draft';
 import type {NewPhoto, PhotoKind} from '../../models/photo';
-import {importPhoto} from '../../services/importPhoto';
+import {importPhoto, UnreadableImageError} from '../../services/importPhoto';
 import type {PickedPhoto} from '../../services/types';
 import {useLocalization, useRepository, useServices} from '../contexts';
 import {useStores} from '../stores';
+import {hasFailed, type PhotoImport} from '../stores/photoImportStore';
+import {useScreenState} from './useScreenState';
 
-type AttachPhoto = (photo: NewPhoto) => void | Promise<void>;
+export type PickPhotos = () => Promise<PickedPhoto[]>;
 
 /**
- * Imports photos for one form or screen. On unmount it releases the files, so
- * that those without a photo row or a draft are deleted.
+ * Imports photos for `ownerId` on the calling screen. An import continues when
+ * the caller unmounts. `savePhoto` writes the row where no form will.
  */
-export function usePhotoImports() {
+export function usePhotoImports(
+  ownerId: string,
+  savePhoto?: (photo: NewPhoto) => Promise<void>,
+) {
   const services = useServices();
-  const {showToast} = useStores().feedback;
   const repository = useRepository();
   const {t} = useLocalization();
-  const imports = useRef<Promise<boolean>[]>([]).current;
-  const fileUris = useRef<string[]>([]).current;
-  const pendingCount = useRef(0);
-  const hasLatestFailed = useRef(false);
-  const [isImporting, setIsImporting] = useState(false);
+  const {feedback, photoImports} = useStores();
+  const screen = useScreenState();
+  const routeKey = useRoute().key;
+  const isOwned = (it: PhotoImport) =>
+    it.routeKey === routeKey && it.ownerId === ownerId;
 
-  useEffect(
-    () => () => {
-      if (imports.length > 0) {
-        Promise.all(imports).then(() => repository.releasePhotoFiles(fileUris));
-      }
-    },
-    [imports, fileUris, repository],
-  );
-
-  function showFailure() {
-    showToast({message: t('photos.notSaved'), tone: 'warning'});
-  }
-
-  function changePendingCount(delta: 1 | -1) {
-    pendingCount.current += delta;
-    setIsImporting(pendingCount.current > 0);
-  }
-
-  async function runImport(
-    pickedPhoto: PickedPhoto,
-    kind: PhotoKind,
-    attachPhoto: AttachPhoto,
-  ): Promise<boolean> {
-    changePendingCount(1);
-    hasLatestFailed.current = false;
+  async function runImport(id: string, picked: PickedPhoto, kind: PhotoKind) {
     try {
-      const photo = await importPhoto(services, repository, pickedPhoto, kind);
-      fileUris.push(photo.fileUri);
-      await attachPhoto(photo);
-      return true;
-    } catch {
-      hasLatestFailed.current = true;
-      showFailure();
-      return false;
+      const photo = await importPhoto(services, repository, picked, kind);
+      await savePhoto?.(photo);
+      if (!photoImports.setImportState(id, {status: 'stored', photo})) {
+        await repository.releasePhotoFiles([photo.fileUri]);
+      }
+    } catch (error) {
+      services.logError('import a photo', error);
+      const cause =
+        error instanceof UnreadableImageError ? 'unreadable' : 'storage';
+      if (photoImports.setImportState(id, {status: 'failed', cause})) {
+        feedback.showToast({message: t('photos.notSaved'), tone: 'warning'});
+      }
+    }
+  }
+
+  /** One at a time, since each decodes a full-size image. Ends earlier failures. */
+  async function importSelection(selection: PickedPhoto[], kind: PhotoKind) {
+    const batchId = services.generateId();
+    feedback.hideToast('warning');
+    photoImports.updateImports(all => [
+      ...all.filter(it => !(isOwned(it) && hasFailed(it))),
+      ...selection.map(({name}, index) => ({
+        id: `${batchId}:${index}`,
+        routeKey,
+        ownerId,
+        name,
+        position: index + 1,
+        total: selection.length,
+        state: {status: 'importing'} as const,
+      })),
+    ]);
+    for (const [index, picked] of selection.entries()) {
+      await runImport(`${batchId}:${index}`, picked, kind);
+    }
+  }
+
+  /**
+   * The system may end the process while the picker is open. A draft then leads
+   * the next launch back to this screen, and tells it that a photo was lost.
+   */
+  async function addPhotos(pickPhotos: PickPhotos, kind: PhotoKind) {
+    const recordId = services.generateId();
+    const key = getNewRecordDraftKey('photo', recordId);
+    const logFailure = (error: unknown) =>
+      services.logError(`store the draft ${key}`, error);
+    await repository
+      .saveDraft({
+        key,
+        formName: 'photo',
+        recordId,
+        eventId: null,
+        sectionId: null,
+        valuesJson: '{}',
+        navigationStateJson: JSON.stringify(screen.getState()),
+        fileUris: [],
+      })
+      .catch(logFailure);
+    try {
+      const selection = await pickPhotos();
+      if (selection.length > 0) {
+        await importSelection(selection, kind);
+      }
     } finally {
-      changePendingCount(-1);
+      await repository.deleteDraft(key).catch(logFailure);
     }
   }
 
-  /** Resolves with whether the photo was stored and attached. */
-  function addPhoto(
-    pickedPhoto: PickedPhoto,
-    kind: PhotoKind,
-    attachPhoto: AttachPhoto,
-  ): Promise<boolean> {
-    const photoImport = runImport(pickedPhoto, kind, attachPhoto);
-    imports.push(photoImport);
-    return photoImport;
-  }
-
-  /** Replaces the toast of a save with the failure of its latest import, once. */
-  function repeatFailure() {
-    if (hasLatestFailed.current) {
-      hasLatestFailed.current = false;
-      showFailure();
-    }
-  }
-
+  const imports = useStore(
+    photoImports.store,
+    useShallow(all => all.filter(isOwned)),
+  );
   return {
-    isImporting,
-    /** Unlike `isImporting`, this is current before the next render. */
-    checkIsImporting: () => pendingCount.current > 0,
-    addPhoto,
-    waitForImports: () => Promise.all(imports),
-    repeatFailure,
+    imports,
+    addPhotos,
+    takeStoredPhotos: () => photoImports.takeStoredPhotos(isOwned),
   };
 }

@@ -1,34 +1,48 @@
-import {zodResolver} from '@hookform/resolvers/zod';
-import {useNavigation, usePreventRemove} from '@react-navigation/native';
-import {useRef, useState} from 'react';
-import {useForm, type DefaultValues, type Resolver} from 'react-hook-form';
+import {
+  useNavigation,
+  usePreventRemove,
+  useRoute,
+} from '@react-navigation/native';
+import {useEffect, useEffectEvent, useState} from 'react';
 import type * as z from 'zod';
+import {useStore} from 'zustand';
 
+import {isEditDraftKey} from '../../models/draft';
 import type {NewPhoto} from '../../models/photo';
 import {getViolation, type RuleViolation} from '../../models/ruleError';
 import type {Repository} from '../../services/repository/types';
 import {describeWriteError} from '../../translation/errorText';
-import {useLocalization, useServices} from '../contexts';
+import {useLocalization, useRepository, useServices} from '../contexts';
 import {useRepositoryWrite} from '../queries';
+import {useStores} from '../stores';
+import {hasFailed} from '../stores/photoImportStore';
 import {useDialogs} from '../useDialogs';
-import {useFormDraft, type DraftTarget, type FormValues} from './useFormDraft';
-import {usePhotoImports} from './usePhotoImports';
+import {useInFlight} from '../useInFlight';
+import {useDraft, type DraftTarget} from './useDraft';
+import {useFormValues, type FormValues} from './useFormValues';
+import {useScreenState} from './useScreenState';
 
-/** A submit of an untouched form this soon after a save is a double tap. */
-const DOUBLE_TAP_INTERVAL_MS = 1000;
+type FormStatus = 'loading' | 'editing' | 'saving' | {saveError: string};
 
 interface RecordFormOptions<Values, Output> {
   schema: z.ZodType<Output, Values>;
-  /** Called once, on mount. */
+  /** Called once for a new record. An edit form follows each new result. */
   getDefaultValues(): Values;
+  /** The question before discarding, which names what would be lost. */
+  getDiscardTitle(values: Values): string;
   draft: DraftTarget;
   /** Lists the photos in `values`, whose files the draft must retain. */
   getPhotos?(values: Values): NewPhoto[];
 }
 
-interface SubmitOptions<Output, Result> {
+interface SubmitOptions<Values, Output, Result> {
   /** One repository write. It may read further values to pass to `onSaved`. */
   save(repository: Repository, input: Output): Promise<Result>;
+  /**
+   * The next record, which shows during the write, so that it receives the keys
+   * typed meanwhile. A failed write brings the submitted values back.
+   */
+  getNextValues?(values: Values): Values;
   onSaved(input: Output, result: Result): void;
   /** Returns true if it has shown the violation itself. */
   onViolation?(violation: RuleViolation): boolean;
@@ -39,42 +53,63 @@ export type RecordForm<Values extends FormValues, Output> = ReturnType<
   typeof useRecordForm<Values, Output>
 >;
 
-/**
- * What every form shares: validation, the draft, the question before
- * discarding, photo imports, one save per tap, and the save error.
- */
+/** Owns a form's status: it loads the draft, saves, and asks before discarding. */
 export function useRecordForm<Values extends FormValues, Output>({
   schema,
   getDefaultValues,
-  draft: draftTarget,
+  getDiscardTitle,
+  draft: target,
   getPhotos = () => [],
 }: RecordFormOptions<Values, Output>) {
   const {t} = useLocalization();
-  const {clock} = useServices();
+  const {logError} = useServices();
+  const {releasePhotoFiles} = useRepository();
+  const {feedback, photoImports} = useStores();
   const navigation = useNavigation();
+  const routeKey = useRoute().key;
+  const {showScreen} = useScreenState();
   const runWrite = useRepositoryWrite();
   const {confirmAction} = useDialogs();
-  const photoImports = usePhotoImports();
-  const [defaultValues] = useState(getDefaultValues);
-  const methods = useForm<Values, unknown, Output>({
-    defaultValues: defaultValues as DefaultValues<Values>,
-    resolver: zodResolver(schema) as Resolver<Values, unknown, Output>,
-  });
-  const draft = useFormDraft(methods, draftTarget, getPhotos);
-  const [saveError, setSaveError] = useState<string | null>(null);
-  const isSubmitting = useRef(false);
-  const lastSaveTime = useRef(0);
+  const {runOnce, isInFlight} = useInFlight();
+  const [status, setStatus] = useState<FormStatus>('loading');
+  const values = useFormValues(schema, getDefaultValues);
+  const draft = useDraft(values, target, getPhotos, status === 'loading');
+  const {methods} = values;
+  const isImporting = useStore(photoImports.store, () =>
+    photoImports.hasPendingImports(routeKey),
+  );
 
-  function checkHasUnsavedInput(): boolean {
-    return draft.checkHasChanges() || photoImports.checkIsImporting();
+  function hasUnsavedInput(): boolean {
+    return values.hasChanges() || photoImports.hasPendingImports(routeKey);
   }
 
-  /** Resolves with whether the form may close, and then drops its draft. */
+  /** Deletes the files of the form's photos that no row or draft refers to. */
+  function releasePhotos() {
+    const fileUris = photoImports.removeImports(routeKey);
+    if (fileUris.length > 0) {
+      releasePhotoFiles(fileUris);
+    }
+  }
+
+  /** Shows `nextValues` as an untouched form, without a draft. */
+  function resetValues(nextValues: Values) {
+    values.replaceValues(nextValues);
+    draft.syncDraft();
+    releasePhotos();
+    setStatus('editing');
+  }
+
+  /** Lets the form close without a question. */
+  function discardChanges() {
+    resetValues(methods.getValues());
+  }
+
+  /** Resolves with whether the form may close, and then drops its changes. */
   async function confirmDiscard(): Promise<boolean> {
     const isConfirmed =
-      !checkHasUnsavedInput() ||
+      !hasUnsavedInput() ||
       (await confirmAction({
-        title: t('form.discardTitle'),
+        title: getDiscardTitle(methods.getValues()),
         message: t('form.discardMessage'),
         confirmLabel: t('form.discard'),
         cancelLabel: t('form.keepEditing'),
@@ -86,88 +121,129 @@ export function useRecordForm<Values extends FormValues, Output>({
     return isConfirmed;
   }
 
-  /** Lets the form close without a question. */
-  function discardChanges() {
-    draft.resetValues(methods.getValues());
-    setSaveError(null);
+  /** Resolves with undefined if the input is invalid or the write fails. */
+  async function saveValues<Result>(
+    options: SubmitOptions<Values, Output, Result>,
+  ) {
+    setStatus('saving');
+    const imports = await photoImports.waitForImports(routeKey);
+    const input = await methods.handleSubmit(
+      valid => valid,
+      options.onInvalid,
+    )();
+    if (input === undefined) {
+      return setStatus('editing');
+    }
+    const [submitted, defaults] = [methods.getValues(), values.getDefaults()];
+    const nextValues = options.getNextValues?.(submitted);
+    try {
+      if (nextValues) {
+        values.replaceValues(nextValues);
+      }
+      const result = await draft.runSave(() =>
+        runWrite(repository => options.save(repository, input)),
+      );
+      return {
+        input,
+        result,
+        nextValues,
+        hasFailedPhoto: imports.some(hasFailed),
+      };
+    } catch (error) {
+      if (nextValues) {
+        values.replaceValues(submitted, defaults);
+      }
+      const violation = getViolation(error);
+      const isShown = violation && options.onViolation?.(violation);
+      setStatus(
+        isShown ? 'editing' : {saveError: describeWriteError(t, error)},
+      );
+    }
   }
 
-  const hasUnsavedInput = draft.hasChanges || photoImports.isImporting;
-  usePreventRemove(hasUnsavedInput, async ({data}) => {
-    // Input that is being saved can no longer be discarded.
-    const isSaving = isSubmitting.current && checkHasUnsavedInput();
-    if (!isSaving && (await confirmDiscard())) {
-      navigation.dispatch(data.action);
+  async function submitForm<Result>(
+    options: SubmitOptions<Values, Output, Result>,
+  ) {
+    const saved = await runOnce(() => saveValues(options));
+    if (!saved) {
+      return;
+    }
+    if (saved.nextValues) {
+      releasePhotos();
+      setStatus('editing');
+    } else {
+      resetValues(methods.getValues());
+    }
+    if (saved.hasFailedPhoto) {
+      feedback.showToast({message: t('photos.notSaved'), tone: 'warning'});
+    } else {
+      feedback.hideToast('warning');
+    }
+    options.onSaved(saved.input, saved.result);
+  }
+
+  usePreventRemove(
+    values.isDirty || isImporting || status === 'saving',
+    async ({data}) => {
+      // Input that is being saved can no longer be discarded.
+      if (isInFlight()) {
+        return;
+      }
+      if (!hasUnsavedInput() || (await confirmDiscard())) {
+        navigation.dispatch(data.action);
+      } else if (!navigation.isFocused()) {
+        showScreen();
+      }
+    },
+  );
+
+  const loadDraft = useEffectEvent(async () => {
+    try {
+      if (await draft.restoreDraft()) {
+        feedback.showToast({message: t('form.draftRestored')});
+      }
+    } catch (error) {
+      logError(`restore the draft ${target.key}`, error);
+    }
+    setStatus('editing');
+  });
+  const handleUnmount = useEffectEvent(() => {
+    if (!hasUnsavedInput()) {
+      releasePhotos();
     }
   });
+  useEffect(() => {
+    loadDraft();
+    return () => handleUnmount();
+  }, []);
 
-  function getTime(): number {
-    return Date.parse(clock.getTimestamp());
-  }
-
-  function isDoubleTap(): boolean {
-    return (
-      isSubmitting.current ||
-      (!draft.checkHasChanges() &&
-        Math.abs(getTime() - lastSaveTime.current) < DOUBLE_TAP_INTERVAL_MS)
-    );
-  }
-
-  async function saveInput<Result>(
-    input: Output,
-    {save, onSaved, onViolation}: SubmitOptions<Output, Result>,
-  ) {
-    let result: Result;
-    try {
-      result = await draft.runSave(() =>
-        runWrite(repository => save(repository, input)),
-      );
-    } catch (error) {
-      const violation = getViolation(error);
-      if (!violation || !onViolation?.(violation)) {
-        setSaveError(describeWriteError(t, error));
-      }
-      return;
+  // Another screen can change the record while its form is open.
+  const recordJson =
+    isEditDraftKey(target.key) && JSON.stringify(getDefaultValues());
+  const followRecord = useEffectEvent(() => {
+    const record = getDefaultValues();
+    if (record.id === methods.getValues().id) {
+      values.updateDefaultValues(record);
     }
-    lastSaveTime.current = getTime();
-    discardChanges();
-    onSaved(input, result);
-    photoImports.repeatFailure();
-  }
-
-  async function submitForm<Result>(options: SubmitOptions<Output, Result>) {
-    if (isDoubleTap()) {
-      return;
+  });
+  useEffect(() => {
+    if (recordJson) {
+      followRecord();
     }
-    isSubmitting.current = true;
-    setSaveError(null);
-    try {
-      await photoImports.waitForImports();
-      // The save runs after `handleSubmit`, which sets the form state last.
-      let validInput: {input: Output} | undefined;
-      await methods.handleSubmit(input => {
-        validInput = {input};
-      }, options.onInvalid)();
-      if (validInput) {
-        await saveInput(validInput.input, options);
-      }
-    } finally {
-      isSubmitting.current = false;
-    }
-  }
+  }, [recordJson]);
 
   return {
     methods,
     control: methods.control,
-    saveError,
+    /** True until the draft is in the form. Show no input meanwhile. */
+    isLoading: status === 'loading',
+    saveError: typeof status === 'string' ? null : status.saveError,
     submitForm,
-    checkHasChanges: draft.checkHasChanges,
-    fillValues: draft.fillValues,
-    resetValues: draft.resetValues,
+    hasUnsavedInput,
+    updateDefaultValues: values.updateDefaultValues,
+    resetValues,
     discardChanges,
     confirmDiscard,
-    waitForDraft: draft.waitForDraft,
-    writeDraft: draft.writeDraft,
-    addPhoto: photoImports.addPhoto,
+    syncDraft: draft.syncDraft,
   };
 }

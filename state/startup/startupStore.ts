@@ -9,6 +9,8 @@ import type {Stores} from '../stores';
 export interface Session {
   repository: Repository;
   isDisclaimerAccepted: boolean;
+  /** The previous process ended during a photo, and the user is yet to be told. */
+  hasLostPhoto: boolean;
 }
 
 export type Startup =
@@ -44,6 +46,15 @@ export function createStartupStore(services: Services, stores: Stores) {
     }
   }
 
+  async function consumeLostPhotos(repository: Repository): Promise<boolean> {
+    try {
+      return (await repository.deletePhotoDrafts()) > 0;
+    } catch (error) {
+      logError('delete the drafts of photos', error);
+      return false;
+    }
+  }
+
   function readDisclaimerFlag(): Promise<boolean> {
     return services.disclaimerFlag.isSet().catch(error => {
       logError('read the disclaimer flag', error);
@@ -60,9 +71,11 @@ export function createStartupStore(services: Services, stores: Stores) {
           consumeNavigationState(repository),
           readDisclaimerFlag(),
         ]);
+      const hasLostPhoto =
+        navigationState !== undefined && (await consumeLostPhotos(repository));
       stores.settings.cacheSettings(settings);
       stores.navigation.cacheNavigationState(navigationState);
-      return {repository, isDisclaimerAccepted};
+      return {repository, isDisclaimerAccepted, hasLostPhoto};
     } catch (error) {
       await repository
         .close()

@@ -7,6 +7,7 @@ import {useRequiredContext} from '../contexts';
 import {createBagFilterStore} from './bagFilterStore';
 import {createFeedbackStore, type FeedbackState} from './feedbackStore';
 import {createNavigationStore} from './navigationStore';
+import {createPhotoImportStore} from './photoImportStore';
 import {createProgressStore, type ProgressState} from './progressStore';
 import {createSettingsStore} from './settingsStore';
 
@@ -16,6 +17,7 @@ export function createStores() {
     bagFilter: createBagFilterStore(),
     feedback: createFeedbackStore(),
     navigation: createNavigationStore(),
+    photoImports: createPhotoImportStore(),
     progress: createProgressStore(),
     settings: createSettingsStore(),
   };

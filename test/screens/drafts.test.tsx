@@ -5,6 +5,7 @@ import {
   advanceTime,
   DRAFT_DEADLINE_MS,
   changeAppState,
+  doubleTapControl,
   enterText,
   getControl,
   getInput,
@@ -197,8 +198,7 @@ test('a second tap on Save and new after the first has finished adds no empty ba
   const {repository, event} = await openNewBagForm();
   await enterText('Weight', '4.2');
 
-  await pressControl('Save and new');
-  await pressControl('Save and new');
+  await doubleTapControl('Save and new');
 
   expect((await repository.getEventRecords(event.id)).bags).toHaveLength(2);
 });
@@ -210,7 +210,7 @@ test('Android Back on a changed form asks before discarding', async () => {
 
   await act(async () => addListener.mock.lastCall[1]());
 
-  expect(screen.getByText('Discard your changes?')).toBeOnTheScreen();
+  expect(screen.getByText('Discard the new bag B-002?')).toBeOnTheScreen();
 });
 
 test('returns to the tab of the draft, not to a tab that a link opened earlier', async () => {

@@ -39,7 +39,9 @@ describe('while a photo is being imported', () => {
 
     await pressControl('Close');
 
-    expect(screen.getByText('Discard your changes?')).toBeOnTheScreen();
+    expect(
+      screen.getByText('Discard your changes to “North cove”?'),
+    ).toBeOnTheScreen();
   });
 
   test('Close during a save neither asks nor closes a second screen', async () => {
@@ -50,7 +52,7 @@ describe('while a photo is being imported', () => {
     await pressControl('Close');
     await finishImport();
 
-    expect(screen.queryByText('Discard your changes?')).toBeNull();
+    expect(screen.queryByText(/^Discard/)).toBeNull();
     expect(getControl('Mark cleaned')).toBeOnTheScreen();
   });
 

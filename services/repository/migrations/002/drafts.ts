@@ -37,6 +37,40 @@ async function convertValues(
   }
 }
 
+/** The weighing queue's draft also held fields that its form cannot change. */
+async function reduceWeighingDrafts(transaction: Transaction) {
+  const drafts = await selectRows<Record<'key' | 'valuesJson', string>>(
+    transaction,
+    "SELECT key, valuesJson FROM drafts WHERE key = 'bag:edit:' || eventId",
+  );
+  for (const {key, valuesJson} of drafts) {
+    const {weight, pieceCount} = JSON.parse(valuesJson);
+    await transaction.execute(
+      'UPDATE drafts SET valuesJson = ?, sectionId = NULL WHERE key = ?',
+      [JSON.stringify({weight, pieceCount}), key],
+    );
+  }
+}
+
+/**
+ * The notes of a handed-over item now use the draft key of the item's own form. If
+ * it has both drafts, the one whose form version 1 would open stays.
+ */
+async function renameItemNotesDrafts(transaction: Transaction) {
+  for (const itemType of ['bag', 'hazard']) {
+    const rename = (conflictAction: string, condition: string) =>
+      transaction.execute(
+        `UPDATE OR ${conflictAction} drafts
+         SET key = '${itemType}:edit:' || recordId
+         WHERE formName = 'itemNotes'
+           AND recordId IN (SELECT id FROM ${itemType}s WHERE ${condition})`,
+      );
+    await rename('REPLACE', 'handoverId IS NOT NULL');
+    await rename('IGNORE', 'handoverId IS NULL');
+  }
+  await transaction.execute("DELETE FROM drafts WHERE key LIKE 'itemNotes:%'");
+}
+
 /** Gives each draft the fields that its form has in version 2. */
 export async function convertDrafts(
   transaction: Transaction,
@@ -66,4 +100,6 @@ export async function convertDrafts(
         ])
       : transaction.execute('DELETE FROM drafts WHERE key = ?', [key]));
   }
+  await reduceWeighingDrafts(transaction);
+  await renameItemNotesDrafts(transaction);
 }

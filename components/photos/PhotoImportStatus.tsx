@@ -1,0 +1,50 @@
+import {StyleSheet} from 'react-native';
+
+import {useLocalization} from '../../state/contexts';
+import {
+  isImporting,
+  type PhotoImport,
+} from '../../state/stores/photoImportStore';
+import {FieldError} from '../forms/FieldError';
+import {AppText} from '../generic/AppText';
+
+/** The progress of a selection of photos, and each failure with its cause. */
+export function PhotoImportStatus({imports}: {imports: PhotoImport[]}) {
+  const {t} = useLocalization();
+  const current = imports.find(isImporting);
+
+  function describeFailure({name, position, total, state}: PhotoImport) {
+    if (state.status !== 'failed') {
+      return null;
+    }
+    const value = t(`photos.failure.${state.cause}`);
+    const label =
+      name ?? (total > 1 && t('photos.position', {position, total}));
+    return label ? t('report.labelled', {label, value}) : value;
+  }
+
+  return (
+    <>
+      {current && current.total > 1 && (
+        <AppText
+          aria-live="polite"
+          variant="detail"
+          color="secondaryText"
+          style={styles.progress}>
+          {t('photos.savingProgress', {
+            position: current.position,
+            total: current.total,
+          })}
+        </AppText>
+      )}
+      {imports.map(photoImport => (
+        <FieldError
+          key={photoImport.id}
+          message={describeFailure(photoImport)}
+        />
+      ))}
+    </>
+  );
+}
+
+const styles = StyleSheet.create({progress: {paddingTop: 6}});

@@ -1,0 +1,126 @@
+import {useNavigation} from '@react-navigation/native';
+import {useEffect, useEffectEvent, useRef} from 'react';
+
+import {isEditDraftKey, type Draft} from '../../models/draft';
+import type {NewPhoto} from '../../models/photo';
+import {useRepository, useServices} from '../contexts';
+import {useAppStateListener} from '../useAppStateListener';
+import type {FormValues, TrackedValues} from './useFormValues';
+import {useScreenState} from './useScreenState';
+
+/** Throttled, not debounced, so that continuous typing is stored too. */
+const WRITE_INTERVAL_MS = 300;
+
+/** Must not change while the form is mounted. */
+export type DraftTarget = Pick<
+  Draft,
+  'key' | 'formName' | 'eventId' | 'sectionId'
+>;
+
+/**
+ * Keeps one draft row in step with `values`. A failure is only logged: the
+ * values are still in the form, and Save reports a storage failure.
+ */
+export function useDraft<Values extends FormValues, Output>(
+  values: TrackedValues<Values, Output>,
+  target: DraftTarget,
+  getPhotos: (values: Values) => NewPhoto[],
+  isLoading: boolean,
+) {
+  const {methods, getChanges, getDefaults, hasChanges} = values;
+  const repository = useRepository();
+  const {logError} = useServices();
+  const navigation = useNavigation();
+  const screen = useScreenState();
+  const row = useRef<{
+    isStored?: boolean;
+    timer?: ReturnType<typeof setTimeout>;
+  }>({}).current;
+  const isEdit = isEditDraftKey(target.key);
+
+  /** An edit stores only its changes, so that the record's other changes stay. */
+  function writeDraft() {
+    const current = methods.getValues();
+    const storedValues = isEdit || !hasChanges() ? getChanges() : current;
+    row.isStored = true;
+    return repository.saveDraft({
+      ...target,
+      recordId: current.id,
+      sectionId: storedValues.sectionId || target.sectionId,
+      valuesJson: JSON.stringify(storedValues),
+      navigationStateJson: JSON.stringify(screen.getState()),
+      fileUris: getPhotos(current).map(photo => photo.fileUri),
+    });
+  }
+
+  function cancelSync() {
+    clearTimeout(row.timer);
+    row.timer = undefined;
+  }
+
+  /** Without changes, deletes the draft, unless it must lead back to the form. */
+  async function syncDraft(isScreenRestored = false) {
+    cancelSync();
+    try {
+      if (hasChanges() || isScreenRestored) {
+        await writeDraft();
+      } else if (row.isStored) {
+        row.isStored = false;
+        await repository.deleteDraft(target.key);
+      }
+    } catch (error) {
+      logError(`store the draft ${target.key}`, error);
+    }
+  }
+
+  /** Resolves with whether a stored draft has changed the values. */
+  async function restoreDraft(): Promise<boolean> {
+    const draft = await repository.getDraft(target.key);
+    if (!draft || (isEdit && draft.recordId !== getDefaults().id)) {
+      return false;
+    }
+    const defaults = {...getDefaults(), id: draft.recordId};
+    const changes = getChanges(JSON.parse(draft.valuesJson));
+    values.replaceValues({...defaults, ...changes}, defaults);
+    row.isStored = true;
+    syncDraft();
+    return hasChanges();
+  }
+
+  /** `save` deletes the draft in its own transaction. */
+  async function runSave<Result>(save: () => Promise<Result>): Promise<Result> {
+    cancelSync();
+    row.isStored = false;
+    return save().catch(error => {
+      row.isStored = true;
+      scheduleSync();
+      throw error;
+    });
+  }
+
+  function scheduleSync() {
+    row.timer ??= setTimeout(syncDraft, WRITE_INTERVAL_MS);
+  }
+
+  const handleChange = useEffectEvent(scheduleSync);
+  const handleUnmount = useEffectEvent(() => {
+    if (row.timer !== undefined || !hasChanges()) {
+      syncDraft();
+    }
+  });
+  useEffect(() => {
+    const subscription = methods.watch(() => handleChange());
+    return () => {
+      subscription.unsubscribe();
+      handleUnmount();
+    };
+  }, [methods]);
+
+  useAppStateListener(status => {
+    if (status !== 'active' && !isLoading && navigation.isFocused()) {
+      syncDraft(navigation.getState()?.type === 'stack');
+    }
+  });
+
+  return {restoreDraft, syncDraft: () => syncDraft(), runSave};
+}

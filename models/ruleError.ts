@@ -33,6 +33,7 @@ export type RuleViolation =
   | {code: 'timeAhead'}
   | {code: 'handoverNotLatest'}
   | {code: 'inspectionNotLatest'}
+  | {code: 'inspectionBeforePrevious'}
   | {code: 'resolutionNoteRequired'};
 
 export class RuleError extends Error {

@@ -40,6 +40,10 @@ export function getCalendarDate(timestamp: Timestamp): CalendarDate {
   return timestamp.slice(0, 10);
 }
 
+export function getEpochMinute(timestamp: Timestamp): number {
+  return Math.floor(Date.parse(timestamp) / MILLISECONDS_PER_MINUTE);
+}
+
 export function getTimeOfDay(timestamp: Timestamp): TimeOfDay {
   return timestamp.slice(11, 16);
 }

@@ -180,11 +180,16 @@ export async function writeResolution(
     );
     return;
   }
+  const spotChanges = {
+    resolvedAt,
+    resolved,
+    ...(!resolved && {resolvedByInspectionId: null}),
+  };
   await updateRows(
     transaction,
     ISSUE_SOURCES[kind].table,
     [recordId],
-    kind === 'spot' ? {resolvedAt, resolved} : {resolvedAt, resolutionNote},
+    kind === 'spot' ? spotChanges : {resolvedAt, resolutionNote},
   );
 }
 

@@ -31,6 +31,9 @@ import type {StackRoutes} from './routes';
 
 const Stack = createNativeStackNavigator<StackRoutes>();
 
+/** From iOS 26, a drag anywhere on the screen would otherwise swipe back. */
+const HORIZONTAL_GESTURE_OPTIONS = {fullScreenGestureEnabled: false};
+
 function renderScreen({children}: {children: ReactNode}) {
   return <StackScreenLayout>{children}</StackScreenLayout>;
 }
@@ -82,12 +85,15 @@ export function AppNavigator({isRestoring}: {isRestoring: boolean}) {
         />
         <Stack.Screen name="Inspection" component={InspectionScreen} />
         <Stack.Screen name="Issue" component={IssueScreen} />
-        <Stack.Screen name="Photo" component={PhotoScreen} />
+        <Stack.Screen
+          name="Photo"
+          component={PhotoScreen}
+          options={HORIZONTAL_GESTURE_OPTIONS}
+        />
         <Stack.Screen
           name="Compare"
           component={CompareScreen}
-          // From iOS 26, dragging the divider would otherwise also swipe back.
-          options={{fullScreenGestureEnabled: false}}
+          options={HORIZONTAL_GESTURE_OPTIONS}
         />
         <Stack.Screen name="Settings" component={SettingsScreen} />
         <Stack.Screen name="Restore" component={RestoreScreen} />

@@ -33,9 +33,11 @@ export type StackRoutes = {
   HandoverCorrection: {eventId: string; handoverId: string};
   Inspection: {eventId: string; sectionId: string};
   /** `isEarlier` allows resolving the issue although its event is closed. */
+  Inspections: {eventId: string; sectionId: string};
   Issue: {eventId: string; isEarlier?: boolean} & IssueKey;
   Photo: {photoId: string};
-  Compare: {eventId: string; sectionId?: string};
+  /** `earlierSectionId` is the same section in an earlier visit. */
+  Compare: {eventId: string; sectionId?: string; earlierSectionId?: string};
   Settings: undefined;
   Restore: undefined;
 };

@@ -1,6 +1,8 @@
 export const SCREEN_MARGIN = 16;
 export const CARD_RADIUS = 16;
 export const TILE_RADIUS = 12;
+/** Small, so that the corners of a compared photo stay visible. */
+export const WHOLE_PHOTO_RADIUS = 4;
 export const TOUCH_TARGET_SIZE = 48;
 export const BUTTON_HEIGHT = 56;
 

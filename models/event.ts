@@ -74,9 +74,10 @@ export interface EventList {
   weight: Weight;
 }
 
-/** Counts of the records that block Close. */
+/** What blocks Close. */
 export interface CloseBlockers {
   bagCount: number;
+  /** Sum of `count`. */
   hazardCount: number;
   sectionCount: number;
 }
@@ -84,8 +85,10 @@ export interface CloseBlockers {
 export interface EventRecordCounts {
   sectionCount: number;
   bagCount: number;
+  /** Sum of `count`. */
   hazardCount: number;
   handoverCount: number;
+  undoneHandoverCount: number;
   inspectionCount: number;
   photoCount: number;
 }

@@ -9,8 +9,8 @@ import {photoSchema} from './photo';
 import {sectionSchema} from './section';
 
 /**
- * Every stored record of one event. `sections` is in `sortOrder`; the other
- * arrays are in insertion order.
+ * Every stored record of one event. `sections` is in `sortOrder`, handovers
+ * are in `sequenceNumber` order, and the other arrays are in insertion order.
  */
 export const eventRecordsSchema = z.object({
   event: eventSchema,
@@ -18,6 +18,7 @@ export const eventRecordsSchema = z.object({
   bags: z.array(bagSchema),
   hazards: z.array(hazardSchema),
   handovers: z.array(handoverSchema),
+  undoneHandovers: z.array(handoverSchema),
   inspections: z.array(inspectionSchema),
   spots: z.array(spotSchema),
   photos: z.array(photoSchema),

@@ -12,6 +12,7 @@ import {
 } from './fields';
 import type {HazardRow} from './hazard';
 import {itemSelectionSchema} from './item';
+import {newPhotoSchema} from './photo';
 import type {Weight} from './weight';
 
 /** The fields of a past handover that can be corrected. */
@@ -35,8 +36,10 @@ export type HandoverInput = z.output<typeof handoverInputSchema>;
 export const leftItemsInputSchema = itemSelectionSchema.extend({
   eventId: idSchema,
   leftReason: requiredNotesSchema,
+  /** New spot photos, by the ID of their section. */
+  photosBySection: z.record(idSchema, z.array(newPhotoSchema)).default({}),
 });
-export type LeftItemsInput = z.output<typeof leftItemsInputSchema>;
+export type LeftItemsInput = z.input<typeof leftItemsInputSchema>;
 
 export const handoverSchema = handoverCorrectionSchema.extend({
   eventId: idSchema,
@@ -46,12 +49,15 @@ export type Handover = z.output<typeof handoverSchema>;
 
 export type Recipient = Pick<Handover, 'recipientName' | 'recipientRole'>;
 
-export interface HandoverRow extends Handover {
+export interface HandoverWithAmount extends Handover {
   bagCount: number;
   weight: Weight;
   pieceCount: number;
   /** Sum of `count` over the handover's dangerous items. */
   hazardPieceCount: number;
+}
+
+export interface HandoverRow extends HandoverWithAmount {
   isLatest: boolean;
 }
 
@@ -70,7 +76,11 @@ export type ChecklistBag = Pick<
   | 'wasteType'
   | 'weight'
   | 'pieceCount'
+  | 'isWeightEstimated'
+  | 'isPieceCountEstimated'
   | 'status'
+  | 'notes'
+  | 'undoneHandoverId'
 >;
 
 /** Every item that is not handed over, newest first. */

@@ -65,6 +65,8 @@ export type HazardFormValues = z.input<typeof hazardFormSchema>;
 export const hazardSchema = hazardFieldsSchema.extend({
   status: z.enum(HAZARD_STATUSES),
   unsecuredResolvedAt: timestampSchema.nullable(),
+  /** The `unsecuredResolvedAt` that confirming the undone handover restores. */
+  undoneResolvedAt: timestampSchema.nullable(),
   ...itemStateShape,
 });
 export type HazardItem = z.output<typeof hazardSchema>;

@@ -8,6 +8,8 @@ export type ItemType = 'bag' | 'hazard';
 /** The stored fields that bags and dangerous items share. */
 export const itemStateShape = {
   handoverId: idSchema.nullable(),
+  /** Set only while the item is waiting. */
+  undoneHandoverId: idSchema.nullable(),
   leftReason: notesSchema,
   resolvedAt: timestampSchema.nullable(),
   resolutionNote: notesSchema,

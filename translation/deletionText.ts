@@ -7,6 +7,7 @@ const COUNT_KEYS = [
   ['bagCount', 'count.bags'],
   ['hazardCount', 'count.hazards'],
   ['handoverCount', 'count.handovers'],
+  ['undoneHandoverCount', 'count.undoneHandovers'],
   ['inspectionCount', 'count.inspections'],
   ['photoCount', 'count.photos'],
 ] as const;

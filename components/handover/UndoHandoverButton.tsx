@@ -4,7 +4,6 @@ import type {ViewProps} from 'react-native';
 import type {HandoverRow} from '../../models/handover';
 import {useLocalization} from '../../state/contexts';
 import {useStores} from '../../state/stores';
-import {setUndoneHandover} from '../../state/undoneHandoverStore';
 import {useAction} from '../../state/useAction';
 import {useDialogs} from '../../state/useDialogs';
 import {Button} from '../generic/Button';
@@ -34,9 +33,7 @@ export function UndoHandoverButton({handover, style}: UndoHandoverButtonProps) {
     });
     if (
       isConfirmed &&
-      (await runAction(async repository =>
-        setUndoneHandover(await repository.undoHandover(handover.id)),
-      ))
+      (await runAction(repository => repository.undoHandover(handover.id)))
     ) {
       showToast({message: t('handover.undone')});
       navigation.popTo('Event', {

@@ -8,6 +8,8 @@ import {MenuSheet} from '../generic/MenuSheet';
 
 interface MoveItemsSheetProps {
   selection: ItemSelection;
+  /** The sum of `count` over `selection.hazardIds`. */
+  hazardCount?: number;
   /** The possible destinations. */
   sections: Section[];
   onMoved?(): void;
@@ -17,6 +19,7 @@ interface MoveItemsSheetProps {
 
 export function MoveItemsSheet({
   selection,
+  hazardCount = 0,
   sections,
   onMoved,
   onDismiss,
@@ -25,7 +28,6 @@ export function MoveItemsSheet({
   const {showToast} = useStores().feedback;
   const runAction = useAction();
   const bagCount = selection.bagIds.length;
-  const hazardCount = selection.hazardIds.length;
 
   async function moveItems({id, name}: Section) {
     if (await runAction(repository => repository.moveItems(selection, id))) {

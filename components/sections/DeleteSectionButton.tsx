@@ -1,6 +1,7 @@
 import {useState} from 'react';
 
 import {EMPTY_BAG_FILTER} from '../../models/bag';
+import {sumHazardCounts} from '../../models/hazard';
 import type {Section} from '../../models/section';
 import type {Repository} from '../../services/repository/types';
 import {useLocalization} from '../../state/contexts';
@@ -25,12 +26,13 @@ async function readContents(repository: Repository, {id, eventId}: Section) {
       repository.listSectionPhotos(id),
       repository.listSections(eventId),
     ]);
-  const hazardIds = hazards
-    .filter(hazard => hazard.status !== 'handed_over')
-    .map(hazard => hazard.id);
+  const movableHazards = hazards.filter(
+    hazard => hazard.status !== 'handed_over',
+  );
   return {
     itemCounts,
-    movableItems: {bagIds, hazardIds},
+    movableItems: {bagIds, hazardIds: movableHazards.map(hazard => hazard.id)},
+    movableHazardCount: sumHazardCounts(movableHazards),
     otherSections: sections.filter(section => section.id !== id),
     inspectionCount: inspections.length,
     photoCount: photos.length,
@@ -99,6 +101,7 @@ export function DeleteSectionButton({section}: {section: Section}) {
       {sheet?.name === 'move' && (
         <MoveItemsSheet
           selection={sheet.contents.movableItems}
+          hazardCount={sheet.contents.movableHazardCount}
           sections={sheet.contents.otherSections}
           onMoved={deleteSection}
           onDismiss={() => setSheet(null)}

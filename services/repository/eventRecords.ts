@@ -1,5 +1,4 @@
 import {eventRecordsSchema, type EventRecords} from '../../models/eventRecords';
-import type {Handover} from '../../models/handover';
 import type {Inspection} from '../../models/inspection';
 import type {Photo} from '../../models/photo';
 import {RuleError} from '../../models/ruleError';
@@ -8,7 +7,7 @@ import {listBagRecords, toBagColumns} from './bagRows';
 import type {Transaction} from './database';
 import {getEvent, getEventKeyColumns} from './events';
 import {parseInput} from './guards';
-import {HANDOVER_COLUMNS} from './handovers';
+import {listHandoverRecords} from './handoverRows';
 import {listHazardRecords} from './hazards';
 import {INSPECTION_COLUMNS, selectSpots} from './inspections';
 import {PHOTO_COLUMNS, toPhotoColumns} from './photos';
@@ -36,7 +35,12 @@ export async function getEventRecords(
     sections: await listSections(database, eventId),
     bags: await listBagRecords(database, eventId),
     hazards: await listHazardRecords(database, eventId),
-    handovers: await selectRecords<Handover>('handovers', HANDOVER_COLUMNS),
+    handovers: await listHandoverRecords(database, 'handovers', eventId),
+    undoneHandovers: await listHandoverRecords(
+      database,
+      'undoneHandovers',
+      eventId,
+    ),
     inspections: await selectRecords<Inspection>(
       'inspections',
       INSPECTION_COLUMNS,
@@ -55,6 +59,7 @@ function toTableRows({event, ...records}: EventRecords) {
       nameKey: toNameKey(section.name),
     })),
     handovers: records.handovers,
+    undoneHandovers: records.undoneHandovers,
     bags: records.bags.map(toBagColumns),
     hazards: records.hazards,
     inspections: records.inspections.map(row => ({...row, eventId})),

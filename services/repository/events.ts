@@ -109,7 +109,7 @@ export function getCloseBlockers(database: Queryable, eventId: string) {
     `SELECT
        (SELECT COUNT(*) FROM bags
         WHERE eventId = events.id AND status IN ('open', 'filled')) AS bagCount,
-       (SELECT COUNT(*) FROM hazards
+       (SELECT COALESCE(SUM(count), 0) FROM hazards
         WHERE eventId = events.id AND status = 'recorded') AS hazardCount,
        (SELECT COUNT(*) FROM sections
         WHERE eventId = events.id AND NOT EXISTS
@@ -124,8 +124,8 @@ export function countEventRecords(database: Queryable, eventId: string) {
   const columns = [
     'section',
     'bag',
-    'hazard',
     'handover',
+    'undoneHandover',
     'inspection',
     'photo',
   ]
@@ -136,7 +136,10 @@ export function countEventRecords(database: Queryable, eventId: string) {
     .join(', ');
   return selectRow<EventRecordCounts>(
     database,
-    `SELECT ${columns} FROM events WHERE id = ?`,
+    `SELECT ${columns},
+       (SELECT COALESCE(SUM(count), 0) FROM hazards WHERE eventId = events.id)
+         AS hazardCount
+     FROM events WHERE id = ?`,
     [eventId],
   );
 }

@@ -5,6 +5,7 @@ import * as drafts from './drafts';
 import * as earlierIssues from './earlierIssues';
 import * as eventRecords from './eventRecords';
 import * as events from './events';
+import * as handoverRows from './handoverRows';
 import * as handovers from './handovers';
 import * as hazards from './hazards';
 import * as inspections from './inspections';
@@ -19,6 +20,7 @@ import * as settings from './settings';
 import type {Queryable} from './sql';
 import * as summaries from './summaries';
 import type {Repository} from './types';
+import * as undoneHandovers from './undoneHandovers';
 
 /** Never rejects, because records can be saved without either directory. */
 async function prepareDirectories(files: FileSystem): Promise<void> {
@@ -101,14 +103,21 @@ export async function openRepository(
     saveItemNotes: bindWrite(items.saveItemNotes),
     moveItems: bindWrite(items.moveItems),
 
-    getHandoverChecklist: bindRead(handovers.getHandoverChecklist),
-    listHandovers: bindRead(handovers.listHandovers),
-    getHandover: bindRead(handovers.getHandover),
-    getHandoverDetail: bindRead(handovers.getHandoverDetail),
-    listRecentRecipients: bindRead(handovers.listRecentRecipients),
+    getHandoverChecklist: bindRead(handoverRows.getHandoverChecklist),
+    listHandovers: bindRead(handoverRows.listHandovers),
+    getHandover: bindRead(handoverRows.getHandover),
+    getHandoverDetail: bindRead(handoverRows.getHandoverDetail),
+    listRecentRecipients: bindRead(handoverRows.listRecentRecipients),
     confirmHandover: bindWrite(handovers.confirmHandover),
     correctHandover: bindWrite(handovers.correctHandover),
-    undoHandover: bindWrite(handovers.undoHandover),
+
+    listUndoneHandovers: bindRead(handoverRows.listUndoneHandovers),
+    getUndoneHandover: bindRead(handoverRows.getUndoneHandover),
+    undoHandover: bindWrite(undoneHandovers.undoHandover),
+    confirmHandoverAgain: bindWrite(undoneHandovers.confirmHandoverAgain),
+    correctUndoneHandover: bindWrite(undoneHandovers.correctUndoneHandover),
+    setUndoneHandoverItems: bindWrite(undoneHandovers.setUndoneHandoverItems),
+    deleteUndoneHandover: bindWrite(undoneHandovers.deleteUndoneHandover),
 
     markLeftUncollected: bindWrite(leftItems.markLeftUncollected),
     unmarkLeftUncollected: bindWrite(leftItems.unmarkLeftUncollected),

@@ -97,7 +97,7 @@ export async function checkSelection(
   database: Queryable,
   eventId: string,
   {bagIds, hazardIds}: ItemSelection,
-): Promise<void> {
+): Promise<ItemState[]> {
   const selectedCount = new Set([...bagIds, ...hazardIds]).size;
   if (selectedCount === 0) {
     throw new RuleError({code: 'noItemsSelected'});
@@ -113,15 +113,21 @@ export async function checkSelection(
     assertInEvent(item, eventId);
     assertNotHandedOver(item);
   }
+  return items;
 }
 
-export async function updateSelection(
+/** Applies `changes`, and drops the items out of their undone handovers. */
+export async function reassignItems(
   transaction: Transaction,
   {bagIds, hazardIds}: ItemSelection,
   changes: Record<string, string | null>,
 ) {
-  await updateRows(transaction, 'bags', bagIds, changes);
-  await updateRows(transaction, 'hazards', hazardIds, changes);
+  const columns = {undoneHandoverId: null, ...changes};
+  await updateRows(transaction, 'bags', bagIds, columns);
+  await updateRows(transaction, 'hazards', hazardIds, {
+    ...columns,
+    undoneResolvedAt: null,
+  });
 }
 
 export async function saveItemNotes(
@@ -144,7 +150,8 @@ export async function moveItems(
   const selection = parseInput(itemSelectionSchema, input);
   const {eventId} = await getEditableSection(transaction, sectionId);
   await checkSelection(transaction, eventId, selection);
-  await updateSelection(transaction, selection, {sectionId});
+  await updateRows(transaction, 'bags', selection.bagIds, {sectionId});
+  await updateRows(transaction, 'hazards', selection.hazardIds, {sectionId});
   await updateStartedSections(transaction, eventId);
 }
 

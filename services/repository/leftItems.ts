@@ -11,24 +11,34 @@ import {
   CLEARED_LEFT_COLUMNS,
   getItemInEditableEvent,
   ITEM_TABLES,
-  updateSelection,
+  reassignItems,
 } from './items';
+import {insertPhotos} from './photos';
 import {updateRows} from './sql';
 
 export async function markLeftUncollected(
   transaction: Transaction,
   input: LeftItemsInput,
 ) {
-  const {eventId, leftReason, ...selection} = parseInput(
+  const {eventId, leftReason, photosBySection, ...selection} = parseInput(
     leftItemsInputSchema,
     input,
   );
   assertCanHandOver(await getEventStatus(transaction, eventId));
   await checkSelection(transaction, eventId, selection);
-  await updateSelection(transaction, selection, {
+  await reassignItems(transaction, selection, {
+    ...CLEARED_LEFT_COLUMNS,
     status: 'left_uncollected',
     leftReason,
   });
+  // A photo of another event's section fails its foreign key.
+  for (const [sectionId, photos] of Object.entries(photosBySection)) {
+    await insertPhotos(
+      transaction,
+      {eventId, sectionId, ownerType: 'section', ownerId: sectionId},
+      photos.map(photo => ({...photo, kind: 'spot'})),
+    );
+  }
   await deleteFormDraft(transaction, 'leftItems', eventId);
 }
 

@@ -103,9 +103,11 @@ export function countSectionItems(database: Queryable, sectionId: string) {
     database,
     `SELECT
        (SELECT COUNT(*) FROM bags WHERE ${IN_SECTION}) AS bagCount,
-       (SELECT COUNT(*) FROM hazards WHERE ${IN_SECTION}) AS hazardCount,
+       (SELECT COALESCE(SUM(count), 0) FROM hazards WHERE ${IN_SECTION})
+         AS hazardCount,
        (SELECT COUNT(*) FROM bags WHERE ${isHandedOver}) +
-       (SELECT COUNT(*) FROM hazards WHERE ${isHandedOver}) AS handedOverCount
+       (SELECT COALESCE(SUM(count), 0) FROM hazards WHERE ${isHandedOver})
+         AS handedOverCount
      FROM sections WHERE id = ?`,
     [sectionId],
   );

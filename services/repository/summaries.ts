@@ -8,7 +8,7 @@ import {listWasteTypeTotals, selectBagTotals} from './bagTotals';
 import {EARLIER_ISSUE_COUNT_COLUMN} from './earlierIssues';
 import {getEventRecords} from './eventRecords';
 import {EVENT_COLUMNS} from './events';
-import {listHandovers} from './handovers';
+import {listHandovers} from './handoverRows';
 import {listHazardCategoryTotals} from './hazards';
 import {listIssues, OPEN_ISSUE_COUNT_COLUMN} from './issues';
 import {listSectionRows} from './sections';

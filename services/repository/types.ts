@@ -21,6 +21,7 @@ import type {
   HandoverDetail,
   HandoverInput,
   HandoverRow,
+  HandoverWithAmount,
   LeftItemsInput,
   Recipient,
 } from '../../models/handover';
@@ -115,8 +116,20 @@ interface HandoverMethods {
   listRecentRecipients(limit: number): Promise<Recipient[]>;
   confirmHandover(input: HandoverInput): Promise<void>;
   correctHandover(correction: HandoverCorrection): Promise<void>;
-  /** Returns the undone values, which refill the handover form. */
-  undoHandover(handoverId: string): Promise<HandoverInput>;
+  /** Oldest first. */
+  listUndoneHandovers(eventId: string): Promise<HandoverWithAmount[]>;
+  getUndoneHandover(handoverId: string): Promise<HandoverWithAmount>;
+  /** Stores an undone handover with the same ID, number and items. */
+  undoHandover(handoverId: string): Promise<void>;
+  confirmHandoverAgain(handoverId: string): Promise<void>;
+  correctUndoneHandover(correction: HandoverCorrection): Promise<void>;
+  /** Adds or removes waiting items. An added one leaves any other undone handover. */
+  setUndoneHandoverItems(
+    handoverId: string,
+    selection: ItemSelection,
+    isIncluded: boolean,
+  ): Promise<void>;
+  deleteUndoneHandover(handoverId: string): Promise<void>;
   markLeftUncollected(input: LeftItemsInput): Promise<void>;
   unmarkLeftUncollected(itemType: ItemType, itemId: string): Promise<void>;
 }

@@ -147,6 +147,7 @@ export async function createLargeCleanup(
     isPieceCountEstimated: false,
     status: 'filled',
     handoverId: null,
+    undoneHandoverId: null,
     leftReason: null,
     resolvedAt: null,
     resolutionNote: null,

@@ -79,8 +79,9 @@ test('counts the records that its deletion removes', async () => {
   expect(await repository.countEventRecords(event.id)).toEqual({
     sectionCount: 1,
     bagCount: 2,
-    hazardCount: 1,
+    hazardCount: 2,
     handoverCount: 1,
+    undoneHandoverCount: 0,
     inspectionCount: 1,
     photoCount: 4,
   });

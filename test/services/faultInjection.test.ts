@@ -43,8 +43,17 @@ const WRITES: Record<string, (cleanup: FullEvent) => Promise<unknown>> = {
   moveItems: ({repository, selection, emptySection}) =>
     repository.moveItems(selection, emptySection.id),
   moveSection: ({repository, section}) => repository.moveSection(section.id, 1),
-  markLeftUncollected: ({markLeft, event, selection}) =>
-    markLeft(event.id, selection),
+  markLeftUncollected: async ({
+    markLeft,
+    event,
+    section,
+    selection,
+    storePhoto,
+  }) =>
+    markLeft(event.id, {
+      ...selection,
+      photosBySection: {[section.id]: [await storePhoto()]},
+    }),
   repeatEvent: ({repository, event}) =>
     repository.repeatEvent(event.id, buildEvent()),
 };
@@ -72,6 +81,35 @@ test('undoHandover is atomic', () =>
     const handover = await context.addHandover(event.id, selection);
     return () => repository.undoHandover(handover.id);
   }));
+
+const UNDONE_HANDOVER_WRITES = {
+  confirmHandoverAgain: ({repository}, {id}) =>
+    repository.confirmHandoverAgain(id),
+  correctUndoneHandover: ({repository}, handover) =>
+    repository.correctUndoneHandover({...handover, recipientName: 'Warden'}),
+  setUndoneHandoverItems: ({repository, selection}, {id}) =>
+    repository.setUndoneHandoverItems(id, selection, false),
+  deleteUndoneHandover: ({repository}, {id}) =>
+    repository.deleteUndoneHandover(id),
+  deleteEvent: WRITES.deleteEvent,
+  confirmHandover: ({addHandover, event, selection}) =>
+    addHandover(event.id, selection),
+};
+
+test.each(Object.entries(UNDONE_HANDOVER_WRITES))(
+  '%s is atomic with an undone handover',
+  (_name, write) =>
+    expectAtomicWrite(async context => {
+      const cleanup = await addFullEvent(context);
+      const {id} = await context.addHandover(
+        cleanup.event.id,
+        cleanup.selection,
+      );
+      await context.repository.undoHandover(id);
+      const handover = await context.repository.getUndoneHandover(id);
+      return () => write(cleanup, handover);
+    }),
+);
 
 test('deleteDraft is atomic, including the deletion of its photo', () =>
   expectAtomicWrite(async ({repository, storePhoto}) => {

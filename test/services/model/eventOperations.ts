@@ -21,6 +21,7 @@ function setResolved({kind, record}, isResolved) {
     record.isLeftResolved = isResolved;
   } else {
     record.isUnsecuredResolved = isResolved;
+    record.wasResolvedBeforeUndo = false;
     if (record.state !== 'handed') {
       record.secured = isResolved;
     }

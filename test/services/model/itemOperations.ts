@@ -1,37 +1,11 @@
-import {
-  buildBag,
-  buildHandover,
-  buildHazard,
-  createId,
-} from '../../support/builders';
+import {buildBag, buildHazard, createId} from '../../support/builders';
 import {
   getHandoverViolations,
   pickElement,
   removeElement,
+  selectItems,
+  setItemState,
 } from './operationSupport';
-import {isUnmeasuredBag} from './referenceModel';
-
-function setItemState(item, state, handoverId = null) {
-  item.isLeftResolved &&= item.state === state;
-  Object.assign(item, {state, handoverId});
-}
-
-/** Selects by bit mask; `flag` excludes the items that are handed over. */
-function selectItems(model, {index, flag}) {
-  const items = model.items
-    .filter(item => !flag || item.state !== 'handed')
-    .filter((_, bit) => Math.floor(index / 2 ** bit) % 2 === 0);
-  const listIds = type =>
-    items.filter(item => item.type === type).map(item => item.id);
-  return {
-    items,
-    selection: {bagIds: listIds('bag'), hazardIds: listIds('hazard')},
-    violations: {
-      noItemsSelected: items.length === 0,
-      itemHandedOver: items.some(item => item.state === 'handed'),
-    },
-  };
-}
 
 function saveItem(model, choices, type, storedItem) {
   const section = pickElement(model.sections, choices.otherIndex);
@@ -115,41 +89,6 @@ export const ITEM_OPERATIONS = {
         run: repository => repository.moveItems(selection, section.id),
         apply() {
           items.forEach(item => Object.assign(item, {sectionId: section.id}));
-        },
-      }
-    );
-  },
-  confirmHandover(model, choices) {
-    const {items, selection, violations} = selectItems(model, choices);
-    const handover = buildHandover(model.eventId, selection);
-    return {
-      violations: {
-        ...getHandoverViolations(model),
-        ...violations,
-        measurementsRequired: items.some(isUnmeasuredBag),
-      },
-      run: repository => repository.confirmHandover(handover),
-      apply() {
-        model.handoverIds.push(handover.id);
-        items.forEach(item => setItemState(item, 'handed', handover.id));
-      },
-    };
-  },
-  undoHandover(model, {index}) {
-    const id = pickElement(model.handoverIds, index);
-    return (
-      id && {
-        violations: {
-          ...getHandoverViolations(model),
-          handoverNotLatest: id !== model.handoverIds.at(-1),
-        },
-        run: repository => repository.undoHandover(id),
-        apply() {
-          model.handoverIds.pop();
-          for (const item of model.items.filter(row => row.handoverId === id)) {
-            setItemState(item, 'waiting');
-            item.isUnsecuredResolved &&= item.secured;
-          }
         },
       }
     );

@@ -18,3 +18,30 @@ export function getHandoverViolations(model) {
     eventNotStarted: model.status === 'planned',
   };
 }
+
+export function setItemState(item, state, handoverId = null) {
+  Object.assign(item, {
+    state,
+    handoverId,
+    isLeftResolved: false,
+    undoneHandoverId: null,
+    wasResolvedBeforeUndo: false,
+  });
+}
+
+/** Selects by bit mask; `flag` excludes the items that are handed over. */
+export function selectItems(model, {index, flag}) {
+  const items = model.items
+    .filter(item => !flag || item.state !== 'handed')
+    .filter((_, bit) => Math.floor(index / 2 ** bit) % 2 === 0);
+  const listIds = type =>
+    items.filter(item => item.type === type).map(item => item.id);
+  return {
+    items,
+    selection: {bagIds: listIds('bag'), hazardIds: listIds('hazard')},
+    violations: {
+      noItemsSelected: items.length === 0,
+      itemHandedOver: items.some(item => item.state === 'handed'),
+    },
+  };
+}

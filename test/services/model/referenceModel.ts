@@ -2,13 +2,17 @@
 // repository, so that one mistake cannot be in both.
 
 export function createModel(eventId) {
-  return {eventId, status: 'planned', sections: [], items: [], handoverIds: []};
+  return {eventId, status: 'planned', sections: [], items: [], handovers: []};
 }
 
 export function listSpots(sections) {
   return sections
     .flatMap(section => section.inspections)
     .flatMap(inspection => inspection.spots);
+}
+
+export function listHandovers({handovers}, isUndone) {
+  return handovers.filter(handover => handover.isUndone === isUndone);
 }
 
 export function isUnmeasuredBag(item) {
@@ -45,7 +49,10 @@ export function countCloseBlockers({items, sections}) {
   const waitingItems = items.filter(item => item.state === 'waiting');
   return {
     bagCount: waitingItems.filter(item => item.type === 'bag').length,
-    hazardCount: waitingItems.filter(item => item.type === 'hazard').length,
+    hazardCount: sumField(
+      waitingItems.filter(item => item.type === 'hazard'),
+      'count',
+    ),
     sectionCount: sections.filter(({inspections}) => !inspections.length)
       .length,
   };
@@ -135,9 +142,18 @@ export function calculateExpectedState(model) {
     itemStatuses: Object.fromEntries(
       model.items.map(item => [item.id, getItemStatus(item)]),
     ),
-    handovers: model.handoverIds.map(id => ({
+    handovers: listHandovers(model, false).map(({id, sequenceNumber}) => ({
       id,
+      sequenceNumber,
       amount: sumBags(bags.filter(bag => bag.handoverId === id)),
+    })),
+    undoneHandovers: listHandovers(model, true).map(({id, sequenceNumber}) => ({
+      id,
+      sequenceNumber,
+      itemIds: model.items
+        .filter(item => item.undoneHandoverId === id)
+        .map(item => item.id)
+        .sort(),
     })),
     openIssues: openIssues
       .map(({kind, record}) => `${kind} ${record.id}`)

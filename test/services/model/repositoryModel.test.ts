@@ -5,6 +5,7 @@ import {isIncompletelyCleaned} from '../../../models/section';
 import {createManifest} from '../../../services/backup/manifest';
 import {createActiveCleanup} from '../../support/testRepository';
 import {EVENT_OPERATIONS} from './eventOperations';
+import {HANDOVER_OPERATIONS} from './handoverOperations';
 import {ITEM_OPERATIONS} from './itemOperations';
 import {calculateExpectedState, createModel} from './referenceModel';
 import {SECTION_OPERATIONS} from './sectionOperations';
@@ -13,6 +14,7 @@ const OPERATIONS = {
   ...EVENT_OPERATIONS,
   ...SECTION_OPERATIONS,
   ...ITEM_OPERATIONS,
+  ...HANDOVER_OPERATIONS,
 };
 
 /** Single operations, and runs of them that reach the deeper states. */
@@ -22,6 +24,8 @@ const OPERATION_RUNS = [
   ['resume', 'addBag', 'confirmHandover'],
   ['addHazard', 'confirmHandover', 'resolveIssue'],
   ['addHazard', 'confirmHandover', 'addBag', 'confirmHandover', 'undoHandover'],
+  ['addHazard', 'confirmHandover', 'resolveIssue', 'undoHandover'],
+  ['undoHandover', 'undoHandover', 'confirmHandoverAgain'],
   ['markCleaned', 'inspect', 'inspect'],
   ['markAllLeft', 'markCleaned', 'inspect', 'finish', 'close'],
 ];
@@ -76,7 +80,19 @@ async function readActualState(repository, eventId) {
     itemStatuses: Object.fromEntries(
       [...records.bags, ...records.hazards].map(item => [item.id, item.status]),
     ),
-    handovers: handovers.map(row => ({id: row.id, amount: pickAmount(row)})),
+    handovers: handovers.map(row => ({
+      id: row.id,
+      sequenceNumber: row.sequenceNumber,
+      amount: pickAmount(row),
+    })),
+    undoneHandovers: records.undoneHandovers.map(({id, sequenceNumber}) => ({
+      id,
+      sequenceNumber,
+      itemIds: [...records.bags, ...records.hazards]
+        .filter(item => item.undoneHandoverId === id)
+        .map(item => item.id)
+        .sort(),
+    })),
     openIssues: summary.openIssues
       .map(issue => `${issue.kind} ${issue.recordId}`)
       .sort(),

@@ -151,7 +151,7 @@ describe('changeEventStatus', () => {
     await expectViolation(
       repository.changeEventStatus(event.id, 'close'),
       'closeBlocked',
-      {bagCount: 2, hazardCount: 1, sectionCount: 1},
+      {bagCount: 2, hazardCount: 2, sectionCount: 1},
     );
   });
 

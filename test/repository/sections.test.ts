@@ -147,7 +147,7 @@ describe('deleteSection', () => {
     await expectViolation(
       repository.deleteSection(section.id),
       'sectionNotEmpty',
-      {bagCount: 0, hazardCount: 1, handedOverCount: 0},
+      {bagCount: 0, hazardCount: 2, handedOverCount: 0},
     );
   });
 

@@ -1081,11 +1081,11 @@ export const de: typeof en = {
         '{{count, number}} Foto fehlt in diesem Backup oder ist beschädigt',
       damagedPhotos_other:
         '{{count, number}} Fotos fehlen in diesem Backup oder sind beschädigt',
-      restIntact: 'Alles andere darin ist unversehrt.',
       withoutPhotos_one: 'ohne {{count, number}} Foto',
       withoutPhotos_other: 'ohne {{count, number}} Fotos',
       damagedInSections: 'Fehlend oder beschädigt: {{photos}}',
       reporter: 'Berichte nennen künftig: {{reporter}}',
+      restRestorable: 'Der Rest des Backups ist nicht betroffen.',
     },
     failure: {
       unreadableFile:

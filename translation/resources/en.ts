@@ -1067,11 +1067,11 @@ export const en = {
         '{{count, number}} photo is missing or damaged in this backup',
       damagedPhotos_other:
         '{{count, number}} photos are missing or damaged in this backup',
-      restIntact: 'Everything else in it is intact.',
       withoutPhotos_one: 'without {{count, number}} photo',
       withoutPhotos_other: 'without {{count, number}} photos',
       damagedInSections: 'Missing or damaged: {{photos}}',
       reporter: 'Reports will name: {{reporter}}',
+      restRestorable: 'Nothing else in the backup is affected.',
     },
     failure: {
       unreadableFile:

@@ -1071,11 +1071,11 @@ export const es: typeof en = {
         '{{count, number}} foto falta o está dañada en esta copia',
       damagedPhotos_other:
         '{{count, number}} fotos faltan o están dañadas en esta copia',
-      restIntact: 'Todo lo demás está intacto.',
       withoutPhotos_one: 'sin {{count, number}} foto',
       withoutPhotos_other: 'sin {{count, number}} fotos',
       damagedInSections: 'Faltan o están dañadas: {{photos}}',
       reporter: 'Los informes indicarán: {{reporter}}',
+      restRestorable: 'El resto de la copia no se ve afectado.',
     },
     failure: {
       unreadableFile:

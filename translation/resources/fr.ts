@@ -1082,11 +1082,11 @@ export const fr: typeof en = {
         '{{count, number}} photo est absente ou endommagée dans cette sauvegarde',
       damagedPhotos_other:
         '{{count, number}} photos sont absentes ou endommagées dans cette sauvegarde',
-      restIntact: 'Tout le reste est intact.',
       withoutPhotos_one: 'sans {{count, number}} photo',
       withoutPhotos_other: 'sans {{count, number}} photos',
       damagedInSections: 'Absentes ou endommagées\u00a0: {{photos}}',
       reporter: 'Les rapports indiqueront\u00a0: {{reporter}}',
+      restRestorable: 'Le reste de la sauvegarde n’est pas touché.',
     },
     failure: {
       unreadableFile:

@@ -1080,11 +1080,11 @@ export const it: typeof en = {
         '{{count, number}} foto manca o è danneggiata in questo backup',
       damagedPhotos_other:
         '{{count, number}} foto mancano o sono danneggiate in questo backup',
-      restIntact: 'Tutto il resto è integro.',
       withoutPhotos_one: 'senza {{count, number}} foto',
       withoutPhotos_other: 'senza {{count, number}} foto',
       damagedInSections: 'Mancanti o danneggiate: {{photos}}',
       reporter: 'I rapporti indicheranno: {{reporter}}',
+      restRestorable: 'Il resto del backup non è interessato.',
     },
     failure: {
       unreadableFile:

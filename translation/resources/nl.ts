@@ -1082,11 +1082,11 @@ export const nl: typeof en = {
         '{{count, number}} foto ontbreekt of is beschadigd in deze back-up',
       damagedPhotos_other:
         '{{count, number}} foto’s ontbreken of zijn beschadigd in deze back-up',
-      restIntact: 'Al het andere is intact.',
       withoutPhotos_one: 'zonder {{count, number}} foto',
       withoutPhotos_other: 'zonder {{count, number}} foto’s',
       damagedInSections: 'Ontbrekend of beschadigd: {{photos}}',
       reporter: 'Rapporten vermelden voortaan: {{reporter}}',
+      restRestorable: 'De rest van de back-up is niet getroffen.',
     },
     failure: {
       unreadableFile:

@@ -333,6 +333,7 @@ export const de: typeof en = {
         'Das lässt sich nicht rückgängig machen. Mit gelöscht werden:\n{{records}}',
       backUpFirst: 'Erst Backup erstellen',
       titleAfterBackup: 'Backup gespeichert. „{{name}}“ jetzt löschen?',
+      date: 'Die Aktion vom {{date}}.',
     },
     tab: {
       Sections: 'Abschnitte',
@@ -1179,8 +1180,6 @@ export const de: typeof en = {
     emptyPeriodMessage:
       'Wähle einen anderen Zeitraum. Geplante Aktionen zählen nicht mit.',
     oneCleanupTitle: 'Eine Aktion in diesem Zeitraum',
-    oneCleanupMessage:
-      'Für ein Diagramm über die Zeit braucht es mindestens zwei.',
     place: {
       collected: 'gesammelt',
       lastVisit: 'letzter Besuch',

@@ -326,6 +326,7 @@ export const en = {
         'This cannot be undone. It also deletes:\n{{records}}',
       backUpFirst: 'Back up first',
       titleAfterBackup: 'Backup saved. Delete “{{name}}” now?',
+      date: 'The cleanup of {{date}}.',
     },
     tab: {
       Sections: 'Sections',
@@ -1164,7 +1165,6 @@ export const en = {
     emptyPeriodTitle: 'No cleanups in this period',
     emptyPeriodMessage: 'Choose other dates. Planned cleanups are not counted.',
     oneCleanupTitle: 'One cleanup in this period',
-    oneCleanupMessage: 'A chart over time needs at least two.',
     place: {
       collected: 'collected',
       lastVisit: 'last visit',

@@ -328,6 +328,7 @@ export const es: typeof en = {
         'No se puede deshacer. También se elimina:\n{{records}}',
       backUpFirst: 'Hacer copia antes',
       titleAfterBackup: 'Copia guardada. ¿Eliminar «{{name}}» ahora?',
+      date: 'La limpieza del {{date}}.',
     },
     tab: {
       Sections: 'Tramos',
@@ -1169,7 +1170,6 @@ export const es: typeof en = {
     emptyPeriodMessage:
       'Elige otras fechas. Las limpiezas previstas no cuentan.',
     oneCleanupTitle: 'Una limpieza en este periodo',
-    oneCleanupMessage: 'El gráfico de evolución necesita al menos dos.',
     place: {
       collected: 'recogidos',
       lastVisit: 'última visita',

@@ -336,6 +336,7 @@ export const fr: typeof en = {
       backUpFirst: 'Sauvegarder d’abord',
       titleAfterBackup:
         'Sauvegarde enregistrée. Supprimer «\u00a0{{name}}\u00a0» maintenant\u00a0?',
+      date: 'Le nettoyage du {{date}}.',
     },
     tab: {
       Sections: 'Secteurs',
@@ -1182,8 +1183,6 @@ export const fr: typeof en = {
     emptyPeriodMessage:
       'Choisissez d’autres dates. Les nettoyages prévus ne comptent pas.',
     oneCleanupTitle: 'Un seul nettoyage sur cette période',
-    oneCleanupMessage:
-      'Il en faut au moins deux pour un graphique d’évolution.',
     place: {
       collected: 'collectés',
       lastVisit: 'dernière visite',

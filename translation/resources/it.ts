@@ -330,6 +330,7 @@ export const it: typeof en = {
         'L’operazione è definitiva. Elimina anche:\n{{records}}',
       backUpFirst: 'Prima fai un backup',
       titleAfterBackup: 'Backup salvato. Eliminare «{{name}}» adesso?',
+      date: 'La pulizia del {{date}}.',
     },
     tab: {
       Sections: 'Tratti',
@@ -1177,7 +1178,6 @@ export const it: typeof en = {
     emptyPeriodMessage:
       'Scegli altre date. Le pulizie in programma non contano.',
     oneCleanupTitle: 'Una pulizia in questo periodo',
-    oneCleanupMessage: 'Per un grafico nel tempo ne servono almeno due.',
     place: {
       collected: 'raccolti',
       lastVisit: 'ultima visita',

@@ -333,6 +333,7 @@ export const nl: typeof en = {
         'Dit kun je niet ongedaan maken. Je verwijdert ook:\n{{records}}',
       backUpFirst: 'Eerst back-up maken',
       titleAfterBackup: 'Back-up opgeslagen. ‘{{name}}’ nu verwijderen?',
+      date: 'De actie van {{date}}.',
     },
     tab: {
       Sections: 'Vakken',
@@ -1180,8 +1181,6 @@ export const nl: typeof en = {
     emptyPeriodTitle: 'Geen acties in deze periode',
     emptyPeriodMessage: 'Kies andere datums. Geplande acties tellen niet mee.',
     oneCleanupTitle: 'Eén actie in deze periode',
-    oneCleanupMessage:
-      'Voor een grafiek door de tijd zijn er minstens twee nodig.',
     place: {
       collected: 'opgeruimd',
       lastVisit: 'laatste bezoek',

@@ -434,6 +434,8 @@ export const de: typeof en = {
     reorderHint: 'Abschnitt wählen und mit den Pfeilen verschieben',
     describe: 'Abschnitt beschreiben',
     describeHint: 'Verschmutzung, Zustand vorher, Zugang und Gefahren',
+    showAllVisits_one: '{{count, number}} Besuch zeigen',
+    showAllVisits_other: 'Alle {{count, number}} Besuche zeigen',
   },
   photos: {
     title: 'Foto',
@@ -487,7 +489,7 @@ export const de: typeof en = {
       'Lege einen Abschnitt an und fotografiere ihn vor und nach dem Sammeln.',
     savingProgress:
       'Foto {{position, number}} von {{total, number}} wird gespeichert',
-    position: 'Foto {{number, number}} von {{total, number}}',
+    position: 'Foto {{position, number}} von {{total, number}}',
     failure: {
       storage:
         'Das Foto ließ sich nicht speichern. Gib Speicherplatz frei und versuche es noch einmal.',
@@ -784,6 +786,7 @@ export const de: typeof en = {
       '{{count, number}} frühere Stelle, die damit erledigt wurde, ist wieder offen.',
     reopensSpots_other:
       '{{count, number}} frühere Stellen, die damit erledigt wurden, sind wieder offen.',
+    savedFor: 'Kontrolle von {{name}} gespeichert',
   },
   issues: {
     notFullyCleaned: 'Nicht ganz gereinigt',

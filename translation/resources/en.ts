@@ -425,6 +425,8 @@ export const en = {
     reorderHint: 'Choose a section, then move it with the arrows',
     describe: 'Describe this section',
     describeHint: 'Pollution level, starting condition, access and hazards',
+    showAllVisits_one: 'Show {{count, number}} visit',
+    showAllVisits_other: 'Show all {{count, number}} visits',
   },
   photos: {
     title: 'Photo',
@@ -478,7 +480,7 @@ export const en = {
     noSectionsMessage:
       'Add a section, then photograph it before and after cleaning.',
     savingProgress: 'Saving photo {{position, number}} of {{total, number}}',
-    position: 'Photo {{number, number}} of {{total, number}}',
+    position: 'Photo {{position, number}} of {{total, number}}',
     failure: {
       storage:
         'The photo could not be stored. Free up some space and try again.',
@@ -772,6 +774,7 @@ export const en = {
       '{{count, number}} earlier spot that it resolved is open again.',
     reopensSpots_other:
       '{{count, number}} earlier spots that it resolved are open again.',
+    savedFor: 'Inspection of {{name}} saved',
   },
   issues: {
     notFullyCleaned: 'Not fully cleaned',

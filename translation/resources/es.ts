@@ -427,6 +427,8 @@ export const es: typeof en = {
     reorderHint: 'Elige un tramo y muévelo con las flechas',
     describe: 'Describir este tramo',
     describeHint: 'Suciedad, estado inicial, acceso y peligros',
+    showAllVisits_one: 'Ver {{count, number}} visita',
+    showAllVisits_other: 'Ver las {{count, number}} visitas',
   },
   photos: {
     title: 'Foto',
@@ -479,7 +481,7 @@ export const es: typeof en = {
     noSectionsMessage:
       'Añade un tramo y fotografíalo antes y después de limpiar.',
     savingProgress: 'Guardando foto {{position, number}} de {{total, number}}',
-    position: 'Foto {{number, number}} de {{total, number}}',
+    position: 'Foto {{position, number}} de {{total, number}}',
     failure: {
       storage:
         'No se ha podido guardar la foto. Libera espacio e inténtalo de nuevo.',
@@ -774,6 +776,7 @@ export const es: typeof en = {
       '{{count, number}} punto anterior que resolvió vuelve a quedar abierto.',
     reopensSpots_other:
       '{{count, number}} puntos anteriores que resolvió vuelven a quedar abiertos.',
+    savedFor: 'Revisión de {{name}} guardada',
   },
   issues: {
     notFullyCleaned: 'Sin limpiar del todo',

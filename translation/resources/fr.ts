@@ -435,6 +435,8 @@ export const fr: typeof en = {
     reorderHint: 'Choisissez un secteur, puis déplacez-le avec les flèches',
     describe: 'Décrire ce secteur',
     describeHint: 'Pollution, état initial, accès et dangers',
+    showAllVisits_one: 'Voir {{count, number}} visite',
+    showAllVisits_other: 'Voir les {{count, number}} visites',
   },
   photos: {
     title: 'Photo',
@@ -489,7 +491,7 @@ export const fr: typeof en = {
       'Ajoutez un secteur, puis photographiez-le avant et après le nettoyage.',
     savingProgress:
       'Enregistrement de la photo {{position, number}} sur {{total, number}}',
-    position: 'Photo {{number, number}} sur {{total, number}}',
+    position: 'Photo {{position, number}} sur {{total, number}}',
     failure: {
       storage:
         'La photo n’a pas pu être enregistrée. Libérez de l’espace et réessayez.',
@@ -786,6 +788,7 @@ export const fr: typeof en = {
       '{{count, number}} point précédent qu’il avait réglé est rouvert.',
     reopensSpots_other:
       '{{count, number}} points précédents qu’il avait réglés sont rouverts.',
+    savedFor: 'Contrôle de {{name}} enregistré',
   },
   issues: {
     notFullyCleaned: 'Pas entièrement nettoyé',

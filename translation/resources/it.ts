@@ -429,6 +429,8 @@ export const it: typeof en = {
     reorderHint: 'Scegli un tratto e spostalo con le frecce',
     describe: 'Descrivi questo tratto',
     describeHint: 'Livello di sporco, stato iniziale, accesso e pericoli',
+    showAllVisits_one: 'Mostra {{count, number}} visita',
+    showAllVisits_other: 'Mostra tutte le {{count, number}} visite',
   },
   photos: {
     title: 'Foto',
@@ -483,7 +485,7 @@ export const it: typeof en = {
       'Aggiungi un tratto, poi fotografalo prima e dopo la pulizia.',
     savingProgress:
       'Salvataggio della foto {{position, number}} di {{total, number}}',
-    position: 'Foto {{number, number}} di {{total, number}}',
+    position: 'Foto {{position, number}} di {{total, number}}',
     failure: {
       storage: 'Impossibile salvare la foto. Libera spazio e riprova.',
       unreadable:
@@ -781,6 +783,7 @@ export const it: typeof en = {
       '{{count, number}} punto precedente che aveva risolto torna aperto.',
     reopensSpots_other:
       '{{count, number}} punti precedenti che aveva risolto tornano aperti.',
+    savedFor: 'Controllo di {{name}} salvato',
   },
   issues: {
     notFullyCleaned: 'Non del tutto puliti',

@@ -434,6 +434,8 @@ export const nl: typeof en = {
     reorderHint: 'Kies een vak en verplaats het met de pijlen',
     describe: 'Dit vak beschrijven',
     describeHint: 'Vervuiling, beginsituatie, toegang en gevaren',
+    showAllVisits_one: 'Toon {{count, number}} bezoek',
+    showAllVisits_other: 'Toon alle {{count, number}} bezoeken',
   },
   photos: {
     title: 'Foto',
@@ -487,7 +489,7 @@ export const nl: typeof en = {
       'Voeg een vak toe en fotografeer het voor en na het opruimen.',
     savingProgress:
       'Foto {{position, number}} van {{total, number}} wordt opgeslagen',
-    position: 'Foto {{number, number}} van {{total, number}}',
+    position: 'Foto {{position, number}} van {{total, number}}',
     failure: {
       storage:
         'De foto kon niet worden opgeslagen. Maak ruimte vrij en probeer het opnieuw.',
@@ -783,6 +785,7 @@ export const nl: typeof en = {
       '{{count, number}} eerdere plek die ermee is opgelost, staat weer open.',
     reopensSpots_other:
       '{{count, number}} eerdere plekken die ermee zijn opgelost, staan weer open.',
+    savedFor: 'Controle van {{name}} opgeslagen',
   },
   issues: {
     notFullyCleaned: 'Niet helemaal schoon',

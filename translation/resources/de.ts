@@ -787,6 +787,7 @@ export const de: typeof en = {
     reopensSpots_other:
       '{{count, number}} frühere Stellen, die damit erledigt wurden, sind wieder offen.',
     savedFor: 'Kontrolle von {{name}} gespeichert',
+    none: 'Keine Kontrollen',
   },
   issues: {
     notFullyCleaned: 'Nicht ganz gereinigt',

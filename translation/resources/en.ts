@@ -775,6 +775,7 @@ export const en = {
     reopensSpots_other:
       '{{count, number}} earlier spots that it resolved are open again.',
     savedFor: 'Inspection of {{name}} saved',
+    none: 'No inspections',
   },
   issues: {
     notFullyCleaned: 'Not fully cleaned',

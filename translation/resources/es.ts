@@ -777,6 +777,7 @@ export const es: typeof en = {
     reopensSpots_other:
       '{{count, number}} puntos anteriores que resolvió vuelven a quedar abiertos.',
     savedFor: 'Revisión de {{name}} guardada',
+    none: 'No hay revisiones',
   },
   issues: {
     notFullyCleaned: 'Sin limpiar del todo',

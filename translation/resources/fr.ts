@@ -789,6 +789,7 @@ export const fr: typeof en = {
     reopensSpots_other:
       '{{count, number}} points précédents qu’il avait réglés sont rouverts.',
     savedFor: 'Contrôle de {{name}} enregistré',
+    none: 'Aucun contrôle',
   },
   issues: {
     notFullyCleaned: 'Pas entièrement nettoyé',

@@ -784,6 +784,7 @@ export const it: typeof en = {
     reopensSpots_other:
       '{{count, number}} punti precedenti che aveva risolto tornano aperti.',
     savedFor: 'Controllo di {{name}} salvato',
+    none: 'Nessun controllo',
   },
   issues: {
     notFullyCleaned: 'Non del tutto puliti',

@@ -786,6 +786,7 @@ export const nl: typeof en = {
     reopensSpots_other:
       '{{count, number}} eerdere plekken die ermee zijn opgelost, staan weer open.',
     savedFor: 'Controle van {{name}} opgeslagen',
+    none: 'Geen controles',
   },
   issues: {
     notFullyCleaned: 'Niet helemaal schoon',

@@ -1,28 +1,19 @@
-import {useState} from 'react';
-
-function createInFlightGuard() {
-  let isRunning = false;
-
-  /** Resolves with undefined, and does not start `task`, while one is running. */
-  async function runOnce<Result>(
-    task: () => Promise<Result>,
-  ): Promise<Result | undefined> {
-    if (isRunning) {
-      return undefined;
-    }
-    isRunning = true;
-    try {
-      return await task();
-    } finally {
-      isRunning = false;
-    }
-  }
-
-  return {runOnce, isInFlight: () => isRunning};
-}
+import {useCallback, useRef} from 'react';
 
 /** Keeps a control from starting its asynchronous work a second time. */
 export function useInFlight() {
-  const [guard] = useState(createInFlightGuard);
-  return guard;
+  const isRunning = useRef(false);
+  /** Resolves with undefined, and does not start `task`, while one is running. */
+  const runOnce = useCallback(async <Result>(task: () => Promise<Result>) => {
+    if (isRunning.current) {
+      return undefined;
+    }
+    isRunning.current = true;
+    try {
+      return await task();
+    } finally {
+      isRunning.current = false;
+    }
+  }, []);
+  return {runOnce, isInFlight: () => isRunning.current};
 }

@@ -27,8 +27,8 @@ export function usePhotoImports(
   const {feedback, photoImports} = useStores();
   const screen = useScreenState();
   const routeKey = useRoute().key;
-  const isOwned = (it: PhotoImport) =>
-    it.routeKey === routeKey && it.ownerId === ownerId;
+  const isOwned = (entry: PhotoImport) =>
+    entry.routeKey === routeKey && entry.ownerId === ownerId;
 
   async function runImport(id: string, picked: PickedPhoto, kind: PhotoKind) {
     try {
@@ -52,7 +52,7 @@ export function usePhotoImports(
     const batchId = services.generateId();
     feedback.hideToast('warning');
     photoImports.updateImports(all => [
-      ...all.filter(it => !(isOwned(it) && hasFailed(it))),
+      ...all.filter(entry => !(isOwned(entry) && hasFailed(entry))),
       ...selection.map(({name}, index) => ({
         id: `${batchId}:${index}`,
         routeKey,

@@ -7,7 +7,6 @@ import {useEffect, useEffectEvent, useState} from 'react';
 import type * as z from 'zod';
 import {useStore} from 'zustand';
 
-import {isEditDraftKey} from '../../models/draft';
 import type {NewPhoto} from '../../models/photo';
 import {getViolation, type RuleViolation} from '../../models/ruleError';
 import type {Repository} from '../../services/repository/types';
@@ -26,7 +25,7 @@ type FormStatus = 'loading' | 'editing' | 'saving' | {saveError: string};
 
 interface RecordFormOptions<Values, Output> {
   schema: z.ZodType<Output, Values>;
-  /** Called once for a new record. An edit form follows each new result. */
+  /** Called once, on mount. */
   getDefaultValues(): Values;
   /** The question before discarding, which names what would be lost. */
   getDiscardTitle(values: Values): string;
@@ -43,6 +42,8 @@ interface SubmitOptions<Values, Output, Result> {
    * typed meanwhile. A failed write brings the submitted values back.
    */
   getNextValues?(values: Values): Values;
+  /** Replaces the form's schema for this submit, if it accepts the values. */
+  schema?: z.ZodType<Output, Values>;
   onSaved(input: Output, result: Result): void;
   /** Returns true if it has shown the violation itself. */
   onViolation?(violation: RuleViolation): boolean;
@@ -127,10 +128,9 @@ export function useRecordForm<Values extends FormValues, Output>({
   ) {
     setStatus('saving');
     const imports = await photoImports.waitForImports(routeKey);
-    const input = await methods.handleSubmit(
-      valid => valid,
-      options.onInvalid,
-    )();
+    const input =
+      options.schema?.safeParse(methods.getValues()).data ??
+      (await methods.handleSubmit(valid => valid, options.onInvalid)());
     if (input === undefined) {
       return setStatus('editing');
     }
@@ -216,21 +216,6 @@ export function useRecordForm<Values extends FormValues, Output>({
     loadDraft();
     return () => handleUnmount();
   }, []);
-
-  // Another screen can change the record while its form is open.
-  const recordJson =
-    isEditDraftKey(target.key) && JSON.stringify(getDefaultValues());
-  const followRecord = useEffectEvent(() => {
-    const record = getDefaultValues();
-    if (record.id === methods.getValues().id) {
-      values.updateDefaultValues(record);
-    }
-  });
-  useEffect(() => {
-    if (recordJson) {
-      followRecord();
-    }
-  }, [recordJson]);
 
   return {
     methods,

@@ -31,19 +31,21 @@ export function createPhotoImportStore() {
 
   /** Returns false if the import has been removed. */
   function setImportState(id: string, state: PhotoImportState): boolean {
-    updateImports(all => all.map(it => (it.id === id ? {...it, state} : it)));
-    return store.getState().some(it => it.id === id);
+    updateImports(all =>
+      all.map(entry => (entry.id === id ? {...entry, state} : entry)),
+    );
+    return store.getState().some(entry => entry.id === id);
   }
 
   /** Returns each stored photo once, for its form to attach. */
-  function takeStoredPhotos(isOwned: (it: PhotoImport) => boolean) {
+  function takeStoredPhotos(isOwned: (entry: PhotoImport) => boolean) {
     const photos: NewPhoto[] = [];
-    const imports = store.getState().map(it => {
-      if (it.state.status !== 'stored' || !isOwned(it)) {
-        return it;
+    const imports = store.getState().map(entry => {
+      if (entry.state.status !== 'stored' || !isOwned(entry)) {
+        return entry;
       }
-      photos.push(it.state.photo);
-      return {...it, state: {...it.state, status: 'attached' as const}};
+      photos.push(entry.state.photo);
+      return {...entry, state: {...entry.state, status: 'attached' as const}};
     });
     if (photos.length > 0) {
       store.setState(imports, true);
@@ -52,7 +54,7 @@ export function createPhotoImportStore() {
   }
 
   function listImports(routeKey: string): PhotoImport[] {
-    return store.getState().filter(it => it.routeKey === routeKey);
+    return store.getState().filter(entry => entry.routeKey === routeKey);
   }
 
   function hasPendingImports(routeKey: string): boolean {
@@ -73,7 +75,7 @@ export function createPhotoImportStore() {
     const fileUris = listImports(routeKey).flatMap(({state}) =>
       'photo' in state ? [state.photo.fileUri] : [],
     );
-    updateImports(all => all.filter(it => it.routeKey !== routeKey));
+    updateImports(all => all.filter(entry => entry.routeKey !== routeKey));
     return fileUris;
   }
 

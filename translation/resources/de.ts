@@ -940,7 +940,6 @@ export const de: typeof en = {
       handedAt: 'Zeit der Übergabe',
       leftReason: 'Grund für Verbleib',
       resolution: 'Erledigung',
-      left: 'Zurück',
       weightEstimated: 'Gewicht geschätzt',
       piecesEstimated: 'Stückzahl geschätzt',
       unweighed: 'Säcke nicht gewogen',
@@ -984,6 +983,7 @@ export const de: typeof en = {
     resolvedBags: 'Zurückgelassene Säcke, erledigt',
     reportedBy: 'Gemeldet von',
     contact: 'Kontakt',
+    collectedInKilograms: 'Gesammelt in kg',
   },
   settings: {
     title: 'Einstellungen',

@@ -927,7 +927,6 @@ export const en = {
       handedAt: 'Handover time',
       leftReason: 'Reason left',
       resolution: 'Resolution',
-      left: 'Left',
       weightEstimated: 'Weight estimated',
       piecesEstimated: 'Pieces estimated',
       unweighed: 'Bags unweighed',
@@ -971,6 +970,7 @@ export const en = {
     resolvedBags: 'Left bags whose issue is resolved',
     reportedBy: 'Reported by',
     contact: 'Contact',
+    collectedInKilograms: 'Collected in kg',
   },
   settings: {
     title: 'Settings',

@@ -930,7 +930,6 @@ export const es: typeof en = {
       handedAt: 'Hora de entrega',
       leftReason: 'Motivo de no recogida',
       resolution: 'Resolución',
-      left: 'Sin recoger',
       weightEstimated: 'Peso estimado',
       piecesEstimated: 'Piezas estimadas',
       unweighed: 'Bolsas sin pesar',
@@ -974,6 +973,7 @@ export const es: typeof en = {
     resolvedBags: 'Bolsas sin recoger con la incidencia resuelta',
     reportedBy: 'Informe de',
     contact: 'Contacto',
+    collectedInKilograms: 'Recogido en kg',
   },
   settings: {
     title: 'Ajustes',

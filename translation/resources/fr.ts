@@ -940,7 +940,6 @@ export const fr: typeof en = {
       handedAt: 'Heure de remise',
       leftReason: 'Motif de non-collecte',
       resolution: 'Résolution',
-      left: 'Sur place',
       weightEstimated: 'Poids estimé',
       piecesEstimated: 'Pièces estimées',
       unweighed: 'Sacs non pesés',
@@ -985,6 +984,7 @@ export const fr: typeof en = {
     resolvedBags: 'Sacs laissés sur place, problème réglé',
     reportedBy: 'Établi par',
     contact: 'Contact',
+    collectedInKilograms: 'Collecté en kg',
   },
   settings: {
     title: 'Réglages',

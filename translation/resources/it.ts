@@ -937,7 +937,6 @@ export const it: typeof en = {
       handedAt: 'Ora di consegna',
       leftReason: 'Motivo del mancato ritiro',
       resolution: 'Risoluzione',
-      left: 'Lasciati',
       weightEstimated: 'Peso stimato',
       piecesEstimated: 'Pezzi stimati',
       unweighed: 'Sacchi non pesati',
@@ -983,6 +982,7 @@ export const it: typeof en = {
     resolvedBags: 'Sacchi lasciati sul posto, problema risolto',
     reportedBy: 'A cura di',
     contact: 'Contatto',
+    collectedInKilograms: 'Raccolto in kg',
   },
   settings: {
     title: 'Impostazioni',

@@ -940,7 +940,6 @@ export const nl: typeof en = {
       handedAt: 'Tijd van overdracht',
       leftReason: 'Reden van achterlaten',
       resolution: 'Oplossing',
-      left: 'Achter',
       weightEstimated: 'Gewicht geschat',
       piecesEstimated: 'Stuks geschat',
       unweighed: 'Zakken niet gewogen',
@@ -985,6 +984,7 @@ export const nl: typeof en = {
     resolvedBags: 'Achtergelaten zakken, opgelost',
     reportedBy: 'Opgesteld door',
     contact: 'Contact',
+    collectedInKilograms: 'Opgeruimd in kg',
   },
   settings: {
     title: 'Instellingen',

@@ -1,3 +1,4 @@
+import type {Timestamp} from './time';
 import type {Weight, WeightUnit} from './weight';
 
 /** A validation failure of one field. The screen translates it. */
@@ -15,6 +16,7 @@ export type FieldError =
   | {code: 'shareRange'; maxWeight: Weight}
   | {code: 'countFormat'}
   | {code: 'countRange'; min: number; max: number}
+  | {code: 'beforePreviousInspection'; previousTime: Timestamp}
   | {code: 'timeAhead'}
   | {code: 'cleanWithSpots'}
   | {code: 'invalid'};

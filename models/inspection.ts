@@ -9,6 +9,8 @@ import {
   timestampSchema,
 } from './fields';
 import {newPhotoSchema} from './photo';
+import {getEpochMinute, type Timestamp} from './time';
+import {createTypedTimeSchema} from './typedTime';
 
 const INSPECTION_RESULTS = ['clean', 'needs_recleaning'] as const;
 
@@ -30,6 +32,8 @@ export const spotSchema = spotFieldsSchema.extend({
   sectionId: idSchema,
   resolved: z.boolean(),
   resolvedAt: timestampSchema.nullable(),
+  /** Null for a spot that is open, or was resolved as an issue. */
+  resolvedByInspectionId: idSchema.nullable(),
 });
 export type RemainingSpot = z.output<typeof spotSchema>;
 
@@ -62,6 +66,30 @@ export const inspectionSchema = inspectionFieldsSchema.extend({
   sequenceNumber: sequenceNumberSchema,
 });
 export type Inspection = z.output<typeof inspectionSchema>;
+
+/** Compares whole minutes, because a typed time has no seconds. */
+export function isBeforePrevious(
+  time: Timestamp,
+  previousTime: Timestamp,
+): boolean {
+  return getEpochMinute(time) < getEpochMinute(previousTime);
+}
+
+/** `previousTime` is that of the section's latest inspection, if it has one. */
+export function createInspectionFormSchema(
+  getNow: () => Timestamp,
+  previousTime: Timestamp | null,
+) {
+  const timeSchema = createTypedTimeSchema(getNow).nullable();
+  return inspectionInputSchema.safeExtend({
+    inspectedAt: previousTime
+      ? timeSchema.refine(
+          time => !isBeforePrevious(time ?? getNow(), previousTime),
+          encodeFieldError({code: 'beforePreviousInspection', previousTime}),
+        )
+      : timeSchema,
+  });
+}
 
 export interface InspectionDetail extends Inspection {
   spots: RemainingSpot[];

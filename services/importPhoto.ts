@@ -1,4 +1,5 @@
 import type {NewPhoto, PhotoKind, PhotoTime} from '../models/photo';
+import {isTimeAhead} from '../models/typedTime';
 import {readOriginalTime} from './photoTime';
 import type {Repository} from './repository/types';
 import type {PickedPhoto, ResizeOptions, Services} from './types';
@@ -32,11 +33,12 @@ async function getPhotoTime(
   }
   try {
     const takenAt = await readOriginalTime(await files.readBase64(path));
-    if (takenAt) {
+    // A time ahead comes from a camera with a wrong clock.
+    if (takenAt && !isTimeAhead(takenAt, now)) {
       return {takenAt, timeSource: 'taken'};
     }
   } catch (error) {
-    logError('Reading the EXIF time', error);
+    logError('read the EXIF time', error);
   }
   return {takenAt: now, timeSource: 'added'};
 }

@@ -13,7 +13,7 @@ export function describeWriteError(t: TFunction, error: unknown): string {
 
 /** `message` is the encoded `FieldError` that a schema produced. */
 export function describeFieldError(
-  {t, formatWeight, formatWeightParts}: Localization,
+  {t, formatWeight, formatWeightParts, formatDateTime}: Localization,
   message: string,
 ): string {
   const error = decodeFieldError(message);
@@ -42,6 +42,10 @@ export function describeFieldError(
     case 'weightPrecision':
       return t('fieldError.weightPrecision', {
         example: formatWeightParts(error.suggestedWeight).value,
+      });
+    case 'beforePreviousInspection':
+      return t('fieldError.beforePreviousInspection', {
+        time: formatDateTime(error.previousTime),
       });
     default:
       return t(`fieldError.${error.code}`);

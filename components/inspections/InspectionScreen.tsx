@@ -1,17 +1,12 @@
+import {useState} from 'react';
 import {useFieldArray, useWatch} from 'react-hook-form';
 import {View} from 'react-native';
 
-import type {RemainingSpot} from '../../models/inspection';
-import type {Photo} from '../../models/photo';
-import type {Section} from '../../models/section';
-import type {Repository} from '../../services/repository/types';
 import {useLocalization, useServices} from '../../state/contexts';
-import {useStores} from '../../state/stores';
-import {useRepositoryQuery} from '../../state/queries';
-import {useCloseScreen} from '../../state/useCloseScreen';
 import {ChoiceField} from '../forms/ChoiceField';
 import {TimestampField} from '../forms/DateFields';
 import {FormScreen} from '../forms/FormScreen';
+import {PastCleanupNotice} from '../forms/PastCleanupNotice';
 import {TextField} from '../forms/TextField';
 import {AppText} from '../generic/AppText';
 import {Button} from '../generic/Button';
@@ -22,42 +17,23 @@ import {PhotoField} from '../photos/PhotoField';
 import type {StackProps} from '../routes';
 import {EarlierSpotsField} from './EarlierSpotsField';
 import {InspectedSectionRow} from './InspectedSectionRow';
+import {InspectionButtons} from './InspectionButtons';
 import {SpotFields} from './SpotFields';
+import {
+  useInspectedSection,
+  type InspectedSection,
+} from './useInspectedSection';
 import {useInspectionForm} from './useInspectionForm';
-
-interface InspectedSection {
-  section: Section;
-  beforePhoto: Photo | undefined;
-  unresolvedSpots: RemainingSpot[];
-}
-
-async function readInspectedSection(
-  repository: Repository,
-  sectionId: string,
-): Promise<InspectedSection> {
-  const [section, photos, inspections] = await Promise.all([
-    repository.getSectionRow(sectionId),
-    repository.listSectionPhotos(sectionId),
-    repository.listInspections(sectionId),
-  ]);
-  return {
-    section,
-    beforePhoto: photos.find(photo => photo.kind === 'before'),
-    unresolvedSpots: inspections
-      .flatMap(inspection => inspection.spots)
-      .filter(spot => !spot.resolved),
-  };
-}
 
 function InspectionFields({
   section,
+  eventDate,
   beforePhoto,
   unresolvedSpots,
+  nextSection,
 }: InspectedSection) {
   const {t} = useLocalization();
-  const {showToast} = useStores().feedback;
   const {generateId} = useServices();
-  const closeScreen = useCloseScreen();
   const form = useInspectionForm(section);
   const spots = useFieldArray({control: form.control, name: 'spots'});
   const hasSpots = spots.fields.length > 0;
@@ -65,11 +41,15 @@ function InspectionFields({
     control: form.control,
     name: ['result', 'resolvedSpotIds'],
   });
+  const [resultWithoutSpots, setResultWithoutSpots] = useState(result);
   const openSpotCount = unresolvedSpots.filter(
     spot => !resolvedSpotIds.includes(spot.id),
   ).length;
 
   function addSpot() {
+    if (!hasSpots) {
+      setResultWithoutSpots(result);
+    }
     form.methods.setValue('result', 'needs_recleaning');
     spots.append(
       {
@@ -82,22 +62,30 @@ function InspectionFields({
     );
   }
 
-  function saveInspection() {
-    form.submitForm({
-      save: (repository, input) => repository.saveInspection(input),
-      onSaved: () => {
-        showToast({message: t('inspections.saved')});
-        closeScreen();
-      },
-    });
+  function removeSpot(index: number) {
+    if (spots.fields.length === 1) {
+      form.methods.setValue('result', resultWithoutSpots);
+    }
+    spots.remove(index);
   }
 
   return (
     <FormScreen
       title={t('inspections.title')}
       form={form}
-      buttons={<Button label={t('common.save')} onPress={saveInspection} />}>
+      buttons={
+        <InspectionButtons
+          form={form}
+          section={section}
+          nextSection={nextSection}
+        />
+      }>
       <InspectedSectionRow section={section} beforePhoto={beforePhoto} />
+      <PastCleanupNotice
+        control={form.control}
+        name="inspectedAt"
+        eventDate={eventDate}
+      />
       {section.hazardNotes ? (
         <Notice
           tone="warning"
@@ -144,7 +132,7 @@ function InspectionFields({
           key={spot.id}
           form={form}
           index={index}
-          onRemove={() => spots.remove(index)}
+          onRemove={() => removeSpot(index)}
         />
       ))}
       <Button
@@ -177,9 +165,7 @@ function InspectionFields({
 export function InspectionScreen({route}: StackProps<'Inspection'>) {
   const {sectionId} = route.params;
   const {t} = useLocalization();
-  const query = useRepositoryQuery(['inspectionForm', sectionId], repository =>
-    readInspectedSection(repository, sectionId),
-  );
+  const query = useInspectedSection(sectionId);
   return (
     <QueryScreen title={t('inspections.title')} query={query} hasForm>
       {data => <InspectionFields {...data} />}

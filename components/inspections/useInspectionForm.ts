@@ -1,16 +1,19 @@
 import {getNewRecordDraftKey} from '../../models/draft';
-import {inspectionInputSchema} from '../../models/inspection';
-import type {Section} from '../../models/section';
+import {createInspectionFormSchema} from '../../models/inspection';
+import type {SectionRow} from '../../models/section';
 import {useLocalization, useServices} from '../../state/contexts';
 import {useRecordForm} from '../../state/forms/useRecordForm';
 
 export type InspectionForm = ReturnType<typeof useInspectionForm>;
 
-export function useInspectionForm(section: Section) {
+export function useInspectionForm(section: SectionRow) {
   const {t} = useLocalization();
-  const {generateId} = useServices();
+  const {generateId, clock} = useServices();
   return useRecordForm({
-    schema: inspectionInputSchema,
+    schema: createInspectionFormSchema(
+      () => clock.getTimestamp(),
+      section.lastInspectedAt,
+    ),
     getDefaultValues: () => ({
       id: generateId(),
       sectionId: section.id,

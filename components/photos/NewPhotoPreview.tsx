@@ -1,63 +1,59 @@
-import {StyleSheet} from 'react-native';
-
-import type {NewPhoto, PhotoKind} from '../../models/photo';
+import type {NewPhoto} from '../../models/photo';
 import {useLocalization} from '../../state/contexts';
-import {Header} from '../generic/Header';
 import {Overlay} from '../generic/Overlay';
-import {ScreenBody} from '../generic/ScreenBody';
-import {PhotoImage} from './PhotoImage';
-import {PhotoKindChoice} from './PhotoKindChoice';
+import {PhotoViewer} from './PhotoViewer';
+import {useDeletePhotoAction} from './useDeletePhotoAction';
 
 interface NewPhotoPreviewProps {
+  photos: NewPhoto[];
+  /** The element of `photos` that is shown. */
   photo: NewPhoto;
   isKindFixed?: boolean;
-  onRetag(kind: PhotoKind): void;
-  onRemove(): void;
+  onShowPhoto(photoId: string): void;
+  onChange(photos: NewPhoto[]): void;
   onDismiss(): void;
 }
 
-/** The full-screen view of a photo that its form has not saved yet. */
+/** The viewer for the photos that a form has not saved yet. */
 export function NewPhotoPreview({
+  photos,
   photo,
   isKindFixed,
-  onRetag,
-  onRemove,
+  onShowPhoto,
+  onChange,
   onDismiss,
 }: NewPhotoPreviewProps) {
   const {t} = useLocalization();
   const title = t('photos.title');
+  const deleteAction = useDeletePhotoAction(() =>
+    onChange(photos.filter(({id}) => id !== photo.id)),
+  );
+
+  function updatePhoto(changes: Partial<NewPhoto>) {
+    onChange(
+      photos.map(other => (other === photo ? {...photo, ...changes} : other)),
+    );
+  }
+
   return (
     <Overlay label={title} onDismiss={onDismiss}>
-      <Header
+      <PhotoViewer
         title={title}
-        leftAction={{
+        photos={photos}
+        photo={photo}
+        backAction={{
           icon: 'arrow-left',
           label: t('common.back'),
           onPress: onDismiss,
         }}
-        rightActions={[
-          {
-            icon: 'delete-outline',
-            label: t('photos.delete'),
-            onPress: onRemove,
-          },
-        ]}
+        actions={[deleteAction]}
+        onShowPhoto={onShowPhoto}
+        onRetag={isKindFixed ? undefined : kind => updatePhoto({kind})}
+        onCorrectTime={async takenAt => {
+          updatePhoto({takenAt, timeSource: 'taken'});
+          return true;
+        }}
       />
-      <ScreenBody
-        hasBottomInset
-        footer={
-          !isKindFixed && (
-            <PhotoKindChoice kind={photo.kind} onChange={onRetag} />
-          )
-        }>
-        <PhotoImage
-          fileUri={photo.fileUri}
-          fit="contain"
-          style={styles.photo}
-        />
-      </ScreenBody>
     </Overlay>
   );
 }
-
-const styles = StyleSheet.create({photo: {flex: 1}});

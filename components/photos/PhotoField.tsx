@@ -102,18 +102,9 @@ export function PhotoField<Values extends FormValues, Output>({
         <NewPhotoPreview
           photo={previewedPhoto}
           isKindFixed={isKindFixed}
-          onRetag={newKind =>
-            field.setValue(
-              field.value.map(photo =>
-                photo === previewedPhoto ? {...photo, kind: newKind} : photo,
-              ),
-            )
-          }
-          onRemove={() =>
-            field.setValue(
-              field.value.filter(photo => photo !== previewedPhoto),
-            )
-          }
+          photos={field.value}
+          onShowPhoto={setPreviewedId}
+          onChange={field.setValue}
           onDismiss={() => setPreviewedId(null)}
         />
       )}

@@ -1,23 +1,20 @@
-import {
-  ActivityIndicator,
-  StyleSheet,
-  useWindowDimensions,
-  View,
-} from 'react-native';
+import {useState} from 'react';
+import {ActivityIndicator, useWindowDimensions, View} from 'react-native';
 
 import type {NewPhoto} from '../../models/photo';
 import {useLocalization} from '../../state/contexts';
 import {BUTTON_HEIGHT, TILE_RADIUS} from '../../stylesheets/metrics';
 import {createThemedStyles, useColors} from '../../stylesheets/theme';
-import {formatPhotoName} from '../../translation/photoText';
 import {AppText} from '../generic/AppText';
+import {Button} from '../generic/Button';
 import {Icon} from '../generic/Icon';
 import {Touchable} from '../generic/Touchable';
-import {PhotoCaption} from './PhotoCaption';
-import {PhotoImage} from './PhotoImage';
+import {AllPhotosSheet} from './AllPhotosSheet';
+import {PhotoTile, TILE_GAP} from './PhotoTile';
 
-const GAP = 8;
 const WIDE_WINDOW_WIDTH = 600;
+const NARROW_GRID = {columnCount: 3, maxTileCount: 9};
+const WIDE_GRID = {columnCount: 5, maxTileCount: 10};
 
 interface PhotoGridProps {
   photos: NewPhoto[];
@@ -35,26 +32,25 @@ export function PhotoGrid({
 }: PhotoGridProps) {
   const styles = useStyles();
   const colors = useColors();
-  const localization = useLocalization();
-  const {t} = localization;
-  const columnCount = useWindowDimensions().width < WIDE_WINDOW_WIDTH ? 3 : 5;
+  const {t} = useLocalization();
+  const [isShowingAll, setIsShowingAll] = useState(false);
+  const {columnCount, maxTileCount} =
+    useWindowDimensions().width < WIDE_WINDOW_WIDTH ? NARROW_GRID : WIDE_GRID;
+  const hasHiddenPhotos = photos.length > maxTileCount;
+  // The first row has the before photos, and the rest has the newest ones.
+  const shownPhotos = hasHiddenPhotos
+    ? [
+        ...photos.slice(0, columnCount),
+        ...photos.slice(columnCount - maxTileCount),
+      ]
+    : photos;
   // Just under 100%, so that floating-point error cannot wrap a full row.
   const cellStyle = [styles.cell, {width: `${99.9 / columnCount}%` as const}];
   return (
     <View style={styles.grid}>
-      {photos.map(photo => (
+      {shownPhotos.map(photo => (
         <View key={photo.id} style={cellStyle}>
-          <Touchable
-            aria-label={formatPhotoName(localization, photo)}
-            onPress={() => onOpenPhoto(photo)}
-            style={styles.tile}>
-            <PhotoImage
-              fileUri={photo.fileUri}
-              isThumbnail
-              style={StyleSheet.absoluteFill}
-            />
-            <PhotoCaption text={t(`photoKind.${photo.kind}`)} />
-          </Touchable>
+          <PhotoTile photo={photo} onPress={() => onOpenPhoto(photo)} />
         </View>
       ))}
       {isImporting && (
@@ -67,8 +63,23 @@ export function PhotoGrid({
           </View>
         </View>
       )}
+      {hasHiddenPhotos && (
+        <Button
+          variant="text"
+          label={t('photos.showAll', {count: photos.length})}
+          onPress={() => setIsShowingAll(true)}
+          style={styles.fullRow}
+        />
+      )}
+      {isShowingAll && (
+        <AllPhotosSheet
+          photos={photos}
+          onOpenPhoto={onOpenPhoto}
+          onDismiss={() => setIsShowingAll(false)}
+        />
+      )}
       {onAddPhoto && (
-        <View style={[styles.cell, styles.addCell]}>
+        <View style={[styles.cell, styles.fullRow]}>
           <Touchable
             aria-label={t('photos.add')}
             onPress={onAddPhoto}
@@ -89,8 +100,8 @@ export function PhotoGrid({
 }
 
 const useStyles = createThemedStyles(colors => ({
-  grid: {flexDirection: 'row', flexWrap: 'wrap', margin: -GAP / 2},
-  cell: {padding: GAP / 2},
+  grid: {flexDirection: 'row', flexWrap: 'wrap', margin: -TILE_GAP / 2},
+  cell: {padding: TILE_GAP / 2},
   tile: {aspectRatio: 1, borderRadius: TILE_RADIUS},
   action: {
     alignItems: 'center',
@@ -98,7 +109,7 @@ const useStyles = createThemedStyles(colors => ({
     borderRadius: TILE_RADIUS,
     backgroundColor: colors.primaryContainer,
   },
-  addCell: {width: '100%'},
+  fullRow: {width: '100%'},
   addButton: {
     flexDirection: 'row',
     gap: 8,

@@ -13,6 +13,9 @@ interface PhotoImageProps {
   fit?: 'cover' | 'contain';
   /** A thumbnail has no room for the text of the missing-file placeholder. */
   isThumbnail?: boolean;
+  /** Decodes every pixel, rather than only as many as the view shows. */
+  isZoomable?: boolean;
+  onLoad?(aspectRatio: number): void;
   style: StyleProp<ViewStyle>;
 }
 
@@ -21,6 +24,8 @@ export function PhotoImage({
   fileUri,
   fit = 'cover',
   isThumbnail,
+  isZoomable,
+  onLoad,
   style,
 }: PhotoImageProps) {
   const styles = useStyles();
@@ -53,6 +58,8 @@ export function PhotoImage({
         // The default disk cache would keep a copy of a deleted photo.
         cachePolicy="memory"
         recyclingKey={fileUri}
+        allowDownscaling={!isZoomable}
+        onLoad={({source}) => onLoad?.(source.width / source.height)}
         onError={() => setFailedFileUri(fileUri)}
         style={StyleSheet.absoluteFill}
       />

@@ -1,46 +1,53 @@
-import {StyleSheet, View} from 'react-native';
+import {useState} from 'react';
 
-import type {PhotoDetail} from '../../models/photo';
+import type {PhotoDetail, PhotoKind} from '../../models/photo';
+import type {Timestamp} from '../../models/time';
 import {sharePhoto} from '../../services/export/sharePhoto';
+import type {Repository} from '../../services/repository/types';
 import {useLocalization, useServices} from '../../state/contexts';
-import {useStores} from '../../state/stores';
 import {useRepositoryQuery} from '../../state/queries';
+import {useStores} from '../../state/stores';
 import {useAction} from '../../state/useAction';
-import {useCloseScreen} from '../../state/useCloseScreen';
 import {useDialogs} from '../../state/useDialogs';
-import {formatPhotoCaption} from '../../translation/photoText';
-import {AppText} from '../generic/AppText';
 import type {HeaderAction} from '../generic/Header';
 import {QueryScreen} from '../generic/QueryView';
-import {Screen} from '../generic/Screen';
+import {useBackAction} from '../generic/Screen';
 import type {StackProps} from '../routes';
-import {PhotoImage} from './PhotoImage';
-import {PhotoKindChoice} from './PhotoKindChoice';
+import {PhotoViewer} from './PhotoViewer';
+import {useDeletePhotoAction} from './useDeletePhotoAction';
 
-function PhotoViewer({photo}: {photo: PhotoDetail}) {
+interface SectionPhotos {
+  openedPhoto: PhotoDetail;
+  /** Every photo of the section of `openedPhoto`. */
+  photos: PhotoDetail[];
+}
+
+async function readSectionPhotos(
+  repository: Repository,
+  photoId: string,
+): Promise<SectionPhotos> {
+  const openedPhoto = await repository.getPhoto(photoId);
+  const photos = await repository.listPhotoDetails(openedPhoto.sectionId);
+  return {openedPhoto, photos};
+}
+
+function StoredPhotoViewer({openedPhoto, photos}: SectionPhotos) {
   const localization = useLocalization();
-  const {showToast} = useStores().feedback;
   const {t} = localization;
+  const {showToast} = useStores().feedback;
   const services = useServices();
-  const closeScreen = useCloseScreen();
+  const backAction = useBackAction();
   const runAction = useAction();
-  const {confirmAction, showMessage} = useDialogs();
+  const {showMessage} = useDialogs();
+  const [photoId, setPhotoId] = useState(openedPhoto.id);
+  const photo = photos.find(({id}) => id === photoId) ?? openedPhoto;
 
-  async function deletePhoto() {
-    const isConfirmed = await confirmAction({
-      title: t('photos.deleteTitle'),
-      message: t('photos.deleteMessage'),
-      confirmLabel: t('common.delete'),
-      isDestructive: true,
-    });
-    if (
-      isConfirmed &&
-      (await runAction(repository => repository.deletePhoto(photo.id)))
-    ) {
+  const deleteAction = useDeletePhotoAction(async () => {
+    if (await runAction(repository => repository.deletePhoto(photo.id))) {
       showToast({message: t('photos.deleted')});
-      closeScreen();
+      backAction.onPress();
     }
-  }
+  });
 
   const shareAction: HeaderAction = {
     icon: 'export-variant',
@@ -53,40 +60,32 @@ function PhotoViewer({photo}: {photo: PhotoDetail}) {
         ),
       ),
   };
-  const deleteAction: HeaderAction = {
-    icon: 'delete-outline',
-    label: t('photos.delete'),
-    onPress: deletePhoto,
-  };
+
+  function retagPhoto(kind: PhotoKind) {
+    runAction(repository => repository.retagPhoto(photo.id, kind));
+  }
+
+  async function correctTime(takenAt: Timestamp) {
+    const isSaved = await runAction(repository =>
+      repository.correctPhotoTime(photo.id, takenAt),
+    );
+    if (isSaved) {
+      showToast({message: t('photos.time.saved')});
+    }
+    return isSaved;
+  }
 
   return (
-    <Screen
-      title={t('photos.title')}
-      rightActions={
-        photo.isEditable ? [shareAction, deleteAction] : [shareAction]
-      }
-      footer={
-        <>
-          <View>
-            <AppText variant="rowTitle" numberOfLines={2}>
-              {photo.sectionName}
-            </AppText>
-            <AppText variant="detail" color="secondaryText">
-              {formatPhotoCaption(localization, photo)}
-            </AppText>
-          </View>
-          {photo.isEditable && (
-            <PhotoKindChoice
-              kind={photo.kind}
-              onChange={kind =>
-                runAction(repository => repository.retagPhoto(photo.id, kind))
-              }
-            />
-          )}
-        </>
-      }>
-      <PhotoImage fileUri={photo.fileUri} fit="contain" style={styles.photo} />
-    </Screen>
+    <PhotoViewer
+      title={photo.sectionName}
+      photos={photos}
+      photo={photo}
+      backAction={backAction}
+      actions={photo.isEditable ? [shareAction, deleteAction] : [shareAction]}
+      onShowPhoto={setPhotoId}
+      onRetag={photo.isEditable ? retagPhoto : undefined}
+      onCorrectTime={photo.isEditable ? correctTime : undefined}
+    />
   );
 }
 
@@ -94,13 +93,11 @@ export function PhotoScreen({route}: StackProps<'Photo'>) {
   const {photoId} = route.params;
   const {t} = useLocalization();
   const query = useRepositoryQuery(['photo', photoId], repository =>
-    repository.getPhoto(photoId),
+    readSectionPhotos(repository, photoId),
   );
   return (
     <QueryScreen title={t('photos.title')} query={query}>
-      {photo => <PhotoViewer photo={photo} />}
+      {data => <StoredPhotoViewer {...data} />}
     </QueryScreen>
   );
 }
-
-const styles = StyleSheet.create({photo: {flex: 1}});

@@ -10,7 +10,7 @@ export function SectionThumbnail({fileUri}: {fileUri: string | null}) {
   return fileUri ? (
     <PhotoImage fileUri={fileUri} isThumbnail style={styles.photo} />
   ) : (
-    <IconTile icon="camera-plus-outline" size={SIZE} />
+    <IconTile icon="beach" size={SIZE} />
   );
 }
 

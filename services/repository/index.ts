@@ -138,8 +138,10 @@ export async function openRepository(
     listSectionPhotos: bindRead(photos.listSectionPhotos),
     listOwnerPhotos: bindRead(photos.listOwnerPhotos),
     getPhoto: bindRead(photos.getPhoto),
+    listPhotoDetails: bindRead(photos.listPhotoDetails),
     addSectionPhoto: bindWrite(photos.addSectionPhoto),
     retagPhoto: bindWrite(photos.retagPhoto),
+    correctPhotoTime: bindWrite(photos.correctPhotoTime),
     deletePhoto: bindWrite(photos.deletePhoto),
 
     getDraft: bindRead(drafts.getDraft),

@@ -1,6 +1,7 @@
 import {
   inspectionInputSchema,
   inspectionSchema,
+  isBeforePrevious,
   spotSchema,
   type Inspection,
   type InspectionDetail,
@@ -11,8 +12,7 @@ import {RuleError} from '../../models/ruleError';
 import {canInspect, getCleanedStatus} from '../../models/section';
 import type {Transaction} from './database';
 import {deleteFormDraft, deleteRecordWithDrafts} from './drafts';
-import {getEditableSection, parseInput} from './guards';
-import {writeResolution} from './issues';
+import {assertTimeNotAhead, getEditableSection, parseInput} from './guards';
 import {insertPhotos} from './photos';
 import {setSectionStatus} from './sections';
 import {
@@ -22,6 +22,7 @@ import {
   requireRow,
   selectRow,
   selectRows,
+  updateRows,
   type Queryable,
 } from './sql';
 
@@ -58,21 +59,21 @@ export async function listInspections(
   }));
 }
 
+/** A spot that is already resolved keeps its resolution. */
 async function resolveEarlierSpots(
   transaction: Transaction,
   earlierInspections: InspectionDetail[],
-  spotIds: string[],
+  {id, resolvedSpotIds}: InspectionInput,
 ) {
   const spots = earlierInspections.flatMap(inspection => inspection.spots);
-  for (const recordId of spotIds) {
-    const {resolvedAt} = requireRow(spots.find(spot => spot.id === recordId));
-    await writeResolution(
-      transaction,
-      {kind: 'spot', recordId},
-      resolvedAt ?? transaction.timestamp,
-      null,
-    );
-  }
+  const openSpotIds = resolvedSpotIds.filter(
+    spotId => !requireRow(spots.find(spot => spot.id === spotId)).resolved,
+  );
+  await updateRows(transaction, 'spots', openSpotIds, {
+    resolved: true,
+    resolvedAt: transaction.timestamp,
+    resolvedByInspectionId: id,
+  });
 }
 
 async function insertInspection(
@@ -80,18 +81,19 @@ async function insertInspection(
   eventId: string,
   input: InspectionInput,
 ) {
-  const {newPhotos, spots, resolvedSpotIds, inspectedAt, ...inspection} = input;
-  const {id, sectionId} = inspection;
+  const {id, sectionId, result, notes, newPhotos, spots} = input;
+  const inspectedAt = input.inspectedAt ?? transaction.timestamp;
   const earlierInspections = await listInspections(transaction, sectionId);
-  await resolveEarlierSpots(transaction, earlierInspections, resolvedSpotIds);
+  const [previous] = earlierInspections;
+  assertTimeNotAhead(transaction, inspectedAt);
+  if (previous && isBeforePrevious(inspectedAt, previous.inspectedAt)) {
+    throw new RuleError({code: 'inspectionBeforePrevious'});
+  }
+  const sequenceNumber = (previous?.sequenceNumber ?? 0) + 1;
   await insertRows(transaction, 'inspections', [
-    {
-      ...inspection,
-      eventId,
-      inspectedAt: inspectedAt ?? transaction.timestamp,
-      sequenceNumber: (earlierInspections[0]?.sequenceNumber ?? 0) + 1,
-    },
+    {id, eventId, sectionId, result, notes, inspectedAt, sequenceNumber},
   ]);
+  await resolveEarlierSpots(transaction, earlierInspections, input);
   await insertPhotos(
     transaction,
     {eventId, sectionId, ownerType: 'inspection', ownerId: id},
@@ -107,7 +109,7 @@ async function insertInspection(
       spotPhotos,
     );
   }
-  await setSectionStatus(transaction, sectionId, getCleanedStatus(inspection));
+  await setSectionStatus(transaction, sectionId, getCleanedStatus(input));
 }
 
 export async function saveInspection(
@@ -139,6 +141,12 @@ export async function deleteInspection(
   if (latest?.id !== inspectionId) {
     throw new RuleError({code: 'inspectionNotLatest'});
   }
+  await transaction.execute(
+    `UPDATE spots
+     SET resolved = 0, resolvedAt = NULL, resolvedByInspectionId = NULL
+     WHERE resolvedByInspectionId = ?`,
+    [inspectionId],
+  );
   for (const spot of latest.spots) {
     await deleteRecordWithDrafts(transaction, 'spots', spot.id);
   }

@@ -9,12 +9,13 @@ import {
   type PhotoKind,
 } from '../../models/photo';
 import {RuleError, type RuleViolation} from '../../models/ruleError';
+import type {Timestamp} from '../../models/time';
 import type {Transaction} from './database';
-import {getEditableSection, parseInput} from './guards';
+import {assertTimeNotAhead, getEditableSection, parseInput} from './guards';
 import {
   insertRows,
   listColumns,
-  selectRow,
+  requireRow,
   selectRows,
   updateRows,
   type Queryable,
@@ -68,8 +69,12 @@ export function listOwnerPhotos(database: Queryable, ownerId: string) {
 }
 
 /** `editViolation` is the rule that an edit would violate, or null. */
-async function selectPhoto(database: Queryable, photoId: string) {
-  const {eventStatus, hazardStatus, ...photo} = await selectRow<
+async function selectPhotoStates(
+  database: Queryable,
+  column: 'id' | 'sectionId',
+  id: string,
+) {
+  const rows = await selectRows<
     Photo & {
       sectionName: string;
       eventStatus: EventStatus;
@@ -83,31 +88,38 @@ async function selectPhoto(database: Queryable, photoId: string) {
      JOIN sections ON sections.id = photos.sectionId
      JOIN events ON events.id = photos.eventId
      LEFT JOIN hazards ON hazards.id = photos.hazardId
-     WHERE photos.id = ?`,
-    [photoId],
+     WHERE photos.${column} = ? ORDER BY ${OLDEST_PHOTO_FIRST}`,
+    [id],
   );
-  let editViolation: RuleViolation | null = null;
-  if (!isEventEditable(eventStatus)) {
-    editViolation = {code: 'eventClosed'};
-  } else if (hazardStatus === 'handed_over') {
-    editViolation = {code: 'itemHandedOver'};
-  }
-  return {photo, editViolation};
+  return rows.map(({eventStatus, hazardStatus, ...row}) => {
+    let editViolation: RuleViolation | null = null;
+    if (!isEventEditable(eventStatus)) {
+      editViolation = {code: 'eventClosed'};
+    } else if (hazardStatus === 'handed_over') {
+      editViolation = {code: 'itemHandedOver'};
+    }
+    const photo: PhotoDetail = {...row, isEditable: editViolation === null};
+    return {photo, editViolation};
+  });
 }
 
-export async function getPhoto(
-  database: Queryable,
-  photoId: string,
-): Promise<PhotoDetail> {
-  const {photo, editViolation} = await selectPhoto(database, photoId);
-  return {...photo, isEditable: editViolation === null};
+export async function listPhotoDetails(database: Queryable, sectionId: string) {
+  const states = await selectPhotoStates(database, 'sectionId', sectionId);
+  return states.map(state => state.photo);
 }
 
-async function assertPhotoEditable(database: Queryable, photoId: string) {
-  const {editViolation} = await selectPhoto(database, photoId);
+export async function getPhoto(database: Queryable, photoId: string) {
+  const [state] = await selectPhotoStates(database, 'id', photoId);
+  return requireRow(state).photo;
+}
+
+async function requireEditablePhoto(database: Queryable, photoId: string) {
+  const [state] = await selectPhotoStates(database, 'id', photoId);
+  const {photo, editViolation} = requireRow(state);
   if (editViolation) {
     throw new RuleError(editViolation);
   }
+  return photo;
 }
 
 export async function addSectionPhoto(
@@ -130,11 +142,25 @@ export async function retagPhoto(
   kind: PhotoKind,
 ) {
   const changes = parseInput(photoSchema.pick({kind: true}), {kind});
-  await assertPhotoEditable(transaction, photoId);
+  await requireEditablePhoto(transaction, photoId);
   await updateRows(transaction, 'photos', [photoId], changes);
 }
 
+export async function correctPhotoTime(
+  transaction: Transaction,
+  photoId: string,
+  takenAt: Timestamp,
+) {
+  const changes = parseInput(photoSchema.pick({takenAt: true}), {takenAt});
+  const photo = await requireEditablePhoto(transaction, photoId);
+  assertTimeNotAhead(transaction, takenAt, photo.takenAt);
+  await updateRows(transaction, 'photos', [photoId], {
+    ...changes,
+    timeSource: 'taken',
+  });
+}
+
 export async function deletePhoto(transaction: Transaction, photoId: string) {
-  await assertPhotoEditable(transaction, photoId);
+  await requireEditablePhoto(transaction, photoId);
   await transaction.execute('DELETE FROM photos WHERE id = ?', [photoId]);
 }

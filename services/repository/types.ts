@@ -37,6 +37,7 @@ import type {
   EventReport,
   EventSummary,
 } from '../../models/summary';
+import type {Timestamp} from '../../models/time';
 import type {ProgressListener} from '../types';
 
 interface EventMethods {
@@ -138,6 +139,7 @@ interface InspectionMethods {
   /** Latest first. */
   listInspections(sectionId: string): Promise<InspectionDetail[]>;
   saveInspection(input: InspectionInput): Promise<void>;
+  /** Also reopens the earlier spots that the inspection resolved. */
   deleteInspection(inspectionId: string): Promise<void>;
   /** Open and resolved issues: unsecured items, left items, then spots. */
   listIssues(eventId: string): Promise<Issue[]>;
@@ -159,8 +161,12 @@ interface PhotoMethods {
   /** Oldest first. */
   listOwnerPhotos(ownerId: string): Promise<Photo[]>;
   getPhoto(photoId: string): Promise<PhotoDetail>;
+  /** `listSectionPhotos` with what the viewer needs. */
+  listPhotoDetails(sectionId: string): Promise<PhotoDetail[]>;
   addSectionPhoto(sectionId: string, photo: NewPhoto): Promise<void>;
   retagPhoto(photoId: string, kind: PhotoKind): Promise<void>;
+  /** `takenAt` then counts as the time of taking. */
+  correctPhotoTime(photoId: string, takenAt: Timestamp): Promise<void>;
   deletePhoto(photoId: string): Promise<void>;
   /**
    * Queues the files for deletion, then copies them into the photo directory.

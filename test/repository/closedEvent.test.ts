@@ -39,6 +39,7 @@ const WRITE_ARGUMENTS = {
   reopenIssue: ({spot}) => [{kind: 'spot', recordId: spot.id}],
   addSectionPhoto: ({section}) => [section.id, buildPhoto()],
   retagPhoto: ({photo}) => [photo.id, 'after'],
+  correctPhotoTime: ({photo}) => [photo.id, photo.takenAt],
   deletePhoto: ({photo}) => [photo.id],
 };
 

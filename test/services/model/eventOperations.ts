@@ -17,6 +17,7 @@ function defineTransition(transition, fromStatus, toStatus) {
 function setResolved({kind, record}, isResolved) {
   if (kind === 'spot') {
     record.isResolved = isResolved;
+    record.resolvedBy = isResolved ? record.resolvedBy : null;
   } else if (kind !== 'unsecured_hazard') {
     record.isLeftResolved = isResolved;
   } else {

@@ -2,6 +2,9 @@ import {buildInspection, buildSection, buildSpot} from '../../support/builders';
 import {pickElement, removeElement} from './operationSupport';
 import {hasItems, listSpots} from './referenceModel';
 
+const PAST_TIME = '2020-01-01T09:00:00.000+01:00';
+const FUTURE_TIME = '2040-01-01T09:00:00.000+01:00';
+
 /** Defines an operation on one section, which a closed event always rejects. */
 function defineSectionOperation(createOperation) {
   return (model, choices) => {
@@ -60,16 +63,25 @@ export const SECTION_OPERATIONS = {
       result: flag ? 'needs_recleaning' : 'clean',
       spots: Array.from({length: otherIndex % 3}, () => buildSpot()),
       resolvedSpotIds: resolvedSpots.map(spot => spot.id),
+      inspectedAt: [PAST_TIME, FUTURE_TIME][otherIndex % 7] ?? null,
     });
     return {
       violations: {
         invalidInput: !flag && inspection.spots.length > 0,
+        timeAhead: inspection.inspectedAt === FUTURE_TIME,
+        inspectionBeforePrevious:
+          inspection.inspectedAt === PAST_TIME &&
+          section.inspections.at(-1)?.inspectedAt === null,
         sectionNotCleaned:
           !section.isCleaned || section.inspections.at(-1)?.result === 'clean',
       },
       run: repository => repository.saveInspection(inspection),
       apply() {
-        resolvedSpots.forEach(spot => Object.assign(spot, {isResolved: true}));
+        for (const spot of resolvedSpots.filter(
+          ({isResolved}) => !isResolved,
+        )) {
+          Object.assign(spot, {isResolved: true, resolvedBy: inspection});
+        }
         section.inspections.push(inspection);
       },
     };
@@ -82,7 +94,12 @@ export const SECTION_OPERATIONS = {
           inspectionNotLatest: inspection !== section.inspections.at(-1),
         },
         run: repository => repository.deleteInspection(inspection.id),
-        apply: () => section.inspections.pop(),
+        apply() {
+          section.inspections.pop();
+          for (const spot of listSpots([section])) {
+            spot.isResolved &&= spot.resolvedBy !== inspection;
+          }
+        },
       }
     );
   }),

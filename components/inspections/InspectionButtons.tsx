@@ -1,0 +1,58 @@
+import {useNavigation} from '@react-navigation/native';
+
+import type {Section} from '../../models/section';
+import {useLocalization} from '../../state/contexts';
+import {useStores} from '../../state/stores';
+import {useCloseScreen} from '../../state/useCloseScreen';
+import {Button} from '../generic/Button';
+import {ButtonRow} from '../generic/ButtonRow';
+import type {StackProps} from '../routes';
+import type {InspectionForm} from './useInspectionForm';
+
+interface InspectionButtonsProps {
+  form: InspectionForm;
+  section: Section;
+  nextSection: Section | undefined;
+}
+
+/** Save leads back to `section`, and Save and next on to `nextSection`. */
+export function InspectionButtons({
+  form,
+  section,
+  nextSection,
+}: InspectionButtonsProps) {
+  const {t} = useLocalization();
+  const {showToast} = useStores().feedback;
+  const navigation = useNavigation<StackProps<'Inspection'>['navigation']>();
+  const closeScreen = useCloseScreen();
+
+  function saveInspection(leaveForm: () => void) {
+    form.submitForm({
+      save: (repository, input) => repository.saveInspection(input),
+      onSaved: () => {
+        showToast({message: t('inspections.savedFor', {name: section.name})});
+        leaveForm();
+      },
+    });
+  }
+
+  function openSection({eventId, id}: Section) {
+    navigation.popTo('Section', {eventId, sectionId: id});
+  }
+
+  return (
+    <ButtonRow>
+      <Button
+        variant={nextSection ? 'secondary' : 'primary'}
+        label={t('common.save')}
+        onPress={() => saveInspection(closeScreen)}
+      />
+      {nextSection && (
+        <Button
+          label={t('bags.weighing.saveAndNext')}
+          onPress={() => saveInspection(() => openSection(nextSection))}
+        />
+      )}
+    </ButtonRow>
+  );
+}

@@ -32,6 +32,8 @@ export interface FileSystem {
   createDirectory(path: string): Promise<void>;
   /** Returns the size in bytes, or null when the file does not exist. */
   getFileSize(path: string): Promise<number | null>;
+  /** Returns lower-case hexadecimal. The file does not pass through JavaScript. */
+  getSha256(path: string): Promise<string>;
   /** Returns the available storage in bytes. */
   getFreeSpace(): Promise<number>;
   /** Replaces an existing file. Leaves no partial file after a failure. */
@@ -115,10 +117,12 @@ export interface Archiver {
   ): Promise<void>;
   /** Rejects when `archivePath` is not a readable zip file. */
   listEntries(archivePath: string): Promise<ArchiveEntry[]>;
+  /** Unpacks `entryPaths`, by default all. Rejects at an entry with a wrong CRC. */
   unzipArchive(
     archivePath: string,
     outputDirectory: string,
     onProgress: ProgressListener,
+    entryPaths?: string[],
   ): Promise<void>;
 }
 

@@ -85,6 +85,15 @@ export function createMemoryFileSystem(): MemoryFileSystem {
     getFreeSpace: async () => FREE_SPACE_BYTES,
     createDirectory: async path => addDirectory(path),
     getFileSize: async path => contentsByPath.get(path)?.length ?? null,
+    async getSha256(path) {
+      const digest = await crypto.subtle.digest(
+        'SHA-256',
+        readBytes(path).slice(),
+      );
+      return [...new Uint8Array(digest)]
+        .map(byte => byte.toString(16).padStart(2, '0'))
+        .join('');
+    },
     copyFile: async (sourcePath, destinationPath) =>
       writeIntoExistingDirectory(destinationPath, readBytes(sourcePath)),
     async deletePath(rootPath) {

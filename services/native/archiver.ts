@@ -70,6 +70,9 @@ export const archiver: Archiver = {
       isDirectory,
     }));
   },
-  unzipArchive: (archivePath, outputDirectory, onProgress) =>
-    runWithProgress(() => unzip(archivePath, outputDirectory), onProgress),
+  unzipArchive: (archivePath, outputDirectory, onProgress, entryPaths) =>
+    runWithProgress(
+      () => unzip(archivePath, outputDirectory, {entries: entryPaths}),
+      onProgress,
+    ),
 };

@@ -50,6 +50,7 @@ export const fileSystem: FileSystem = {
   createDirectory: path =>
     RNFS.mkdir(path, {NSURLIsExcludedFromBackupKey: true}),
   getFileSize,
+  getSha256: path => RNFS.hash(path, 'sha256'),
   getFreeSpace: async () => (await RNFS.getFSInfo()).freeSpace,
   copyFile,
   deletePath,

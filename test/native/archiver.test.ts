@@ -27,6 +27,17 @@ it('lists the uncompressed size of each entry', async () => {
   ]);
 });
 
+it('passes the selected entries to the native module', async () => {
+  await archiver.unzipArchive('/a.zip', '/output', jest.fn(), ['a.json']);
+
+  expect(nativeArchive.unzip).toHaveBeenLastCalledWith(
+    '/a.zip',
+    '/output',
+    'UTF-8',
+    ['a.json'],
+  );
+});
+
 it('reports progress only when it rises by a whole percent', async () => {
   nativeArchive.unzip.mockImplementation(async () =>
     [0, 0.001, 0.5, 0.501, 1].forEach(emitProgress),

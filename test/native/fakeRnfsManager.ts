@@ -1,3 +1,5 @@
+import {createHash} from 'node:crypto';
+
 import {Platform} from 'react-native';
 
 /** File contents by path. Directories are implicit. */
@@ -34,6 +36,8 @@ export const fakeRnfsManager = {
   async mkdir() {},
   exists: async path => listPathsUnder(path).length > 0,
   stat: async path => ({size: readBytes(path).length}),
+  hash: async (path, algorithm) =>
+    createHash(algorithm).update(readBytes(path)).digest('hex'),
   readFile: async path => readBytes(resolveStreamPath(path)).toString('base64'),
   async writeFile(path, base64) {
     storedFiles.set(resolveStreamPath(path), Buffer.from(base64, 'base64'));

@@ -30,6 +30,14 @@ it('writes, copies and reads a file whose name holds URI syntax', async () => {
   expect(await fileSystem.readText(`${path}.copy`)).toBe('Tràigh 🌊');
 });
 
+it('hashes a file whose name holds URI syntax', async () => {
+  await fileSystem.writeText('/app/backup #1/a.jpg', 'abc');
+
+  expect(await fileSystem.getSha256('/app/backup #1/a.jpg')).toBe(
+    'ba7816bf8f01cfea414140de5dae2223b00361a396177a9cb410ff61f20015ad',
+  );
+});
+
 it('encodes the URI of a path', () => {
   expect(fileSystem.getUri('/a/à #%.jpg')).toBe(
     'file:///a/%C3%A0%20%23%25.jpg',

@@ -1,3 +1,5 @@
+import {createHash} from 'node:crypto';
+
 import {createMemoryFileSystem} from '../../../dev/standIns/memoryFileSystem';
 import {createFaultInjector} from './faultInjector';
 
@@ -41,6 +43,11 @@ export function createFakeFileSystem() {
       ),
     getFileSize: (path: string) =>
       runOperation('getFileSize', [path], () => memory.getFileSize(path)),
+    // Web Crypto finishes on another thread, which fake timers cannot await.
+    getSha256: (path: string) =>
+      runOperation('getSha256', [path], async () =>
+        createHash('sha256').update(memory.readBytes(path)).digest('hex'),
+      ),
     copyFile: (sourcePath: string, destinationPath: string) =>
       runOperation('copyFile', [sourcePath, destinationPath], () =>
         memory.copyFile(sourcePath, destinationPath),

@@ -25,7 +25,7 @@ const totalPieceCountSchema = createCountSchema(
 ).nullable();
 
 /** Totals that `bagCount` bags share. A null total leaves every bag without it. */
-export interface SharedTotals {
+interface SharedTotals {
   bagCount: number;
   weight: Weight | null;
   pieceCount: number | null;
@@ -99,17 +99,33 @@ export const bagBatchInputSchema = batchFieldsSchema
   .superRefine(addShareIssues);
 export type BagBatchInput = z.output<typeof bagBatchInputSchema>;
 
+function createTotalsTextShape(weightUnit: WeightUnit) {
+  return {
+    bagCount: countTextSchema
+      .transform(count => count ?? 0)
+      .pipe(bagCountSchema),
+    weight: createTotalWeightTextSchema(weightUnit),
+    pieceCount: countTextSchema.pipe(totalPieceCountSchema),
+  };
+}
+
+/** A total that failed to parse has no value to compare. */
+const WHEN_FIELDS_ARE_VALID = {
+  when: ({issues}: z.core.ParsePayload) => issues.length === 0,
+};
+
+/** Takes the numbers as typed text and outputs `SharedTotals`. */
+export function createTotalsFormSchema(weightUnit: WeightUnit) {
+  return z
+    .object(createTotalsTextShape(weightUnit))
+    .superRefine(addShareIssues, WHEN_FIELDS_ARE_VALID);
+}
+
 /** Takes the numbers as typed text and outputs a `BagBatchInput`. */
 export function createBagBatchFormSchema(weightUnit: WeightUnit) {
   return batchFieldsSchema
-    .extend({
-      bagCount: countTextSchema
-        .transform(count => count ?? 0)
-        .pipe(bagCountSchema),
-      weight: createTotalWeightTextSchema(weightUnit),
-      pieceCount: countTextSchema.pipe(totalPieceCountSchema),
-    })
-    .superRefine(addShareIssues, {when: ({issues}) => issues.length === 0});
+    .extend(createTotalsTextShape(weightUnit))
+    .superRefine(addShareIssues, WHEN_FIELDS_ARE_VALID);
 }
 export type BagBatchFormValues = z.input<
   ReturnType<typeof createBagBatchFormSchema>
@@ -123,9 +139,8 @@ const splittableWeightSchema = weightSchema.refine(
 export const bagSplitInputSchema = bagInputSchema.extend({
   weight: splittableWeightSchema,
 });
-export type BagSplitInput = z.output<typeof bagSplitInputSchema>;
 
-/** Takes the values of the bag form and outputs a `BagSplitInput`. */
+/** Takes the values of the bag form with a weight that must be split. */
 export function createBagSplitFormSchema(weightUnit: WeightUnit) {
   return createBagFormSchema(weightUnit).extend({
     weight: createTotalWeightTextSchema(weightUnit).pipe(

@@ -2,6 +2,7 @@ export type FormName =
   | 'event'
   | 'section'
   | 'bag'
+  | 'bagBatch'
   | 'hazard'
   | 'itemNotes'
   | 'handover'

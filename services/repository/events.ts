@@ -30,7 +30,7 @@ import {
   type Queryable,
 } from './sql';
 import {
-  assertCanSetWeightUnit,
+  prepareWeightUnitChange,
   getLatestWeightUnit,
   mapWeightColumns,
   NEWEST_EVENT_FIRST,
@@ -154,7 +154,7 @@ export async function saveEvent(transaction: Transaction, input: EventInput) {
   };
   if (await hasRow(transaction, 'events', id)) {
     assertEventEditable(await getEventStatus(transaction, id));
-    await assertCanSetWeightUnit(transaction, id, event.weightUnit);
+    await prepareWeightUnitChange(transaction, id, event.weightUnit);
     await updateRows(transaction, 'events', [id], columns);
   } else {
     await insertRows(transaction, 'events', [

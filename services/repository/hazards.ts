@@ -6,6 +6,7 @@ import {
   type HazardRow,
 } from '../../models/hazard';
 import type {EventSummary} from '../../models/summary';
+import {getNewBagDefaults} from './bags';
 import type {Transaction} from './database';
 import {deleteFormDraft} from './drafts';
 import {parseInput} from './guards';
@@ -17,6 +18,7 @@ import {
   insertRows,
   listColumns,
   requireRow,
+  selectOptionalRow,
   selectRows,
   updateRows,
   type Queryable,
@@ -77,6 +79,24 @@ export function listHazardCategoryTotals(database: Queryable, eventId: string) {
      GROUP BY category ORDER BY SUM(hazards.count) DESC, category`,
     [eventId],
   );
+}
+
+/** The newest item tells where the recorder is working. */
+export async function getNewHazardSectionId(
+  database: Queryable,
+  eventId: string,
+) {
+  const newestHazard = await selectOptionalRow<{sectionId: string}>(
+    database,
+    `SELECT sectionId FROM hazards
+     WHERE rowid = (SELECT MAX(rowid) FROM hazards WHERE eventId = ?)
+       AND julianday(createdAt) >= COALESCE((
+         SELECT julianday(createdAt) FROM bags WHERE eventId = hazards.eventId
+         ORDER BY rowid DESC LIMIT 1), 0)`,
+    [eventId],
+  );
+  return (newestHazard ?? (await getNewBagDefaults(database, eventId)))
+    .sectionId;
 }
 
 export async function saveHazard(transaction: Transaction, input: HazardInput) {

@@ -1,4 +1,6 @@
 import type {FileSystem, Services} from '../types';
+import * as bagBatches from './bagBatches';
+import * as bagLabels from './bagLabels';
 import * as bags from './bags';
 import type {Transaction} from './database';
 import * as drafts from './drafts';
@@ -21,6 +23,7 @@ import type {Queryable} from './sql';
 import * as summaries from './summaries';
 import type {Repository} from './types';
 import * as undoneHandovers from './undoneHandovers';
+import * as weights from './weights';
 
 /** Never rejects, because records can be saved without either directory. */
 async function prepareDirectories(files: FileSystem): Promise<void> {
@@ -68,6 +71,8 @@ export async function openRepository(
     getEvent: bindRead(events.getEvent),
     getCloseBlockers: bindRead(events.getCloseBlockers),
     countEventRecords: bindRead(events.countEventRecords),
+    getLatestWeightUnit: bindRead(weights.getLatestWeightUnit),
+    hasWeighedBag: bindRead(weights.hasWeighedBag),
     saveEvent: bindWrite(events.saveEvent),
     repeatEvent: bindWrite(events.repeatEvent),
     changeEventStatus: bindWrite(events.changeEventStatus),
@@ -92,11 +97,16 @@ export async function openRepository(
     listUnmeasuredBagIds: bindRead(bags.listUnmeasuredBagIds),
     getBag: bindRead(bags.getBag),
     getNewBagDefaults: bindRead(bags.getNewBagDefaults),
+    getNextCustomLabel: bindRead(bagLabels.getNextCustomLabel),
     saveBag: bindWrite(bags.saveBag),
+    addBagBatch: bindWrite(bagBatches.addBagBatch),
+    splitBag: bindWrite(bagBatches.splitBag),
+    deleteBags: bindWrite(bags.deleteBags),
     deleteBag: bindWrite(bags.deleteBag),
 
     listHazards: bindRead(hazards.listHazards),
     getHazard: bindRead(hazards.getHazard),
+    getNewHazardSectionId: bindRead(hazards.getNewHazardSectionId),
     saveHazard: bindWrite(hazards.saveHazard),
     deleteHazard: bindWrite(hazards.deleteHazard),
 

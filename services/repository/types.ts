@@ -5,6 +5,7 @@ import type {
   BagRow,
   NewBagDefaults,
 } from '../../models/bag';
+import type {BagBatchInput} from '../../models/bagBatch';
 import type {Draft} from '../../models/draft';
 import type {
   CleanupEvent,
@@ -38,6 +39,7 @@ import type {
   EventSummary,
 } from '../../models/summary';
 import type {Timestamp} from '../../models/time';
+import type {WeightUnit} from '../../models/weight';
 import type {ProgressListener} from '../types';
 
 interface EventMethods {
@@ -49,6 +51,10 @@ interface EventMethods {
   getEventReport(eventId: string): Promise<EventReport>;
   getCloseBlockers(eventId: string): Promise<CloseBlockers>;
   countEventRecords(eventId: string): Promise<EventRecordCounts>;
+  /** The unit of the latest event, or kg when there is none. */
+  getLatestWeightUnit(): Promise<WeightUnit>;
+  /** Whether the event's weight unit is fixed. */
+  hasWeighedBag(eventId: string): Promise<boolean>;
   saveEvent(input: EventInput): Promise<void>;
   /** Also copies the sections' names, order, access notes and hazard notes. */
   repeatEvent(sourceEventId: string, input: EventInput): Promise<void>;
@@ -83,15 +89,30 @@ interface ItemMethods {
   listBags(eventId: string, filter: BagFilter, limit: number): Promise<BagList>;
   /** The IDs of all matches that are not handed over. */
   listMovableBagIds(eventId: string, filter: BagFilter): Promise<string[]>;
-  /** Bags without a weight or a piece count, oldest first. */
-  listUnmeasuredBagIds(eventId: string): Promise<string[]>;
+  /**
+   * Bags without a weight or a piece count, oldest first: those among
+   * `requestedIds`, or else all that are not left uncollected.
+   */
+  listUnmeasuredBagIds(
+    eventId: string,
+    requestedIds?: string[],
+  ): Promise<string[]>;
   getBag(bagId: string): Promise<BagRow>;
   getNewBagDefaults(eventId: string): Promise<NewBagDefaults>;
+  /** `N-015` after `N-014`, or null when every label is a `B-<number>`. */
+  getNextCustomLabel(eventId: string): Promise<string | null>;
   saveBag(input: BagInput): Promise<void>;
+  /** Adds `bagCount` bags with the next free labels, which share the totals. */
+  addBagBatch(input: BagBatchInput): Promise<void>;
+  /** Saves a bag over the weight limit as several, and returns their count. */
+  splitBag(input: BagInput): Promise<number>;
+  deleteBags(eventId: string, bagIds: string[]): Promise<void>;
   deleteBag(bagId: string): Promise<void>;
   /** Newest first. A null `sectionId` matches every section. */
   listHazards(eventId: string, sectionId: string | null): Promise<HazardRow[]>;
   getHazard(hazardId: string): Promise<HazardRow>;
+  /** The section of the newest item, or else the only section, or else null. */
+  getNewHazardSectionId(eventId: string): Promise<string | null>;
   saveHazard(input: HazardInput): Promise<void>;
   deleteHazard(hazardId: string): Promise<void>;
   /** The only edit that a handed-over item allows. */

@@ -5,7 +5,9 @@ import {
   type Weight,
   type WeightUnit,
 } from '../../models/weight';
+import type {Transaction} from './database';
 import {selectIds, selectOptionalRow, selectRow, type Queryable} from './sql';
+import {appendUnitToDraftWeights} from './weightDrafts';
 
 /** `julianday` applies the UTC offset, which a text comparison would ignore. */
 export const NEWEST_EVENT_FIRST =
@@ -66,17 +68,20 @@ export async function hasWeighedBag(database: Queryable, eventId: string) {
   return bagIds.length > 0;
 }
 
-export async function assertCanSetWeightUnit(
-  database: Queryable,
+/** Call before the event's row takes `unit`. Rejects while a bag is weighed. */
+export async function prepareWeightUnitChange(
+  transaction: Transaction,
   eventId: string,
   unit: WeightUnit,
 ) {
-  if (
-    unit !== (await getWeightUnit(database, eventId)) &&
-    (await hasWeighedBag(database, eventId))
-  ) {
+  const storedUnit = await getWeightUnit(transaction, eventId);
+  if (unit === storedUnit) {
+    return;
+  }
+  if (await hasWeighedBag(transaction, eventId)) {
     throw new RuleError({code: 'weightUnitFixed'});
   }
+  await appendUnitToDraftWeights(transaction, eventId, storedUnit);
 }
 
 /** `bags` stores only the tenths, so a weight must be in its event's `unit`. */

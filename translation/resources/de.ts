@@ -245,7 +245,7 @@ export const de: typeof en = {
       'Bereits übergeben. Nur die Notizen lassen sich noch ändern.',
     noItemsSelected: 'Hake mindestens einen Sack oder Gefahrenfund an.',
     measurementsRequired: 'Gewicht und Stückzahl erforderlich',
-    handoverNotLatest: 'Nur die letzte Übergabe lässt sich rückgängig machen.',
+    handoverNotLatest: 'Nur die letzte Übergabe lässt sich zurücknehmen.',
     inspectionNotLatest: 'Nur die letzte Kontrolle lässt sich löschen.',
     resolutionNoteRequired: 'Notiere, wie das Problem erledigt wurde.',
     weightUnitFixed:
@@ -727,15 +727,15 @@ export const de: typeof en = {
     closedEmptyMessage: 'Diese Aktion wurde ohne Übergabe abgeschlossen.',
     correct: 'Angaben korrigieren',
     correctionHint:
-      'Was übergeben wurde, lässt sich hier nicht ändern. Mache dafür die Übergabe rückgängig.',
+      'Was übergeben wurde, lässt sich hier nicht ändern. Nimm dafür die Übergabe zurück.',
     corrected: 'Übergabe korrigiert',
-    undo: 'Übergabe rückgängig machen',
-    undoTitle: 'Übergabe an {{name}} rückgängig machen?',
+    undo: 'Übergabe zurücknehmen',
+    undoTitle: 'Übergabe an {{name}} zurücknehmen?',
     undoMessage:
-      'Alles daraus wartet dann wieder auf die Übergabe ({{items}}). Empfänger und Auswahl werden wieder ins Formular eingetragen.',
-    undone: 'Übergabe rückgängig gemacht',
+      'Alles daraus wartet dann wieder auf die Übergabe ({{items}}). Sie bleibt unter „Zurückgenommene Übergaben“ erhalten. Dort kannst du sie korrigieren und erneut bestätigen.',
+    undone: 'Übergabe zurückgenommen',
     undoLaterFirst:
-      'Mache zuerst die späteren Übergaben rückgängig. Ihre Eingaben bleiben erhalten, sodass du sie erneut bestätigen kannst.',
+      'Nimm zuerst die späteren Übergaben zurück. Sie bleiben erhalten, sodass du sie erneut bestätigen kannst.',
     queuedTitle_one: '{{count, number}} weitere Übergabe bleibt erhalten',
     queuedTitle_other: '{{count, number}} weitere Übergaben bleiben erhalten',
     queuedMessage: 'Die nächste erscheint, wenn du diese bestätigst.',
@@ -757,6 +757,7 @@ export const de: typeof en = {
     details: 'Funktion, Zeit, Notizen',
     recentRecipients: 'Letzte Empfänger',
     leftPhotos: 'Foto der Stelle in {{section}}',
+    keep: 'Übergabe behalten',
   },
   inspections: {
     title: 'Nachkontrolle',

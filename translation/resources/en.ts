@@ -720,10 +720,10 @@ export const en = {
     undo: 'Undo handover',
     undoTitle: 'Undo the handover to {{name}}?',
     undoMessage:
-      'Its items will count as waiting again ({{items}}). The handover form will be refilled with this recipient and these items.',
+      'Its items will count as waiting again ({{items}}). It is kept under Undone handovers, where you can correct it and confirm it again.',
     undone: 'Handover undone',
     undoLaterFirst:
-      'To undo this one, undo the later ones first. Their entries are kept, so that you can confirm them again.',
+      'To undo this one, undo the later ones first. Each is kept, so that you can confirm it again.',
     queuedTitle_one: '{{count, number}} more handover is kept',
     queuedTitle_other: '{{count, number}} more handovers are kept',
     queuedMessage: 'The next one returns when you confirm this one.',
@@ -745,6 +745,7 @@ export const en = {
     details: 'Role, time, notes',
     recentRecipients: 'Recent recipients',
     leftPhotos: 'Photo of the spot in {{section}}',
+    keep: 'Keep handover',
   },
   inspections: {
     title: 'Follow-up inspection',

@@ -722,10 +722,10 @@ export const es: typeof en = {
     undo: 'Deshacer entrega',
     undoTitle: '¿Deshacer la entrega a {{name}}?',
     undoMessage:
-      'Su contenido volverá a estar pendiente ({{items}}). El formulario de entrega se rellenará con este receptor y este contenido.',
+      'Su contenido volverá a estar pendiente ({{items}}). Se conserva en «Entregas deshechas», donde puedes corregirla y confirmarla de nuevo.',
     undone: 'Entrega deshecha',
     undoLaterFirst:
-      'Para deshacer esta, deshaz antes las posteriores. Sus datos se conservan para que puedas confirmarlas de nuevo.',
+      'Para deshacer esta, deshaz antes las posteriores. Se conservan para que puedas confirmarlas de nuevo.',
     queuedTitle_one: '{{count, number}} entrega más se conserva',
     queuedTitle_other: '{{count, number}} entregas más se conservan',
     queuedMessage: 'La siguiente volverá cuando confirmes esta.',
@@ -747,6 +747,7 @@ export const es: typeof en = {
     details: 'Cargo, hora, notas',
     recentRecipients: 'Receptores recientes',
     leftPhotos: 'Foto del punto en {{section}}',
+    keep: 'Mantener la entrega',
   },
   inspections: {
     title: 'Revisión posterior',

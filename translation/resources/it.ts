@@ -244,7 +244,7 @@ export const it: typeof en = {
       'Questo elemento è stato consegnato. Puoi modificare solo le note.',
     noItemsSelected: 'Spunta almeno un sacco o un oggetto pericoloso.',
     measurementsRequired: 'Servono peso e numero di pezzi',
-    handoverNotLatest: 'Puoi annullare solo l’ultima consegna.',
+    handoverNotLatest: 'Si può revocare solo la consegna più recente.',
     inspectionNotLatest: 'Puoi eliminare solo l’ultimo controllo.',
     resolutionNoteRequired: 'Aggiungi una nota su come è stato risolto.',
     weightUnitFixed:
@@ -724,15 +724,15 @@ export const it: typeof en = {
     closedEmptyMessage: 'Questa pulizia è stata chiusa senza consegne.',
     correct: 'Correggi i dati',
     correctionHint:
-      'Il contenuto di una consegna non si può modificare. Per cambiarlo, annulla la consegna.',
+      'Il contenuto di una consegna non si può modificare. Per cambiarlo, revoca la consegna.',
     corrected: 'Consegna corretta',
-    undo: 'Annulla consegna',
-    undoTitle: 'Annullare la consegna a {{name}}?',
+    undo: 'Revoca consegna',
+    undoTitle: 'Revocare la consegna a {{name}}?',
     undoMessage:
-      'Il contenuto sarà di nuovo da consegnare ({{items}}). Il modulo verrà ricompilato con questo destinatario e questi elementi.',
-    undone: 'Consegna annullata',
+      'Il contenuto sarà di nuovo da consegnare ({{items}}). Resta in «Consegne revocate», dove puoi correggerla e confermarla di nuovo.',
+    undone: 'Consegna revocata',
     undoLaterFirst:
-      'Per annullare questa, annulla prima le successive. I loro dati sono conservati, così puoi confermarle di nuovo.',
+      'Per revocare questa, revoca prima le successive. Vengono conservate, così puoi confermarle di nuovo.',
     queuedTitle_one: '{{count, number}} altra consegna è conservata',
     queuedTitle_other: '{{count, number}} altre consegne sono conservate',
     queuedMessage: 'La successiva ricompare quando confermi questa.',
@@ -754,6 +754,7 @@ export const it: typeof en = {
     details: 'Ruolo, ora, note',
     recentRecipients: 'Destinatari recenti',
     leftPhotos: 'Foto del punto in {{section}}',
+    keep: 'Mantieni la consegna',
   },
   inspections: {
     title: 'Controllo del tratto',

@@ -731,10 +731,10 @@ export const nl: typeof en = {
     undo: 'Overdracht terugdraaien',
     undoTitle: 'Overdracht aan {{name}} terugdraaien?',
     undoMessage:
-      'De inhoud wacht dan weer op overdracht ({{items}}). Het formulier wordt opnieuw ingevuld met deze ontvanger en deze items.',
+      'De inhoud wacht dan weer op overdracht ({{items}}). Ze blijft bewaard onder ‘Teruggedraaide overdrachten’, waar je ze kunt corrigeren en opnieuw bevestigen.',
     undone: 'Overdracht teruggedraaid',
     undoLaterFirst:
-      'Draai eerst de latere overdrachten terug. De invoer blijft bewaard, zodat je ze opnieuw kunt bevestigen.',
+      'Draai eerst de latere overdrachten terug. Ze blijven bewaard, zodat je ze opnieuw kunt bevestigen.',
     queuedTitle_one: '{{count, number}} andere overdracht blijft bewaard',
     queuedTitle_other: '{{count, number}} andere overdrachten blijven bewaard',
     queuedMessage: 'De volgende komt terug als je deze bevestigt.',
@@ -756,6 +756,7 @@ export const nl: typeof en = {
     details: 'Functie, tijd, notities',
     recentRecipients: 'Recente ontvangers',
     leftPhotos: 'Foto van de plek in {{section}}',
+    keep: 'Overdracht behouden',
   },
   inspections: {
     title: 'Nacontrole',

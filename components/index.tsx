@@ -8,6 +8,7 @@ import {useMemo, useRef, useState, type ReactNode} from 'react';
 import {useStores} from '../state/stores';
 import {createNavigationTheme, useAppColorScheme} from '../stylesheets/theme';
 import {BagScreen} from './bags/BagScreen';
+import {NewBagBatchScreen} from './bags/NewBagBatchScreen';
 import {NewBagScreen} from './bags/NewBagScreen';
 import {WeighBagsScreen} from './bags/WeighBagsScreen';
 import {EventFormScreen} from './events/EventFormScreen';
@@ -74,6 +75,7 @@ export function AppNavigator({isRestoring}: {isRestoring: boolean}) {
         <Stack.Screen name="Section" component={SectionScreen} />
         <Stack.Screen name="SectionForm" component={SectionFormScreen} />
         <Stack.Screen name="NewBag" component={NewBagScreen} />
+        <Stack.Screen name="NewBagBatch" component={NewBagBatchScreen} />
         <Stack.Screen name="Bag" component={BagScreen} />
         <Stack.Screen name="WeighBags" component={WeighBagsScreen} />
         <Stack.Screen name="NewHazard" component={NewHazardScreen} />

@@ -24,6 +24,7 @@ export type StackRoutes = {
   Section: {eventId: string; sectionId: string};
   SectionForm: {eventId: string; sectionId?: string};
   NewBag: {eventId: string; sectionId?: string};
+  NewBagBatch: {eventId: string; sectionId?: string};
   Bag: {eventId: string; bagId: string};
   /** Without `bagIds`, steps through every bag that lacks a measurement. */
   WeighBags: {eventId: string; bagIds?: string[]};

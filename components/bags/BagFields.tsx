@@ -1,35 +1,44 @@
 import {useFormState} from 'react-hook-form';
 
-import {BAG_CONDITIONS, WASTE_TYPES} from '../../models/bag';
-import type {Section} from '../../models/section';
+import {BAG_CONDITIONS} from '../../models/bag';
 import {useLocalization} from '../../state/contexts';
 import {ChoiceField} from '../forms/ChoiceField';
 import {FieldRow} from '../forms/FieldRow';
-import {SectionField} from '../forms/SectionPicker';
 import {TextField} from '../forms/TextField';
-import {WASTE_TYPE_ICONS} from '../records/recordIcons';
+import {LabelFields, type LabelFieldsProps} from './LabelFields';
+import {SplitOffer} from './SplitOffer';
 import type {BagForm} from './useBagForm';
+import {WasteTypeField} from './WasteTypeField';
 
 interface MeasurementFieldsProps {
   form: BagForm;
   /** Focuses Weight natively, which also works during the screen transition. */
   autoFocus?: boolean;
+  /** Called after a weight over the limit is saved as several bags. */
+  onSplit(): void;
 }
 
-export function MeasurementFields({form, autoFocus}: MeasurementFieldsProps) {
+export function MeasurementFields({
+  form,
+  autoFocus,
+  onSplit,
+}: MeasurementFieldsProps) {
   const {t} = useLocalization();
   const {errors} = useFormState({control: form.control});
   return (
-    <FieldRow hasError={'weight' in errors}>
-      <TextField
-        control={form.control}
-        name="weight"
-        label={t('bags.weight')}
-        kind="decimal"
-        autoFocus={autoFocus}
-        unit={form.weightUnit}
-        onNext={() => form.methods.setFocus('pieceCount')}
-      />
+    <FieldRow isStacked={'weight' in errors}>
+      <>
+        <TextField
+          control={form.control}
+          name="weight"
+          label={t('bags.weight')}
+          kind="decimal"
+          autoFocus={autoFocus}
+          unit={form.event.weightUnit}
+          onNext={() => form.methods.setFocus('pieceCount')}
+        />
+        <SplitOffer form={form} onSplit={onSplit} />
+      </>
       <TextField
         control={form.control}
         name="pieceCount"
@@ -40,39 +49,19 @@ export function MeasurementFields({form, autoFocus}: MeasurementFieldsProps) {
   );
 }
 
-interface BagFieldsProps extends MeasurementFieldsProps {
-  sections: Section[];
-}
-
-export function BagFields({form, sections, autoFocus}: BagFieldsProps) {
+export function BagFields({
+  form,
+  sections,
+  suggestion,
+  ...measurementProps
+}: LabelFieldsProps & MeasurementFieldsProps) {
   const {t} = useLocalization();
   const {control} = form;
-  const {errors} = useFormState({control});
   return (
     <>
-      <FieldRow weights={[5, 7]} hasError={'label' in errors}>
-        <TextField
-          control={control}
-          name="label"
-          label={t('bags.label')}
-          autoCapitalize="characters"
-          autoCorrect={false}
-          onNext={() => form.methods.setFocus('weight')}
-        />
-        <SectionField control={control} name="sectionId" sections={sections} />
-      </FieldRow>
-      <MeasurementFields form={form} autoFocus={autoFocus} />
-      <ChoiceField
-        control={control}
-        name="wasteType"
-        label={t('bags.wasteType')}
-        layout="tile"
-        choices={WASTE_TYPES.map(value => ({
-          value,
-          label: t(`wasteType.${value}`),
-          icon: WASTE_TYPE_ICONS[value],
-        }))}
-      />
+      <LabelFields form={form} sections={sections} suggestion={suggestion} />
+      <MeasurementFields form={form} {...measurementProps} />
+      <WasteTypeField control={control} name="wasteType" />
       <ChoiceField
         control={control}
         name="condition"

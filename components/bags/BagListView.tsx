@@ -1,5 +1,5 @@
 import {FlashList, type ListRenderItemInfo} from '@shopify/flash-list';
-import {useCallback} from 'react';
+import {useCallback, type ReactNode} from 'react';
 import {StyleSheet, View} from 'react-native';
 
 import type {BagFilter, BagList, BagRow} from '../../models/bag';
@@ -33,6 +33,7 @@ interface BagListViewProps {
   /** The matches that can be selected, including those beyond the page. */
   movableIds: string[];
   selection: BagSelection;
+  addSeveralButton: ReactNode;
   onEndReached(): void;
 }
 
@@ -72,6 +73,7 @@ export function BagListView({
   sections,
   movableIds,
   selection,
+  addSeveralButton,
   onEndReached,
 }: BagListViewProps) {
   const localization = useLocalization();
@@ -82,7 +84,7 @@ export function BagListView({
   const handleScroll = useHeaderCollapseOnScroll();
   const {rows, matchCount, leftCount} = list;
   const {isSelecting, selectedIds, toggleBag} = selection;
-  const canMoveBags = isEventEditable(event.status) && sections.length > 1;
+  const canSelectBags = isEventEditable(event.status);
 
   const renderRow = useCallback(
     ({item: bag, index}: ListRenderItemInfo<BagRow>) => {
@@ -108,16 +110,17 @@ export function BagListView({
           }
           isLocked={isSelecting && !isEditable}
           onPress={isSelecting ? handleToggle : undefined}
-          onLongPress={canMoveBags ? handleToggle : undefined}
+          onLongPress={canSelectBags ? handleToggle : undefined}
         />
       );
     },
     [
-      canMoveBags,
+      canSelectBags,
       event.status,
       isSelecting,
       rows.length,
       selectedIds,
+      showToast,
       t,
       toggleBag,
     ],
@@ -153,11 +156,14 @@ export function BagListView({
                   t('bags.list.includesLeft', {count: leftCount}),
               )}
               trailing={
-                canMoveBags && (
-                  <SelectionButton
-                    selection={selection}
-                    movableIds={movableIds}
-                  />
+                canSelectBags && (
+                  <View style={styles.actions}>
+                    {!isSelecting && addSeveralButton}
+                    <SelectionButton
+                      selection={selection}
+                      movableIds={movableIds}
+                    />
+                  </View>
                 )
               }
             />
@@ -199,4 +205,5 @@ export function BagListView({
 const styles = StyleSheet.create({
   content: {padding: SCREEN_MARGIN, paddingBottom: FLOATING_BUTTON_CLEARANCE},
   controls: {gap: 12},
+  actions: {flexDirection: 'row', flexWrap: 'wrap', flexShrink: 1},
 });

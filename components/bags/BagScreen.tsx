@@ -3,7 +3,6 @@ import {getEditDraftKey} from '../../models/draft';
 import type {CleanupEvent} from '../../models/event';
 import type {Section} from '../../models/section';
 import {useLocalization} from '../../state/contexts';
-import {useStores} from '../../state/stores';
 import {useRepositoryQuery} from '../../state/queries';
 import {useCloseScreen} from '../../state/useCloseScreen';
 import {FieldRow} from '../forms/FieldRow';
@@ -19,7 +18,13 @@ import {LeftItemNotice} from '../items/LeftItemNotice';
 import {useDeleteItemAction} from '../items/useDeleteItemAction';
 import type {StackProps} from '../routes';
 import {BagFields} from './BagFields';
-import {showLabelViolation, toBagFormValues, useBagForm} from './useBagForm';
+import {EstimateNotice} from './EstimateNotice';
+import {
+  showLabelViolation,
+  toBagFormValues,
+  useBagForm,
+  useBagSavedFeedback,
+} from './useBagForm';
 
 interface BagEditFormProps {
   bag: BagRow;
@@ -30,7 +35,7 @@ interface BagEditFormProps {
 function BagEditForm({bag, event, sections}: BagEditFormProps) {
   const localization = useLocalization();
   const {t} = localization;
-  const {showToast} = useStores().feedback;
+  const confirmSavedBag = useBagSavedFeedback();
   const closeScreen = useCloseScreen();
   const form = useBagForm(event, getEditDraftKey('bag', bag.id), () =>
     toBagFormValues(bag, localization),
@@ -46,8 +51,8 @@ function BagEditForm({bag, event, sections}: BagEditFormProps) {
     form.submitForm({
       save: (repository, input) => repository.saveBag(input),
       onViolation: violation => showLabelViolation(form, violation),
-      onSaved: ({label}) => {
-        showToast({message: t('common.saved', {name: label})});
+      onSaved: input => {
+        confirmSavedBag(input, {isLeft: bag.status === 'left_uncollected'});
         closeScreen();
       },
     });
@@ -60,7 +65,8 @@ function BagEditForm({bag, event, sections}: BagEditFormProps) {
       form={form}
       buttons={<Button label={t('common.save')} onPress={saveBag} />}>
       <LeftItemNotice itemType="bag" item={bag} name={bag.label} />
-      <BagFields form={form} sections={sections} />
+      <EstimateNotice bag={bag} />
+      <BagFields form={form} sections={sections} onSplit={closeScreen} />
     </FormScreen>
   );
 }

@@ -2,53 +2,88 @@ import {useState} from 'react';
 
 import type {Section} from '../../models/section';
 import {useLocalization} from '../../state/contexts';
+import {useEventOverview} from '../../state/currentEvent';
 import {useStores} from '../../state/stores';
+import {useAction} from '../../state/useAction';
+import {useDialogs} from '../../state/useDialogs';
 import {Button} from '../generic/Button';
 import {ButtonRow} from '../generic/ButtonRow';
 import {MoveItemsSheet} from '../items/MoveItemsSheet';
-import type {BagSelection} from './useBagSelection';
 
 interface BagSelectionFooterProps {
-  selection: BagSelection;
+  /** The selected bags that the filter shows. */
+  bagIds: string[];
   sections: Section[];
+  onFinish(): void;
 }
 
 export function BagSelectionFooter({
-  selection,
+  bagIds,
   sections,
+  onFinish,
 }: BagSelectionFooterProps) {
   const {t} = useLocalization();
   const {showToast} = useStores().feedback;
+  const {event} = useEventOverview();
+  const runAction = useAction();
+  const {confirmAction} = useDialogs();
   const [isMoving, setIsMoving] = useState(false);
-  const {selectedIds, endSelection} = selection;
+  const count = bagIds.length;
+  const countText = t('count.bags', {count});
 
-  function startMove() {
-    if (selectedIds.size === 0) {
-      showToast({message: t('bags.selection.emptyHint'), tone: 'warning'});
-    } else {
-      setIsMoving(true);
+  function showEmptyHint() {
+    showToast({message: t('bags.selection.emptyHint'), tone: 'warning'});
+  }
+
+  async function deleteBags() {
+    const isDeleted =
+      (await confirmAction({
+        title: t('bags.item.deleteTitle', {name: countText}),
+        message: t('bags.selection.deleteMessage'),
+        confirmLabel: t('common.delete'),
+        isDestructive: true,
+      })) &&
+      (await runAction(repository => repository.deleteBags(event.id, bagIds)));
+    if (isDeleted) {
+      showToast({message: t('bags.selection.deleted', {count})});
+      onFinish();
     }
   }
 
+  const canMove = sections.length > 1;
+  const deleteButton = (
+    <Button
+      variant={canMove ? 'destructiveText' : 'destructive'}
+      label={t('common.delete')}
+      detail={canMove ? undefined : countText}
+      onPress={count === 0 ? showEmptyHint : deleteBags}
+    />
+  );
+
   return (
     <>
+      {canMove && deleteButton}
       <ButtonRow>
         <Button
           variant="secondary"
           label={t('common.cancel')}
-          onPress={endSelection}
+          onPress={onFinish}
         />
-        <Button
-          label={t('bags.selection.move')}
-          detail={t('count.bags', {count: selectedIds.size})}
-          onPress={startMove}
-        />
+        {canMove ? (
+          <Button
+            label={t('bags.selection.move')}
+            detail={countText}
+            onPress={count === 0 ? showEmptyHint : () => setIsMoving(true)}
+          />
+        ) : (
+          deleteButton
+        )}
       </ButtonRow>
       {isMoving && (
         <MoveItemsSheet
-          selection={{bagIds: [...selectedIds], hazardIds: []}}
+          selection={{bagIds, hazardIds: []}}
           sections={sections}
-          onMoved={endSelection}
+          onMoved={onFinish}
           onDismiss={() => setIsMoving(false)}
         />
       )}

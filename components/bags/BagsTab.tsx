@@ -1,5 +1,5 @@
 import type {BagFilter} from '../../models/bag';
-import {isEventEditable} from '../../models/event';
+import {canAddItems, isEventEditable} from '../../models/event';
 import type {Section} from '../../models/section';
 import {useBagFilter} from '../../state/stores';
 import {useLocalization} from '../../state/contexts';
@@ -46,6 +46,9 @@ export function BagsTab(props: TabProps<'Bags'>) {
   );
   const sections = query.data?.sections ?? [];
   const filter = dropDeletedSection(storedFilter, sections);
+  const visibleSelectedIds = (query.data?.movableIds ?? []).filter(id =>
+    selection.selectedIds.has(id),
+  );
   const addAction = useAddItemAction(
     event,
     'bag',
@@ -57,12 +60,29 @@ export function BagsTab(props: TabProps<'Bags'>) {
   const hasFloatingButton =
     hasBags && !query.isError && !isSelecting && !isSearching;
 
+  const addSeveralButton = canAddItems(event.status) && (
+    <Button
+      variant="text"
+      label={t('bags.batch.title')}
+      onPress={() =>
+        props.navigation.navigate('NewBagBatch', {
+          eventId: event.id,
+          sectionId: filter.sectionId ?? undefined,
+        })
+      }
+    />
+  );
+
   return (
     <ScreenBody
       hasBottomInset={false}
       footer={
         isSelecting && (
-          <BagSelectionFooter selection={selection} sections={sections} />
+          <BagSelectionFooter
+            bagIds={visibleSelectedIds}
+            sections={sections}
+            onFinish={selection.endSelection}
+          />
         )
       }
       floatingButton={
@@ -76,6 +96,7 @@ export function BagsTab(props: TabProps<'Bags'>) {
               {...data}
               filter={filter}
               selection={selection}
+              addSeveralButton={addSeveralButton}
               onEndReached={() => loadNextPage(data.list.rows.length)}
             />
           )}
@@ -90,6 +111,7 @@ export function BagsTab(props: TabProps<'Bags'>) {
               : 'bags.list.emptyClosedMessage',
           )}>
           {addAction && <Button {...addAction} />}
+          {addSeveralButton}
         </EmptyState>
       )}
     </ScreenBody>

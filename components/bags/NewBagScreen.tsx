@@ -1,42 +1,28 @@
-import type {NewBagDefaults} from '../../models/bag';
-import type {CleanupEvent} from '../../models/event';
-import type {Section} from '../../models/section';
+import {useNavigation} from '@react-navigation/native';
+import {useWatch} from 'react-hook-form';
+
 import {useLocalization} from '../../state/contexts';
-import {useRepositoryQuery} from '../../state/queries';
+import {useCloseScreen} from '../../state/useCloseScreen';
 import {FormScreen} from '../forms/FormScreen';
 import {Button} from '../generic/Button';
 import {ButtonRow} from '../generic/ButtonRow';
-import {QueryScreen} from '../generic/QueryView';
-import {SectionRequiredScreen} from '../items/SectionRequiredScreen';
 import type {StackProps} from '../routes';
 import {BagFields} from './BagFields';
+import {NewBagQueryScreen, type NewBagData} from './NewBagQueryScreen';
 import {useMeasurementFocus} from './useBagForm';
 import {useNewBagForm} from './useNewBagForm';
 
-interface NewBagFormProps extends StackProps<'NewBag'> {
-  event: CleanupEvent;
-  sections: Section[];
-  defaults: NewBagDefaults;
-}
-
-function NewBagForm({
-  event,
-  sections,
-  defaults,
-  route,
-  navigation,
-}: NewBagFormProps) {
-  const {eventId, sectionId = defaults.sectionId} = route.params;
+function NewBagForm({event, sections, defaults, customLabel}: NewBagData) {
   const {t} = useLocalization();
-  const {form, saveAndClose, saveAndContinue} = useNewBagForm(event, {
-    ...defaults,
-    sectionId,
-  });
+  const navigation = useNavigation();
+  const closeScreen = useCloseScreen();
+  const {form, saveAndClose, saveAndContinue} = useNewBagForm(event, defaults);
+  const bagId = useWatch({control: form.control, name: 'id'});
   useMeasurementFocus(form);
 
   function openHazardForm() {
     navigation.navigate('NewHazard', {
-      eventId,
+      eventId: event.id,
       sectionId: form.methods.getValues('sectionId') || undefined,
     });
   }
@@ -52,6 +38,7 @@ function NewBagForm({
         },
       ]}
       form={form}
+      scrollResetKey={bagId}
       buttons={
         <ButtonRow>
           <Button
@@ -62,29 +49,26 @@ function NewBagForm({
           <Button label={t('bags.saveAndNew')} onPress={saveAndContinue} />
         </ButtonRow>
       }>
-      <BagFields form={form} sections={sections} autoFocus />
+      <BagFields
+        form={form}
+        sections={sections}
+        suggestion={
+          customLabel
+            ? {label: customLabel, defaultLabel: defaults.label}
+            : undefined
+        }
+        autoFocus
+        onSplit={closeScreen}
+      />
     </FormScreen>
   );
 }
 
-export function NewBagScreen(props: StackProps<'NewBag'>) {
-  const {eventId} = props.route.params;
+export function NewBagScreen({route}: StackProps<'NewBag'>) {
   const {t} = useLocalization();
-  const query = useRepositoryQuery(['newBag', eventId], async repository => ({
-    event: await repository.getEvent(eventId),
-    sections: await repository.listSections(eventId),
-    defaults: await repository.getNewBagDefaults(eventId),
-  }));
-  const title = t('bags.newTitle');
   return (
-    <QueryScreen title={title} query={query} hasForm>
-      {data =>
-        data.sections.length === 0 ? (
-          <SectionRequiredScreen title={title} eventId={eventId} />
-        ) : (
-          <NewBagForm {...props} {...data} />
-        )
-      }
-    </QueryScreen>
+    <NewBagQueryScreen title={t('bags.newTitle')} {...route.params}>
+      {data => <NewBagForm {...data} />}
+    </NewBagQueryScreen>
   );
 }

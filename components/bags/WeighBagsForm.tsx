@@ -11,11 +11,11 @@ import {
   useServices,
 } from '../../state/contexts';
 import {useRepositoryQuery} from '../../state/queries';
-import {useStores} from '../../state/stores';
 import {useDialogs} from '../../state/useDialogs';
 import {createThemedStyles} from '../../stylesheets/theme';
 import {joinDetails} from '../../translation/recordText';
 import {FormScreen} from '../forms/FormScreen';
+import {AppText} from '../generic/AppText';
 import {Button} from '../generic/Button';
 import {ButtonRow} from '../generic/ButtonRow';
 import {IconTile} from '../generic/IconTile';
@@ -24,7 +24,12 @@ import {Pill} from '../generic/Pill';
 import {WASTE_TYPE_ICONS} from '../records/recordIcons';
 import {useAnnouncement} from '../generic/useAnnouncement';
 import {MeasurementFields} from './BagFields';
-import {toBagFormValues, useMeasurementFocus, useBagForm} from './useBagForm';
+import {
+  toBagFormValues,
+  useMeasurementFocus,
+  useBagForm,
+  useBagSavedFeedback,
+} from './useBagForm';
 
 interface WeighBagsFormProps {
   /** Read once, on mount, since saved bags drop out of later results. */
@@ -46,22 +51,23 @@ export function WeighBagsForm({
   onFinish,
 }: WeighBagsFormProps) {
   const styles = useStyles();
-  const {showToast} = useStores().feedback;
+  const confirmSavedBag = useBagSavedFeedback();
   const localization = useLocalization();
   const {t} = localization;
-  const {haptics, logError} = useServices();
+  const {logError} = useServices();
   const repository = useRepository();
   const {showMessage} = useDialogs();
   const [queuedIds] = useState(bagIds);
   const form = useBagForm(event, draftKey, () =>
     toBagFormValues(firstBag, localization),
   );
-  const [bagId, label, wasteType, sectionId] = useWatch({
+  const [bagId, label, wasteType, sectionId, notes] = useWatch({
     control: form.control,
-    name: ['id', 'label', 'wasteType', 'sectionId'],
+    name: ['id', 'label', 'wasteType', 'sectionId', 'notes'],
   });
   const position = queuedIds.indexOf(bagId) + 1;
   const total = queuedIds.length;
+  const previousBagId = queuedIds[position - 2];
   const nextBagId = queuedIds[position];
   // Read ahead, so that keys typed during the write reach the next bag.
   const {data: nextBag} = useRepositoryQuery(
@@ -71,17 +77,18 @@ export function WeighBagsForm({
   useMeasurementFocus(form);
   useAnnouncement(label);
 
-  async function showNextBag() {
-    if (nextBagId === undefined) {
+  /** An undefined `id` is the end of the queue. */
+  async function showBag(id: string | undefined) {
+    if (id === undefined) {
       onFinish();
       return;
     }
     try {
       form.resetValues(
-        toBagFormValues(await repository.getBag(nextBagId), localization),
+        toBagFormValues(await repository.getBag(id), localization),
       );
     } catch (error) {
-      logError('read the next bag to weigh', error);
+      logError('read a bag to weigh', error);
       showMessage(
         t('bags.weighing.nextFailedTitle'),
         t('bags.weighing.nextFailedMessage'),
@@ -96,19 +103,19 @@ export function WeighBagsForm({
       getNextValues: isNextBagRead
         ? () => toBagFormValues(nextBag, localization)
         : undefined,
-      onSaved: () => {
-        haptics.playConfirmation();
-        showToast({message: t('common.saved', {name: label})});
+      onSaved: bag => {
+        // After the last bag, there is no form to go back from.
+        confirmSavedBag(bag, {canEdit: nextBagId === undefined});
         if (!isNextBagRead) {
-          showNextBag();
+          showBag(nextBagId);
         }
       },
     });
   }
 
-  async function skipBag() {
+  async function leaveBag(id: string | undefined) {
     if (await form.confirmDiscard()) {
-      await showNextBag();
+      await showBag(id);
     }
   }
 
@@ -116,12 +123,13 @@ export function WeighBagsForm({
     <FormScreen
       title={t('bags.weighing.bagTitle', {label})}
       form={form}
+      scrollResetKey={bagId}
       buttons={
         <ButtonRow>
           <Button
             variant="secondary"
             label={t('bags.weighing.skip')}
-            onPress={skipBag}
+            onPress={() => leaveBag(nextBagId)}
           />
           <Button
             label={t('bags.weighing.saveAndNext')}
@@ -136,10 +144,21 @@ export function WeighBagsForm({
       </View>
       <ListRow
         title={label}
-        subtitle={joinDetails(
-          t(`wasteType.${wasteType}`),
-          sections.find(section => section.id === sectionId)?.name,
-        )}
+        subtitle={
+          <>
+            <AppText variant="detail" color="secondaryText">
+              {joinDetails(
+                t(`wasteType.${wasteType}`),
+                sections.find(section => section.id === sectionId)?.name,
+              )}
+            </AppText>
+            {notes ? (
+              <AppText variant="detail" numberOfLines={4}>
+                {notes}
+              </AppText>
+            ) : null}
+          </>
+        }
         leading={<IconTile icon={WASTE_TYPE_ICONS[wasteType]} />}
         trailing={
           <Pill
@@ -148,12 +167,26 @@ export function WeighBagsForm({
           />
         }
       />
-      <MeasurementFields form={form} autoFocus={firstBag.weight === null} />
+      <MeasurementFields
+        form={form}
+        autoFocus={firstBag.weight === null}
+        onSplit={() => showBag(nextBagId)}
+      />
+      {previousBagId !== undefined && (
+        <Button
+          variant="text"
+          icon="arrow-left"
+          label={t('bags.weighing.previous')}
+          onPress={() => leaveBag(previousBagId)}
+          style={styles.previous}
+        />
+      )}
     </FormScreen>
   );
 }
 
 const useStyles = createThemedStyles(colors => ({
+  previous: {alignSelf: 'flex-start'},
   track: {height: 6, borderRadius: 3, backgroundColor: colors.divider},
   progress: {height: 6, borderRadius: 3, backgroundColor: colors.chart},
 }));

@@ -51,13 +51,19 @@ export function WeighBagsScreen({route}: StackProps<'WeighBags'>) {
   const query = useRepositoryQuery(
     ['weighBags', eventId, requestedIds],
     async repository => {
-      const unmeasuredIds = await repository.listUnmeasuredBagIds(eventId);
-      const includedIds = new Set(requestedIds ?? unmeasuredIds);
-      const bagIds = unmeasuredIds.filter(id => includedIds.has(id));
+      const unmeasuredIds = await repository.listUnmeasuredBagIds(
+        eventId,
+        requestedIds,
+      );
       const draft = await repository.getDraft(draftKey);
-      const firstId = bagIds.find(id => id === draft?.recordId) ?? bagIds[0];
+      const firstId = draft?.recordId ?? unmeasuredIds[0];
+      // The draft can be a correction of a bag that is measured already.
+      const isCorrection = draft && !unmeasuredIds.includes(draft.recordId);
       return {
-        bagIds,
+        bagIds: isCorrection
+          ? [draft.recordId, ...unmeasuredIds]
+          : unmeasuredIds,
+        remainingCount: unmeasuredIds.length,
         firstBag: firstId ? await repository.getBag(firstId) : null,
         event: await repository.getEvent(eventId),
         sections: await repository.listSections(eventId),
@@ -68,7 +74,7 @@ export function WeighBagsScreen({route}: StackProps<'WeighBags'>) {
 
   return (
     <QueryScreen title={title} query={query} hasForm={!isFinished}>
-      {({bagIds, firstBag, event, sections}) =>
+      {({bagIds, remainingCount, firstBag, event, sections}) =>
         firstBag && !isFinished ? (
           <WeighBagsForm
             bagIds={bagIds}
@@ -87,7 +93,7 @@ export function WeighBagsScreen({route}: StackProps<'WeighBags'>) {
               <LoadingState />
             ) : (
               <WeighingResult
-                remainingCount={bagIds.length}
+                remainingCount={remainingCount}
                 onRestart={() => setIsFinished(false)}
               />
             )}

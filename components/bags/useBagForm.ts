@@ -1,4 +1,4 @@
-import {useFocusEffect} from '@react-navigation/native';
+import {useFocusEffect, useNavigation} from '@react-navigation/native';
 import {useCallback} from 'react';
 import {useWatch} from 'react-hook-form';
 
@@ -12,33 +12,34 @@ import {isEditDraftKey} from '../../models/draft';
 import type {CleanupEvent} from '../../models/event';
 import {encodeFieldError} from '../../models/fieldError';
 import type {RuleViolation} from '../../models/ruleError';
-import type {WeightUnit} from '../../models/weight';
-import {useLocalization} from '../../state/contexts';
+import {getWaitingStatus} from '../../services/repository/bags';
+import {useLocalization, useServices} from '../../state/contexts';
 import {useRecordForm, type RecordForm} from '../../state/forms/useRecordForm';
+import {useStores} from '../../state/stores';
 import type {Formatters} from '../../translation/formatters';
 
 const MEASUREMENT_FIELDS = ['weight', 'pieceCount'] as const;
 
 export interface BagForm extends RecordForm<BagFormValues, BagInput> {
-  weightUnit: WeightUnit;
+  event: CleanupEvent;
 }
 
 export function useBagForm(
-  {id: eventId, weightUnit}: CleanupEvent,
+  event: CleanupEvent,
   draftKey: string,
   getDefaultValues: () => BagFormValues,
 ): BagForm {
   const {t} = useLocalization();
   const form = useRecordForm<BagFormValues, BagInput>({
-    schema: createBagFormSchema(weightUnit),
+    schema: createBagFormSchema(event.weightUnit),
     getDefaultValues,
     getDiscardTitle: ({label}) =>
       isEditDraftKey(draftKey)
         ? t('form.discardQuestion.changes', {name: label})
         : t('form.discardQuestion.bag', {label}),
-    draft: {formName: 'bag', key: draftKey, eventId, sectionId: null},
+    draft: {formName: 'bag', key: draftKey, eventId: event.id, sectionId: null},
   });
-  return {...form, weightUnit};
+  return {...form, event};
 }
 
 export function toBagFormValues(
@@ -55,6 +56,35 @@ export function toBagFormValues(
     pieceCount: bag.pieceCount === null ? '' : String(bag.pieceCount),
     condition: bag.condition,
     notes: bag.notes ?? '',
+  };
+}
+
+/** Returns the function that confirms a saved bag, and keeps it visible in the list. */
+export function useBagSavedFeedback() {
+  const {t} = useLocalization();
+  const {haptics} = useServices();
+  const {feedback, bagFilter} = useStores();
+  const navigation = useNavigation();
+
+  return function confirmSavedBag(
+    bag: BagInput,
+    {
+      isLeft = false,
+      canEdit = false,
+      message = t('common.saved', {name: bag.label}),
+    } = {},
+  ) {
+    const editAction = {
+      label: t('common.edit'),
+      onPress: () =>
+        navigation.navigate('Bag', {eventId: bag.eventId, bagId: bag.id}),
+    };
+    haptics.playConfirmation();
+    bagFilter.revealBag({
+      ...bag,
+      status: isLeft ? 'left_uncollected' : getWaitingStatus(bag),
+    });
+    feedback.showToast({message, action: canEdit ? editAction : undefined});
   };
 }
 

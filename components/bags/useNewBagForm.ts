@@ -1,4 +1,5 @@
-import {useState} from 'react';
+import {useFocusEffect} from '@react-navigation/native';
+import {useCallback, useEffect, useEffectEvent, useState} from 'react';
 
 import type {BagFormValues, NewBagDefaults} from '../../models/bag';
 import {getNewRecordDraftKey} from '../../models/draft';
@@ -7,15 +8,20 @@ import type {Repository} from '../../services/repository/types';
 import {useLocalization, useServices} from '../../state/contexts';
 import {useStores} from '../../state/stores';
 import {useCloseScreen} from '../../state/useCloseScreen';
-import {showLabelViolation, useBagForm} from './useBagForm';
+import {
+  showLabelViolation,
+  useBagForm,
+  useBagSavedFeedback,
+} from './useBagForm';
 
 /** The form that logs one bag after another. */
 export function useNewBagForm(event: CleanupEvent, defaults: NewBagDefaults) {
   const eventId = event.id;
   const {t} = useLocalization();
-  const {showToast, showDialog} = useStores().feedback;
-  const {generateId, haptics, logError} = useServices();
+  const {showDialog, hideActionToast} = useStores().feedback;
+  const {generateId, logError} = useServices();
   const closeScreen = useCloseScreen();
+  const confirmSavedBag = useBagSavedFeedback();
   const [isAfterMeasuredBag, setIsAfterMeasuredBag] = useState(false);
 
   function createBlankValues({
@@ -40,6 +46,15 @@ export function useNewBagForm(event: CleanupEvent, defaults: NewBagDefaults) {
     createBlankValues(defaults),
   );
 
+  // Editing or deleting a saved bag can change the next free label.
+  const followLabel = useEffectEvent((label: string) =>
+    form.updateDefaultValues({label}),
+  );
+  useEffect(() => followLabel(defaults.label), [defaults.label]);
+
+  // The toast's Edit action navigates from this screen.
+  useFocusEffect(useCallback(() => hideActionToast, [hideActionToast]));
+
   /** The bag is stored by then, so a failed read gives an empty label. */
   async function readNextLabel(repository: Repository): Promise<string> {
     try {
@@ -58,14 +73,14 @@ export function useNewBagForm(event: CleanupEvent, defaults: NewBagDefaults) {
       },
       getNextValues: createBlankValues,
       onViolation: violation => showLabelViolation(form, violation),
-      onSaved: ({label, weight, pieceCount}, nextLabel) => {
+      onSaved: (bag, nextLabel) => {
         form.updateDefaultValues({label: nextLabel});
-        setIsAfterMeasuredBag(weight !== null || pieceCount !== null);
-        haptics.playConfirmation();
-        showToast({
+        setIsAfterMeasuredBag(bag.weight !== null || bag.pieceCount !== null);
+        confirmSavedBag(bag, {
+          canEdit: true,
           message: nextLabel
-            ? t('common.saved', {name: label})
-            : t('bags.savedWithoutNextLabel', {label}),
+            ? undefined
+            : t('bags.savedWithoutNextLabel', {label: bag.label}),
         });
       },
     });
@@ -92,9 +107,8 @@ export function useNewBagForm(event: CleanupEvent, defaults: NewBagDefaults) {
       form.submitForm({
         save: (repository, input) => repository.saveBag(input),
         onViolation: violation => showLabelViolation(form, violation),
-        onSaved: ({label}) => {
-          haptics.playConfirmation();
-          showToast({message: t('common.saved', {name: label})});
+        onSaved: bag => {
+          confirmSavedBag(bag);
           closeScreen();
         },
       });

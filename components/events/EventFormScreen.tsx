@@ -1,7 +1,7 @@
 import {getEditDraftKey, getNewRecordDraftKey} from '../../models/draft';
 import {eventInputSchema, type CleanupEvent} from '../../models/event';
 import {getCalendarDate} from '../../models/time';
-import {DEFAULT_WEIGHT_UNIT} from '../../models/weight';
+import type {WeightUnit} from '../../models/weight';
 import {useLocalization, useServices} from '../../state/contexts';
 import {useStores} from '../../state/stores';
 import {useRepositoryQuery} from '../../state/queries';
@@ -14,14 +14,24 @@ import {Button} from '../generic/Button';
 import {Notice} from '../generic/Notice';
 import {QueryScreen} from '../generic/QueryView';
 import type {StackProps} from '../routes';
+import {WeightUnitField} from './WeightUnitField';
 
 interface EventFormProps extends StackProps<'EventForm'> {
   title: string;
   /** The event that is edited or repeated. */
   sourceEvent: CleanupEvent | null;
+  weightUnit: WeightUnit;
+  isWeightUnitFixed: boolean;
 }
 
-function EventForm({title, sourceEvent, route, navigation}: EventFormProps) {
+function EventForm({
+  title,
+  sourceEvent,
+  weightUnit,
+  isWeightUnitFixed,
+  route,
+  navigation,
+}: EventFormProps) {
   const {showToast} = useStores().feedback;
   const {eventId, repeatedEventId} = route.params;
   const {t} = useLocalization();
@@ -35,7 +45,7 @@ function EventForm({title, sourceEvent, route, navigation}: EventFormProps) {
       name: sourceEvent?.name ?? '',
       date: editedEvent?.date ?? getCalendarDate(clock.getTimestamp()),
       place: sourceEvent?.place ?? '',
-      weightUnit: sourceEvent?.weightUnit ?? DEFAULT_WEIGHT_UNIT,
+      weightUnit,
       notes: editedEvent?.notes ?? '',
     }),
     getDiscardTitle: () =>
@@ -112,6 +122,11 @@ function EventForm({title, sourceEvent, route, navigation}: EventFormProps) {
         placeholder={t('events.placePlaceholder')}
         onNext={() => form.methods.setFocus('notes')}
       />
+      <WeightUnitField
+        control={form.control}
+        name="weightUnit"
+        fixedUnit={isWeightUnitFixed ? weightUnit : null}
+      />
       <TextField
         control={form.control}
         name="notes"
@@ -126,15 +141,23 @@ export function EventFormScreen(props: StackProps<'EventForm'>) {
   const {eventId, repeatedEventId} = props.route.params;
   const {t} = useLocalization();
   const sourceId = eventId ?? repeatedEventId;
-  const query = useRepositoryQuery(['eventForm', sourceId], async repository =>
-    sourceId ? repository.getEvent(sourceId) : null,
+  const query = useRepositoryQuery(
+    ['eventForm', eventId, repeatedEventId],
+    async repository => {
+      const sourceEvent = sourceId ? await repository.getEvent(sourceId) : null;
+      return {
+        sourceEvent,
+        weightUnit:
+          sourceEvent?.weightUnit ?? (await repository.getLatestWeightUnit()),
+        isWeightUnitFixed:
+          eventId !== undefined && (await repository.hasWeighedBag(eventId)),
+      };
+    },
   );
   const title = t(eventId ? 'events.editTitle' : 'events.newTitle');
   return (
     <QueryScreen title={title} query={query} hasForm>
-      {sourceEvent => (
-        <EventForm {...props} title={title} sourceEvent={sourceEvent} />
-      )}
+      {data => <EventForm {...props} {...data} title={title} />}
     </QueryScreen>
   );
 }

@@ -6,15 +6,15 @@ const MIN_ROW_WIDTH = 260;
 interface FieldRowProps {
   /** Relative widths, one per child. Equal by default. */
   weights?: number[];
-  /** Stacks the fields, so that an error message gets the full width. */
-  hasError?: boolean;
+  /** Gives each field the full width, for an error message or a long value. */
+  isStacked?: boolean;
   children: ReactNode;
 }
 
 /** Puts fields side by side, or stacks them at large font sizes. */
-export function FieldRow({weights, hasError, children}: FieldRowProps) {
+export function FieldRow({weights, isStacked, children}: FieldRowProps) {
   const {width, fontScale} = useWindowDimensions();
-  const isRow = !hasError && width / fontScale >= MIN_ROW_WIDTH;
+  const isRow = !isStacked && width / fontScale >= MIN_ROW_WIDTH;
   return (
     <View style={[styles.fields, isRow && styles.row]}>
       {Children.map(children, (field, index) => (

@@ -7,12 +7,15 @@ import {SaveError} from './SaveError';
 
 interface FormScreenProps extends Pick<ScreenProps, 'title' | 'rightActions'> {
   form: {isLoading: boolean; saveError: string | null};
+  /** A change of this value scrolls to the top. */
+  scrollResetKey?: string;
   buttons: ReactNode;
   children: ReactNode;
 }
 
 export function FormScreen({
   form,
+  scrollResetKey,
   buttons,
   children,
   ...screenProps
@@ -35,7 +38,7 @@ export function FormScreen({
           {buttons}
         </>
       }>
-      <ScrollBody>{children}</ScrollBody>
+      <ScrollBody resetKey={scrollResetKey}>{children}</ScrollBody>
     </Screen>
   );
 }

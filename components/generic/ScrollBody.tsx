@@ -1,6 +1,7 @@
 import {
   createContext,
   useCallback,
+  useLayoutEffect,
   useRef,
   type ReactNode,
   type RefObject,
@@ -20,13 +21,27 @@ export const RevealFieldContext = createContext<(field: FieldRef) => void>(
   () => undefined,
 );
 
+interface ScrollBodyProps {
+  /** A change of this value scrolls to the top. */
+  resetKey?: string;
+  children: ReactNode;
+}
+
 /** The scrolling content of a screen, with its margins and spacing. */
-export function ScrollBody({children}: {children: ReactNode}) {
+export function ScrollBody({resetKey, children}: ScrollBodyProps) {
   const scrollView = useRef<ScrollView>(null);
   const content = useRef<View>(null);
   const viewport = useRef({offset: 0, height: 0});
   const activeField = useRef<FieldRef | null>(null);
   const collapseHeader = useHeaderCollapseOnScroll();
+
+  // A layout effect, so that a field which gets the focus is revealed after it.
+  useLayoutEffect(() => {
+    if (viewport.current.offset !== 0) {
+      viewport.current.offset = 0;
+      scrollView.current?.scrollTo({y: 0, animated: false});
+    }
+  }, [resetKey]);
 
   const revealField = useCallback((field: FieldRef) => {
     activeField.current = field;

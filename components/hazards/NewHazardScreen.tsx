@@ -52,9 +52,7 @@ export function NewHazardScreen({route}: StackProps<'NewHazard'>) {
     ['newHazard', eventId, sectionId],
     async repository => ({
       sections: await repository.listSections(eventId),
-      // The newest bag tells where the recorder is working.
-      sectionId:
-        sectionId ?? (await repository.getNewBagDefaults(eventId)).sectionId,
+      sectionId: sectionId ?? (await repository.getNewHazardSectionId(eventId)),
     }),
   );
   const title = t('hazards.newTitle');

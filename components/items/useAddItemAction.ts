@@ -17,19 +17,52 @@ interface AddItemAction {
   onPress(): void;
 }
 
+type EventState = Pick<CleanupEvent, 'id' | 'status'>;
+
+function getActivatingTransition({status}: EventState) {
+  return status === 'planned' ? 'start' : 'resume';
+}
+
+/**
+ * Returns a function that offers to make `event` active unless it is, and
+ * resolves with whether it then accepts new items.
+ */
+export function useAllowNewItems(event: EventState) {
+  const {t} = useLocalization();
+  const runAction = useAction();
+  const {confirmAction} = useDialogs();
+  const transition = getActivatingTransition(event);
+
+  return async function allowNewItems(): Promise<boolean> {
+    if (canAddItems(event.status)) {
+      return true;
+    }
+    const isConfirmed = await confirmAction({
+      title: t(`bags.item.${transition}.title`),
+      message: t(`bags.item.${transition}.message`),
+      confirmLabel: t(`eventTransition.${transition}`),
+    });
+    return (
+      isConfirmed &&
+      runAction(repository =>
+        repository.changeEventStatus(event.id, transition),
+      )
+    );
+  };
+}
+
 /**
  * Returns the props of an add button, or null for a closed event. Unless the
  * event is active, the button offers the transition that makes it so.
  */
 export function useAddItemAction(
-  event: Pick<CleanupEvent, 'id' | 'status'>,
+  event: EventState,
   itemType: ItemType,
   sectionId?: string,
 ): AddItemAction | null {
   const {t} = useLocalization();
   const navigation = useNavigation();
-  const runAction = useAction();
-  const {confirmAction} = useDialogs();
+  const allowNewItems = useAllowNewItems(event);
 
   if (!isEventEditable(event.status)) {
     return null;
@@ -47,24 +80,9 @@ export function useAddItemAction(
     };
   }
 
-  const transition = event.status === 'planned' ? 'start' : 'resume';
-
-  async function offerTransition() {
-    const isConfirmed = await confirmAction({
-      title: t(`bags.item.${transition}.title`),
-      message: t(`bags.item.${transition}.message`),
-      confirmLabel: t(`eventTransition.${transition}`),
-    });
-    if (isConfirmed) {
-      await runAction(repository =>
-        repository.changeEventStatus(event.id, transition),
-      );
-    }
-  }
-
   return {
-    label: t(`bags.item.${transition}.label`),
+    label: t(`bags.item.${getActivatingTransition(event)}.label`),
     icon: 'play',
-    onPress: offerTransition,
+    onPress: allowNewItems,
   };
 }

@@ -1,0 +1,32 @@
+import {createBagSplitFormSchema} from '../../models/bagBatch';
+import {useLocalization, useServices} from '../../state/contexts';
+import {useStores} from '../../state/stores';
+import {useAllowNewItems} from '../items/useAddItemAction';
+import {showLabelViolation, type BagForm} from './useBagForm';
+
+/** Returns the function that saves the form's bag as several bags within the limit. */
+export function useSplitBag(form: BagForm, onSplit: () => void) {
+  const {t} = useLocalization();
+  const {haptics} = useServices();
+  const {feedback, bagFilter} = useStores();
+  const allowNewItems = useAllowNewItems(form.event);
+
+  return async function splitBag() {
+    if (!(await allowNewItems())) {
+      return;
+    }
+    form.submitForm({
+      schema: createBagSplitFormSchema(form.event.weightUnit),
+      save: (repository, input) => repository.splitBag(input),
+      onViolation: violation => showLabelViolation(form, violation),
+      onSaved: ({label, ...bag}, count) => {
+        haptics.playConfirmation();
+        bagFilter.revealBag(bag);
+        feedback.showToast({
+          message: t('bags.split.saved', {label, count}),
+        });
+        onSplit();
+      },
+    });
+  };
+}

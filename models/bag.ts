@@ -1,5 +1,6 @@
 import * as z from 'zod';
 
+import type {BagAmount} from './bagAmount';
 import {MAX_LABEL_LENGTH} from './bagLabel';
 import {
   createCountSchema,
@@ -108,15 +109,13 @@ export const EMPTY_BAG_FILTER: BagFilter = {
   status: null,
 };
 
-export interface BagList {
+/** The amount covers all matches, excluding bags left uncollected. */
+export interface BagList extends BagAmount {
   rows: BagRow[];
   /** Number of matches, including left bags and those beyond the limit. */
   matchCount: number;
   /** Number of matches that are left uncollected. */
   leftCount: number;
-  /** Sums over all matches, excluding bags left uncollected. */
-  weight: Weight;
-  pieceCount: number;
 }
 
 export interface NewBagDefaults {

@@ -1,6 +1,7 @@
 import * as z from 'zod';
 
 import type {Bag, BagRow} from './bag';
+import type {BagAmount} from './bagAmount';
 import {
   createOptionalTextSchema,
   createRequiredTextSchema,
@@ -13,7 +14,6 @@ import {
 import type {HazardRow} from './hazard';
 import {itemSelectionSchema} from './item';
 import {newPhotoSchema} from './photo';
-import type {Weight} from './weight';
 
 /** The fields of a past handover that can be corrected. */
 export const handoverCorrectionSchema = z.object({
@@ -49,10 +49,7 @@ export type Handover = z.output<typeof handoverSchema>;
 
 export type Recipient = Pick<Handover, 'recipientName' | 'recipientRole'>;
 
-export interface HandoverWithAmount extends Handover {
-  bagCount: number;
-  weight: Weight;
-  pieceCount: number;
+export interface HandoverWithAmount extends Handover, BagAmount {
   /** Sum of `count` over the handover's dangerous items. */
   hazardPieceCount: number;
 }

@@ -72,6 +72,9 @@ export function requiresResolutionNote(kind: IssueKind): boolean {
   return kind === 'left_bag' || kind === 'left_hazard';
 }
 
+/** Only a handover takes an unsecured item away while its issue is open. */
 export function isStillOnBeach(issue: Issue): boolean {
-  return issue.resolvedAt === null && issue.kind !== 'unsecured_hazard';
+  const isHandedOver =
+    issue.kind === 'unsecured_hazard' && issue.recipientName !== null;
+  return issue.resolvedAt === null && !isHandedOver;
 }

@@ -1,10 +1,10 @@
 import * as z from 'zod';
 
+import type {BagAmount} from './bagAmount';
 import {createRequiredTextSchema, idSchema, notesSchema} from './fields';
 import type {Inspection} from './inspection';
 import {newPhotoSchema} from './photo';
 import type {Timestamp} from './time';
-import type {Weight} from './weight';
 
 const SECTION_STATUSES = [
   'not_started',
@@ -62,11 +62,9 @@ export const sectionSchema = sectionFieldsSchema.extend({
 });
 export type Section = z.output<typeof sectionSchema>;
 
-export interface SectionRow extends Section {
-  /** `bagCount`, `weight` and `pieceCount` exclude bags left uncollected. */
-  bagCount: number;
-  weight: Weight;
-  pieceCount: number;
+/** The amount excludes bags left uncollected. */
+export interface SectionRow extends Section, BagAmount {
+  leftBagCount: number;
   /** The first before photo, or else the first photo of the section itself. */
   coverFileUri: string | null;
   unresolvedSpotCount: number;

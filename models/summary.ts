@@ -1,17 +1,12 @@
 import type {WasteType} from './bag';
+import type {BagAmount} from './bagAmount';
 import type {CleanupEvent} from './event';
 import type {EventRecords} from './eventRecords';
 import type {HandoverRow} from './handover';
 import type {HazardCategory} from './hazard';
 import type {Issue} from './issue';
 import type {SectionRow} from './section';
-import type {Weight} from './weight';
-
-export interface BagAmount {
-  bagCount: number;
-  weight: Weight;
-  pieceCount: number;
-}
+import type {Reporter} from './settings';
 
 export interface BagTotals {
   /** `handedOver` plus `waiting`. Excludes `left`. */
@@ -19,9 +14,7 @@ export interface BagTotals {
   handedOver: BagAmount;
   waiting: BagAmount;
   left: BagAmount;
-  /** Bags of any status without a weight. */
-  unweighedCount: number;
-  /** Bags of any status without a weight or without a piece count. */
+  /** Waiting bags without a weight or without a piece count. */
   unmeasuredCount: number;
 }
 
@@ -50,5 +43,7 @@ export interface EventReport {
   summary: EventSummary;
   /** Oldest first. */
   handovers: HandoverRow[];
+  resolvedIssues: Issue[];
   records: EventRecords;
+  reporter: Reporter;
 }

@@ -13,15 +13,22 @@ export type Formatters = ReturnType<typeof createFormatters>;
  * Dates and times are read as UTC and formatted in UTC, so that they show as
  * recorded in every time zone.
  */
-export function createFormatters({languageTag, uses24HourClock}: AppLocale) {
-  const integerFormat = new Intl.NumberFormat(languageTag);
-  const weightFormat = new Intl.NumberFormat(languageTag, {
+export function createFormatters({
+  languageTag,
+  regionTag,
+  uses24HourClock,
+}: AppLocale) {
+  const integerFormat = new Intl.NumberFormat(regionTag ?? languageTag);
+  const weightFormat = new Intl.NumberFormat(regionTag ?? languageTag, {
     minimumFractionDigits: 1,
     maximumFractionDigits: 1,
   });
 
-  function createDateFormatter(options: Intl.DateTimeFormatOptions) {
-    const dateFormat = new Intl.DateTimeFormat(languageTag, {
+  function createDateFormatter(
+    options: Intl.DateTimeFormatOptions,
+    tag = languageTag,
+  ) {
+    const dateFormat = new Intl.DateTimeFormat(tag, {
       ...options,
       timeZone: 'UTC',
     });
@@ -36,11 +43,17 @@ export function createFormatters({languageTag, uses24HourClock}: AppLocale) {
     timeZone: 'UTC',
   });
 
-  const formatDate = createDateFormatter({
-    day: 'numeric',
-    month: 'short',
-    year: 'numeric',
-  });
+  // A date of `regionTag` is numeric, since its month names are not English.
+  const formatRegionDate =
+    regionTag === undefined
+      ? undefined
+      : createDateFormatter(
+          {day: '2-digit', month: '2-digit', year: 'numeric'},
+          regionTag,
+        );
+  const formatDate =
+    formatRegionDate ??
+    createDateFormatter({day: 'numeric', month: 'short', year: 'numeric'});
 
   function formatTime(timestamp: Timestamp): string {
     return timeFormat.format(
@@ -67,12 +80,14 @@ export function createFormatters({languageTag, uses24HourClock}: AppLocale) {
     /** `17 Apr 2027` */
     formatDate,
     /** `Saturday, 17 April 2027` */
-    formatLongDate: createDateFormatter({
-      weekday: 'long',
-      day: 'numeric',
-      month: 'long',
-      year: 'numeric',
-    }),
+    formatLongDate:
+      formatRegionDate ??
+      createDateFormatter({
+        weekday: 'long',
+        day: 'numeric',
+        month: 'long',
+        year: 'numeric',
+      }),
     /** `Apr` */
     formatMonth: createDateFormatter({month: 'short'}),
     /** `14:05` */

@@ -10,6 +10,7 @@ import '@formatjs/intl-pluralrules/locale-data/nl.js';
 import {createInstance, type i18n, type TFunction} from 'i18next';
 
 import type {Language} from '../models/settings';
+import {isolateText} from './bidirectionalText';
 import {createFormatters, type Formatters} from './formatters';
 import type {AppLocale} from './locale';
 import {RESOURCES} from './resources';
@@ -24,7 +25,7 @@ declare module 'i18next' {
 /** Everything needed to write text in the app's language. */
 export interface Localization extends Formatters {
   language: Language;
-  /** The BCP 47 tag for dates and numbers. */
+  /** The BCP 47 tag of `language`, with the device's region if it has one. */
   languageTag: string;
   i18n: i18n;
   t: TFunction;
@@ -36,15 +37,18 @@ export function createLocalization(locale: AppLocale): Localization {
     fallbackLng: 'en',
     resources: RESOURCES,
     initAsync: false,
-    // React Native renders text verbatim, and the HTML reports escape it.
-    interpolation: {escapeValue: false},
+    // Values are only isolated: React Native renders text verbatim, and the HTML
+    // reports escape it.
+    interpolation: {escapeValue: true, escape: isolateText},
   });
   instance.init();
+  const formatters = createFormatters(locale);
+  instance.services.formatter?.add('number', formatters.formatInteger);
   return {
     language: locale.language,
     languageTag: locale.languageTag,
     i18n: instance,
     t: instance.t,
-    ...createFormatters(locale),
+    ...formatters,
   };
 }

@@ -3,6 +3,8 @@ import {LANGUAGES, type Language, type Settings} from '../models/settings';
 export interface AppLocale {
   language: Language;
   languageTag: string;
+  /** The tag for numbers and dates, where it differs from `languageTag`. */
+  regionTag?: string;
   uses24HourClock: boolean;
 }
 
@@ -12,7 +14,8 @@ function findLanguage(languageTag: string): Language | undefined {
 
 /**
  * Picks the language from `setting` or else from `deviceTags`, and keeps the
- * device's region for that language (`en-GB`, `de-CH`).
+ * device's region for that language (`en-GB`, `de-CH`). Where English stands in
+ * for the device's language, numbers and dates still follow the device.
  */
 export function resolveLocale(
   setting: Settings['language'],
@@ -25,5 +28,11 @@ export function resolveLocale(
       : setting;
   const languageTag =
     deviceTags.find(tag => findLanguage(tag) === language) ?? language;
-  return {language, languageTag, uses24HourClock};
+  const [firstTag] = deviceTags;
+  // Locales such as `en-BR` have no data, and would give US formats.
+  const regionTag =
+    language === 'en' && firstTag && !findLanguage(firstTag)
+      ? `${firstTag}-u-ca-gregory-nu-latn`
+      : undefined;
+  return {language, languageTag, regionTag, uses24HourClock};
 }

@@ -2,12 +2,13 @@ import type {TFunction} from 'i18next';
 
 import type {HazardItem} from '../models/hazard';
 import type {Issue} from '../models/issue';
+import {isolateText} from './bidirectionalText';
 
 /** Joins the non-empty parts of a detail line: `Plastic · North cove`. */
 export function joinDetails(
   ...parts: (string | null | undefined | false)[]
 ): string {
-  return parts.filter(Boolean).join(' · ');
+  return parts.flatMap(part => (part ? isolateText(part) : [])).join(' · ');
 }
 
 /** The name that follows a count: `1 Battery`, `3 Batteries`. */

@@ -1,13 +1,123 @@
-import type {BagAmount, BagTotals} from '../models/summary';
-import {isZeroWeight} from '../models/weight';
+import {
+  isPieceCountKnown,
+  isWeightKnown,
+  type BagAmount,
+  type BagMeasurements,
+} from '../models/bagAmount';
+import type {SectionRow} from '../models/section';
+import type {BagTotals} from '../models/summary';
+import {convertWeight} from '../models/weight';
 import type {Localization} from '.';
 import {joinDetails} from './recordText';
 
-/** `2 bags · 40 pieces` */
-export function formatCounts({t}: Localization, amount: BagAmount): string {
-  return joinDetails(
-    t('count.bags', {count: amount.bagCount}),
+/** A statement that qualifies the collected totals. */
+export interface Caveat {
+  kind:
+    'left' | 'unweighed' | 'uncounted' | 'weightEstimates' | 'pieceEstimates';
+  tone: 'warning' | 'neutral';
+  label: string;
+}
+
+const MISSING_VALUE = '–';
+
+/** `≈ 6.1 kg` */
+export function markEstimate(text: string, isEstimated: boolean): string {
+  return isEstimated ? `≈\u00a0${text}` : text;
+}
+
+/** Returns null for an unweighed bag. */
+export function formatBagWeight(
+  {formatWeight}: Localization,
+  bag: Pick<BagMeasurements, 'weight' | 'isWeightEstimated'>,
+): string | null {
+  return (
+    bag.weight && markEstimate(formatWeight(bag.weight), bag.isWeightEstimated)
+  );
+}
+
+/** `7.5 kg`, or null when no bag of `amount` is weighed. */
+export function formatAmountWeight(
+  {formatWeight}: Localization,
+  amount: BagAmount,
+): string | null {
+  return isWeightKnown(amount)
+    ? markEstimate(formatWeight(amount.weight), amount.weightEstimateCount > 0)
+    : null;
+}
+
+/** `7.5`, `≈ 7.5`, or a dash when no bag is weighed. */
+export function formatWeightValue(
+  {formatWeightParts}: Localization,
+  amount: BagAmount,
+): string {
+  return isWeightKnown(amount)
+    ? markEstimate(
+        formatWeightParts(amount.weight).value,
+        amount.weightEstimateCount > 0,
+      )
+    : MISSING_VALUE;
+}
+
+/** `40`, `≈ 40`, or a dash when no bag is counted. */
+export function formatPieceValue(
+  {formatInteger}: Localization,
+  amount: BagAmount,
+): string {
+  return isPieceCountKnown(amount)
+    ? markEstimate(
+        formatInteger(amount.pieceCount),
+        amount.pieceEstimateCount > 0,
+      )
+    : MISSING_VALUE;
+}
+
+/** `453.6 kg` for an amount in another unit, and otherwise null. */
+export function formatKilogramEquivalent(
+  localization: Localization,
+  amount: BagAmount,
+): string | null {
+  return amount.weight.unit === 'kg'
+    ? null
+    : formatAmountWeight(localization, {
+        ...amount,
+        weight: convertWeight(amount.weight, 'kg'),
+      });
+}
+
+/** `4 bags`, `4 bags (1 unweighed)` or `1 bag, unweighed` */
+export function formatBagCount({t}: Localization, amount: BagAmount): string {
+  const {bagCount, unweighedCount} = amount;
+  if (!isWeightKnown(amount)) {
+    return t('count.allUnweighed', {count: bagCount});
+  }
+  const bags = t('count.bags', {count: bagCount});
+  return unweighedCount > 0
+    ? t('count.partlyUnweighed', {bags, count: unweighedCount})
+    : bags;
+}
+
+/** `40 pieces`, `40 pieces (1 bag without a piece count)` or `pieces not counted` */
+export function formatPieceCount({t}: Localization, amount: BagAmount): string {
+  if (!isPieceCountKnown(amount)) {
+    return t('count.noPieceCount');
+  }
+  const pieces = markEstimate(
     t('count.pieces', {count: amount.pieceCount}),
+    amount.pieceEstimateCount > 0,
+  );
+  return amount.uncountedCount > 0
+    ? `${pieces} (${t('bags.list.uncounted', {count: amount.uncountedCount})})`
+    : pieces;
+}
+
+/** `2 bags · 40 pieces` */
+export function formatCounts(
+  localization: Localization,
+  amount: BagAmount,
+): string {
+  return joinDetails(
+    formatBagCount(localization, amount),
+    formatPieceCount(localization, amount),
   );
 }
 
@@ -17,51 +127,125 @@ export function formatAmount(
   amount: BagAmount,
 ): string {
   return joinDetails(
-    localization.formatWeight(amount.weight),
+    formatAmountWeight(localization, amount),
     formatCounts(localization, amount),
+  );
+}
+
+/** `2 bags · 7.5 kg` */
+export function formatBagsAndWeight(
+  localization: Localization,
+  amount: BagAmount,
+): string {
+  return joinDetails(
+    formatBagCount(localization, amount),
+    formatAmountWeight(localization, amount),
   );
 }
 
 /** `2 bags · 7.5 kg · 40 pieces`, as lists and sections show it. */
 export function formatBagTotals(
-  {t, formatWeight}: Localization,
+  localization: Localization,
   amount: BagAmount,
 ): string {
   return joinDetails(
-    t('count.bags', {count: amount.bagCount}),
-    formatWeight(amount.weight),
-    t('count.pieces', {count: amount.pieceCount}),
+    formatBagsAndWeight(localization, amount),
+    formatPieceCount(localization, amount),
   );
+}
+
+/** What was collected in `section`, and how many bags were left there. */
+export function describeSectionBags(
+  localization: Localization,
+  section: SectionRow,
+  formatCollected = formatAmount,
+): string {
+  const {t} = localization;
+  const {bagCount, leftBagCount} = section;
+  const text = joinDetails(
+    bagCount > 0 && formatCollected(localization, section),
+    leftBagCount > 0 && t('report.bagsLeft', {count: leftBagCount}),
+  );
+  return text || t('count.bags', {count: 0});
+}
+
+/** Says why nothing is collected: there are no bags, or all of them are left. */
+export function describeNoCollectedBags(
+  {t}: Localization,
+  leftBagCount: number,
+): string {
+  return t(leftBagCount > 0 ? 'report.allBagsLeft' : 'report.noBags');
 }
 
 /** `3.5 kg handed over · 4.0 kg waiting` */
 export function formatHandoverSplit(
-  {t, formatWeight}: Localization,
+  localization: Localization,
   {handedOver, waiting}: BagTotals,
 ): string {
+  const {t} = localization;
+  const formatPart = (
+    amount: BagAmount,
+    weightKey: 'report.weightHandedOver' | 'report.weightWaiting',
+  ) => t(weightKey, {weight: formatAmountWeight(localization, amount)});
   return joinDetails(
-    t('report.weightHandedOver', {
-      weight: formatWeight(handedOver.weight),
-    }),
-    t('report.weightWaiting', {weight: formatWeight(waiting.weight)}),
+    formatPart(handedOver, 'report.weightHandedOver'),
+    isWeightKnown(waiting)
+      ? formatPart(waiting, 'report.weightWaiting')
+      : t('report.labelled', {
+          label: t('itemStatus.waiting'),
+          value: t('count.bags', {count: waiting.bagCount}),
+        }),
   );
 }
 
-/** What the collected weight excludes: left bags and unweighed bags. */
-export function listExclusions(
-  {t, formatWeight}: Localization,
-  {left, unweighedCount}: BagTotals,
-): {tone: 'warning' | 'neutral'; label: string}[] {
-  const leftLabel = isZeroWeight(left.weight)
-    ? t('report.bagsLeft', {count: left.bagCount})
-    : t('report.weightLeft', {weight: formatWeight(left.weight)});
-  const unweighedLabel = t('count.unweighedBags', {count: unweighedCount});
-  return [
-    ...(left.bagCount > 0
-      ? [{tone: 'warning', label: leftLabel} as const]
-      : []),
-    ...(unweighedCount > 0
-      ? [{tone: 'neutral', label: unweighedLabel} as const]
-      : []),
-  ];
+/** `18.0 kg left uncollected` or `Left uncollected: 1 bag, unweighed` */
+export function describeLeftAmount(
+  localization: Localization,
+  left: BagAmount,
+): string {
+  const {t} = localization;
+  return left.unweighedCount === 0
+    ? t('report.weightLeft', {weight: formatAmountWeight(localization, left)})
+    : t('report.labelled', {
+        label: t('itemStatus.left_uncollected'),
+        value: formatBagsAndWeight(localization, left),
+      });
+}
+
+export function hasEstimates(...amounts: BagAmount[]): boolean {
+  return amounts.some(
+    amount => amount.weightEstimateCount + amount.pieceEstimateCount > 0,
+  );
+}
+
+/** The measurements that `amount` lacks, and those that are estimated. */
+export function listAmountCaveats(
+  {t}: Localization,
+  amount: BagAmount,
+): Caveat[] {
+  const counts = [
+    ['unweighed', 'count.unweighedBags', amount.unweighedCount],
+    ['uncounted', 'bags.list.uncounted', amount.uncountedCount],
+    ['weightEstimates', 'count.weightEstimates', amount.weightEstimateCount],
+    ['pieceEstimates', 'count.pieceEstimates', amount.pieceEstimateCount],
+  ] as const;
+  return counts
+    .filter(([, , count]) => count > 0)
+    .map(([kind, key, count]) => ({
+      kind,
+      tone: 'neutral',
+      label: t(key, {count}),
+    }));
+}
+
+/** The left bags, then the caveats of the collected ones. */
+export function listCaveats(
+  localization: Localization,
+  {collected, left}: Pick<BagTotals, 'collected' | 'left'>,
+): Caveat[] {
+  const caveats = listAmountCaveats(localization, collected);
+  const label = describeLeftAmount(localization, left);
+  return left.bagCount > 0
+    ? [{kind: 'left', tone: 'warning', label}, ...caveats]
+    : caveats;
 }

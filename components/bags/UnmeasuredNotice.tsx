@@ -10,7 +10,8 @@ export function UnmeasuredNotice() {
   const {t} = useLocalization();
   const navigation = useNavigation();
   const {event, totals} = useEventOverview();
-  const {unweighedCount, unmeasuredCount} = totals;
+  const {unmeasuredCount} = totals;
+  const {unweighedCount} = totals.waiting;
   if (unmeasuredCount === 0 || !isEventEditable(event.status)) {
     return null;
   }

@@ -7,7 +7,7 @@ import {formatBagTotals} from '../../translation/totalsText';
 import {AppText} from '../generic/AppText';
 import {Card} from '../generic/Card';
 import {LabeledValue} from '../generic/LabeledValue';
-import {Pill} from '../generic/Pill';
+import {OpenSpotsPill} from '../records/OpenSpotsPill';
 import {SectionStatusPill} from '../records/StatusPills';
 import {PollutionMeter} from '../records/PollutionMeter';
 
@@ -20,17 +20,13 @@ interface SectionFactsProps {
 export function SectionFacts({section, statusAction}: SectionFactsProps) {
   const localization = useLocalization();
   const {t} = localization;
-  const {pollutionLevel, unresolvedSpotCount, bagCount} = section;
+  const {pollutionLevel, unresolvedSpotCount, bagCount, leftBagCount} = section;
   return (
     <Card>
       <View style={styles.pills}>
         <SectionStatusPill status={section.status} />
         {unresolvedSpotCount > 0 && (
-          <Pill
-            tone="warning"
-            icon="flag"
-            label={t('count.spotsLeft', {count: unresolvedSpotCount})}
-          />
+          <OpenSpotsPill count={unresolvedSpotCount} />
         )}
         {statusAction && <View style={styles.action}>{statusAction}</View>}
       </View>
@@ -39,6 +35,11 @@ export function SectionFacts({section, statusAction}: SectionFactsProps) {
           <AppText variant="bodyStrong">
             {formatBagTotals(localization, section)}
           </AppText>
+        </LabeledValue>
+      )}
+      {leftBagCount > 0 && (
+        <LabeledValue label={t('itemStatus.left_uncollected')}>
+          {t('count.bags', {count: leftBagCount})}
         </LabeledValue>
       )}
       <LabeledValue label={t('sections.pollutionLevel')}>

@@ -2,12 +2,16 @@ import {StyleSheet, View} from 'react-native';
 
 import type {SectionRow} from '../../models/section';
 import {useLocalization} from '../../state/contexts';
-import {joinDetails} from '../../translation/recordText';
+import {
+  describeSectionBags,
+  formatBagsAndWeight,
+} from '../../translation/totalsText';
 import {AppText} from '../generic/AppText';
 import {IconButton} from '../generic/IconButton';
 import {ListRow, type RowPosition} from '../generic/ListRow';
 import {SectionStatusPill} from '../records/StatusPills';
 import {useIsNarrow} from '../generic/useIsNarrow';
+import {OpenSpotsPill} from '../records/OpenSpotsPill';
 import {PollutionMeter} from '../records/PollutionMeter';
 import {SectionThumbnail} from '../photos/SectionThumbnail';
 
@@ -21,8 +25,13 @@ export function SectionListRow({
   position,
   onPress,
 }: RowProps & {onPress(): void}) {
-  const {t, formatWeight} = useLocalization();
-  const {pollutionLevel, bagCount, weight} = section;
+  const localization = useLocalization();
+  const {t} = localization;
+  const {pollutionLevel, bagCount, leftBagCount, unresolvedSpotCount} = section;
+  const bagsText =
+    bagCount + leftBagCount > 0
+      ? describeSectionBags(localization, section, formatBagsAndWeight)
+      : t('bags.list.emptyTitle');
   // Two wrapping lines, not a `trailing` column, which would squeeze the name.
   const endStyle = !useIsNarrow() && styles.end;
   return (
@@ -37,13 +46,13 @@ export function SectionListRow({
         <View style={styles.details}>
           {pollutionLevel && <PollutionMeter level={pollutionLevel} />}
           <AppText variant="detail" color="secondaryText" style={endStyle}>
-            {bagCount === 0
-              ? t('bags.list.emptyTitle')
-              : joinDetails(
-                  t('count.bags', {count: bagCount}),
-                  formatWeight(weight),
-                )}
+            {bagsText}
           </AppText>
+          {unresolvedSpotCount > 0 && (
+            <View style={styles.spots}>
+              <OpenSpotsPill count={unresolvedSpotCount} />
+            </View>
+          )}
         </View>
       }
       leading={<SectionThumbnail fileUri={section.coverFileUri} />}
@@ -89,6 +98,7 @@ export function SectionOrderRow({
 const styles = StyleSheet.create({
   pill: {maxWidth: '100%'},
   details: {flexDirection: 'row', flexWrap: 'wrap', columnGap: 8},
+  spots: {width: '100%', flexDirection: 'row', marginTop: 4},
   end: {marginLeft: 'auto'},
   arrows: {flexDirection: 'row', gap: 4},
 });

@@ -1,55 +1,51 @@
 import {View} from 'react-native';
 
-import type {BagAmount} from '../../models/summary';
+import type {BagAmount} from '../../models/bagAmount';
 import {listRatiosToHeaviest} from '../../models/weight';
-import {formatAmount, formatCounts} from '../../translation/totalsText';
 import {useLocalization} from '../../state/contexts';
 import {createThemedStyles} from '../../stylesheets/theme';
+import {joinDetails} from '../../translation/recordText';
+import {formatAmountWeight, formatCounts} from '../../translation/totalsText';
 import {AppText} from '../generic/AppText';
 import {Card} from '../generic/Card';
-import {useIsNarrow} from '../generic/useIsNarrow';
 
 interface ChartRow extends BagAmount {
   name: string;
+  /** Replaces the counts of bags and pieces. */
+  details?: string;
 }
 
-/** Bars show the weight. Each row also gives all of its figures as text. */
+/**
+ * Bars show the weight, and each row gives all of its figures as text. The name
+ * has a line of its own, so that no word of it is broken.
+ */
 export function AmountChart({rows}: {rows: ChartRow[]}) {
   const styles = useStyles();
   const localization = useLocalization();
-  const isNarrow = useIsNarrow();
   const ratios = listRatiosToHeaviest(rows.map(row => row.weight));
 
   return (
     <Card style={styles.card}>
       {rows.map((row, index) => {
-        const weight = localization.formatWeight(row.weight);
-        const counts = formatCounts(localization, row);
+        const weight =
+          row.bagCount > 0 && formatAmountWeight(localization, row);
+        const details = row.details ?? formatCounts(localization, row);
         const ratio = ratios[index] ?? 0;
-        const bar = ratio > 0 && (
-          <View style={[styles.bar, {width: `${100 * ratio}%`}]} />
-        );
         return (
           <View
             key={index}
             accessible
             role="img"
-            aria-label={`${row.name}, ${formatAmount(localization, row)}`}>
-            <View style={[styles.line, isNarrow && styles.wrappingLine]}>
-              <AppText style={isNarrow ? styles.flexibleText : styles.name}>
-                {row.name}
-              </AppText>
-              {!isNarrow && <View style={styles.track}>{bar}</View>}
-              <AppText
-                variant="bodyStrong"
-                align="right"
-                style={!isNarrow && styles.weight}>
-                {weight}
-              </AppText>
+            aria-label={`${row.name}, ${joinDetails(weight, details)}`}>
+            <View style={styles.line}>
+              <AppText style={styles.name}>{row.name}</AppText>
+              {weight && <AppText variant="bodyStrong">{weight}</AppText>}
             </View>
-            {isNarrow && bar}
+            {ratio > 0 && (
+              <View style={[styles.bar, {width: `${100 * ratio}%`}]} />
+            )}
             <AppText variant="caption" color="secondaryText">
-              {counts}
+              {details}
             </AppText>
           </View>
         );
@@ -59,18 +55,20 @@ export function AmountChart({rows}: {rows: ChartRow[]}) {
 }
 
 const useStyles = createThemedStyles(colors => ({
-  card: {gap: 8, paddingVertical: 12},
-  line: {flexDirection: 'row', alignItems: 'center', columnGap: 8},
-  wrappingLine: {flexWrap: 'wrap', justifyContent: 'space-between'},
-  flexibleText: {flexShrink: 1},
-  name: {width: '34%'},
-  track: {flex: 1},
-  weight: {minWidth: '24%'},
+  card: {gap: 12, paddingVertical: 12},
+  line: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    justifyContent: 'space-between',
+    columnGap: 8,
+  },
+  name: {flexShrink: 1},
   bar: {
-    height: 12,
+    height: 8,
     minWidth: 4,
-    marginVertical: 4,
-    borderRadius: 6,
+    marginVertical: 3,
+    borderRadius: 4,
     backgroundColor: colors.chart,
   },
 }));

@@ -2,10 +2,14 @@ import {View} from 'react-native';
 
 import type {BagTotals} from '../../models/summary';
 import {getWeightRatio} from '../../models/weight';
+import {joinDetails} from '../../translation/recordText';
 import {
-  formatCounts,
+  describeNoCollectedBags,
   formatHandoverSplit,
-  listExclusions,
+  formatKilogramEquivalent,
+  formatPieceCount,
+  formatWeightValue,
+  listCaveats,
 } from '../../translation/totalsText';
 import {useLocalization} from '../../state/contexts';
 import {createThemedStyles} from '../../stylesheets/theme';
@@ -19,10 +23,12 @@ const MAX_FIGURE_SCALE = 1.25;
 export function CollectedCard({totals}: {totals: BagTotals}) {
   const styles = useStyles();
   const localization = useLocalization();
-  const {t, formatWeightParts} = localization;
+  const {t} = localization;
   const {collected, handedOver, waiting} = totals;
-  const figure = formatWeightParts(collected.weight);
-  const exclusions = listExclusions(localization, totals);
+  // The piece total carries its own caveat.
+  const caveats = listCaveats(localization, totals).filter(
+    ({kind}) => kind !== 'uncounted',
+  );
   const segments = [
     {
       flex: getWeightRatio(handedOver.weight, collected.weight),
@@ -45,16 +51,20 @@ export function CollectedCard({totals}: {totals: BagTotals}) {
             variant="keyFigure"
             maxFontSizeMultiplier={MAX_FIGURE_SCALE}
             style={styles.figure}>
-            {figure.value}{' '}
+            {formatWeightValue(localization, collected)}{' '}
             <AppText
               variant="header"
               maxFontSizeMultiplier={MAX_FIGURE_SCALE}
               style={styles.unit}>
-              {figure.unit}
+              {collected.weight.unit}
             </AppText>
           </AppText>
           <AppText variant="detail" color="secondaryText" style={styles.figure}>
-            {formatCounts(localization, collected)}
+            {joinDetails(
+              formatKilogramEquivalent(localization, collected),
+              t('count.bags', {count: collected.bagCount}),
+              formatPieceCount(localization, collected),
+            )}
           </AppText>
         </View>
       </View>
@@ -66,12 +76,14 @@ export function CollectedCard({totals}: {totals: BagTotals}) {
         </View>
       )}
       <AppText variant="detail" color="secondaryText">
-        {formatHandoverSplit(localization, totals)}
+        {collected.bagCount > 0
+          ? formatHandoverSplit(localization, totals)
+          : describeNoCollectedBags(localization, totals.left.bagCount)}
       </AppText>
-      {exclusions.length > 0 && (
+      {caveats.length > 0 && (
         <View style={styles.pills}>
-          {exclusions.map(pill => (
-            <Pill key={pill.tone} {...pill} />
+          {caveats.map(({kind, ...pill}) => (
+            <Pill key={kind} {...pill} />
           ))}
         </View>
       )}

@@ -1,12 +1,12 @@
 import {View} from 'react-native';
 
+import {getIssueId} from '../../models/issue';
 import {isIncompletelyCleaned} from '../../models/section';
 import type {EventSummary} from '../../models/summary';
 import {useLocalization} from '../../state/contexts';
 import {Button} from '../generic/Button';
 import {GroupHeading} from '../generic/GroupHeading';
 import {getRowPosition} from '../generic/ListRow';
-import {Notice} from '../generic/Notice';
 import {IncompleteSectionRow} from '../issues/IncompleteSectionRow';
 import {IssueListRow} from '../issues/IssueListRow';
 
@@ -39,7 +39,7 @@ export function IssuesPreview({summary, onShowAll}: IssuesPreviewProps) {
           ))}
         </View>
       )}
-      {openIssues.length > 0 ? (
+      {openIssues.length > 0 && (
         <View>
           <GroupHeading
             title={t('issues.openIssues')}
@@ -47,18 +47,12 @@ export function IssuesPreview({summary, onShowAll}: IssuesPreviewProps) {
           />
           {openIssues.slice(0, MAX_ROW_COUNT).map((issue, index, rows) => (
             <IssueListRow
-              key={issue.kind + issue.recordId}
+              key={getIssueId(issue)}
               issue={issue}
               position={getRowPosition(index, rows.length)}
             />
           ))}
         </View>
-      ) : (
-        <Notice
-          tone="success"
-          icon="check-circle-outline"
-          title={t('issues.allClearTitle')}
-        />
       )}
       {Math.max(sections.length, openIssues.length) > MAX_ROW_COUNT && (
         <Button

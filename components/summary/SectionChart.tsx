@@ -3,7 +3,7 @@ import {View} from 'react-native';
 
 import type {SectionRow} from '../../models/section';
 import {useLocalization} from '../../state/contexts';
-import {formatAmount} from '../../translation/totalsText';
+import {describeSectionBags, formatCounts} from '../../translation/totalsText';
 import {Button} from '../generic/Button';
 import {GroupHeading} from '../generic/GroupHeading';
 import {ListRow} from '../generic/ListRow';
@@ -22,7 +22,14 @@ export function SectionChart({sections}: {sections: SectionRow[]}) {
   return (
     <View>
       <GroupHeading title={title} />
-      <AmountChart rows={sections.slice(0, MAX_CHART_ROW_COUNT)} />
+      <AmountChart
+        rows={sections
+          .slice(0, MAX_CHART_ROW_COUNT)
+          .map(section => ({
+            ...section,
+            details: describeSectionBags(localization, section, formatCounts),
+          }))}
+      />
       {sections.length > MAX_CHART_ROW_COUNT && (
         <Button
           variant="text"
@@ -37,7 +44,7 @@ export function SectionChart({sections}: {sections: SectionRow[]}) {
             renderRow={(section, position) => (
               <ListRow
                 title={section.name}
-                subtitle={formatAmount(localization, section)}
+                subtitle={describeSectionBags(localization, section)}
                 position={position}
               />
             )}

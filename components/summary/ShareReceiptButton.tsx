@@ -1,5 +1,6 @@
 import type {ViewProps} from 'react-native';
 
+import {runExportStep} from '../../services/export/exportError';
 import {exportReceipt} from '../../services/export/pdf';
 import {
   useLocalization,
@@ -22,9 +23,19 @@ export function ShareReceiptButton({
   const repository = useRepository();
   const runExport = useExport();
 
-  async function createReceipt() {
+  async function readRecords() {
     const handover = await repository.getHandover(handoverId);
-    const report = await repository.getEventReport(handover.eventId);
+    return {
+      handover,
+      report: await repository.getEventReport(handover.eventId),
+    };
+  }
+
+  async function createReceipt() {
+    const {handover, report} = await runExportStep(
+      {code: 'readFailed'},
+      readRecords,
+    );
     return exportReceipt(services, localization, report, handover);
   }
 

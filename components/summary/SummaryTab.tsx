@@ -16,6 +16,7 @@ import {CollectedCard} from './CollectedCard';
 import {ExportButton} from './ExportButton';
 import {HazardsCard} from './HazardsCard';
 import {IssuesPreview} from './IssuesPreview';
+import {RemainingWasteNotice} from './RemainingWasteNotice';
 import {SectionChart} from './SectionChart';
 
 function isSummaryEmpty(summary: EventSummary): boolean {
@@ -63,6 +64,7 @@ export function SummaryTab({navigation}: TabProps<'Summary'>) {
     return (
       <ScrollBody>
         <CollectedCard totals={summary.totals} />
+        <RemainingWasteNotice summary={summary} />
         {hasCollectedBags && <WasteTypeChart wasteTypes={summary.wasteTypes} />}
         <HazardsCard categories={summary.hazardCategories} />
         {hasCollectedBags && <SectionChart sections={summary.sections} />}

@@ -1,9 +1,11 @@
+import {ExportError, runExportStep} from '../../services/export/exportError';
 import type {ExportFile} from '../../services/export/exportFile';
 import {rejectOnAbort} from '../../services/rejectOnAbort';
 import type {ProgressListener} from '../../services/types';
 import {useLocalization, useServices} from '../../state/contexts';
-import {useDialogs} from '../../state/useDialogs';
 import {useStores} from '../../state/stores';
+import {useDialogs} from '../../state/useDialogs';
+import {describeExportError} from './exportErrorText';
 
 /** Resolves with a text or a file to share. */
 type DocumentFactory = (
@@ -11,35 +13,66 @@ type DocumentFactory = (
 ) => Promise<string | ExportFile>;
 
 /**
- * Returns a function that creates a document behind a progress sheet, opens the
- * share sheet, and offers Retry after each failure.
+ * Returns a function that creates a document behind a progress sheet and opens
+ * the share sheet. After a failure it gives the cause and offers Retry.
  */
 export function useExport() {
   const {t} = useLocalization();
   const {runWithProgress} = useStores().progress;
-  const {sharing} = useServices();
-  const {confirmAction} = useDialogs();
+  const {sharing, logError} = useServices();
+  const {confirmAction, showMessage} = useDialogs();
+
+  async function confirmMissingPhotos({missingPhotoCount: count}: ExportFile) {
+    return (
+      !count ||
+      confirmAction({
+        title: t('summary.export.incompleteTitle'),
+        message: t('summary.export.missingPhotos', {count}),
+        confirmLabel: t('summary.export.shareAnyway'),
+      })
+    );
+  }
+
+  async function shareDocument(document: string | ExportFile) {
+    if (typeof document === 'string') {
+      await sharing.shareText(document);
+    } else if (await confirmMissingPhotos(document)) {
+      await sharing.shareFile(document.path, document.mimeType);
+    }
+  }
+
+  /** Resolves with whether the user asks for a retry. */
+  async function showFailure(error: unknown): Promise<boolean> {
+    if (error instanceof ExportError && error.failure.code === 'noPhotos') {
+      await showMessage(
+        t('summary.export.noPhotosTitle'),
+        describeExportError(t, error),
+      );
+      return false;
+    }
+    logError('export', error);
+    return confirmAction({
+      title: t('summary.export.failedTitle'),
+      message: `${describeExportError(t, error)} ${t('summary.export.unchanged')}`,
+      confirmLabel: t('common.retry'),
+    });
+  }
 
   return async function runExport(createDocument: DocumentFactory) {
     try {
-      const result = await runWithProgress(
+      const document = await runWithProgress(
         t('summary.export.progressTitle'),
         // An export changes no record, so a cancel need not wait for it.
         (onProgress, signal) =>
           rejectOnAbort(createDocument(onProgress), signal),
       );
-      if (typeof result === 'string') {
-        await sharing.shareText(result);
-      } else if (result) {
-        await sharing.shareFile(result.path, result.mimeType);
+      if (document !== undefined) {
+        await runExportStep({code: 'shareFailed'}, () =>
+          shareDocument(document),
+        );
       }
-    } catch {
-      const shouldRetry = await confirmAction({
-        title: t('summary.export.failedTitle'),
-        message: t('summary.export.failedMessage'),
-        confirmLabel: t('common.retry'),
-      });
-      if (shouldRetry) {
+    } catch (error) {
+      if (await showFailure(error)) {
         await runExport(createDocument);
       }
     }

@@ -1,20 +1,15 @@
 import Papa from 'papaparse';
 
-import type {Bag} from '../../models/bag';
-import type {HazardItem} from '../../models/hazard';
 import type {ItemType} from '../../models/item';
 import type {EventReport} from '../../models/summary';
 import {getCalendarDate, getTimeOfDay} from '../../models/time';
+import {createWeight} from '../../models/weight';
 import type {Localization} from '../../translation';
 import type {Services} from '../types';
-import {allocateExportPath, type ExportFile} from './exportFile';
-import {createFileName} from './fileNames';
+import type {CellValue, Column} from './columns';
+import {createExportFile, type ExportFile} from './exportFile';
+import {listBagColumns, listHazardColumns, listItemRows} from './itemColumns';
 import {createReportContext, type ReportContext} from './reportContext';
-
-type Column<Item> = [
-  header: string,
-  getCell: (item: Item) => string | number | null | undefined,
-];
 
 /** papaparse's default pattern does not match a cell with a line break. */
 const FORMULA_PATTERN = /^[=+\-@\t\r＝＋－＠]/;
@@ -22,51 +17,50 @@ const FORMULA_PATTERN = /^[=+\-@\t\r＝＋－＠]/;
 /** These regions separate with semicolons even beside a decimal point. */
 const SEMICOLON_REGION_PATTERN = /-(CH|LI)\b/;
 
-function getDelimiter({languageTag}: Localization): string {
-  const usesDecimalComma = new Intl.NumberFormat(languageTag)
-    .format(0.1)
-    .includes(',');
-  return usesDecimalComma || SEMICOLON_REGION_PATTERN.test(languageTag)
+function getDelimiter({formatWeightParts, languageTag}: Localization): string {
+  const hasDecimalComma = formatWeightParts(
+    createWeight(1, 'kg'),
+  ).value.includes(',');
+  return hasDecimalComma || SEMICOLON_REGION_PATTERN.test(languageTag)
     ? ';'
     : ',';
 }
 
-/** Puts the columns that both files share around `ownColumns`. */
-function createCsv<Item extends Bag | HazardItem>(
-  context: ReportContext,
-  items: Item[],
-  ownColumns: Column<Item>[],
-): string {
-  const {t, getHandover} = context;
-  const {event} = context.summary;
-
-  function formatHandoverTime(item: Item): string | undefined {
-    const handedAt = getHandover(item)?.handedAt;
-    return handedAt && `${getCalendarDate(handedAt)} ${getTimeOfDay(handedAt)}`;
+function formatCell({formatWeightParts}: Localization, value: CellValue) {
+  if (value === null || typeof value !== 'object') {
+    return value;
   }
+  if ('tenths' in value) {
+    return formatWeightParts(value).value;
+  }
+  return 'date' in value
+    ? value.date
+    : `${getCalendarDate(value.timestamp)} ${getTimeOfDay(value.timestamp)}`;
+}
 
-  const columns: Column<Item>[] = [
+/** Every row starts with its event, so that files can be merged. */
+function createCsv<Row>(
+  context: ReportContext,
+  itemColumns: Column<Row>[],
+  rows: Row[],
+): string {
+  const {t, reporter} = context;
+  const {event} = context.summary;
+  const columns: Column<Row>[] = [
     [t('report.event'), () => event.name],
-    [t('common.date'), () => event.date],
+    [t('common.date'), () => ({date: event.date})],
     [t('events.place'), () => event.place],
-    [t('common.section'), context.getSectionName],
-    ...ownColumns,
-    [
-      t('common.status'),
-      (item: Bag | HazardItem) => t(`itemStatus.${item.status}`),
-    ],
-    [t('handover.recipient'), item => getHandover(item)?.recipientName],
-    [t('report.column.role'), item => getHandover(item)?.recipientRole],
-    [t('report.column.handedAt'), formatHandoverTime],
-    [t('report.column.leftReason'), item => item.leftReason],
-    [t('report.column.resolution'), item => item.resolutionNote],
-    [t('common.notes'), item => item.notes],
+    ...itemColumns,
+    [t('report.reportedBy'), () => reporter.reporterName],
+    [t('report.contact'), () => reporter.reporterContact],
   ];
-  const rows = [
+  const cells = [
     columns.map(([header]) => header),
-    ...items.map(item => columns.map(([, getCell]) => getCell(item))),
+    ...rows.map(row =>
+      columns.map(([, getCell]) => formatCell(context, getCell(row))),
+    ),
   ];
-  const csv = Papa.unparse(rows, {
+  const csv = Papa.unparse(cells, {
     delimiter: getDelimiter(context),
     escapeFormulae: FORMULA_PATTERN,
     // LibreOffice can split on all of these at once.
@@ -75,54 +69,31 @@ function createCsv<Item extends Bag | HazardItem>(
   return Papa.BYTE_ORDER_MARK + csv;
 }
 
-function createBagsCsv(context: ReportContext): string {
-  const {t, formatWeightParts, records} = context;
-  return createCsv(context, records.bags, [
-    [t('bags.label'), bag => bag.label],
-    [t('bags.wasteType'), bag => t(`wasteType.${bag.wasteType}`)],
-    [
-      t('report.column.weight', {unit: records.event.weightUnit}),
-      ({weight}) => weight && formatWeightParts(weight).value,
-    ],
-    [t('bags.pieces'), bag => bag.pieceCount],
-    [t('bags.condition'), bag => t(`bagCondition.${bag.condition}`)],
-  ]);
-}
-
-function createHazardsCsv(context: ReportContext): string {
-  const {t, records} = context;
-  return createCsv(context, records.hazards, [
-    [t('hazards.category'), item => t(`hazardCategory.${item.category}`)],
-    [t('hazards.count'), item => item.count],
-    [t('common.description'), item => item.description],
-    [t('common.secured'), item => t(item.secured ? 'report.yes' : 'report.no')],
-  ]);
-}
-
 /** Writes one row per item of `itemType`. */
-export async function exportCsv(
+export function exportCsv(
   {files}: Pick<Services, 'files'>,
   localization: Localization,
   report: EventReport,
   itemType: ItemType,
 ): Promise<ExportFile> {
   const context = createReportContext(localization, report);
-  const {event} = report.summary;
+  const {event, bags, hazards} = report.records;
   const isBagFile = itemType === 'bag';
-  const path = await allocateExportPath(
-    files,
-    createFileName({
-      documentName: context.t(
-        isBagFile ? 'report.fileName.bags' : 'report.fileName.hazards',
-      ),
-      subject: event.name,
-      date: event.date,
-      extension: 'csv',
-    }),
+  const csv = isBagFile
+    ? createCsv(
+        context,
+        listBagColumns(context, [event.weightUnit]),
+        listItemRows(context, bags),
+      )
+    : createCsv(
+        context,
+        listHazardColumns(context),
+        listItemRows(context, hazards),
+      );
+  const name = context.getDocumentName(
+    context.t(isBagFile ? 'report.fileName.bags' : 'report.fileName.hazards'),
   );
-  await files.writeText(
-    path,
-    isBagFile ? createBagsCsv(context) : createHazardsCsv(context),
+  return createExportFile(files, name, 'csv', path =>
+    files.writeText(path, csv),
   );
-  return {path, mimeType: 'text/csv'};
 }

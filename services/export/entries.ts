@@ -1,37 +1,76 @@
+import type {Bag} from '../../models/bag';
 import type {HandoverRow} from '../../models/handover';
 import type {HazardItem} from '../../models/hazard';
 import type {Inspection} from '../../models/inspection';
-import type {SectionRow} from '../../models/section';
+import type {Section, SectionRow} from '../../models/section';
+import type {Reporter} from '../../models/settings';
 import type {Localization} from '../../translation';
 import {getHazardTitle, joinDetails} from '../../translation/recordText';
+import {formatAmount, formatBagWeight} from '../../translation/totalsText';
+import {listLabelRanges} from './labelRanges';
+import {getReceiptNumber} from './receiptNumber';
 import type {ReportContext} from './reportContext';
-import {formatAmount} from '../../translation/totalsText';
 
 /** A labelled value. Renderers skip a field whose value is empty. */
 export interface Field {
   label: string;
-  /** An array is a comma-separated list. */
+  /** An array is a list. */
   value: string | string[] | null;
 }
 
 /** One record in words, which the text report and the PDF both render. */
 export interface Entry {
   title: string;
+  /** A state that the reader must not miss. */
+  warning?: string;
   details: string;
   fields: Field[];
+}
+
+/** A comma would be ambiguous between `items` that contain one. */
+export function getListSeparator(items: string[]): string {
+  return items.some(item => item.includes(',')) ? ';' : ',';
+}
+
+export function listReporterFields(
+  {t}: Localization,
+  {reporterName, reporterContact}: Reporter,
+): Field[] {
+  return [
+    {label: t('report.reportedBy'), value: reporterName},
+    {label: t('report.contact'), value: reporterContact},
+  ];
+}
+
+/** Why `item` was left, and how that was resolved. */
+function listLeftFields(
+  {t, formatDateTime}: Localization,
+  item: Bag | HazardItem,
+): Field[] {
+  return [
+    {label: t('report.column.leftReason'), value: item.leftReason},
+    {
+      label: item.resolvedAt
+        ? t('issues.resolvedAt', {dateTime: formatDateTime(item.resolvedAt)})
+        : '',
+      value: item.resolutionNote,
+    },
+  ];
 }
 
 export function describeHazard(
   context: ReportContext,
   hazard: HazardItem,
 ): Entry {
-  const {t} = context;
+  const {t, formatDateTime} = context;
+  const {secured, unsecuredResolvedAt} = hazard;
   const handover = context.getHandover(hazard);
   return {
     title: getHazardTitle(t, hazard),
+    warning: secured ? undefined : t('common.notSecured'),
     details: joinDetails(
+      secured && t('common.secured'),
       context.getSectionName(hazard),
-      t(hazard.secured ? 'common.secured' : 'common.notSecured'),
       handover
         ? t('handover.handedOverTo', {name: handover.recipientName})
         : t(
@@ -42,11 +81,52 @@ export function describeHazard(
     ),
     fields: [
       {label: t('common.description'), value: hazard.description},
-      {label: t('report.column.leftReason'), value: hazard.leftReason},
-      {label: t('issues.resolved'), value: hazard.resolutionNote},
+      {
+        label: t('issues.wasNotSecured'),
+        value:
+          unsecuredResolvedAt &&
+          t('issues.resolvedAt', {
+            dateTime: formatDateTime(unsecuredResolvedAt),
+          }),
+      },
+      ...listLeftFields(context, hazard),
       {label: t('common.notes'), value: hazard.notes},
     ],
   };
+}
+
+/** `Rubber · 18.0 kg` */
+export function describeBagContents(
+  localization: Localization,
+  bag: Bag,
+): string {
+  const {t} = localization;
+  return joinDetails(
+    t(`wasteType.${bag.wasteType}`),
+    formatBagWeight(localization, bag) ?? t('bags.notWeighed'),
+  );
+}
+
+export function describeLeftBag(context: ReportContext, bag: Bag): Entry {
+  const {t} = context;
+  return {
+    title: t('common.itemLeft', {item: bag.label}),
+    details: joinDetails(
+      context.getSectionName(bag),
+      describeBagContents(context, bag),
+    ),
+    fields: [
+      ...listLeftFields(context, bag),
+      {label: t('common.notes'), value: bag.notes},
+    ],
+  };
+}
+
+/** The left bags that "Still on the beach" no longer lists. */
+export function describeResolvedBags(context: ReportContext): Entry[] {
+  return context.records.bags
+    .filter(bag => bag.resolvedAt !== null)
+    .map(bag => describeLeftBag(context, bag));
 }
 
 export function describeHandover(
@@ -63,10 +143,11 @@ export function describeHandover(
     details: joinDetails(
       formatDateTime(handover.handedAt),
       handover.bagCount > 0 && formatAmount(context, handover),
+      t('report.receipt.number', {number: getReceiptNumber(handover)}),
     ),
     fields: [
       {label: t('hazards.listTitle'), value: hazardTitles},
-      {label: t('report.bags'), value: labels},
+      {label: t('report.bags'), value: listLabelRanges(labels)},
       {label: t('common.notes'), value: handover.notes},
     ],
   };
@@ -108,7 +189,7 @@ export function describeSectionStatus(
 
 export function listStartFields(
   {t}: Localization,
-  {pollutionLevel, startCondition}: SectionRow,
+  {pollutionLevel, startCondition}: Section,
 ): Field[] {
   return [
     {
@@ -124,10 +205,7 @@ export function listStartFields(
   ];
 }
 
-export function listAccessFields(
-  {t}: Localization,
-  section: SectionRow,
-): Field[] {
+export function listAccessFields({t}: Localization, section: Section): Field[] {
   return [
     {label: t('report.access'), value: section.accessNotes},
     {label: t('report.hazardNotes'), value: section.hazardNotes},

@@ -1,124 +1,114 @@
-import {isStillOnBeach, type Issue} from '../../models/issue';
-import {isIncompletelyCleaned, type SectionRow} from '../../models/section';
+import type {Bag} from '../../models/bag';
+import type {Issue} from '../../models/issue';
+import {isolateText} from '../../translation/bidirectionalText';
+import {getIssueReason, getIssueTitle} from '../../translation/recordText';
 import {
-  getIssueReason,
-  getIssueTitle,
-  joinDetails,
-} from '../../translation/recordText';
-import type {Entry, Field} from './entries';
+  describeBagContents,
+  describeHazard,
+  describeLeftBag,
+  listAccessFields,
+  type Entry,
+  type Field,
+} from './entries';
 import {groupBy} from './groupBy';
 import type {ReportContext} from './reportContext';
 
-type LeftBag = Extract<Issue, {kind: 'left_bag'}>;
-
-interface RemainingWaste {
-  /** The title, with the number of issues. */
-  heading: string;
-  sections: {section: SectionRow; issueCount: number; entries: Entry[]}[];
-  /** The names of the incompletely cleaned sections. */
-  incompleteSections: Field;
+/** Entries of one section, with the notes on how to reach them. */
+export interface SectionEntries {
+  name: string;
+  fields: Field[];
+  entries: Entry[];
 }
 
-function listBagDetails(
-  {t, formatWeight}: ReportContext,
-  bag: LeftBag,
-): string[] {
-  const wasteType = t(`wasteType.${bag.wasteType}`);
-  return bag.weight === null
-    ? [wasteType]
-    : [wasteType, formatWeight(bag.weight)];
-}
-
-function describeLeftBags(
-  context: ReportContext,
-  reason: string,
-  bags: LeftBag[],
-): Entry {
+function describeLeftBags(context: ReportContext, bags: Bag[]): Entry {
   const {t} = context;
-  const descriptions = bags.map(
-    bag => `${bag.label} (${listBagDetails(context, bag).join(', ')})`,
-  );
   return {
     title: t('report.bagsLeft', {count: bags.length}),
     details: '',
     fields: [
-      {label: t('handover.leftReason'), value: reason},
-      {label: t('report.bags'), value: descriptions},
+      {
+        label: t('report.column.leftReason'),
+        value: bags[0]?.leftReason ?? null,
+      },
+      {
+        label: t('report.bags'),
+        value: bags.map(
+          bag =>
+            `${isolateText(bag.label)} (${describeBagContents(context, bag)})`,
+        ),
+      },
       ...bags.map(bag => ({label: bag.label, value: bag.notes})),
     ],
   };
 }
 
-function describeIssue(context: ReportContext, issue: Issue): Entry {
-  const {t} = context;
-  const title = getIssueTitle(t, issue);
-  const reason = getIssueReason(t, issue);
-  if (issue.kind === 'spot') {
-    return {title, details: reason, fields: []};
-  }
-  const details =
-    issue.kind === 'left_bag'
-      ? joinDetails(...listBagDetails(context, issue))
-      : joinDetails(issue.description);
-  return {
-    title,
-    details,
-    fields: [
-      {label: t('handover.leftReason'), value: reason},
-      {
-        label: t('common.notes'),
-        value: issue.kind === 'left_bag' ? issue.notes : null,
-      },
-    ],
-  };
-}
-
-/** Dangerous items come first. Bags left for one reason share one entry. */
+/** Bags that were left for one reason share one entry. */
 function describeIssues(context: ReportContext, issues: Issue[]): Entry[] {
-  const bagsByReason = groupBy(
-    issues.filter(issue => issue.kind === 'left_bag'),
-    bag => bag.leftReason,
+  const {t, hazardsById, bagsById} = context;
+  const hazards = issues.flatMap(
+    issue => hazardsById.get(issue.recordId) ?? [],
   );
-  const describeKind = (kind: Issue['kind']) =>
-    issues
-      .filter(issue => issue.kind === kind)
-      .map(issue => describeIssue(context, issue));
+  const bags = issues.flatMap(issue => bagsById.get(issue.recordId) ?? []);
+  const spots = issues.filter(issue => issue.kind === 'spot');
   return [
-    ...describeKind('left_hazard'),
-    ...[...bagsByReason].flatMap(([reason, bags]) =>
-      bags.length > 1
-        ? describeLeftBags(context, reason, bags)
-        : bags.map(bag => describeIssue(context, bag)),
+    ...hazards.map(hazard => describeHazard(context, hazard)),
+    ...[...groupBy(bags, bag => bag.leftReason).values()].flatMap(group =>
+      group.length > 1
+        ? describeLeftBags(context, group)
+        : group.map(bag => describeLeftBag(context, bag)),
     ),
-    ...describeKind('spot'),
+    ...spots.map(spot => ({
+      title: getIssueTitle(t, spot),
+      details: getIssueReason(t, spot),
+      fields: [],
+    })),
   ];
 }
 
-/** The "Still on the beach" part of the reports, in section order. */
-export function describeRemainingWaste(context: ReportContext): RemainingWaste {
-  const {t, summary} = context;
-  const issues = summary.openIssues.filter(isStillOnBeach);
-  const issuesBySection = groupBy(issues, issue => issue.sectionId);
+/**
+ * The list under "Still on the beach". All dangerous items come first, so a
+ * section can appear a second time, for its bags and spots.
+ */
+export function listRemainingEntries(context: ReportContext): SectionEntries[] {
+  const {remaining, hazardsById, summary, sectionsById} = context;
+  const isHazard = (issue: Issue) => hazardsById.has(issue.recordId);
+  const hazardGroups = groupBy(
+    remaining.issues.filter(isHazard),
+    issue => issue.sectionId,
+  );
+  const otherGroups = groupBy(
+    remaining.issues.filter(issue => !isHazard(issue)),
+    issue => issue.sectionId,
+  );
+  const groups = [...hazardGroups];
+  // The last group continues with its other issues, which saves a heading.
+  const [lastSectionId, lastIssues] = groups.at(-1) ?? [];
+  for (const {id} of summary.sections) {
+    const issues = otherGroups.get(id);
+    if (issues && id === lastSectionId) {
+      lastIssues?.push(...issues);
+    } else if (issues) {
+      groups.push([id, issues]);
+    }
+  }
+  return groups.flatMap(([sectionId, issues]) => {
+    const section = sectionsById.get(sectionId);
+    return section
+      ? {
+          name: section.name,
+          fields: listAccessFields(context, section),
+          entries: describeIssues(context, issues),
+        }
+      : [];
+  });
+}
+
+export function getIncompleteSectionsField({
+  t,
+  remaining,
+}: ReportContext): Field {
   return {
-    heading: t('report.headingWithCount', {
-      heading: t('report.stillOnBeach'),
-      total: issues.length,
-    }),
-    sections: summary.sections.flatMap(section => {
-      const sectionIssues = issuesBySection.get(section.id);
-      return sectionIssues
-        ? {
-            section,
-            issueCount: sectionIssues.length,
-            entries: describeIssues(context, sectionIssues),
-          }
-        : [];
-    }),
-    incompleteSections: {
-      label: t('issues.notFullyCleaned'),
-      value: summary.sections
-        .filter(isIncompletelyCleaned)
-        .map(section => section.name),
-    },
+    label: t('issues.notFullyCleaned'),
+    value: remaining.incompleteSections.map(section => section.name),
   };
 }

@@ -1,9 +1,9 @@
-import type {Photo} from '../../models/photo';
+import type {Photo, PhotoKind} from '../../models/photo';
 import {getPhotoPath} from '../photoFiles';
 import type {ProgressListener, Services} from '../types';
 import {groupBy} from './groupBy';
 
-type PhotoServices = Pick<Services, 'files' | 'imageResizer'>;
+type PhotoServices = Pick<Services, 'files' | 'imageResizer' | 'logError'>;
 
 export interface ReportPhoto extends Photo {
   /** A downscaled JPEG, or null when the file is missing or unreadable. */
@@ -16,6 +16,14 @@ const MAX_TOTAL_BASE64_LENGTH = 5_300_000;
 /** About 230 dpi at the printed width of 88 mm. */
 const RESIZE_OPTIONS = {maxSide: 800, quality: 60};
 
+/** The oldest before photo and the newest after photo show the most change. */
+function sortForComparison(kind: PhotoKind, photos: Photo[]): Photo[] {
+  const oldestFirst = [...photos].sort(
+    (a, b) => Date.parse(a.takenAt) - Date.parse(b.takenAt),
+  );
+  return kind === 'after' ? oldestFirst.reverse() : oldestFirst;
+}
+
 /**
  * Orders `photos` so that any prefix is spread evenly over the sections. Each
  * round takes a before and an after photo from every section, then a spot
@@ -26,7 +34,7 @@ function sortByPriority(photos: Photo[]): Photo[] {
     .flatMap(sectionPhotos =>
       [...groupBy(sectionPhotos, photo => photo.kind)].flatMap(
         ([kind, group]) =>
-          group.map((photo, round) => ({
+          sortForComparison(kind, group).map((photo, round) => ({
             photo,
             rank: round * 2 + (kind === 'spot' ? 1 : 0),
           })),
@@ -37,12 +45,15 @@ function sortByPriority(photos: Photo[]): Photo[] {
 }
 
 async function readDownscaledPhoto(
-  {files, imageResizer}: PhotoServices,
+  {files, imageResizer, logError}: PhotoServices,
   photo: Photo,
 ): Promise<string | null> {
   const resizedPath = await imageResizer
     .resizeImage(getPhotoPath(files, photo.fileUri), RESIZE_OPTIONS)
-    .catch(() => null);
+    .catch(error => {
+      logError('resize report photo', error);
+      return null;
+    });
   if (resizedPath === null) {
     return null;
   }

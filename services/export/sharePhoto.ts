@@ -3,8 +3,7 @@ import {getCalendarDate} from '../../models/time';
 import type {Localization} from '../../translation';
 import {getPhotoPath} from '../photoFiles';
 import type {Services} from '../types';
-import {allocateExportPath} from './exportFile';
-import {createFileName} from './fileNames';
+import {createExportFile} from './exportFile';
 
 /** Shares a copy under a readable name. Rejects when the file is missing. */
 export async function sharePhoto(
@@ -12,15 +11,18 @@ export async function sharePhoto(
   {t}: Localization,
   photo: PhotoDetail,
 ): Promise<void> {
-  const path = await allocateExportPath(
+  const name = {
+    documentName: t(`photoKind.${photo.kind}`),
+    subject: photo.sectionName,
+    dateLabel: photo.timeSource === 'added' ? t('report.fileName.added') : '',
+    date: getCalendarDate(photo.takenAt),
+  };
+  const {path, mimeType} = await createExportFile(
     files,
-    createFileName({
-      documentName: t(`photoKind.${photo.kind}`),
-      subject: photo.sectionName,
-      date: getCalendarDate(photo.takenAt),
-      extension: 'jpg',
-    }),
+    name,
+    'jpg',
+    outputPath =>
+      files.copyFile(getPhotoPath(files, photo.fileUri), outputPath),
   );
-  await files.copyFile(getPhotoPath(files, photo.fileUri), path);
-  await sharing.shareFile(path, 'image/jpeg');
+  await sharing.shareFile(path, mimeType);
 }

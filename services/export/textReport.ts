@@ -1,27 +1,45 @@
-import {isStillOnBeach} from '../../models/issue';
 import type {EventReport} from '../../models/summary';
 import type {Localization} from '../../translation';
+import {isolateText} from '../../translation/bidirectionalText';
 import {joinDetails} from '../../translation/recordText';
+import {
+  describeUnsecuredHazards,
+  listRemainingStatements,
+} from '../../translation/remainingWasteText';
+import {
+  describeNoCollectedBags,
+  describeSectionBags,
+  formatAmount,
+  formatKilogramEquivalent,
+  hasEstimates,
+  listAmountCaveats,
+} from '../../translation/totalsText';
 import {
   describeHandover,
   describeHazard,
   describeInspection,
+  describeResolvedBags,
   describeSectionStatus,
-  listAccessFields,
+  listReporterFields,
   listStartFields,
-  type Entry,
-  type Field,
 } from './entries';
-import {describeRemainingWaste} from './remainingWaste';
+import {
+  getIncompleteSectionsField,
+  listRemainingEntries,
+} from './remainingWaste';
 import {createReportContext, type ReportContext} from './reportContext';
+import {
+  formatEntry,
+  formatFields,
+  INDENT,
+  markContinuationLines,
+} from './textFormat';
 import {
   joinBlocks,
   shortenBlocks,
   type TextBlock,
   type TextLine,
 } from './textLimit';
-import {describeUnsecuredHazards} from './unsecuredHazards';
-import {formatAmount} from '../../translation/totalsText';
 
 /** `Share.share` fails on Android as a message approaches 1 MB. */
 const MAX_LENGTH = 99_999;
@@ -35,32 +53,13 @@ const PRIORITY = {
   details: 4,
 };
 
-const INDENT = '  ';
-
-function formatFields(
-  {t}: Localization,
-  fields: Field[],
-  indent = '',
-): string[] {
-  return fields
-    .filter(field => field.value?.length)
-    .map(
-      ({label, value}) =>
-        indent +
-        t('report.labelled', {label, value: [value].flat().join(', ')}),
-    );
-}
-
-/** The first line is the title; the fields follow. */
-function formatEntry(context: Localization, entry: Entry): string[] {
-  return [
-    `• ${joinDetails(entry.title, entry.details)}`,
-    ...formatFields(context, entry.fields, INDENT),
-  ];
-}
-
-function toLines(priority: number, texts: string[]): TextLine[] {
-  return texts.map(text => ({text, priority}));
+function toLines(
+  priority: number,
+  texts: (string | null | false)[],
+): TextLine[] {
+  return texts
+    .filter(text => typeof text === 'string')
+    .map(text => ({text: markContinuationLines(text), priority}));
 }
 
 /** Every text after the first is a detail. */
@@ -90,55 +89,48 @@ function createEventBlock(context: ReportContext): TextBlock {
     {label: t('events.place'), value: event.place},
     {label: t('common.date'), value: formatLongDate(event.date)},
     {label: t('common.status'), value: t(`eventStatus.${event.status}`)},
+    ...listReporterFields(context, context.reporter),
   ]);
   const notes = formatFields(context, [
     {label: t('common.notes'), value: event.notes},
   ]);
   return createBlock(context, t('report.title'), [
-    ...toLines(PRIORITY.totals, [event.name, ...facts]),
+    ...toLines(PRIORITY.totals, [isolateText(event.name), ...facts]),
     ...toLines(PRIORITY.details, notes),
   ]);
 }
 
-/** The count, and its two parts unless every issue is still on the beach. */
-function formatOpenIssues(context: ReportContext): string[] {
-  const {t, formatInteger} = context;
-  const {openIssues, openIssueCount} = context.summary;
-  const unsecuredText = describeUnsecuredHazards(context, formatInteger);
-  const onBeachCount = openIssues.filter(isStillOnBeach).length;
-  const parts = [
-    {label: t('report.stillOnBeach'), value: formatInteger(onBeachCount)},
-    {label: t('report.unsecuredHazards'), value: unsecuredText},
-  ];
-  return [
-    ...formatFields(context, [
-      {label: t('issues.openIssues'), value: formatInteger(openIssueCount)},
-    ]),
-    ...formatFields(context, unsecuredText ? parts : [], INDENT),
-  ];
-}
-
 function createTotalsBlock(context: ReportContext): TextBlock {
-  const {t} = context;
-  const {totals} = context.summary;
+  const {t, formatInteger} = context;
+  const {totals, openIssueCount} = context.summary;
+  const {collected, left} = totals;
   const parts = [
     {label: t('itemStatus.handed_over'), amount: totals.handedOver},
     {label: t('itemStatus.waiting'), amount: totals.waiting},
-    {label: t('itemStatus.left_uncollected'), amount: totals.left},
+    {label: t('itemStatus.left_uncollected'), amount: left},
   ].filter(part => part.amount.bagCount > 0);
-  const texts = formatFields(
-    context,
-    [{label: t('report.collected'), amount: totals.collected}, ...parts].map(
-      ({label, amount}) => ({label, value: formatAmount(context, amount)}),
+  const texts = [
+    ...formatFields(context, [
+      {label: t('report.collected'), value: formatAmount(context, collected)},
+      {
+        label: t('report.collectedInKilograms'),
+        value: formatKilogramEquivalent(context, collected),
+      },
+    ]),
+    ...listAmountCaveats(context, collected).map(({label}) => INDENT + label),
+    ...formatFields(
+      context,
+      parts.map(({label, amount}) => ({
+        label,
+        value: formatAmount(context, amount),
+      })),
     ),
-  );
-  if (totals.left.bagCount > 0) {
-    texts.push(t('report.leftNotCounted'));
-  }
-  if (totals.unweighedCount > 0) {
-    texts.push(t('count.unweighedBags', {count: totals.unweighedCount}));
-  }
-  texts.push(...formatOpenIssues(context));
+    left.bagCount > 0 && t('report.leftNotCounted'),
+    hasEstimates(collected, left) && t('report.estimateLegend'),
+    ...formatFields(context, [
+      {label: t('issues.openIssues'), value: formatInteger(openIssueCount)},
+    ]),
+  ];
   return createBlock(
     context,
     t('report.totals'),
@@ -147,21 +139,34 @@ function createTotalsBlock(context: ReportContext): TextBlock {
 }
 
 function createRemainingBlock(context: ReportContext): TextBlock {
-  const remaining = describeRemainingWaste(context);
-  const texts = [
-    ...formatFields(context, [remaining.incompleteSections]),
-    ...remaining.sections.flatMap(({section, entries}) => [
-      `\n${section.name}`,
-      ...formatFields(context, listAccessFields(context, section)),
-      ...entries.flatMap(entry => formatEntry(context, entry)),
+  const entries = listRemainingEntries(context).flatMap(section => [
+    '',
+    isolateText(section.name),
+    ...formatFields(context, section.fields),
+    ...section.entries.flatMap(entry => formatEntry(context, entry)),
+  ]);
+  const sections = formatFields(context, [getIncompleteSectionsField(context)]);
+  return createBlock(context, context.t('report.stillOnBeach'), [
+    ...toLines(
+      PRIORITY.totals,
+      listRemainingStatements(context, context.remaining),
+    ),
+    ...toLines(PRIORITY.stillOnBeach, [
+      ...entries,
+      entries.length > 0 && sections.length > 0 && '',
+      ...sections,
     ]),
-  ];
-  return createBlock(
-    context,
-    remaining.heading,
-    toLines(PRIORITY.stillOnBeach, texts),
-    context.t('report.nothingOnBeach'),
+  ]);
+}
+
+/** Returns no block when no left bag is resolved. */
+function createResolvedBagsBlocks(context: ReportContext): TextBlock[] {
+  const lines = describeResolvedBags(context).flatMap(entry =>
+    toResultLines(formatEntry(context, entry)),
   );
+  return lines.length > 0
+    ? [createBlock(context, context.t('report.resolvedBags'), lines)]
+    : [];
 }
 
 function createHazardsBlock(context: ReportContext): TextBlock {
@@ -177,7 +182,10 @@ function createHazardsBlock(context: ReportContext): TextBlock {
     context,
     t('hazards.listTitle'),
     [
-      ...toLines(PRIORITY.totals, formatFields(context, categoryFields)),
+      ...toLines(PRIORITY.totals, [
+        ...formatFields(context, categoryFields),
+        describeUnsecuredHazards(context, summary.openIssues),
+      ]),
       ...toLines(PRIORITY.hazards, entries),
     ],
     t('report.noHazards'),
@@ -208,7 +216,7 @@ function createSectionsBlock(context: ReportContext): TextBlock {
         title: section.name,
         details: joinDetails(
           describeSectionStatus(context, section),
-          formatAmount(context, section),
+          describeSectionBags(context, section),
         ),
         fields: listStartFields(context, section),
       }),
@@ -234,7 +242,7 @@ function createWasteTypesBlock(context: ReportContext): TextBlock {
     context,
     t('report.byWasteType'),
     lines,
-    t('report.noBags'),
+    describeNoCollectedBags(context, summary.totals.left.bagCount),
   );
 }
 
@@ -250,6 +258,7 @@ export function createTextReport(
     createTotalsBlock(context),
     createRemainingBlock(context),
     createHazardsBlock(context),
+    ...createResolvedBagsBlocks(context),
     createHandoversBlock(context),
     createWasteTypesBlock(context),
     createSectionsBlock(context),

@@ -1,6 +1,7 @@
 import type {BagStatus} from '../../models/bag';
-import type {BagAmount, BagTotals, EventSummary} from '../../models/summary';
-import {createWeight, type WeightUnit} from '../../models/weight';
+import {sumAmounts, type BagAmount} from '../../models/bagAmount';
+import type {BagTotals, EventSummary} from '../../models/summary';
+import type {WeightUnit} from '../../models/weight';
 import {selectRows, type Queryable} from './sql';
 import {
   buildWeightUnitColumn,
@@ -15,24 +16,33 @@ export const IS_COLLECTED = "bags.status <> 'left_uncollected'";
 export const BAG_AMOUNT_COLUMNS = `
   COUNT(bags.eventId) AS bagCount,
   COALESCE(SUM(bags.weightTenths), 0) AS weightTenths,
-  COALESCE(SUM(bags.pieceCount), 0) AS pieceCount`;
+  COALESCE(SUM(bags.pieceCount), 0) AS pieceCount,
+  COUNT(bags.eventId) - COUNT(bags.weightTenths) AS unweighedCount,
+  COUNT(bags.eventId) - COUNT(bags.pieceCount) AS uncountedCount,
+  COALESCE(SUM(bags.isWeightEstimated), 0) AS weightEstimateCount,
+  COALESCE(SUM(bags.isPieceCountEstimated), 0) AS pieceEstimateCount`;
 
 export const IS_UNMEASURED = '(weightTenths IS NULL OR pieceCount IS NULL)';
 
-interface StatusTotals {
-  status: BagStatus;
-  bagCount: number;
-  weightTenths: number;
-  pieceCount: number;
-  unweighedCount: number;
-  unmeasuredCount: number;
-}
+export type StatusAmount = BagAmount & {status: BagStatus};
 
-function sumColumn(
-  rows: StatusTotals[],
-  column: Exclude<keyof StatusTotals, 'status'>,
-): number {
-  return rows.reduce((sum, row) => sum + row[column], 0);
+/** `amounts` can come from several events, and differ in unit. */
+export function buildBagTotals(
+  amounts: StatusAmount[],
+  weightUnit: WeightUnit,
+): BagTotals {
+  const sumStatuses = (...statuses: BagStatus[]) =>
+    sumAmounts(
+      amounts.filter(amount => statuses.includes(amount.status)),
+      weightUnit,
+    );
+  return {
+    collected: sumStatuses('open', 'filled', 'handed_over'),
+    handedOver: sumStatuses('handed_over'),
+    waiting: sumStatuses('open', 'filled'),
+    left: sumStatuses('left_uncollected'),
+    unmeasuredCount: sumStatuses('open').bagCount,
+  };
 }
 
 /** Totals the bags that match `condition`, which must select within one event. */
@@ -42,32 +52,18 @@ export async function selectBagTotals(
   condition: string,
   parameters: string[],
 ): Promise<BagTotals> {
-  const rows = await selectRows<StatusTotals>(
+  const rows = await selectRows<
+    Omit<WithWeightColumns<StatusAmount>, 'weightUnit'>
+  >(
     database,
-    `SELECT status, ${BAG_AMOUNT_COLUMNS},
-       SUM(weightTenths IS NULL) AS unweighedCount,
-       SUM(${IS_UNMEASURED}) AS unmeasuredCount
+    `SELECT status, ${BAG_AMOUNT_COLUMNS}
      FROM bags WHERE ${condition} GROUP BY status`,
     parameters,
   );
-
-  function sumAmounts(...statuses: BagStatus[]): BagAmount {
-    const matches = rows.filter(row => statuses.includes(row.status));
-    return {
-      bagCount: sumColumn(matches, 'bagCount'),
-      weight: createWeight(sumColumn(matches, 'weightTenths'), weightUnit),
-      pieceCount: sumColumn(matches, 'pieceCount'),
-    };
-  }
-
-  return {
-    collected: sumAmounts('open', 'filled', 'handed_over'),
-    handedOver: sumAmounts('handed_over'),
-    waiting: sumAmounts('open', 'filled'),
-    left: sumAmounts('left_uncollected'),
-    unweighedCount: sumColumn(rows, 'unweighedCount'),
-    unmeasuredCount: sumColumn(rows, 'unmeasuredCount'),
-  };
+  return buildBagTotals(
+    rows.map(row => mapWeightColumns({...row, weightUnit})),
+    weightUnit,
+  );
 }
 
 export async function listWasteTypeTotals(

@@ -97,8 +97,7 @@ export async function listBags(
     rows,
     matchCount: collected.bagCount + left.bagCount,
     leftCount: left.bagCount,
-    weight: collected.weight,
-    pieceCount: collected.pieceCount,
+    ...collected,
   };
 }
 

@@ -67,6 +67,8 @@ async function selectSectionRows(
     database,
     `SELECT ${SECTION_COLUMNS}, ${BAG_AMOUNT_COLUMNS},
        ${buildWeightUnitColumn('sections')},
+       (SELECT COUNT(*) FROM bags WHERE ${IN_SECTION}
+          AND bags.status = 'left_uncollected') AS leftBagCount,
        ${buildOpenIssueCount('spot', IN_SECTION)} AS unresolvedSpotCount,
        (SELECT fileUri FROM photos WHERE ${IN_SECTION}
           AND (kind = 'before' OR ownerType = 'section')

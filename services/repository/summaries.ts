@@ -10,8 +10,9 @@ import {getEventRecords} from './eventRecords';
 import {EVENT_COLUMNS} from './events';
 import {listHandovers} from './handoverRows';
 import {listHazardCategoryTotals} from './hazards';
-import {listIssues, OPEN_ISSUE_COUNT_COLUMN} from './issues';
+import {listIssues, OPEN_ISSUE_COUNT_COLUMN, selectOpenIssues} from './issues';
 import {listSectionRows} from './sections';
+import {getSettings} from './settings';
 import {selectRow, type Queryable} from './sql';
 
 export async function getEventOverview(
@@ -41,13 +42,12 @@ export async function getEventSummary(
   eventId: string,
 ): Promise<EventSummary> {
   const overview = await getEventOverview(database, eventId);
-  const issues = await listIssues(database, eventId);
   return {
     ...overview,
     wasteTypes: await listWasteTypeTotals(database, eventId),
     sections: await listSectionRows(database, eventId),
     hazardCategories: await listHazardCategoryTotals(database, eventId),
-    openIssues: issues.filter(issue => issue.resolvedAt === null),
+    openIssues: await selectOpenIssues(database, 'eventId = ?', [eventId]),
   };
 }
 
@@ -55,9 +55,12 @@ export async function getEventReport(
   database: Queryable,
   eventId: string,
 ): Promise<EventReport> {
+  const issues = await listIssues(database, eventId);
   return {
     summary: await getEventSummary(database, eventId),
     handovers: (await listHandovers(database, eventId)).reverse(),
+    resolvedIssues: issues.filter(issue => issue.resolvedAt !== null),
     records: await getEventRecords(database, eventId),
+    reporter: await getSettings(database),
   };
 }

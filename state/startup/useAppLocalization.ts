@@ -24,13 +24,14 @@ export function useAppLocalization(locale: DeviceLocale): Localization {
     }
   });
 
-  const {language, languageTag, uses24HourClock} = resolveLocale(
+  const {language, languageTag, regionTag, uses24HourClock} = resolveLocale(
     languageSetting,
     device.languageTags,
     device.uses24HourClock,
   );
   return useMemo(
-    () => createLocalization({language, languageTag, uses24HourClock}),
-    [language, languageTag, uses24HourClock],
+    () =>
+      createLocalization({language, languageTag, regionTag, uses24HourClock}),
+    [language, languageTag, regionTag, uses24HourClock],
   );
 }

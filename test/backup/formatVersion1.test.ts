@@ -66,7 +66,7 @@ describe.each([
         handedOver: {bagCount: 3, weight: buildKilograms(6.3), pieceCount: 30},
         waiting: {bagCount: 5, weight: buildKilograms(30.4), pieceCount: 260},
         left: {bagCount: 2, weight: buildKilograms(9.2), pieceCount: 70},
-        unweighedCount: 1,
+        collected: {unweighedCount: 1},
       },
       openIssueCount: 5,
     });

@@ -1,9 +1,20 @@
 import {buildKilograms} from '../support/builders';
 import {createActiveCleanup} from '../support/testRepository';
 
-function toAmount(bagCount, kilograms, pieceCount) {
-  return {bagCount, weight: buildKilograms(kilograms), pieceCount};
+function toAmount(bagCount, kilograms, pieceCount, caveatCounts = {}) {
+  return {
+    bagCount,
+    weight: buildKilograms(kilograms),
+    pieceCount,
+    unweighedCount: 0,
+    uncountedCount: 0,
+    weightEstimateCount: 0,
+    pieceEstimateCount: 0,
+    ...caveatCounts,
+  };
 }
+
+const UNMEASURED = {unweighedCount: 1, uncountedCount: 1};
 
 async function createReport() {
   const {repository, event, section, addBag, addHazard, ...setup} =
@@ -36,11 +47,10 @@ async function createReport() {
 test('splits the totals by status and keeps left bags apart', async () => {
   const {summary} = await createReport();
   expect(summary.totals).toEqual({
-    collected: toAmount(3, 7.5, 17),
+    collected: toAmount(3, 7.5, 17, UNMEASURED),
     handedOver: toAmount(1, 3.5, 10),
-    waiting: toAmount(2, 4, 7),
+    waiting: toAmount(2, 4, 7, UNMEASURED),
     left: toAmount(1, 50, 40),
-    unweighedCount: 1,
     unmeasuredCount: 2,
   });
 });
@@ -48,8 +58,8 @@ test('splits the totals by status and keeps left bags apart', async () => {
 test('totals collected bags by waste type, heaviest first', async () => {
   const {summary} = await createReport();
   expect(summary.wasteTypes).toEqual([
-    {wasteType: 'metal', ...toAmount(1, 4, 0)},
-    {wasteType: 'plastic', ...toAmount(2, 3.5, 17)},
+    {wasteType: 'metal', ...toAmount(1, 4, 0, {uncountedCount: 1})},
+    {wasteType: 'plastic', ...toAmount(2, 3.5, 17, {unweighedCount: 1})},
   ]);
 });
 
@@ -57,7 +67,7 @@ test('totals collected bags for every section, in order', async () => {
   const {summary} = await createReport();
   expect(summary.sections).toMatchObject([
     {name: 'North cove', ...toAmount(1, 3.5, 10)},
-    {name: 'Pier', ...toAmount(2, 4, 7)},
+    {name: 'Pier', leftBagCount: 1, ...toAmount(2, 4, 7, UNMEASURED)},
     {name: 'Dunes', ...toAmount(0, 0, 0)},
   ]);
 });
@@ -85,4 +95,17 @@ test('sums ten bags of 0.1 kg to exactly 1.0 kg', async () => {
   }
   const {totals} = await repository.getEventOverview(event.id);
   expect(totals.collected.weight).toEqual(buildKilograms(1));
+});
+
+test('counts an unweighed left bag apart from the collected ones', async () => {
+  const {repository, event, section, addBag, markLeft} =
+    await createActiveCleanup();
+  const net = await addBag(section, {weight: null});
+  await markLeft(event.id, {bagIds: [net.id]});
+  const {totals} = await repository.getEventOverview(event.id);
+  expect(totals).toMatchObject({
+    collected: {unweighedCount: 0},
+    left: {unweighedCount: 1},
+    unmeasuredCount: 0,
+  });
 });

@@ -1,13 +1,6 @@
-import type {BagAmount} from '../../../models/summary';
 import type {Localization} from '../../../translation';
-import type {Entry, Field} from '../entries';
+import {getListSeparator, type Entry, type Field} from '../entries';
 import {html, type Content, type Markup} from './markup';
-
-interface KeyFigure {
-  value: string;
-  unit: string;
-  isWarning?: boolean;
-}
 
 /**
  * Renders `blocks`, none of which is split across pages. `heading` shares the
@@ -38,8 +31,9 @@ export function renderChapter(
 
 /** Lines break between items, so that `B-017` stays whole. */
 function renderList(items: string[]): Markup[] {
+  const separator = getListSeparator(items);
   return items.map((item, index) => {
-    const text = index < items.length - 1 ? `${item},` : item;
+    const text = [item, index < items.length - 1 && separator];
     return html`<span class="list-item">${text}</span> `;
   });
 }
@@ -48,53 +42,36 @@ export function renderFields({t}: Localization, fields: Field[]): Markup[] {
   return fields
     .filter(field => field.value?.length)
     .map(({label, value}) => {
-      const prefix = t('report.labelled', {label, value: ''});
-      const content = Array.isArray(value) ? renderList(value) : value;
-      return html`<p><span class="label">${prefix}</span>${content}</p>`;
+      const prefix = html`<span class="label"
+        >${t('report.labelled', {label, value: ''})}</span
+      >`;
+      const content = [
+        prefix,
+        Array.isArray(value) ? renderList(value) : value,
+      ];
+      return html`<p class="hanging">${content}</p>`;
     });
 }
 
-export function renderEntry(localization: Localization, entry: Entry): Markup {
-  return html`<div class="entry">
-    <p>
-      <strong>${entry.title}</strong>
-      ${entry.details && html`<span class="secondary">· ${entry.details}</span>`}
-    </p>
-    ${renderFields(localization, entry.fields)}
-  </div>`;
-}
-
 export function renderPill(
-  tone: 'neutral' | 'success' | 'warning',
+  tone: 'neutral' | 'success' | 'warning' | 'error',
   text: string,
 ): Markup {
   return html`<span class="pill ${tone}">${text}</span>`;
 }
 
-/** Shows weight, bags and pieces of `amount`, then `lastFigure`. */
-export function renderKeyFigures(
-  {t, formatInteger, formatWeightParts}: Localization,
-  amount: BagAmount,
-  lastFigure: KeyFigure,
-): Markup {
-  const figures: KeyFigure[] = [
-    formatWeightParts(amount.weight),
-    {
-      value: formatInteger(amount.bagCount),
-      unit: t('unit.bags', {count: amount.bagCount}),
-    },
-    {
-      value: formatInteger(amount.pieceCount),
-      unit: t('unit.pieces', {count: amount.pieceCount}),
-    },
-    lastFigure,
-  ];
-  return html`<div class="row columns key-figures">
-    ${figures.map(
-      ({value, unit, isWarning}) =>
-        html`<div class="card ${isWarning && 'warning'}">
-          <strong>${value}</strong> ${unit}
-        </div>`,
-    )}
+export function renderEntry(localization: Localization, entry: Entry): Markup {
+  const {title, warning, details, fields} = entry;
+  return html`<div class="entry">
+    <p class="hanging">
+      <strong>${title}</strong>
+      ${warning && renderPill('error', warning)}
+      ${details && html`<span class="secondary">· ${details}</span>`}
+    </p>
+    ${renderFields(localization, fields)}
   </div>`;
+}
+
+export function renderFootnote(text: string | null | false): Content {
+  return text && html`<p class="footnote secondary">${text}</p>`;
 }

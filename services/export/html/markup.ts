@@ -1,3 +1,5 @@
+import {isolateText} from '../../../translation/bidirectionalText';
+
 /** Trusted HTML. Only `html` and constants of the app may create it. */
 export interface Markup {
   readonly source: string;
@@ -26,13 +28,13 @@ function renderContent(content: Content): string {
   if (typeof content === 'object') {
     return content.source;
   }
-  return String(content).replace(
+  return isolateText(String(content)).replace(
     /[&<>"'\n]/g,
     character => REPLACEMENTS[character] ?? character,
   );
 }
 
-/** A template tag that escapes every interpolated string. */
+/** A template tag that escapes and isolates every interpolated string. */
 export function html(
   literals: TemplateStringsArray,
   ...values: Content[]

@@ -1,40 +1,94 @@
+import type {WasteType} from '../../../models/bag';
+import {sumBags, type BagAmount} from '../../../models/bagAmount';
 import type {HandoverRow} from '../../../models/handover';
+import {sumHazardCounts} from '../../../models/hazard';
 import {joinDetails} from '../../../translation/recordText';
-import {describeHandover, describeHazard} from '../entries';
+import {hasEstimates} from '../../../translation/totalsText';
+import {describeHazard} from '../entries';
+import {groupBy} from '../groupBy';
+import {listLabelRanges} from '../labelRanges';
+import {getReceiptNumber} from '../receiptNumber';
 import type {ReportContext} from '../reportContext';
 import {renderBagTables} from './bagTable';
 import {
   renderChapter,
   renderEntry,
   renderFields,
-  renderKeyFigures,
+  renderFootnote,
 } from './blocks';
-import {renderDisclaimer, renderDocument} from './document';
-import {html, type Markup} from './markup';
+import {createEventHeader, renderDisclaimer, renderDocument} from './document';
+import {
+  createHazardFigure,
+  listAmountFigures,
+  renderKeyFigures,
+} from './figures';
+import {html, type Content, type Markup} from './markup';
+import {createAmountColumns, renderTables} from './table';
 
-/** Repeats the totals, because the signatures can be on a page of their own. */
-function renderSignatures(
+function renderUnsecuredWarning(
+  {t, listHazards}: ReportContext,
+  handover: HandoverRow,
+): Content {
+  const count = sumHazardCounts(
+    listHazards(handover.id).filter(hazard => !hazard.secured),
+  );
+  return (
+    count > 0 &&
+    html`<p class="alert">${t('report.unsecuredHazardCount', {count})}</p>`
+  );
+}
+
+function renderSubtotals(
   context: ReportContext,
   handover: HandoverRow,
-): Markup {
-  const {t, summary} = context;
-  const {title, details} = describeHandover(context, handover);
+): Markup[] {
+  const {t, listBags} = context;
+  const rows = [...groupBy(listBags(handover.id), bag => bag.wasteType)]
+    .map(([wasteType, group]) => ({
+      wasteType,
+      ...sumBags(group, handover.weight.unit),
+    }))
+    .sort((a, b) => b.weight.tenths - a.weight.tenths);
+  const {bags, weight, pieces} = createAmountColumns(context, handover);
+  return renderTables<BagAmount & {wasteType: WasteType}>(
+    [
+      {
+        header: t('bags.wasteType'),
+        total: t('report.total'),
+        getCell: row => t(`wasteType.${row.wasteType}`),
+      },
+      bags,
+      weight,
+      pieces,
+    ],
+    rows,
+  );
+}
+
+/** One block of bounded height, so the signatures share a page with the totals. */
+function renderTotalsAndSignatures(
+  context: ReportContext,
+  handover: HandoverRow,
+): Content {
+  const {t, formatDateTime, reporter} = context;
   const {hazardPieceCount} = handover;
-  const hazardTotal =
-    hazardPieceCount > 0 && t('count.hazards', {count: hazardPieceCount});
   const parties = [
-    t('report.receipt.handedOverBy'),
-    t('report.receipt.receivedBy'),
+    [t('report.receipt.handedOverBy'), reporter.reporterName],
+    [t('report.receipt.receivedBy'), handover.recipientName],
   ];
-  return html`<p>${t('report.receipt.statement')}</p>
-    <p class="secondary">
-      ${joinDetails(summary.event.name, title, details, hazardTotal)}
+  return html`${renderSubtotals(context, handover)}
+    ${hazardPieceCount > 0 && html`<p><b>${t('count.hazards', {count: hazardPieceCount})}</b></p>`}
+    ${renderUnsecuredWarning(context, handover)}
+    <h2>${t('report.receipt.signatures')}</h2>
+    <p>
+      ${t('report.receipt.statement')}
+      <span class="secondary">${formatDateTime(handover.handedAt)}</span>
     </p>
     <div class="row columns split">
       ${parties.map(
-        party =>
+        ([role, name]) =>
           html`<div class="card fill">
-            <strong>${party}</strong>
+            <strong>${role}</strong> <span class="secondary">${name}</span>
             <p class="signature-line secondary">${t('common.name')}</p>
             <p class="signature-line secondary">
               ${t('report.receipt.signature')}
@@ -49,9 +103,13 @@ export function renderReceipt(
   context: ReportContext,
   handover: HandoverRow,
 ): string {
-  const {t, formatDateTime, formatInteger} = context;
-  const {hazardPieceCount} = handover;
-  return renderDocument(context, t('report.receipt.title'), [
+  const {t, formatDateTime} = context;
+  const bags = context.listBags(handover.id);
+  const title = joinDetails(
+    t('report.receipt.title'),
+    t('report.receipt.number', {number: getReceiptNumber(handover)}),
+  );
+  return renderDocument(context, createEventHeader(context, title), [
     html`<h2>
       ${t('handover.handedOverTo', {name: handover.recipientName})}
     </h2>`,
@@ -61,13 +119,22 @@ export function renderReceipt(
         label: t('report.column.handedAt'),
         value: formatDateTime(handover.handedAt),
       },
-      {label: t('common.notes'), value: handover.notes},
     ]),
-    renderKeyFigures(context, handover, {
-      value: formatInteger(hazardPieceCount),
-      unit: t('unit.hazards', {count: hazardPieceCount}),
-      isWarning: hazardPieceCount > 0,
-    }),
+    renderUnsecuredWarning(context, handover),
+    renderKeyFigures([
+      ...listAmountFigures(context, handover),
+      createHazardFigure(context, handover.hazardPieceCount),
+    ]),
+    renderFootnote(hasEstimates(handover) && t('report.estimateLegend')),
+    html`<div class="split">
+      ${renderFields(context, [
+        {
+          label: t('report.bags'),
+          value: listLabelRanges(bags.map(bag => bag.label)),
+        },
+        {label: t('common.notes'), value: handover.notes},
+      ])}
+    </div>`,
     renderChapter(
       t('hazards.listTitle'),
       context
@@ -76,13 +143,10 @@ export function renderReceipt(
     ),
     renderChapter(
       t('report.bags'),
-      renderBagTables(context, context.listBags(handover.id), {
-        total: handover,
-        hasStatusColumn: false,
-      }),
+      renderBagTables(context, bags, {total: handover, hasStatusColumn: false}),
     ),
-    renderChapter(t('report.receipt.signatures'), [
-      renderSignatures(context, handover),
+    renderChapter(t('report.totals'), [
+      renderTotalsAndSignatures(context, handover),
     ]),
   ]);
 }

@@ -1,6 +1,7 @@
-import type {PhotoKind} from '../../../models/photo';
-import type {SectionRow, SectionStatus} from '../../../models/section';
-import {getHazardTitle, joinDetails} from '../../../translation/recordText';
+import type {Photo, PhotoKind} from '../../../models/photo';
+import {isIncompletelyCleaned, type SectionRow} from '../../../models/section';
+import {joinDetails} from '../../../translation/recordText';
+import {describeSectionBags} from '../../../translation/totalsText';
 import {
   describeInspection,
   describeSectionStatus,
@@ -10,125 +11,65 @@ import {
 import {groupBy} from '../groupBy';
 import type {ReportContext} from '../reportContext';
 import type {ReportPhoto} from '../reportPhotos';
-import {formatAmount} from '../../../translation/totalsText';
-import {renderBlocks, renderEntry, renderFields, renderPill} from './blocks';
-import {html, type Content, type Markup} from './markup';
+import {
+  renderChapter,
+  renderEntry,
+  renderFields,
+  renderFootnote,
+  renderPill,
+} from './blocks';
+import {html, type Content} from './markup';
+import {renderPhotoRows} from './photos';
 
-/** The included photos of a section, and the kinds of all that it has. */
 interface SectionPhotos {
   included: ReportPhoto[];
-  storedKinds: PhotoKind[];
+  stored: Photo[];
 }
 
-const STATUS_TONES = {
-  not_started: 'neutral',
-  cleaning: 'neutral',
-  cleaned: 'neutral',
-  inspected_clean: 'success',
-  needs_recleaning: 'warning',
-} as const satisfies Record<SectionStatus, string>;
+function getStatusTone(section: SectionRow) {
+  if (isIncompletelyCleaned(section)) {
+    return 'warning';
+  }
+  return section.status === 'inspected_clean' ? 'success' : 'neutral';
+}
 
-function getPhotoSubject(
-  {t, records}: ReportContext,
-  photo: ReportPhoto,
+/** Names the missing half of a comparison, and counts the photos left out. */
+function describeAbsentPhotos(
+  {t}: ReportContext,
+  {included, stored}: SectionPhotos,
 ): string {
-  const spot = records.spots.find(({id}) => id === photo.ownerId);
-  const hazard = records.hazards.find(({id}) => id === photo.ownerId);
-  return hazard
-    ? getHazardTitle(t, hazard)
-    : (spot?.description ?? t(`photoKind.${photo.kind}`));
-}
-
-function renderPlaceholder(text: string): Markup {
-  return html`<div class="frame secondary">${text}</div>`;
-}
-
-function renderPhoto(context: ReportContext, photo: ReportPhoto): Markup {
-  const {t, formatDateTime} = context;
-  const frame =
-    photo.base64 === null
-      ? renderPlaceholder(t('report.photo.missing'))
-      : html`<div class="frame">
-          <img
-            alt="${t(`photoKind.${photo.kind}`)}"
-            src="data:image/jpeg;base64,${photo.base64}" />
-        </div>`;
-  const caption = joinDetails(
-    getPhotoSubject(context, photo),
-    context.getSectionName(photo),
-    formatDateTime(photo.takenAt),
+  const hasKind = (kind: PhotoKind) =>
+    stored.some(photo => photo.kind === kind);
+  const omittedCount = stored.length - included.length;
+  return joinDetails(
+    hasKind('after') && !hasKind('before') && t('report.photo.noBefore'),
+    hasKind('before') && !hasKind('after') && t('report.photo.noAfter'),
+    omittedCount > 0 && t('report.photo.omittedHere', {count: omittedCount}),
   );
-  return html`${frame}
-    <p class="caption secondary">${caption}</p>`;
 }
 
-function renderPhotoRow(left: Content, right: Content): Markup {
-  return html`<div class="row columns photos">
-    <div class="fill">${left}</div>
-    <div class="fill">${right}</div>
-  </div>`;
-}
-
-/** Before photos fill the left column and after photos the right one. */
-function renderPhotoRows(
-  context: ReportContext,
-  {included, storedKinds}: SectionPhotos,
-): {comparisonRows: Markup[]; spotRows: Markup[]} {
-  const {t} = context;
-  const renderKind = (kind: PhotoKind) =>
-    included
-      .filter(photo => photo.kind === kind)
-      .map(photo => renderPhoto(context, photo));
-  const before = renderKind('before');
-  const after = renderKind('after');
-  const spots = renderKind('spot');
-  const rowCount = Math.max(before.length, after.length);
-  if (!storedKinds.includes('before')) {
-    before.push(renderPlaceholder(t('report.photo.noBefore')));
-  }
-  if (!storedKinds.includes('after')) {
-    after.push(renderPlaceholder(t('report.photo.noAfter')));
-  }
-  return {
-    comparisonRows: Array.from({length: rowCount}, (_, index) =>
-      renderPhotoRow(before[index], after[index]),
-    ),
-    spotRows: Array.from({length: Math.ceil(spots.length / 2)}, (_, index) =>
-      renderPhotoRow(spots[2 * index], spots[2 * index + 1]),
-    ),
-  };
-}
-
-function renderSection(
+function listSectionBlocks(
   context: ReportContext,
   section: SectionRow,
   photos: SectionPhotos,
-): Markup {
-  const {t} = context;
-  const {comparisonRows, spotRows} = renderPhotoRows(context, photos);
-  const omittedCount = photos.storedKinds.length - photos.included.length;
-  const tone =
-    section.unresolvedSpotCount > 0 ? 'warning' : STATUS_TONES[section.status];
+): Content[] {
+  const {pairRows, otherRows} = renderPhotoRows(context, photos.included);
   const heading = html`<div class="section-start">
     <div class="row spread section-title">
       <h3>${section.name}</h3>
-      ${renderPill(tone, describeSectionStatus(context, section))}
+      ${renderPill(getStatusTone(section), describeSectionStatus(context, section))}
     </div>
+    <p>${describeSectionBags(context, section)}</p>
     ${renderFields(context, [
-      {label: t('report.collected'), value: formatAmount(context, section)},
       ...listStartFields(context, section),
       ...listAccessFields(context, section),
     ])}
-    ${omittedCount > 0 && html`<p class="footnote secondary">${t('report.photo.omittedHere', {count: omittedCount})}</p>`}
+    ${renderFootnote(describeAbsentPhotos(context, photos))}
   </div>`;
   const inspections = context
     .listInspections(section.id)
     .map(row => renderEntry(context, describeInspection(context, row)));
-  return renderBlocks(heading, [
-    ...comparisonRows,
-    ...inspections,
-    ...spotRows,
-  ]);
+  return [heading, ...inspections, ...pairRows, ...otherRows];
 }
 
 export function renderSectionResults(
@@ -139,18 +80,16 @@ export function renderSectionResults(
   const includedPhotos = groupBy(photos, photo => photo.sectionId);
   const storedPhotos = groupBy(records.photos, photo => photo.sectionId);
   const omittedCount = records.photos.length - photos.length;
-  const sections = summary.sections.map(section =>
-    renderSection(context, section, {
+  const blocks = summary.sections.flatMap(section =>
+    listSectionBlocks(context, section, {
       included: includedPhotos.get(section.id) ?? [],
-      storedKinds: (storedPhotos.get(section.id) ?? []).map(({kind}) => kind),
+      stored: storedPhotos.get(section.id) ?? [],
     }),
   );
-  return (
-    sections.length > 0 &&
-    html`<div class="new-page">
-      <h2>${t('report.sections')}</h2>
-      ${omittedCount > 0 && html`<p class="secondary">${t('report.photo.omitted', {count: omittedCount})}</p>`}
-      ${sections}
-    </div>`
-  );
+  return [
+    renderChapter(t('report.sections'), blocks),
+    renderFootnote(
+      omittedCount > 0 && t('report.photo.omitted', {count: omittedCount}),
+    ),
+  ];
 }

@@ -95,6 +95,10 @@ function sumBags(bags) {
       unit: 'kg',
     },
     pieceCount: sumField(bags, 'pieceCount'),
+    unweighedCount: bags.filter(bag => bag.weight === null).length,
+    uncountedCount: bags.filter(bag => bag.pieceCount === null).length,
+    weightEstimateCount: 0,
+    pieceEstimateCount: 0,
   };
 }
 
@@ -120,8 +124,7 @@ export function calculateExpectedState(model) {
       handedOver: sumState('handed'),
       waiting: sumState('waiting'),
       left: sumState('left'),
-      unweighedCount: bags.filter(bag => bag.weight === null).length,
-      unmeasuredCount: bags.filter(isUnmeasuredBag).length,
+      unmeasuredCount: collectedBags.filter(isUnmeasuredBag).length,
     },
     listedWeight: sumBags(collectedBags).weight,
     wasteTypes: summarizeGroups(collectedBags, 'wasteType', sumBags),

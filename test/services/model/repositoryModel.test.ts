@@ -1,5 +1,6 @@
 import fc from 'fast-check';
 
+import {sumAmounts} from '../../../models/bagAmount';
 import {getViolation} from '../../../models/ruleError';
 import {isIncompletelyCleaned} from '../../../models/section';
 import {createManifest} from '../../../services/backup/manifest';
@@ -50,8 +51,10 @@ const stepArbitrary = fc.record({
   }),
 });
 
-function pickAmount({bagCount, weight, pieceCount}) {
-  return {bagCount, weight, pieceCount};
+const AMOUNT_FIELDS = Object.keys(sumAmounts([], 'kg'));
+
+function pickAmount(row) {
+  return Object.fromEntries(AMOUNT_FIELDS.map(field => [field, row[field]]));
 }
 
 async function readActualState(repository, eventId) {

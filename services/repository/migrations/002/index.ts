@@ -7,6 +7,7 @@ import {addNameKeys} from './nameKeys';
 import {addPhotoTimeSource} from './photos';
 import {resetEmptySections} from './sectionStatuses';
 import {addResolvingInspections} from './spots';
+import {extendTotalsIndexes} from './totalsIndexes';
 import {createUndoneHandovers} from './undoneHandovers';
 import {addWeightUnit} from './weightUnit';
 
@@ -18,6 +19,7 @@ export async function migrateToVersion2(
   await addNameKeys(transaction);
   await createUndoneHandovers(transaction);
   await rebuildBags(transaction);
+  await extendTotalsIndexes(transaction);
   await rebuildHazards(transaction);
   await resetEmptySections(transaction);
   await addResolvingInspections(transaction);

@@ -1,0 +1,150 @@
+import {sumHazardCounts} from '../../../models/hazard';
+import type {SectionRow} from '../../../models/section';
+import {joinDetails} from '../../../translation/recordText';
+import {
+  describeUnsecuredHazards,
+  listRemainingStatements,
+} from '../../../translation/remainingWasteText';
+import {
+  describeLeftAmount,
+  formatHandoverSplit,
+  hasEstimates,
+  listAmountCaveats,
+} from '../../../translation/totalsText';
+import {describeSectionStatus} from '../entries';
+import {
+  getIncompleteSectionsField,
+  listRemainingEntries,
+} from '../remainingWaste';
+import type {ReportContext} from '../reportContext';
+import {
+  renderBlocks,
+  renderChapter,
+  renderEntry,
+  renderFields,
+  renderFootnote,
+  renderPill,
+} from './blocks';
+import {
+  createHazardFigure,
+  listAmountFigures,
+  renderBreakdowns,
+  renderKeyFigures,
+} from './figures';
+import {html, type Content} from './markup';
+import {createAmountColumns, renderTables} from './table';
+
+function renderTotals(context: ReportContext): Content {
+  const {t, formatInteger} = context;
+  const {event, totals, openIssueCount} = context.summary;
+  const {collected, left} = totals;
+  const status = t('report.labelled', {
+    label: t('common.status'),
+    value: t(`eventStatus.${event.status}`),
+  });
+  return [
+    renderKeyFigures([
+      ...listAmountFigures(context, collected),
+      createHazardFigure(
+        context,
+        sumHazardCounts(context.summary.hazardCategories),
+      ),
+      {
+        value: formatInteger(openIssueCount),
+        unit: t('unit.openIssues', {count: openIssueCount}),
+        isWarning: openIssueCount > 0,
+      },
+    ]),
+    html`<div class="row spread split">
+      <p class="secondary">
+        ${joinDetails(status, collected.bagCount > 0 && formatHandoverSplit(context, totals))}
+      </p>
+      ${left.bagCount > 0 && renderPill('warning', describeLeftAmount(context, left))}
+    </div>`,
+    renderFootnote(hasEstimates(collected, left) && t('report.estimateLegend')),
+  ];
+}
+
+/** The counts come first, so page one has them when the list runs past it. */
+function renderRemainingWaste(context: ReportContext): Content {
+  const {t, remaining} = context;
+  const [statement, uninspectedText] = listRemainingStatements(
+    context,
+    remaining,
+  );
+  return [
+    renderChapter(t('report.stillOnBeach'), [
+      html`<p class="${!remaining.isAllClear && 'remaining-counts'}">
+          ${statement}
+        </p>
+        ${uninspectedText && html`<p class="secondary">${uninspectedText}</p>`}`,
+    ]),
+    listRemainingEntries(context).map(({name, fields, entries}) => {
+      const heading = html`<div class="site">
+        <h3>${name}</h3>
+        ${renderFields(context, fields)}
+      </div>`;
+      const blocks = entries.map(entry => renderEntry(context, entry));
+      return html`<div class="site-entries">
+        ${renderBlocks(heading, blocks)}
+      </div>`;
+    }),
+    renderFields(context, [getIncompleteSectionsField(context)]),
+  ];
+}
+
+function renderSectionTable(context: ReportContext): Content {
+  const {t, formatInteger, summary} = context;
+  const {bags, weight, pieces} = createAmountColumns(
+    context,
+    summary.totals.collected,
+  );
+  const tables = renderTables<SectionRow>(
+    [
+      {
+        header: t('common.section'),
+        total: t('report.total'),
+        getCell: section => section.name,
+      },
+      {
+        header: t('common.status'),
+        widthPercent: 28,
+        getCell: section => describeSectionStatus(context, section),
+      },
+      bags,
+      weight,
+      pieces,
+      {
+        header: t('hazards.listTitle'),
+        widthPercent: 18,
+        isNumber: true,
+        total: formatInteger(sumHazardCounts(summary.hazardCategories)),
+        getCell: section =>
+          formatInteger(context.countSectionHazards(section.id)),
+      },
+    ],
+    summary.sections,
+    section =>
+      joinDetails(
+        section.leftBagCount > 0 &&
+          t('report.bagsLeft', {count: section.leftBagCount}),
+        ...listAmountCaveats(context, section).map(caveat => caveat.label),
+      ),
+  );
+  return renderChapter(t('report.bySection'), tables, t('report.noSections'));
+}
+
+/** What remains precedes every table, so that no table can push it off page one. */
+export function renderOverview(context: ReportContext): Content {
+  const {summary} = context;
+  return [
+    renderTotals(context),
+    renderRemainingWaste(context),
+    renderSectionTable(context),
+    renderBreakdowns(
+      context,
+      summary,
+      describeUnsecuredHazards(context, summary.openIssues),
+    ),
+  ];
+}

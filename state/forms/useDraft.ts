@@ -4,9 +4,9 @@ import {useEffect, useEffectEvent, useRef} from 'react';
 import {isEditDraftKey, type Draft} from '../../models/draft';
 import type {NewPhoto} from '../../models/photo';
 import {useRepository, useServices} from '../contexts';
+import {useStores} from '../stores';
 import {useAppStateListener} from '../useAppStateListener';
 import type {FormValues, TrackedValues} from './useFormValues';
-import {useScreenState} from './useScreenState';
 
 /** Throttled, not debounced, so that continuous typing is stored too. */
 const WRITE_INTERVAL_MS = 300;
@@ -31,41 +31,39 @@ export function useDraft<Values extends FormValues, Output>(
   const repository = useRepository();
   const {logError} = useServices();
   const navigation = useNavigation();
-  const screen = useScreenState();
-  const row = useRef<{
-    isStored?: boolean;
-    timer?: ReturnType<typeof setTimeout>;
-  }>({}).current;
+  const {serializeNavigationState} = useStores().navigation;
+  const isStored = useRef(false);
+  const timer = useRef<ReturnType<typeof setTimeout>>(undefined);
   const isEdit = isEditDraftKey(target.key);
 
   /** An edit stores only its changes, so that the record's other changes stay. */
   function writeDraft() {
     const current = methods.getValues();
     const storedValues = isEdit || !hasChanges() ? getChanges() : current;
-    row.isStored = true;
+    isStored.current = true;
     return repository.saveDraft({
       ...target,
       recordId: current.id,
       sectionId: storedValues.sectionId || target.sectionId,
       valuesJson: JSON.stringify(storedValues),
-      navigationStateJson: JSON.stringify(screen.getState()),
+      navigationStateJson: serializeNavigationState(),
       fileUris: getPhotos(current).map(photo => photo.fileUri),
     });
   }
 
   function cancelSync() {
-    clearTimeout(row.timer);
-    row.timer = undefined;
+    clearTimeout(timer.current);
+    timer.current = undefined;
   }
 
   /** Without changes, deletes the draft, unless it must lead back to the form. */
-  async function syncDraft(isScreenRestored = false) {
+  async function syncDraft(mustReopenForm = false) {
     cancelSync();
     try {
-      if (hasChanges() || isScreenRestored) {
+      if (hasChanges() || mustReopenForm) {
         await writeDraft();
-      } else if (row.isStored) {
-        row.isStored = false;
+      } else if (isStored.current) {
+        isStored.current = false;
         await repository.deleteDraft(target.key);
       }
     } catch (error) {
@@ -82,7 +80,7 @@ export function useDraft<Values extends FormValues, Output>(
     const defaults = {...getDefaults(), id: draft.recordId};
     const changes = getChanges(JSON.parse(draft.valuesJson));
     values.replaceValues({...defaults, ...changes}, defaults);
-    row.isStored = true;
+    isStored.current = true;
     syncDraft();
     return hasChanges();
   }
@@ -90,21 +88,21 @@ export function useDraft<Values extends FormValues, Output>(
   /** `save` deletes the draft in its own transaction. */
   async function runSave<Result>(save: () => Promise<Result>): Promise<Result> {
     cancelSync();
-    row.isStored = false;
+    isStored.current = false;
     return save().catch(error => {
-      row.isStored = true;
+      isStored.current = true;
       scheduleSync();
       throw error;
     });
   }
 
   function scheduleSync() {
-    row.timer ??= setTimeout(syncDraft, WRITE_INTERVAL_MS);
+    timer.current ??= setTimeout(syncDraft, WRITE_INTERVAL_MS);
   }
 
   const handleChange = useEffectEvent(scheduleSync);
   const handleUnmount = useEffectEvent(() => {
-    if (row.timer !== undefined || !hasChanges()) {
+    if (timer.current !== undefined || !hasChanges()) {
       syncDraft();
     }
   });

@@ -9,7 +9,6 @@ import type {PickedPhoto} from '../../services/types';
 import {useLocalization, useRepository, useServices} from '../contexts';
 import {useStores} from '../stores';
 import {hasFailed, type PhotoImport} from '../stores/photoImportStore';
-import {useScreenState} from './useScreenState';
 
 export type PickPhotos = () => Promise<PickedPhoto[]>;
 
@@ -24,13 +23,13 @@ export function usePhotoImports(
   const services = useServices();
   const repository = useRepository();
   const {t} = useLocalization();
-  const {feedback, photoImports} = useStores();
-  const screen = useScreenState();
+  const {feedback, navigation, photoImports} = useStores();
   const routeKey = useRoute().key;
   const isOwned = (entry: PhotoImport) =>
     entry.routeKey === routeKey && entry.ownerId === ownerId;
 
-  async function runImport(id: string, picked: PickedPhoto, kind: PhotoKind) {
+  async function runImport(picked: PickedPhoto, kind: PhotoKind) {
+    const id = picked.path;
     try {
       const photo = await importPhoto(services, repository, picked, kind);
       await savePhoto?.(photo);
@@ -49,12 +48,11 @@ export function usePhotoImports(
 
   /** One at a time, since each decodes a full-size image. Ends earlier failures. */
   async function importSelection(selection: PickedPhoto[], kind: PhotoKind) {
-    const batchId = services.generateId();
     feedback.hideToast('warning');
     photoImports.updateImports(all => [
       ...all.filter(entry => !(isOwned(entry) && hasFailed(entry))),
-      ...selection.map(({name}, index) => ({
-        id: `${batchId}:${index}`,
+      ...selection.map(({name, path}, index) => ({
+        id: path,
         routeKey,
         ownerId,
         name,
@@ -63,8 +61,8 @@ export function usePhotoImports(
         state: {status: 'importing'} as const,
       })),
     ]);
-    for (const [index, picked] of selection.entries()) {
-      await runImport(`${batchId}:${index}`, picked, kind);
+    for (const picked of selection) {
+      await runImport(picked, kind);
     }
   }
 
@@ -85,7 +83,7 @@ export function usePhotoImports(
         eventId: null,
         sectionId: null,
         valuesJson: '{}',
-        navigationStateJson: JSON.stringify(screen.getState()),
+        navigationStateJson: navigation.serializeNavigationState(),
         fileUris: [],
       })
       .catch(logFailure);

@@ -17,9 +17,9 @@ import {useStores} from '../stores';
 import {hasFailed} from '../stores/photoImportStore';
 import {useDialogs} from '../useDialogs';
 import {useInFlight} from '../useInFlight';
+import {useShowScreen} from '../useShowScreen';
 import {useDraft, type DraftTarget} from './useDraft';
 import {useFormValues, type FormValues} from './useFormValues';
-import {useScreenState} from './useScreenState';
 
 type FormStatus = 'loading' | 'editing' | 'saving' | {saveError: string};
 
@@ -68,7 +68,7 @@ export function useRecordForm<Values extends FormValues, Output>({
   const {feedback, photoImports} = useStores();
   const navigation = useNavigation();
   const routeKey = useRoute().key;
-  const {showScreen} = useScreenState();
+  const showScreen = useShowScreen();
   const runWrite = useRepositoryWrite();
   const {confirmAction} = useDialogs();
   const {runOnce, isInFlight} = useInFlight();
@@ -92,9 +92,9 @@ export function useRecordForm<Values extends FormValues, Output>({
     }
   }
 
-  /** Shows `nextValues` as an untouched form, without a draft. */
-  function resetValues(nextValues: Values) {
-    values.replaceValues(nextValues);
+  /** Starts over with `nextValues`, which count as untouched by default. */
+  function resetValues(nextValues: Values, defaults = nextValues) {
+    values.replaceValues(nextValues, defaults);
     draft.syncDraft();
     releasePhotos();
     setStatus('editing');
@@ -143,12 +143,14 @@ export function useRecordForm<Values extends FormValues, Output>({
       const result = await draft.runSave(() =>
         runWrite(repository => options.save(repository, input)),
       );
-      return {
-        input,
-        result,
-        nextValues,
-        hasFailedPhoto: imports.some(hasFailed),
-      };
+      if (imports.some(hasFailed)) {
+        feedback.showToast({message: t('photos.notSaved'), tone: 'warning'});
+      } else {
+        feedback.hideToast('warning');
+      }
+      // What the user has typed during the write belongs to the next record.
+      resetValues(methods.getValues(), nextValues);
+      return {input, result};
     } catch (error) {
       if (nextValues) {
         values.replaceValues(submitted, defaults);
@@ -165,21 +167,9 @@ export function useRecordForm<Values extends FormValues, Output>({
     options: SubmitOptions<Values, Output, Result>,
   ) {
     const saved = await runOnce(() => saveValues(options));
-    if (!saved) {
-      return;
+    if (saved) {
+      options.onSaved(saved.input, saved.result);
     }
-    if (saved.nextValues) {
-      releasePhotos();
-      setStatus('editing');
-    } else {
-      resetValues(methods.getValues());
-    }
-    if (saved.hasFailedPhoto) {
-      feedback.showToast({message: t('photos.notSaved'), tone: 'warning'});
-    } else {
-      feedback.hideToast('warning');
-    }
-    options.onSaved(saved.input, saved.result);
   }
 
   usePreventRemove(
@@ -191,7 +181,7 @@ export function useRecordForm<Values extends FormValues, Output>({
       }
       if (!hasUnsavedInput() || (await confirmDiscard())) {
         navigation.dispatch(data.action);
-      } else if (!navigation.isFocused()) {
+      } else {
         showScreen();
       }
     },

@@ -21,5 +21,10 @@ export function createNavigationStore() {
     });
   }
 
-  return {store, cacheNavigationState};
+  /** The open screens, as a draft stores them. */
+  function serializeNavigationState(): string {
+    return JSON.stringify(store.getState().initialState ?? null);
+  }
+
+  return {store, cacheNavigationState, serializeNavigationState};
 }

@@ -9,6 +9,7 @@ export type PhotoImportState =
   | {status: 'failed'; cause: 'storage' | 'unreadable'};
 
 export interface PhotoImport {
+  /** The path of the picked file. */
   id: string;
   /** The screen that started the import. Its key outlives the activity. */
   routeKey: string;

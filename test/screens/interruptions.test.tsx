@@ -11,6 +11,7 @@ import {
   launchApp,
   launchAtEvent,
   pressControl,
+  recreateActivity,
   waitUntilTouchable,
 } from '../support/app';
 import {createActiveCleanup} from '../support/testRepository';
@@ -29,16 +30,52 @@ async function createCleanup() {
   return context;
 }
 
-/** `steps` opens the form from `tab`; `text` goes into the input `label`. */
+/**
+ * `steps` opens the form from `tab`, `text` goes into the input `label`, and the
+ * discard question names `subject`.
+ */
 const FORMS = [
-  {form: 'new event', steps: ['Back', 'Create'], label: 'Name'},
-  {form: 'event', steps: ['More actions', 'Edit'], label: 'Name'},
-  {form: 'new section', steps: ['Add section'], label: 'Name'},
-  {form: 'section', steps: ['North cove', 'Edit'], label: 'Name'},
-  {form: 'new bag', tab: 'Bags', steps: ['Add bag'], label: 'Notes'},
-  {form: 'bag', tab: 'Bags', steps: ['B-001'], label: 'Notes'},
+  {
+    form: 'new event',
+    subject: 'new cleanup',
+    steps: ['Back', 'Create'],
+    label: 'Name',
+  },
+  {
+    form: 'event',
+    subject: 'Spring cleanup',
+    steps: ['More actions', 'Edit'],
+    label: 'Name',
+  },
+  {
+    form: 'new section',
+    subject: 'new section',
+    steps: ['Add section'],
+    label: 'Name',
+  },
+  {
+    form: 'section',
+    subject: 'North cove',
+    steps: ['North cove', 'Edit'],
+    label: 'Name',
+  },
+  {
+    form: 'new bag',
+    subject: 'new bag B-005',
+    tab: 'Bags',
+    steps: ['Add bag'],
+    label: 'Notes',
+  },
+  {
+    form: 'bag',
+    subject: 'B-001',
+    tab: 'Bags',
+    steps: ['B-001'],
+    label: 'Notes',
+  },
   {
     form: 'weighing',
+    subject: 'B-004',
     tab: 'Bags',
     steps: ['Weigh now'],
     label: 'Weight',
@@ -48,6 +85,7 @@ const FORMS = [
   },
   {
     form: 'item notes',
+    subject: 'B-002',
     tab: 'Bags',
     steps: ['B-002'],
     label: 'Notes',
@@ -55,18 +93,21 @@ const FORMS = [
   },
   {
     form: 'new dangerous item',
+    subject: 'new dangerous item',
     tab: 'Dangerous',
     steps: ['Add dangerous item', 'Sharps'],
     label: 'Description',
   },
   {
     form: 'dangerous item',
+    subject: 'Batteries',
     tab: 'Dangerous',
     steps: [/^Batteries/],
     label: 'Description',
   },
   {
     form: 'handover',
+    subject: 'unconfirmed handover',
     tab: 'Handover',
     steps: ['B-001'],
     label: 'Recipient',
@@ -75,6 +116,7 @@ const FORMS = [
   },
   {
     form: 'left uncollected',
+    subject: 'left uncollected',
     tab: 'Handover',
     steps: ['B-001', 'Mark as left uncollected'],
     label: 'Reason',
@@ -83,17 +125,20 @@ const FORMS = [
   },
   {
     form: 'handover correction',
+    subject: 'the handover to',
     tab: 'Bags',
     steps: ['B-002', 'View handover', 'Correct details'],
     label: 'Recipient',
   },
   {
     form: 'inspection',
+    subject: 'inspection of “North cove”',
     steps: ['North cove', 'Start follow-up inspection'],
     label: 'Notes',
   },
   {
     form: 'issue',
+    subject: 'resolution note',
     tab: 'Issues',
     steps: ['B-003 left uncollected'],
     label: 'Resolution note',
@@ -103,7 +148,7 @@ const FORMS = [
 ];
 
 describe.each(FORMS)('$form form', formCase => {
-  const {tab, steps, label, text = 'Typed text'} = formCase;
+  const {tab, steps, label, subject, text = 'Typed text'} = formCase;
   const {save = 'Save', leave = 'Close', storedValue = text} = formCase;
 
   async function fillForm() {
@@ -132,10 +177,22 @@ describe.each(FORMS)('$form form', formCase => {
     expect(getInput(label)).toHaveDisplayValue(text);
   });
 
-  test('asks before discarding', async () => {
+  test('returns with its values after an activity recreation', async () => {
+    await fillForm();
+
+    await recreateActivity();
+
+    expect(getInput(label)).toHaveDisplayValue(text);
+  });
+
+  test('asks before discarding, and names what', async () => {
     await fillForm();
 
     await pressControl(leave);
+    expect(screen.getByRole('heading', {name: /^Discard /})).toHaveTextContent(
+      subject,
+      {exact: false},
+    );
     await pressControl('Keep editing');
 
     expect(getInput(label)).toHaveDisplayValue(text);

@@ -1,5 +1,6 @@
 import {useCallback} from 'react';
 
+import {getViolation, type RuleViolation} from '../models/ruleError';
 import {describeWriteError} from '../translation/errorText';
 import {useLocalization} from './contexts';
 import {useRepositoryWrite, type RepositoryCall} from './queries';
@@ -9,6 +10,7 @@ import {useInFlight} from './useInFlight';
 /**
  * Returns a function for writes outside a form. It shows a failure in a
  * dialog, and resolves with whether the write ran and succeeded.
+ * `onViolation` returns true if it has shown the violation itself.
  */
 export function useAction() {
   const runWrite = useRepositoryWrite();
@@ -16,11 +18,20 @@ export function useAction() {
   const {showMessage} = useDialogs();
   const {t} = useLocalization();
   return useCallback(
-    async (write: RepositoryCall<unknown>): Promise<boolean> => {
+    async (
+      write: RepositoryCall<unknown>,
+      onViolation?: (violation: RuleViolation) => boolean,
+    ): Promise<boolean> => {
       try {
         return (await runOnce(() => runWrite(write).then(() => true))) ?? false;
       } catch (error) {
-        showMessage(t('error.actionFailedTitle'), describeWriteError(t, error));
+        const violation = getViolation(error);
+        if (!violation || !onViolation?.(violation)) {
+          showMessage(
+            t('error.actionFailedTitle'),
+            describeWriteError(t, error),
+          );
+        }
         return false;
       }
     },

@@ -1,4 +1,4 @@
-import {useRef, useState} from 'react';
+import {useRef, useState, type ReactNode} from 'react';
 import type {FieldValues} from 'react-hook-form';
 import {
   TextInput,
@@ -36,6 +36,10 @@ interface TextFieldProps<Values extends FieldValues, Output>
     > {
   kind?: keyof typeof INPUT_PROPS;
   unit?: string;
+  /** An icon button after the input. */
+  trailing?: ReactNode;
+  /** A row below the input, inside the box. */
+  footer?: ReactNode;
   /** Makes the return key "next", which keeps the keyboard open. */
   onNext?(): void;
 }
@@ -60,58 +64,63 @@ export function TextField<Values extends FieldValues, Output>(
       <View
         style={[
           fieldStyles.box,
+          styles.box,
           isFocused && fieldStyles.focused,
           field.error !== null && fieldStyles.invalid,
         ]}>
-        <TextInput
-          ref={input}
-          aria-label={label}
-          accessibilityHint={field.error ?? unit}
-          autoFocus={props.autoFocus}
-          autoCapitalize={props.autoCapitalize}
-          autoCorrect={props.autoCorrect}
-          autoComplete="off"
-          placeholder={props.placeholder}
-          placeholderTextColor={colors.placeholder}
-          cursorColor={colors.primary}
-          {...INPUT_PROPS[kind]}
-          {...(onNext && {enterKeyHint: 'next', submitBehavior: 'submit'})}
-          // The iOS number pads have no return key; this adds one above them.
-          inputAccessoryViewButtonLabel={t(
-            onNext ? 'common.next' : 'common.done',
-          )}
-          value={field.value ?? ''}
-          onChangeText={field.setValue}
-          onSubmitEditing={onNext}
-          onFocus={() => {
-            setIsFocused(true);
-            field.revealField();
-          }}
-          onBlur={() => setIsFocused(false)}
-          style={[
-            styles.input,
-            styles[kind],
-            Boolean(props.placeholder) && !field.value && styles.empty,
-            {paddingTop: LABEL_TOP + LABEL_HEIGHT * fontScale + 1},
-          ]}
-        />
-        <View aria-hidden style={styles.label}>
-          <AppText
-            variant="caption"
-            color={field.error ? 'error' : activeColor}
-            numberOfLines={1}>
-            {label}
-          </AppText>
+        <View style={styles.inputRow}>
+          <TextInput
+            ref={input}
+            aria-label={label}
+            accessibilityHint={field.error ?? unit}
+            autoFocus={props.autoFocus}
+            autoCapitalize={props.autoCapitalize}
+            autoCorrect={props.autoCorrect}
+            autoComplete="off"
+            placeholder={props.placeholder}
+            placeholderTextColor={colors.placeholder}
+            cursorColor={colors.primary}
+            {...INPUT_PROPS[kind]}
+            {...(onNext && {enterKeyHint: 'next', submitBehavior: 'submit'})}
+            // The iOS number pads have no return key; this adds one above them.
+            inputAccessoryViewButtonLabel={t(
+              onNext ? 'common.next' : 'common.done',
+            )}
+            value={field.value ?? ''}
+            onChangeText={field.setValue}
+            onSubmitEditing={onNext}
+            onFocus={() => {
+              setIsFocused(true);
+              field.revealField();
+            }}
+            onBlur={() => setIsFocused(false)}
+            style={[
+              styles.input,
+              styles[kind],
+              Boolean(props.placeholder) && !field.value && styles.empty,
+              {paddingTop: LABEL_TOP + LABEL_HEIGHT * fontScale + 1},
+            ]}
+          />
+          <View aria-hidden style={styles.label}>
+            <AppText
+              variant="caption"
+              color={field.error ? 'error' : activeColor}
+              numberOfLines={1}>
+              {label}
+            </AppText>
+          </View>
+          {unit ? (
+            <AppText
+              aria-hidden
+              variant="bodyMedium"
+              color="secondaryText"
+              style={styles.unit}>
+              {unit}
+            </AppText>
+          ) : null}
+          {props.trailing}
         </View>
-        {unit ? (
-          <AppText
-            aria-hidden
-            variant="bodyMedium"
-            color="secondaryText"
-            style={styles.unit}>
-            {unit}
-          </AppText>
-        ) : null}
+        {props.footer}{' '}
       </View>
       <FieldError message={field.error} />
     </View>
@@ -121,6 +130,8 @@ export function TextField<Values extends FieldValues, Output>(
 const numberInput = {fontFamily: FONTS.bold, fontSize: 34, minHeight: 82};
 
 const useStyles = createThemedStyles(colors => ({
+  box: {flexDirection: 'column', alignItems: 'stretch'},
+  inputRow: {flexDirection: 'row', flexGrow: 1, alignItems: 'center'},
   input: {
     flex: 1,
     minWidth: 0,

@@ -35,6 +35,8 @@ interface ListRowProps {
   /** Figures or pills on the right; below the text when the row is narrow. */
   trailing?: ReactNode;
   hasChevron?: boolean;
+  /** For a checklist, where the number of visible rows matters most. */
+  isDense?: boolean;
   /** Makes the row a checkbox or a radio button, in place of `leading`. */
   isChecked?: boolean;
   checkRole?: keyof typeof CHECK_ICONS;
@@ -50,6 +52,7 @@ export function ListRow({
   leading,
   trailing,
   hasChevron,
+  isDense,
   isChecked,
   checkRole = 'checkbox',
   position = {isFirst: true, isLast: true},
@@ -63,6 +66,7 @@ export function ListRow({
   const isCheckable = isChecked !== undefined;
   const style = [
     styles.row,
+    isDense && styles.dense,
     position.isFirst ? styles.first : styles.divided,
     position.isLast && styles.last,
   ];
@@ -77,7 +81,7 @@ export function ListRow({
       ) : (
         hasDecoration && leading
       )}
-      <View style={styles.text}>
+      <View style={[styles.text, isDense && styles.denseText]}>
         <View style={styles.titleLine}>
           <AppText variant="rowTitle" style={styles.title}>
             {title}
@@ -129,6 +133,8 @@ const useStyles = createThemedStyles(colors => ({
     paddingVertical: 12,
     backgroundColor: colors.surface,
   },
+  dense: {minHeight: 52, paddingVertical: 5},
+  denseText: {gap: 0},
   first: {borderTopLeftRadius: CARD_RADIUS, borderTopRightRadius: CARD_RADIUS},
   last: {
     borderBottomLeftRadius: CARD_RADIUS,

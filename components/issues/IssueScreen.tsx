@@ -78,8 +78,9 @@ export function IssueScreen({route, navigation}: StackProps<'Issue'>) {
 
   /** A missing note is reported first, so that the question is asked once. */
   async function confirmReopening(event: CleanupEvent): Promise<boolean> {
+    const isValid = await form.methods.handleSubmit(() => true)();
     return (
-      (await form.methods.trigger('note', {shouldFocus: true})) &&
+      isValid === true &&
       confirmAction({
         title: t('issues.earlier.resolveTitle'),
         message: t('issues.earlier.resolveMessage', {

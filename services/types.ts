@@ -44,6 +44,7 @@ export interface FileSystem {
   readText(path: string): Promise<string>;
   readBase64(path: string): Promise<string>;
   writeText(path: string, text: string): Promise<void>;
+  writeBase64(path: string, base64: string): Promise<void>;
 }
 
 /** `unavailable` means that the device has no camera. */

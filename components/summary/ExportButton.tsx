@@ -25,6 +25,12 @@ export function ExportButton({eventId}: {eventId: string}) {
       onPress: eventExports.exportPdfReport,
     },
     {
+      label: t('summary.export.workbook'),
+      detail: t('summary.export.workbookDetail'),
+      icon: 'file-excel-outline',
+      onPress: eventExports.exportWorkbook,
+    },
+    {
       label: t('summary.export.bagsCsv'),
       detail: t('summary.export.bagsCsvDetail'),
       icon: 'table',

@@ -6,6 +6,7 @@ import type {ExportFile} from '../../services/export/exportFile';
 import {exportPdfReport} from '../../services/export/pdf';
 import {exportPhotoArchive} from '../../services/export/photoArchive';
 import {createTextReport} from '../../services/export/textReport';
+import {exportWorkbook} from '../../services/export/workbook/eventWorkbook';
 import type {ProgressListener} from '../../services/types';
 import {
   useLocalization,
@@ -42,6 +43,8 @@ export function useEventExports(eventId: string) {
       exportReport((report, onProgress) =>
         exportPdfReport(services, localization, report, onProgress),
       ),
+    exportWorkbook: () =>
+      exportReport(report => exportWorkbook(services, localization, report)),
     exportCsv: (itemType: ItemType) =>
       exportReport(report =>
         exportCsv(services, localization, report, itemType),

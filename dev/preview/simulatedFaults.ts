@@ -28,6 +28,8 @@ function addStorageFaults(files: FileSystem): FileSystem {
       isFull() ? rejectWrite() : files.copyFile(sourcePath, destinationPath),
     writeText: (path, text) =>
       isFull() ? rejectWrite() : files.writeText(path, text),
+    writeBase64: (path, base64) =>
+      isFull() ? rejectWrite() : files.writeBase64(path, base64),
   };
 }
 

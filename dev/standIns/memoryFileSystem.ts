@@ -114,5 +114,7 @@ export function createMemoryFileSystem(): MemoryFileSystem {
     readBase64: async path => btoa(strFromU8(readBytes(path), true)),
     writeText: async (path, text) =>
       writeIntoExistingDirectory(path, strToU8(text)),
+    writeBase64: async (path, base64) =>
+      writeIntoExistingDirectory(path, strToU8(atob(base64), true)),
   };
 }

@@ -57,4 +57,6 @@ export const fileSystem: FileSystem = {
   readText: path => RNFS.readFile(toStreamPath(path), 'utf8'),
   readBase64: path => RNFS.readFile(toStreamPath(path), 'base64'),
   writeText: (path, text) => RNFS.writeFile(toStreamPath(path), text, 'utf8'),
+  writeBase64: (path, base64) =>
+    RNFS.writeFile(toStreamPath(path), base64, 'base64'),
 };

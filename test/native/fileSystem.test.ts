@@ -38,6 +38,12 @@ it('hashes a file whose name holds URI syntax', async () => {
   );
 });
 
+it('writes Base64 as bytes', async () => {
+  await fileSystem.writeBase64('/a #1.xlsx', 'UEsA/w==');
+
+  expect(storedFiles.get('/a #1.xlsx').toString('hex')).toBe('504b00ff');
+});
+
 it('encodes the URI of a path', () => {
   expect(fileSystem.getUri('/a/à #%.jpg')).toBe(
     'file:///a/%C3%A0%20%23%25.jpg',

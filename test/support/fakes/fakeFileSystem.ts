@@ -60,6 +60,10 @@ export function createFakeFileSystem() {
       runOperation('readBase64', [path], () => memory.readBase64(path)),
     writeText: (path: string, text: string) =>
       runOperation('writeText', [path], () => memory.writeText(path, text)),
+    writeBase64: (path: string, base64: string) =>
+      runOperation('writeBase64', [path], () =>
+        memory.writeBase64(path, base64),
+      ),
   };
   return files;
 }

@@ -21,6 +21,7 @@ import {PastHandoverScreen} from './handover/PastHandoverScreen';
 import {HazardScreen} from './hazards/HazardScreen';
 import {NewHazardScreen} from './hazards/NewHazardScreen';
 import {InspectionScreen} from './inspections/InspectionScreen';
+import {InspectionsScreen} from './inspections/InspectionsScreen';
 import {IssueScreen} from './issues/IssueScreen';
 import {CompareScreen} from './photos/CompareScreen';
 import {PhotoScreen} from './photos/PhotoScreen';
@@ -86,6 +87,7 @@ export function AppNavigator({isRestoring}: {isRestoring: boolean}) {
           component={HandoverCorrectionScreen}
         />
         <Stack.Screen name="Inspection" component={InspectionScreen} />
+        <Stack.Screen name="Inspections" component={InspectionsScreen} />
         <Stack.Screen name="Issue" component={IssueScreen} />
         <Stack.Screen
           name="Photo"

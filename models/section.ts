@@ -3,7 +3,7 @@ import * as z from 'zod';
 import type {BagAmount} from './bagAmount';
 import {createRequiredTextSchema, idSchema, notesSchema} from './fields';
 import type {Inspection} from './inspection';
-import {newPhotoSchema} from './photo';
+import {newPhotoSchema, type PhotoKind} from './photo';
 import type {Timestamp} from './time';
 
 const SECTION_STATUSES = [
@@ -20,6 +20,11 @@ export type PollutionLevel = (typeof POLLUTION_LEVELS)[number];
 
 export function canMarkCleaned(status: SectionStatus): boolean {
   return status === 'not_started' || status === 'cleaning';
+}
+
+/** The kind that a photo added to the section starts with. */
+export function getNewPhotoKind(status: SectionStatus): PhotoKind {
+  return canMarkCleaned(status) ? 'before' : 'after';
 }
 
 export function canInspect(status: SectionStatus): boolean {

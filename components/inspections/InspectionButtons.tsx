@@ -26,11 +26,11 @@ export function InspectionButtons({
   const navigation = useNavigation<StackProps<'Inspection'>['navigation']>();
   const closeScreen = useCloseScreen();
 
-  function saveInspection(leaveForm: () => void) {
+  function saveInspection(message: string, leaveForm: () => void) {
     form.submitForm({
       save: (repository, input) => repository.saveInspection(input),
       onSaved: () => {
-        showToast({message: t('inspections.savedFor', {name: section.name})});
+        showToast({message});
         leaveForm();
       },
     });
@@ -45,12 +45,12 @@ export function InspectionButtons({
       <Button
         variant={nextSection ? 'secondary' : 'primary'}
         label={t('common.save')}
-        onPress={() => saveInspection(closeScreen)}
+        onPress={() => saveInspection(t('inspections.saved'), closeScreen)}
       />
       {nextSection && (
         <Button
           label={t('bags.weighing.saveAndNext')}
-          onPress={() => saveInspection(() => openSection(nextSection))}
+          onPress={() => saveInspection(t('inspections.savedFor', {name: section.name}), () => openSection(nextSection))}
         />
       )}
     </ButtonRow>

@@ -17,6 +17,7 @@ import {Screen} from '../generic/Screen';
 import {ScrollBody} from '../generic/ScrollBody';
 import type {StackProps} from '../routes';
 import {PollutionMeter} from '../records/PollutionMeter';
+import {compareBeforeAndAfter} from './comparisonSides';
 import {PhotoComparison} from './PhotoComparison';
 import {PhotoImportStatus} from './PhotoImportStatus';
 import {useSectionPhotoCapture} from './useSectionPhotoCapture';
@@ -69,7 +70,8 @@ function SectionComparison({
   isEditable,
   onChangeSection,
 }: Comparison & {onChangeSection(sectionId: string): void}) {
-  const {t} = useLocalization();
+  const localization = useLocalization();
+  const {t} = localization;
   const {startCapture, imports, isImporting, captureSheet} =
     useSectionPhotoCapture(section.id);
   const hasBeforePhoto = photos.some(photo => photo.kind === 'before');
@@ -93,7 +95,7 @@ function SectionComparison({
         )}
         <PhotoImportStatus imports={imports} />
         <PhotoComparison
-          photos={photos}
+          {...compareBeforeAndAfter(localization, photos)}
           onCapture={isEditable ? startCapture : undefined}
         />
         <ComparisonFacts section={section} />

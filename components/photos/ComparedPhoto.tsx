@@ -1,76 +1,88 @@
 import {useNavigation} from '@react-navigation/native';
-import {View, type StyleProp, type ViewStyle} from 'react-native';
+import {View} from 'react-native';
 
-import type {Photo} from '../../models/photo';
+import type {Photo, PhotoKind} from '../../models/photo';
 import {useLocalization} from '../../state/contexts';
-import {CARD_RADIUS} from '../../stylesheets/metrics';
+import {CARD_RADIUS, WHOLE_PHOTO_RADIUS} from '../../stylesheets/metrics';
 import {createThemedStyles} from '../../stylesheets/theme';
-import {formatPhotoCaption} from '../../translation/photoText';
+import {joinDetails} from '../../translation/recordText';
 import {AppText} from '../generic/AppText';
 import {Button} from '../generic/Button';
 import {Icon} from '../generic/Icon';
 import {Touchable} from '../generic/Touchable';
-import {PhotoCaption} from './PhotoCaption';
+import type {ComparisonSide} from './comparisonSides';
 import {PhotoImage} from './PhotoImage';
 
-export type CompareSide = 'before' | 'after';
-
 interface ComparedPhotoProps {
-  side: CompareSide;
-  photo: Photo | undefined;
-  /** Omit when the event is read-only. */
-  onCapture?(): void;
-  style: StyleProp<ViewStyle>;
+  side: ComparisonSide;
+  photo: Photo;
+  /** The aspect ratio of the frame, in which the photo is shown whole. */
+  frameRatio: number;
+  onLoad(aspectRatio: number): void;
 }
 
-/** One side of the comparison, or the notice that its photo is missing. */
 export function ComparedPhoto({
   side,
   photo,
-  onCapture,
-  style,
+  frameRatio,
+  onLoad,
 }: ComparedPhotoProps) {
   const styles = useStyles();
-  const localization = useLocalization();
-  const {t} = localization;
+  const {t} = useLocalization();
   const navigation = useNavigation();
-
-  if (!photo) {
-    return (
-      <View style={[styles.missing, style]}>
-        <Icon name="image-off-outline" size={32} color="secondaryText" />
-        <AppText variant="bodyStrong" align="center" style={styles.missingText}>
-          {t(`photos.missing.${side}`)}
-        </AppText>
-        {onCapture && (
-          <Button
-            variant="text"
-            label={t(`photos.capture.${side}`)}
-            onPress={onCapture}
-          />
-        )}
-      </View>
-    );
-  }
-  const caption = formatPhotoCaption(localization, photo);
+  const caption = joinDetails(side.title, side.describePhoto(photo));
   return (
     <Touchable
       aria-label={`${caption}, ${t('photos.title')}`}
       onPress={() => navigation.navigate('Photo', {photoId: photo.id})}
-      style={[styles.frame, style]}>
-      <PhotoImage fileUri={photo.fileUri} style={styles.photo} />
-      <PhotoCaption text={caption} />
+      style={[styles.frame, {aspectRatio: frameRatio}]}>
+      <PhotoImage
+        fileUri={photo.fileUri}
+        fit="contain"
+        onLoad={onLoad}
+        style={styles.photo}
+      />
     </Touchable>
   );
 }
 
+interface MissingPhotoProps {
+  side: ComparisonSide;
+  /** Omit when the event is read-only. */
+  onCapture?(kind: PhotoKind): void;
+}
+
+export function MissingPhoto({
+  side: {missingText, capture},
+  onCapture,
+}: MissingPhotoProps) {
+  const styles = useStyles();
+  return (
+    <View style={styles.missing}>
+      <Icon name="image-off-outline" size={32} color="secondaryText" />
+      <AppText variant="bodyStrong" align="center" style={styles.missingText}>
+        {missingText}
+      </AppText>
+      {onCapture && capture && (
+        <Button
+          variant="text"
+          label={capture.label}
+          onPress={() => onCapture(capture.kind)}
+        />
+      )}
+    </View>
+  );
+}
+
 const useStyles = createThemedStyles(colors => ({
-  frame: {borderRadius: CARD_RADIUS},
-  photo: {flex: 1},
+  frame: {width: '100%', borderRadius: WHOLE_PHOTO_RADIUS},
+  photo: {flex: 1, backgroundColor: colors.neutralContainer},
   missing: {
+    flexGrow: 1,
     alignItems: 'center',
     justifyContent: 'center',
     gap: 6,
+    minHeight: 132,
     padding: 8,
     borderRadius: CARD_RADIUS,
     borderWidth: 1,

@@ -1,134 +1,154 @@
 import {useState} from 'react';
-import {useWindowDimensions, View} from 'react-native';
+import {StyleSheet, View} from 'react-native';
 
-import type {Photo} from '../../models/photo';
+import type {Photo, PhotoKind} from '../../models/photo';
 import {useLocalization} from '../../state/contexts';
-import {TILE_RADIUS, TOUCH_TARGET_SIZE} from '../../stylesheets/metrics';
-import {createThemedStyles} from '../../stylesheets/theme';
 import {ChoiceGroup} from '../forms/ChoiceGroup';
-import {Touchable} from '../generic/Touchable';
-import {ComparedPhoto, type CompareSide} from './ComparedPhoto';
-import {PhotoImage} from './PhotoImage';
+import {AppText} from '../generic/AppText';
+import {ComparedPhoto, MissingPhoto} from './ComparedPhoto';
+import type {Comparison, ComparisonSide} from './comparisonSides';
+import {PhotoChoiceStrip} from './PhotoChoiceStrip';
 import {SwipeComparison} from './SwipeComparison';
+import {useAspectRatios} from './useAspectRatios';
+import {clampValue} from './zoomGeometry';
 
-const SIDES: CompareSide[] = ['before', 'after'];
+type Mode = 'sideBySide' | 'swipe';
 
-interface PhotoComparisonProps {
-  /** All photos of one section. */
-  photos: Photo[];
-  /** Omit when the event is read-only. */
-  onCapture?(side: CompareSide): void;
+/** A more extreme photo is letterboxed, so that the other keeps some width. */
+const MIN_FRAME_RATIO = 9 / 16;
+const MAX_FRAME_RATIO = 16 / 9;
+
+const MODE_ICONS = {
+  sideBySide: 'view-split-vertical',
+  swipe: 'gesture-swipe-horizontal',
+} as const;
+
+interface SideCaptionProps {
+  side: ComparisonSide;
+  photo: Photo | undefined;
+  align?: 'right';
 }
 
-export function PhotoComparison({photos, onCapture}: PhotoComparisonProps) {
-  const styles = useStyles();
-  const {t} = useLocalization();
-  const height = Math.max(220, useWindowDimensions().height * 0.4);
-  const [mode, setMode] = useState<'sideBySide' | 'swipe'>('sideBySide');
-  const [chosenIds, setChosenIds] = useState({before: '', after: ''});
+function SideCaption({side, photo, align}: SideCaptionProps) {
+  return (
+    <View style={styles.half}>
+      <AppText variant="detailStrong" align={align}>
+        {side.title}
+      </AppText>
+      {photo && (
+        <AppText variant="caption" color="secondaryText" align={align}>
+          {side.describePhoto(photo)}
+        </AppText>
+      )}
+    </View>
+  );
+}
 
-  function listPhotos(side: CompareSide): Photo[] {
-    return photos.filter(photo => photo.kind === side);
+interface PhotoComparisonProps extends Comparison {
+  /** Omit when the event is read-only. */
+  onCapture?(kind: PhotoKind): void;
+}
+
+/** Shows two photos whole, whatever their proportions. */
+export function PhotoComparison({
+  sides,
+  dividerLabel,
+  onCapture,
+}: PhotoComparisonProps) {
+  const {t} = useLocalization();
+  const {getRatio, setRatio} = useAspectRatios();
+  const [mode, setMode] = useState<Mode>('sideBySide');
+  // By the title of the side.
+  const [chosenIds, setChosenIds] = useState<Record<string, string>>({});
+
+  function getShownPhoto({title, photos, defaultPhoto}: ComparisonSide) {
+    return photos.find(({id}) => id === chosenIds[title]) ?? defaultPhoto;
   }
 
-  /** Defaults to the first before photo and the latest after photo. */
-  function getShownPhoto(side: CompareSide): Photo | undefined {
-    const candidates = listPhotos(side);
+  function getFrameRatio(photo: Photo): number {
+    return clampValue(getRatio(photo), MIN_FRAME_RATIO, MAX_FRAME_RATIO);
+  }
+
+  const [leftPhoto, rightPhoto] = sides.map(getShownPhoto);
+  const isPair = leftPhoto !== undefined && rightPhoto !== undefined;
+
+  function renderSide(side: ComparisonSide) {
+    const photo = getShownPhoto(side);
+    // Widths in proportion to the ratios give both photos the same height.
+    const flex = isPair && photo ? getFrameRatio(photo) : 1;
     return (
-      candidates.find(photo => photo.id === chosenIds[side]) ??
-      candidates.at(side === 'before' ? 0 : -1)
+      <View key={side.title} style={[styles.side, {flex}]}>
+        {photo ? (
+          <ComparedPhoto
+            side={side}
+            photo={photo}
+            frameRatio={getFrameRatio(photo)}
+            onLoad={ratio => setRatio(photo, ratio)}
+          />
+        ) : (
+          <MissingPhoto side={side} onCapture={onCapture} />
+        )}
+      </View>
     );
   }
 
-  const beforePhoto = getShownPhoto('before');
-  const afterPhoto = getShownPhoto('after');
-  const hasAlternatives = SIDES.some(side => listPhotos(side).length > 1);
+  function renderChoices(side: ComparisonSide) {
+    const shownPhoto = getShownPhoto(side);
+    return (
+      shownPhoto &&
+      side.photos.length > 1 && (
+        <PhotoChoiceStrip
+          key={side.photos[0]?.id}
+          side={side}
+          shownPhoto={shownPhoto}
+          onChoose={({id}) => setChosenIds({...chosenIds, [side.title]: id})}
+        />
+      )
+    );
+  }
 
   return (
     <>
-      {beforePhoto && afterPhoto && (
-        <ChoiceGroup<typeof mode>
+      {isPair && (
+        <ChoiceGroup<Mode>
           label={t('photos.modeLabel')}
-          choices={[
-            {
-              value: 'sideBySide',
-              label: t('photos.sideBySide'),
-              icon: 'view-split-vertical',
-            },
-            {
-              value: 'swipe',
-              label: t('photos.swipe'),
-              icon: 'gesture-swipe-horizontal',
-            },
-          ]}
+          choices={(['sideBySide', 'swipe'] as const).map(value => ({
+            value,
+            label: t(`photos.${value}`),
+            icon: MODE_ICONS[value],
+          }))}
           value={mode}
           onChange={setMode}
         />
       )}
-      {mode === 'swipe' && beforePhoto && afterPhoto ? (
-        <SwipeComparison
-          beforePhoto={beforePhoto}
-          afterPhoto={afterPhoto}
-          height={height}
-        />
-      ) : (
-        <View style={styles.sides}>
-          {SIDES.map(side => (
-            <ComparedPhoto
-              key={side}
-              side={side}
-              photo={getShownPhoto(side)}
-              onCapture={onCapture && (() => onCapture(side))}
-              style={[styles.side, {minHeight: height}]}
-            />
-          ))}
+      <View style={styles.figure}>
+        {mode === 'swipe' && isPair ? (
+          <SwipeComparison
+            leftPhoto={leftPhoto}
+            rightPhoto={rightPhoto}
+            label={dividerLabel}
+            frameRatio={Math.min(
+              getFrameRatio(leftPhoto),
+              getFrameRatio(rightPhoto),
+            )}
+            onLoad={setRatio}
+          />
+        ) : (
+          <View style={styles.row}>{sides.map(renderSide)}</View>
+        )}
+        <View style={styles.row}>
+          <SideCaption side={sides[0]} photo={leftPhoto} />
+          <SideCaption side={sides[1]} photo={rightPhoto} align="right" />
         </View>
-      )}
-      {hasAlternatives && (
-        <View style={styles.sides}>
-          {SIDES.map(side => (
-            <View key={side} style={[styles.side, styles.thumbnails]}>
-              {listPhotos(side).map((photo, index) => {
-                const isShown = photo === getShownPhoto(side);
-                return (
-                  <Touchable
-                    key={photo.id}
-                    role="radio"
-                    aria-checked={isShown}
-                    aria-label={t(`photos.show.${side}`, {number: index + 1})}
-                    onPress={() =>
-                      setChosenIds({...chosenIds, [side]: photo.id})
-                    }
-                    style={[styles.thumbnail, isShown && styles.shown]}>
-                    <PhotoImage
-                      fileUri={photo.fileUri}
-                      isThumbnail
-                      style={styles.side}
-                    />
-                  </Touchable>
-                );
-              })}
-            </View>
-          ))}
-        </View>
-      )}
+      </View>
+      {sides.map(renderChoices)}
     </>
   );
 }
 
-const useStyles = createThemedStyles(colors => ({
-  sides: {flexDirection: 'row', gap: 6},
-  side: {flex: 1},
-  thumbnails: {
-    flexDirection: 'row',
-    flexWrap: 'wrap',
-    alignContent: 'flex-start',
-    gap: 6,
-  },
-  thumbnail: {
-    width: TOUCH_TARGET_SIZE + 4,
-    height: TOUCH_TARGET_SIZE + 4,
-    borderRadius: TILE_RADIUS,
-  },
-  shown: {borderWidth: 3, borderColor: colors.primary},
-}));
+const styles = StyleSheet.create({
+  figure: {gap: 6},
+  row: {flexDirection: 'row', gap: 6},
+  side: {justifyContent: 'flex-end'},
+  half: {flex: 1, paddingHorizontal: 2},
+});

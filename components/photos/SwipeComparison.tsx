@@ -1,39 +1,45 @@
 import {useState} from 'react';
-import {StyleSheet, View} from 'react-native';
+import {useWindowDimensions, View} from 'react-native';
 import {Gesture, GestureDetector} from 'react-native-gesture-handler';
 
 import type {Photo} from '../../models/photo';
-import {useLocalization} from '../../state/contexts';
-import {CARD_RADIUS, TOUCH_TARGET_SIZE} from '../../stylesheets/metrics';
+import {TOUCH_TARGET_SIZE, WHOLE_PHOTO_RADIUS} from '../../stylesheets/metrics';
 import {createThemedStyles} from '../../stylesheets/theme';
 import {Icon} from '../generic/Icon';
-import {PhotoCaption} from './PhotoCaption';
 import {PhotoImage} from './PhotoImage';
+import {clampValue} from './zoomGeometry';
 
 const ACCESSIBILITY_STEP = 0.25;
+const MAX_WINDOW_HEIGHT_SHARE = 0.58;
 
 /** Horizontal travel that starts the drag; a vertical swipe still scrolls. */
 const DRAG_THRESHOLD = 8;
 
 interface SwipeComparisonProps {
-  beforePhoto: Photo;
-  afterPhoto: Photo;
-  height: number;
+  leftPhoto: Photo;
+  rightPhoto: Photo;
+  /** The accessible name of the divider. */
+  label: string;
+  /** The aspect ratio of the frame, in which both photos are shown whole. */
+  frameRatio: number;
+  onLoad(photo: Photo, aspectRatio: number): void;
 }
 
-/** The before photo covers the after photo, up to a divider that the user moves. */
+/** The left photo covers the right photo, up to a divider that the user moves. */
 export function SwipeComparison({
-  beforePhoto,
-  afterPhoto,
-  height,
+  leftPhoto,
+  rightPhoto,
+  label,
+  frameRatio,
+  onLoad,
 }: SwipeComparisonProps) {
   const styles = useStyles();
-  const {t} = useLocalization();
+  const maxHeight = useWindowDimensions().height * MAX_WINDOW_HEIGHT_SHARE;
   const [width, setWidth] = useState(0);
   const [fraction, setFraction] = useState(0.5);
 
   function moveDivider(newFraction: number) {
-    setFraction(Math.min(1, Math.max(0, newFraction)));
+    setFraction(clampValue(newFraction, 0, 1));
   }
 
   const drag = Gesture.Pan()
@@ -46,13 +52,24 @@ export function SwipeComparison({
     .onStart(event => moveDivider(event.x / width));
   const dividerOffset = width * fraction;
 
+  function renderPhoto(photo: Photo) {
+    return (
+      <PhotoImage
+        fileUri={photo.fileUri}
+        fit="contain"
+        onLoad={aspectRatio => onLoad(photo, aspectRatio)}
+        style={[styles.photo, {width}]}
+      />
+    );
+  }
+
   return (
     <GestureDetector gesture={Gesture.Race(drag, tap)} touchAction="pan-y">
       <View
         accessible
         collapsable={false}
         accessibilityRole="adjustable"
-        aria-label={t('photos.swipeLabel')}
+        aria-label={label}
         aria-valuemin={0}
         aria-valuemax={100}
         aria-valuenow={Math.round(fraction * 100)}
@@ -64,21 +81,14 @@ export function SwipeComparison({
           )
         }
         onLayout={event => setWidth(event.nativeEvent.layout.width)}
-        style={[styles.frame, {height}]}>
+        style={[
+          styles.frame,
+          {aspectRatio: frameRatio, maxWidth: maxHeight * frameRatio},
+        ]}>
         <View style={styles.layers}>
-          <PhotoImage
-            fileUri={afterPhoto.fileUri}
-            style={StyleSheet.absoluteFill}
-          />
-          <PhotoCaption text={t('photoKind.after')} side="right" />
-          <View style={[styles.beforeClip, {width: dividerOffset}]}>
-            <View style={{width, height}}>
-              <PhotoImage
-                fileUri={beforePhoto.fileUri}
-                style={StyleSheet.absoluteFill}
-              />
-              <PhotoCaption text={t('photoKind.before')} />
-            </View>
+          {renderPhoto(rightPhoto)}
+          <View style={[styles.leftClip, {width: dividerOffset}]}>
+            {renderPhoto(leftPhoto)}
           </View>
           <View style={[styles.divider, {left: dividerOffset - 1}]}>
             <View style={styles.handle}>
@@ -92,9 +102,20 @@ export function SwipeComparison({
 }
 
 const useStyles = createThemedStyles(colors => ({
-  frame: {overflow: 'hidden', borderRadius: CARD_RADIUS},
+  frame: {
+    width: '100%',
+    alignSelf: 'center',
+    overflow: 'hidden',
+    borderRadius: WHOLE_PHOTO_RADIUS,
+  },
   layers: {flex: 1, pointerEvents: 'none'},
-  beforeClip: {overflow: 'hidden'},
+  photo: {
+    position: 'absolute',
+    top: 0,
+    bottom: 0,
+    backgroundColor: colors.neutralContainer,
+  },
+  leftClip: {flex: 1, overflow: 'hidden'},
   divider: {
     position: 'absolute',
     top: 0,

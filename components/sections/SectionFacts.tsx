@@ -6,7 +6,9 @@ import {useLocalization} from '../../state/contexts';
 import {formatBagTotals} from '../../translation/totalsText';
 import {AppText} from '../generic/AppText';
 import {Card} from '../generic/Card';
+import {IconTile} from '../generic/IconTile';
 import {LabeledValue} from '../generic/LabeledValue';
+import {ListRow} from '../generic/ListRow';
 import {OpenSpotsPill} from '../records/OpenSpotsPill';
 import {SectionStatusPill} from '../records/StatusPills';
 import {PollutionMeter} from '../records/PollutionMeter';
@@ -15,12 +17,24 @@ interface SectionFactsProps {
   section: SectionRow;
   /** A text button beside the status. */
   statusAction: ReactNode;
+  /** Offered while the section has only a name. Omit when it is read-only. */
+  onDescribe?(): void;
 }
 
-export function SectionFacts({section, statusAction}: SectionFactsProps) {
+export function SectionFacts({
+  section,
+  statusAction,
+  onDescribe,
+}: SectionFactsProps) {
   const localization = useLocalization();
   const {t} = localization;
   const {pollutionLevel, unresolvedSpotCount, bagCount, leftBagCount} = section;
+  const isDescribed = Boolean(
+    pollutionLevel ||
+    section.startCondition ||
+    section.accessNotes ||
+    section.hazardNotes,
+  );
   return (
     <Card>
       <View style={styles.pills}>
@@ -51,12 +65,26 @@ export function SectionFacts({section, statusAction}: SectionFactsProps) {
       <LabeledValue label={t('sections.accessNotes')}>
         {section.accessNotes}
       </LabeledValue>
+      {!isDescribed && onDescribe && (
+        <View style={styles.describe}>
+          <ListRow
+            title={t('sections.describe')}
+            subtitle={t('sections.describeHint')}
+            leading={<IconTile icon="pencil-outline" />}
+            hasChevron
+            position={{isFirst: false, isLast: true}}
+            onPress={onDescribe}
+          />
+        </View>
+      )}
     </Card>
   );
 }
 
 const styles = StyleSheet.create({
   pills: {flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', gap: 6},
+  // Cancels the card's padding, so that the row reaches its edges.
+  describe: {marginHorizontal: -16, marginBottom: -16},
   action: {
     maxWidth: '100%',
     marginLeft: 'auto',

@@ -4,7 +4,11 @@ import type * as z from 'zod';
 
 import {getEditDraftKey, getNewRecordDraftKey} from '../../models/draft';
 import type {Photo} from '../../models/photo';
-import {sectionInputSchema, type Section} from '../../models/section';
+import {
+  getNewPhotoKind,
+  sectionInputSchema,
+  type Section,
+} from '../../models/section';
 import {useLocalization, useServices} from '../../state/contexts';
 import {useStores} from '../../state/stores';
 import {useRepositoryQuery} from '../../state/queries';
@@ -17,6 +21,7 @@ import {ButtonRow} from '../generic/ButtonRow';
 import {QueryScreen} from '../generic/QueryView';
 import {PhotoField} from '../photos/PhotoField';
 import type {StackProps} from '../routes';
+import {DuplicateNameNotice} from './DuplicateNameNotice';
 import {OrderField} from './OrderField';
 import {PollutionField} from './PollutionField';
 
@@ -79,6 +84,9 @@ function SectionForm(props: SectionFormProps) {
     }
   }, [formId, isContinuing, form.methods]);
 
+  const typedName = useWatch({control: form.control, name: 'name'});
+  const otherSections = sections.filter(({id}) => id !== formId);
+
   function startNextSection({sortOrder}: {sortOrder: number}) {
     setIsContinuing(true);
     return createValues(sortOrder + 1);
@@ -132,11 +140,12 @@ function SectionForm(props: SectionFormProps) {
         placeholder={t('sections.namePlaceholder')}
         autoFocus={!sectionId}
       />
+      <DuplicateNameNotice name={typedName} otherSections={otherSections} />
       <OrderField
         control={form.control}
         name="sortOrder"
         label={t('sections.order')}
-        otherSections={sections.filter(({id}) => id !== sectionId)}
+        otherSections={otherSections}
       />
       <PollutionField
         control={form.control}
@@ -147,7 +156,7 @@ function SectionForm(props: SectionFormProps) {
         form={form}
         name="newPhotos"
         label={t('photos.heading')}
-        kind="before"
+        kind={getNewPhotoKind(section?.status ?? 'not_started')}
         savedPhotos={savedPhotos}
       />
       {NOTE_FIELDS.map(name => (

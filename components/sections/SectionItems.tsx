@@ -2,43 +2,75 @@ import type {ReactNode} from 'react';
 import {View} from 'react-native';
 
 import {useLocalization} from '../../state/contexts';
-import type {ColorName} from '../../stylesheets/colors';
+import type {ColorName, Tone} from '../../stylesheets/colors';
 import {BagListRow} from '../bags/BagListRow';
 import {Button} from '../generic/Button';
 import {GroupHeading} from '../generic/GroupHeading';
-import {getRowPosition} from '../generic/ListRow';
+import {IconTile} from '../generic/IconTile';
+import {getRowPosition, ListRow} from '../generic/ListRow';
 import {HazardListRow} from '../hazards/HazardListRow';
 import {useAddItemAction} from '../items/useAddItemAction';
-import {EmptyGroup} from './EmptyGroup';
 import {RECENT_ITEM_COUNT, type SectionDetail} from './useSectionDetail';
 import {useSectionTabLinks} from './useSectionTabLinks';
+
+type AddAction = ReturnType<typeof useAddItemAction>;
 
 interface ItemGroupProps {
   title: string;
   color?: ColorName;
-  emptyText: string;
-  addAction: ReturnType<typeof useAddItemAction>;
+  addAction: AddAction;
   /** Leads to the full list. False when `children` are all the rows. */
   showAllAction: {label: string; onPress(): void} | false;
   children: ReactNode[];
 }
 
+/** Renders nothing without rows. */
 function ItemGroup({
-  emptyText,
   addAction,
   showAllAction,
   children,
   ...heading
 }: ItemGroupProps) {
+  if (children.length === 0) {
+    return null;
+  }
   return (
     <View>
       <GroupHeading
         {...heading}
         trailing={addAction && <Button variant="text" {...addAction} />}
       />
-      {children.length > 0 ? children : <EmptyGroup text={emptyText} />}
+      {children}
       {showAllAction && <Button variant="text" {...showAllAction} />}
     </View>
+  );
+}
+
+interface FirstItemAction extends NonNullable<AddAction> {
+  tone?: Tone;
+}
+
+/** One card for the kinds of item that the section does not have yet. */
+function FirstItemActions({actions}: {actions: FirstItemAction[]}) {
+  // Both kinds offer the same transition unless the event is active.
+  const distinctActions = actions.filter(
+    ({label}, index) => label !== actions[index - 1]?.label,
+  );
+  return (
+    distinctActions.length > 0 && (
+      <View>
+        {distinctActions.map(({label, icon, tone, onPress}, index) => (
+          <ListRow
+            key={label}
+            title={label}
+            leading={<IconTile icon={icon} tone={tone} />}
+            hasChevron
+            position={getRowPosition(index, distinctActions.length)}
+            onPress={onPress}
+          />
+        ))}
+      </View>
+    )
   );
 }
 
@@ -53,11 +85,17 @@ export function SectionItems({
   const addBagAction = useAddItemAction(event, 'bag', section.id);
   const addHazardAction = useAddItemAction(event, 'hazard', section.id);
   const recentHazards = hazards.slice(0, RECENT_ITEM_COUNT);
+  const firstItemActions: FirstItemAction[] = [];
+  if (addBagAction && bagList.rows.length === 0) {
+    firstItemActions.push(addBagAction);
+  }
+  if (addHazardAction && hazards.length === 0) {
+    firstItemActions.push({...addHazardAction, tone: 'warning'});
+  }
   return (
     <>
       <ItemGroup
         title={t('events.tab.Bags')}
-        emptyText={t('bags.list.emptyTitle')}
         addAction={addBagAction}
         showAllAction={
           bagList.matchCount > RECENT_ITEM_COUNT && {
@@ -76,7 +114,6 @@ export function SectionItems({
       <ItemGroup
         title={t('hazards.listTitle')}
         color="warning"
-        emptyText={t('hazards.emptyTitle')}
         addAction={addHazardAction}
         showAllAction={
           hazards.length > RECENT_ITEM_COUNT && {
@@ -92,6 +129,7 @@ export function SectionItems({
           />
         ))}
       </ItemGroup>
+<FirstItemActions actions={firstItemActions} />
     </>
   );
 }

@@ -7,7 +7,6 @@ import {
   formatBagsAndWeight,
 } from '../../translation/totalsText';
 import {AppText} from '../generic/AppText';
-import {IconButton} from '../generic/IconButton';
 import {ListRow, type RowPosition} from '../generic/ListRow';
 import {SectionStatusPill} from '../records/StatusPills';
 import {useIsNarrow} from '../generic/useIsNarrow';
@@ -15,16 +14,17 @@ import {OpenSpotsPill} from '../records/OpenSpotsPill';
 import {PollutionMeter} from '../records/PollutionMeter';
 import {SectionThumbnail} from '../photos/SectionThumbnail';
 
-interface RowProps {
+interface SectionListRowProps {
   section: SectionRow;
   position: RowPosition;
+  onPress(): void;
 }
 
 export function SectionListRow({
   section,
   position,
   onPress,
-}: RowProps & {onPress(): void}) {
+}: SectionListRowProps) {
   const localization = useLocalization();
   const {t} = localization;
   const {pollutionLevel, bagCount, leftBagCount, unresolvedSpotCount} = section;
@@ -62,43 +62,9 @@ export function SectionListRow({
   );
 }
 
-export function SectionOrderRow({
-  section: {name, sortOrder, coverFileUri},
-  position,
-  onMove,
-}: RowProps & {onMove(sortOrder: number): void}) {
-  const {t} = useLocalization();
-  return (
-    <ListRow
-      title={name}
-      leading={<SectionThumbnail fileUri={coverFileUri} />}
-      trailing={
-        <View style={styles.arrows}>
-          <IconButton
-            icon="arrow-up"
-            color="primary"
-            label={t('sections.moveUp', {name})}
-            disabled={position.isFirst}
-            onPress={() => onMove(sortOrder - 1)}
-          />
-          <IconButton
-            icon="arrow-down"
-            color="primary"
-            label={t('sections.moveDown', {name})}
-            disabled={position.isLast}
-            onPress={() => onMove(sortOrder + 1)}
-          />
-        </View>
-      }
-      position={position}
-    />
-  );
-}
-
 const styles = StyleSheet.create({
   pill: {maxWidth: '100%'},
   details: {flexDirection: 'row', flexWrap: 'wrap', columnGap: 8},
   spots: {width: '100%', flexDirection: 'row', marginTop: 4},
   end: {marginLeft: 'auto'},
-  arrows: {flexDirection: 'row', gap: 4},
 });

@@ -1,15 +1,15 @@
 import {useNavigation} from '@react-navigation/native';
-import {View} from 'react-native';
+import {StyleSheet, View} from 'react-native';
 
 import {isEventEditable} from '../../models/event';
-import {canMarkCleaned} from '../../models/section';
+import {getNewPhotoKind} from '../../models/section';
 import {useLocalization} from '../../state/contexts';
+import {AppText} from '../generic/AppText';
 import {Button} from '../generic/Button';
 import {GroupHeading} from '../generic/GroupHeading';
 import {PhotoGrid} from '../photos/PhotoGrid';
 import {PhotoImportStatus} from '../photos/PhotoImportStatus';
 import {useSectionPhotoCapture} from '../photos/useSectionPhotoCapture';
-import {EmptyGroup} from './EmptyGroup';
 import type {SectionDetail} from './useSectionDetail';
 
 export function SectionPhotos({event, section, photos}: SectionDetail) {
@@ -17,9 +17,10 @@ export function SectionPhotos({event, section, photos}: SectionDetail) {
   const navigation = useNavigation();
   const capture = useSectionPhotoCapture(section.id);
   const isEditable = isEventEditable(event.status);
+  const ownPhotos = photos.filter(photo => photo.ownerType === 'section');
 
   function addPhoto() {
-    capture.startCapture(canMarkCleaned(section.status) ? 'before' : 'after');
+    capture.startCapture(getNewPhotoKind(section.status));
   }
 
   return (
@@ -40,11 +41,11 @@ export function SectionPhotos({event, section, photos}: SectionDetail) {
           />
         }
       />
-      {photos.length === 0 && !isEditable && (
-        <EmptyGroup text={t('sections.noPhotos')} />
+      {ownPhotos.length === 0 && !isEditable && (
+        <AppText color="secondaryText" style={styles.empty}>{t('sections.noPhotos')}</AppText>
       )}
       <PhotoGrid
-        photos={photos}
+        photos={ownPhotos}
         isImporting={capture.isImporting}
         onOpenPhoto={({id}) => navigation.navigate('Photo', {photoId: id})}
         onAddPhoto={isEditable ? addPhoto : undefined}
@@ -54,3 +55,5 @@ export function SectionPhotos({event, section, photos}: SectionDetail) {
     </View>
   );
 }
+
+const styles = StyleSheet.create({empty: {paddingHorizontal: 2}});

@@ -5,15 +5,16 @@ import {useStores} from '../../state/stores';
 import {useAction} from '../../state/useAction';
 import {Button} from '../generic/Button';
 import {ClosedEventNotice} from '../records/ClosedEventNotice';
-import {DoubleTapGuard} from '../generic/DoubleTapGuard';
 import type {HeaderAction} from '../generic/Header';
 import {Notice} from '../generic/Notice';
 import {QueryScreen} from '../generic/QueryView';
 import {Screen} from '../generic/Screen';
 import {ScrollBody} from '../generic/ScrollBody';
 import {InspectionHistory} from '../inspections/InspectionHistory';
+import {EarlierIssues} from '../issues/EarlierIssues';
 import type {StackProps} from '../routes';
 import {DeleteSectionButton} from './DeleteSectionButton';
+import {SectionActions} from './SectionActions';
 import {SectionFacts} from './SectionFacts';
 import {SectionItems} from './SectionItems';
 import {SectionPhotos} from './SectionPhotos';
@@ -35,14 +36,6 @@ function SectionView({
     onPress: () => navigation.navigate('SectionForm', route.params),
   };
 
-  async function markCleaned() {
-    if (
-      await runAction(repository => repository.markSectionCleaned(section.id))
-    ) {
-      showToast({message: t('sections.markedCleaned')});
-    }
-  }
-
   async function unmarkCleaned() {
     if (
       await runAction(repository => repository.unmarkSectionCleaned(section.id))
@@ -51,39 +44,14 @@ function SectionView({
     }
   }
 
-  function renderNextAction() {
-    if (canMarkCleaned(section.status)) {
-      return (
-        <Button
-          icon="check"
-          label={t('sections.markCleaned')}
-          onPress={markCleaned}
-        />
-      );
-    }
-    return (
-      canInspect(section.status) && (
-        <Button
-          icon="clipboard-search-outline"
-          label={t('sections.startInspection')}
-          onPress={() => navigation.navigate('Inspection', route.params)}
-        />
-      )
-    );
-  }
-
-  const nextAction = renderNextAction();
+  const hasNextStep =
+    canMarkCleaned(section.status) || canInspect(section.status);
   return (
     <Screen
       title={section.name}
       rightActions={isEditable ? [editAction] : []}
       footer={
-        isEditable &&
-        nextAction && (
-          <DoubleTapGuard contentKey={section.status}>
-            {nextAction}
-          </DoubleTapGuard>
-        )
+        isEditable && hasNextStep && <SectionActions section={section} />
       }>
       <ScrollBody>
         {!isEditable && <ClosedEventNotice />}
@@ -97,6 +65,7 @@ function SectionView({
         ) : null}
         <SectionFacts
           section={section}
+          onDescribe={isEditable ? editAction.onPress : undefined}
           statusAction={
             isEditable &&
             section.status === 'cleaned' && (
@@ -109,8 +78,14 @@ function SectionView({
             )
           }
         />
+        <EarlierIssues eventId={event.id} issues={detail.earlierIssues} />
         <SectionPhotos {...detail} />
-        <InspectionHistory {...route.params} isEditable={isEditable} />
+        <InspectionHistory
+          {...route.params}
+          inspections={detail.inspections}
+          sectionPhotos={detail.photos}
+          isEditable={isEditable}
+        />
         <SectionItems {...detail} />
         {isEditable && <DeleteSectionButton section={section} />}
       </ScrollBody>
@@ -118,7 +93,7 @@ function SectionView({
   );
 }
 
-export function SectionScreen(props: StackProps<'Section'>) {
+function SectionLoader(props: StackProps<'Section'>) {
   const {eventId, sectionId} = props.route.params;
   const {t} = useLocalization();
   const query = useSectionDetail(eventId, sectionId);
@@ -127,4 +102,9 @@ export function SectionScreen(props: StackProps<'Section'>) {
       {detail => <SectionView {...props} detail={detail} />}
     </QueryScreen>
   );
+}
+
+/** Save and next changes `sectionId`, which must start a fresh screen. */
+export function SectionScreen(props: StackProps<'Section'>) {
+  return <SectionLoader key={props.route.params.sectionId} {...props} />;
 }

@@ -1,5 +1,5 @@
-import {FlashList} from '@shopify/flash-list';
-import {useCallback, useState} from 'react';
+import {FlashList, type FlashListRef} from '@shopify/flash-list';
+import {useCallback, useRef, useState} from 'react';
 import {StyleSheet, View} from 'react-native';
 
 import {isEventEditable} from '../../models/event';
@@ -7,7 +7,6 @@ import type {SectionRow} from '../../models/section';
 import {useLocalization} from '../../state/contexts';
 import {useEventOverview} from '../../state/currentEvent';
 import {useRepositoryQuery} from '../../state/queries';
-import {useAction} from '../../state/useAction';
 import {
   FLOATING_BUTTON_CLEARANCE,
   SCREEN_MARGIN,
@@ -16,12 +15,13 @@ import {Button} from '../generic/Button';
 import {ClosedEventNotice} from '../records/ClosedEventNotice';
 import {EmptyState} from '../generic/EmptyState';
 import {GroupHeading} from '../generic/GroupHeading';
-import {getRowPosition} from '../generic/ListRow';
+import {getRowPosition, ListRow} from '../generic/ListRow';
 import {QueryView} from '../generic/QueryView';
 import {ScreenBody} from '../generic/ScreenBody';
 import {useHeaderCollapseOnScroll} from '../generic/useHeaderCollapse';
 import type {TabProps} from '../routes';
-import {SectionListRow, SectionOrderRow} from './SectionListRow';
+import {ReorderControls} from './ReorderControls';
+import {SectionListRow} from './SectionListRow';
 
 function SectionListHeading({sections}: {sections: SectionRow[]}) {
   const {t} = useLocalization();
@@ -37,14 +37,16 @@ function SectionListHeading({sections}: {sections: SectionRow[]}) {
 export function SectionsTab({navigation}: TabProps<'Sections'>) {
   const {t} = useLocalization();
   const {id: eventId, status} = useEventOverview().event;
-  const runAction = useAction();
   const handleScroll = useHeaderCollapseOnScroll();
   const query = useRepositoryQuery(['sectionRows', eventId], repository =>
     repository.listSectionRows(eventId),
   );
-  const [isReorderRequested, setIsReorderRequested] = useState(false);
+  const list = useRef<FlashListRef<SectionRow>>(null);
+  // The section that the arrows move. Null unless the user is reordering.
+  const [selectedId, setSelectedId] = useState<string | null>(null);
   const isEditable = isEventEditable(status);
-  const isReordering = isEditable && isReorderRequested;
+  const selectedSection = isEditable ? query.data?.find(({id}) => id === selectedId) : undefined;
+  const isReordering = selectedSection !== undefined;
   const sectionCount = query.data?.length ?? 0;
 
   const addAction = {
@@ -52,23 +54,12 @@ export function SectionsTab({navigation}: TabProps<'Sections'>) {
     label: t('sections.add'),
     onPress: () => navigation.navigate('SectionForm', {eventId}),
   } as const;
-  const doneAction = {
-    icon: 'check',
-    label: t('common.done'),
-    onPress: () => setIsReorderRequested(false),
-  } as const;
 
   const renderRow = useCallback(
     ({item, index}: {item: SectionRow; index: number}) => {
       const position = getRowPosition(index, sectionCount);
       return isReordering ? (
-        <SectionOrderRow
-          section={item}
-          position={position}
-          onMove={sortOrder =>
-            runAction(repository => repository.moveSection(item.id, sortOrder))
-          }
-        />
+<ListRow title={item.name} isChecked={item.id === selectedId} checkRole="radio" position={position} onPress={() => setSelectedId(item.id)} />
       ) : (
         <SectionListRow
           section={item}
@@ -79,7 +70,7 @@ export function SectionsTab({navigation}: TabProps<'Sections'>) {
         />
       );
     },
-    [eventId, isReordering, navigation, runAction, sectionCount],
+    [eventId, isReordering, navigation, sectionCount, selectedId],
   );
 
   function renderSections(sections: SectionRow[]) {
@@ -97,6 +88,7 @@ export function SectionsTab({navigation}: TabProps<'Sections'>) {
     }
     return (
       <FlashList
+ ref={list}
         data={sections}
         onScroll={handleScroll}
         keyExtractor={section => section.id}
@@ -104,7 +96,7 @@ export function SectionsTab({navigation}: TabProps<'Sections'>) {
         ListHeaderComponent={
           <View style={styles.header}>
             {!isEditable && <ClosedEventNotice />}
-            <SectionListHeading sections={sections} />
+            {isReordering ? <GroupHeading title={t('sections.reorderHint')} /> : <SectionListHeading sections={sections} />}
           </View>
         }
         ListFooterComponent={
@@ -113,7 +105,7 @@ export function SectionsTab({navigation}: TabProps<'Sections'>) {
               variant="text"
               icon="swap-vertical"
               label={t('sections.reorder')}
-              onPress={() => setIsReorderRequested(true)}
+              onPress={() => setSelectedId(sections[0]?.id ?? null)}
               style={styles.reorderButton}
             />
           ) : null
@@ -127,15 +119,9 @@ export function SectionsTab({navigation}: TabProps<'Sections'>) {
   return (
     <ScreenBody
       hasBottomInset={false}
-      floatingButton={
-        isEditable &&
-        sectionCount > 0 && (
-          <Button
-            variant="floating"
-            {...(isReordering ? doneAction : addAction)}
-          />
-        )
-      }>
+footer={selectedSection && (
+<ReorderControls section={selectedSection} sectionCount={sectionCount} onMoved={sortOrder => list.current?.scrollToIndex({index: sortOrder - 1, viewPosition: 0.5})} onDone={() => setSelectedId(null)} />)}
+floatingButton={isEditable && !isReordering && sectionCount > 0 && (<Button variant="floating" {...addAction} />)}>
       <QueryView query={query}>{renderSections}</QueryView>
     </ScreenBody>
   );

@@ -11,14 +11,25 @@ async function readSectionDetail(
   sectionId: string,
 ) {
   const bagFilter = {...EMPTY_BAG_FILTER, sectionId};
-  const [event, section, photos, bagList, hazards] = await Promise.all([
-    repository.getEvent(eventId),
-    repository.getSectionRow(sectionId),
-    repository.listOwnerPhotos(sectionId),
-    repository.listBags(eventId, bagFilter, RECENT_ITEM_COUNT),
-    repository.listHazards(eventId, sectionId),
-  ]);
-  return {event, section, photos, bagList, hazards};
+  const [event, section, photos, inspections, bagList, hazards, earlierIssues] =
+    await Promise.all([
+      repository.getEvent(eventId),
+      repository.getSectionRow(sectionId),
+      repository.listSectionPhotos(sectionId),
+      repository.listInspections(sectionId),
+      repository.listBags(eventId, bagFilter, RECENT_ITEM_COUNT),
+      repository.listHazards(eventId, sectionId),
+      repository.listEarlierIssues(eventId, sectionId),
+    ]);
+  return {
+    event,
+    section,
+    photos,
+    inspections,
+    bagList,
+    hazards,
+    earlierIssues,
+  };
 }
 
 export type SectionDetail = Awaited<ReturnType<typeof readSectionDetail>>;

@@ -33,6 +33,23 @@ test('retags a photo', async () => {
   });
 });
 
+test('stores a corrected time as the time of taking', async () => {
+  const {repository, section, addPhoto} = await createCompleteCleanup();
+  const {id} = await addPhoto(section.id, {timeSource: 'added'});
+  const takenAt = '2025-10-03T08:15:00.000+01:00';
+  await repository.correctPhotoTime(id, takenAt);
+  const [firstPhoto] = await repository.listPhotoDetails(section.id);
+  expect(firstPhoto).toMatchObject({id, takenAt, timeSource: 'taken'});
+});
+
+test('rejects a corrected time that is ahead', async () => {
+  const {repository, photo} = await createCompleteCleanup();
+  await expectViolation(
+    repository.correctPhotoTime(photo.id, '2026-04-19T09:00:00.000+02:00'),
+    'timeAhead',
+  );
+});
+
 test('keeps the photo of a handed-over item read-only', async () => {
   const {repository, hazard} = await createCompleteCleanup();
   const {id} = hazard.newPhotos[0];

@@ -7,7 +7,7 @@ import {
   pressControl,
 } from '../support/app';
 import {buildSpot} from '../support/builders';
-import {createActiveCleanup} from '../support/testRepository';
+import {createActiveCleanup, createTestRepository} from '../support/testRepository';
 
 async function openSection(services) {
   await launchAtEvent(services);
@@ -88,6 +88,88 @@ test('removing a spot keeps the values of the next one', async () => {
   expect(inspection.spots).toMatchObject([{description: 'Net'}]);
 });
 
+test.each(['Clean', 'Needs recleaning'])(
+  'removing the only spot returns to the earlier choice %s',
+  async result => {
+    await startInspection();
+    await pressControl(result);
+    await pressControl('Add spot');
+
+    await pressControl('Remove spot 1');
+
+    expect(getControl(result)).toBeChecked();
+  },
+);
+
+test.each([
+  ['08:30', /^The previous inspection was on 18 Apr 2026, 09:00/],
+  ['23:50', /in the future/],
+])('refuses the time %s with the cause', async (time, message) => {
+  const {repository, section} = await startSecondInspection();
+  await pressControl('Time, Now');
+  await enterText('Time', time);
+  await pressControl('Done');
+
+  await pressControl('Save');
+
+  expect(screen.getByRole('alert')).toHaveTextContent(message);
+  expect(await repository.listInspections(section.id)).toHaveLength(1);
+});
+
+test("offers a past cleanup's date in one tap", async () => {
+  const {services, repository, addActiveEvent, addSection} =
+    await createTestRepository();
+  const section = await addSection((await addActiveEvent({date: '2025-10-04'})).id);
+  await openSection(services);
+  await pressControl('Mark cleaned and inspect');
+
+  await pressControl(/4 Oct 2025/);
+  await pressControl('Save');
+
+  const [{inspectedAt}] = await repository.listInspections(section.id);
+  expect(inspectedAt).toMatch(/^2025-10-04/);
+});
+
+test('inspects six clean sections in 14 presses', async () => {
+  const {services, repository, event, addSection} = await createActiveCleanup();
+  for (const name of ['Pier', 'Dunes', 'Slipway', 'Rock pools', 'Estuary']) {
+    await addSection(event.id, {name});
+  }
+  await launchAtEvent(services);
+  const presses = [
+    'North cove',
+    ...Array(5).fill(['Mark cleaned and inspect', 'Save and next']).flat(),
+    'Mark cleaned and inspect',
+    'Save',
+    'Back',
+  ];
+
+  for (const name of presses) {
+    await pressControl(name);
+  }
+
+  expect(presses).toHaveLength(14);
+  expect(screen.getByText('6 inspected')).toBeOnTheScreen();
+  const sections = await repository.listSections(event.id);
+  expect(sections.map(({status}) => status)).toEqual(
+    Array(6).fill('inspected_clean'),
+  );
+});
+
+test('Save and next skips inspected sections and wraps around', async () => {
+  const {services, event, addSection, addInspection} =
+    await createActiveCleanup();
+  await addSection(event.id, {name: 'Pier'});
+  await addInspection((await addSection(event.id, {name: 'Dunes'})).id);
+  await launchAtEvent(services);
+  await pressControl('Pier');
+  await pressControl('Mark cleaned and inspect');
+
+  await pressControl('Save and next');
+
+  expect(screen.getByRole('heading', {name: 'North cove'})).toBeOnTheScreen();
+});
+
 test('resolves only the earlier spots that are ticked', async () => {
   const {repository, event} = await startSecondInspection();
 
@@ -140,4 +222,18 @@ test('deletes the latest inspection after confirmation', async () => {
   expect(await repository.listInspections(section.id)).toMatchObject([
     {id: first.id},
   ]);
+});
+
+test('deleting an inspection announces and reopens the spot that it resolved', async () => {
+  const {services, section, addInspection} = await createActiveCleanup();
+  const spot = buildSpot();
+  await addInspection(section.id, {spots: [spot]});
+  await addInspection(section.id, {resolvedSpotIds: [spot.id]});
+  await openSection(services);
+  await pressControl('Delete inspection');
+  expect(screen.getByText(/1 earlier spot that it resolved/)).toBeOnTheScreen();
+
+  await pressControl('Delete');
+
+  expect(screen.getByText('1 spot left')).toBeOnTheScreen();
 });

@@ -150,6 +150,7 @@ describe('in a form', () => {
 
     await pressControl(/^Before photo/);
     await pressControl('Delete photo');
+    await pressControl('Delete');
     await pressControl('Save');
 
     expect(listPhotoFiles()).toEqual([]);

@@ -1,9 +1,20 @@
 import {act, screen} from '@testing-library/react-native';
+import {Image} from 'expo-image';
 
 import {GroupedList} from '../../components/generic/GroupedList';
 import {createSeedRecords} from '../../dev/benchmark/seedRecords';
-import {flushUpdates, launchApp, openTab, pressControl} from '../support/app';
-import {createTestRepository} from '../support/testRepository';
+import {
+  flushUpdates,
+  launchApp,
+  launchAtEvent,
+  openTab,
+  pressControl,
+} from '../support/app';
+import {buildPhoto} from '../support/builders';
+import {
+  createActiveCleanup,
+  createTestRepository,
+} from '../support/testRepository';
 
 // Without a layout, every row measures 0 px and FlashList mounts all of them.
 jest.mock('@shopify/flash-list/dist/recyclerview/utils/measureLayout', () => {
@@ -125,4 +136,50 @@ describe('mounts at most 40 rows', () => {
     await pressControl(buttonName);
     expectFewRows(/^Shore \d+$/);
   });
+});
+
+describe('a section with 500 photos mounts at most 40', () => {
+  async function openSection() {
+    const {services, repository, section} = await createActiveCleanup();
+    const newPhotos = Array.from({length: 500}, (_, index) =>
+      buildPhoto({kind: index < 499 ? 'before' : 'after'}),
+    );
+    await repository.saveSection({...section, newPhotos});
+    await launchAtEvent(services);
+    await pressControl('North cove');
+  }
+
+  function expectFewPhotos() {
+    expect(screen.UNSAFE_getAllByType(Image).length).toBeLessThanOrEqual(
+      MAX_MOUNTED_ROWS,
+    );
+  }
+
+  test('on its screen', async () => {
+    await openSection();
+    expectFewPhotos();
+  });
+
+  test.each(['Edit', 'Compare', /^After photo/])('after %s', async name => {
+    await openSection();
+    await pressControl(name);
+    expectFewPhotos();
+  });
+});
+
+test('a section with 100 inspections mounts at most 40', async () => {
+  const {services, section, addInspection} = await createActiveCleanup();
+  for (let count = 0; count < 100; count += 1) {
+    await addInspection(section.id, {
+      result: 'needs_recleaning',
+      notes: 'Foam',
+    });
+  }
+  await launchAtEvent(services);
+  await pressControl('North cove');
+  expectFewRows('Foam');
+
+  await pressControl('Show all 100 inspections');
+
+  expectFewRows('Foam');
 });

@@ -2,7 +2,7 @@ import {screen} from '@testing-library/react-native';
 
 import {getControl, launchAtEvent, pressControl} from '../support/app';
 import type {FakeServices} from '../support/fakeServices';
-import {createActiveCleanup} from '../support/testRepository';
+import {createActiveCleanup, createTestRepository} from '../support/testRepository';
 
 async function launchAtSection(services: FakeServices) {
   await launchAtEvent(services);
@@ -78,6 +78,24 @@ describe('section screen', () => {
 
     expect(screen.getByText('B-001')).toBeOnTheScreen();
     expect(screen.queryByText('B-006')).toBeNull();
+  });
+
+  it('offers first steps, not empty groups, for a new section', async () => {
+    const {services} = await createActiveCleanup();
+
+    await launchAtSection(services);
+
+    expect(getControl('Describe this section')).toBeOnTheScreen();
+    expect(screen.queryByText(/^No (bags|dangerous items|photos)/)).toBeNull();
+  });
+
+  it('offers "Start cleaning first" once in a planned event', async () => {
+    const {services, addEvent, addSection} = await createTestRepository();
+    await addSection((await addEvent()).id);
+
+    await launchAtSection(services);
+
+    expect(screen.getAllByText('Start cleaning first')).toHaveLength(1);
   });
 
   it('has no edit controls in a closed event', async () => {

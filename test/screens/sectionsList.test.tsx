@@ -1,12 +1,14 @@
-import {screen} from '@testing-library/react-native';
+import {screen, within} from '@testing-library/react-native';
 import {TextInput} from 'react-native';
 
+import {Icon} from '../../components/generic/Icon';
 import {
   enterText,
   getControl,
   getInput,
   launchAtEvent,
   pressControl,
+  pressElement,
 } from '../support/app';
 import {createActiveCleanup} from '../support/testRepository';
 
@@ -37,20 +39,45 @@ describe('sections tab', () => {
     );
   });
 
-  it.each(['Move Pier up', 'Move North cove down'])(
-    'swaps two sections with "%s"',
-    async button => {
+  it.each([['Pier', 'up'], ['North cove', 'down']])(
+    'swaps two sections by moving %s %s',
+    async (name, direction) => {
       const context = await createActiveCleanup();
       await context.addSection(context.event.id, {name: 'Pier'});
       await launchAtEvent(context.services);
       await pressControl('Reorder');
 
-      await pressControl(button);
+      await pressControl(name);
+      await pressControl(`Move ${name} ${direction}`);
 
-      expect(getControl('Move Pier up')).toBeDisabled();
+      expect(getControl(`Move ${name} ${direction}`)).toBeDisabled();
       expect(await listSectionNames(context)).toEqual(['Pier', 'North cove']);
     },
   );
+
+  it('moves a section two positions with two taps on one arrow', async () => {
+    const context = await createActiveCleanup();
+    await context.addSection(context.event.id, {name: 'Pier'});
+    await context.addSection(context.event.id, {name: 'Dunes'});
+    await launchAtEvent(context.services);
+    await pressControl('Reorder');
+    const arrow = getControl('Move North cove down');
+
+    await pressElement(arrow);
+    await pressElement(arrow);
+
+    expect(await listSectionNames(context)).toEqual(['Pier', 'Dunes', 'North cove']);
+  });
+
+  it('shows no add-photo icon for a section without photos', async () => {
+    const {services, event, closeEvent} = await createActiveCleanup();
+    await closeEvent(event.id);
+
+    await launchAtEvent(services);
+
+    const icons = within(getControl('North cove')).UNSAFE_getAllByType(Icon);
+    expect(icons.map(icon => icon.props.name).join()).not.toContain('camera');
+  });
 
   it('has no edit controls in a closed event', async () => {
     const {services, event, addSection, closeEvent} =
@@ -83,6 +110,36 @@ describe('section form', () => {
       screen.getAllByText(/Severe|Storm debris|Low tide only|Slippery weed/),
     ).toHaveLength(4);
     expect(getControl(/^Before photo/)).toBeOnTheScreen();
+  });
+
+  it('warns about a name that another section has', async () => {
+    await launchAtNewSection();
+
+    await enterText('Name', ' north  Cove');
+
+    expect(screen.getByText('Another section has this name')).toBeOnTheScreen();
+  });
+
+  it("does not warn about the edited section's own name", async () => {
+    const {services} = await createActiveCleanup();
+    await launchAtEvent(services);
+    await pressControl('North cove');
+
+    await pressControl('Edit');
+
+    expect(screen.queryByText('Another section has this name')).toBeNull();
+  });
+
+  it('tags a new photo of a cleaned section as after', async () => {
+    const {services, repository, section} = await createActiveCleanup();
+    await repository.markSectionCleaned(section.id);
+    await launchAtEvent(services);
+    await pressControl('North cove');
+    await pressControl('Edit');
+
+    await pressControl('Add photo');
+
+    expect(getControl('After')).toBeChecked();
   });
 
   it('clears the pollution level on a second tap', async () => {

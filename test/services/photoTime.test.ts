@@ -48,6 +48,7 @@ test.each([
   ['a time of zeros', buildExifJpeg({DateTimeOriginal: '0000:00:00 00:00:00'})],
   ['a blank time', buildExifJpeg({DateTimeOriginal: '    :  :     :  :  '})],
   ['30 February', buildExifJpeg({DateTimeOriginal: '2026:02:30 08:15:00'})],
+  ['a time ahead', buildExifJpeg({DateTimeOriginal: '2036:01:01 08:15:00'})],
   ['an unknown format', Uint8Array.of(1, 2, 3, 4)],
 ])('marks a gallery photo with %s as added now', async (_, bytes) => {
   expect(await importBytes(bytes)).toMatchObject({

@@ -2,6 +2,7 @@ import {
   choosePhoto,
   discardForm,
   dismissSheet,
+  enterText,
   goBack,
   openActiveEvent,
   pressControl,
@@ -9,6 +10,19 @@ import {
   setOption,
   waitForText,
 } from './steps.mjs';
+
+const choosePhotos = count => async app => {
+  const buffer = await app.page.screenshot({type: 'jpeg'});
+  await app.chooseFile(
+    'photos.chooseFromGallery',
+    Array(count).fill({name: 'photo.jpg', mimeType: 'image/jpeg', buffer}),
+  );
+};
+
+const saveInspectionSteps = [
+  pressControl('inspectionResult.needs_recleaning'),
+  pressControl('common.save'),
+];
 
 export const SECTION_FLOWS = [
   {
@@ -60,7 +74,8 @@ export const SECTION_FLOWS = [
     scenes: {
       section: [openActiveEvent, pressRecord('North cove')],
       photo: [pressControl('photos.name.before', {time: '*'})],
-      'photo-delete-dialog': [pressControl('photos.delete')],
+      'photo-time-sheet': [pressControl('photos.time.edit')],
+      'photo-delete-dialog': [dismissSheet, pressControl('photos.delete')],
       compare: [dismissSheet, goBack, pressControl('photos.compare')],
       'compare-swipe': [pressControl('photos.swipe')],
       'inspection-delete-dialog': [goBack, pressControl('inspections.delete')],
@@ -86,6 +101,35 @@ export const SECTION_FLOWS = [
         pressControl('photos.name.spot', {time: '*'}),
       ],
       'section-cleaned': [goBack, discardForm],
+    },
+  },
+  {
+    scenes: {
+      'section-form-duplicate-name': [
+        openActiveEvent,
+        pressControl('sections.add'),
+        enterText('common.name', 'Groyne'),
+        pressControl('bags.saveAndNew'),
+        enterText('common.name', 'groyne'),
+        waitForText('sections.duplicateName'),
+      ],
+      'section-new': [discardForm, pressRecord('Groyne')],
+      'section-many-photos': [
+        pressControl('photos.add'),
+        choosePhotos(12),
+        waitForText('photos.showAll_other', {count: 12}),
+      ],
+      'photos-sheet': [pressControl('photos.showAll_other', {count: 12})],
+      inspections: [
+        dismissSheet,
+        pressControl('sections.cleanAndInspect'),
+        ...saveInspectionSteps,
+        pressControl('sections.startInspection'),
+        ...saveInspectionSteps,
+        pressControl('sections.startInspection'),
+        ...saveInspectionSteps,
+        pressControl('inspections.showAll_other', {count: 3}),
+      ],
     },
   },
 ];

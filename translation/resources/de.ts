@@ -1214,6 +1214,8 @@ export const de: typeof en = {
       latestVisit: 'Letzter Besuch',
       createdOn: 'Stand: {{date}}',
       plannedNotCounted: 'Geplante Aktionen zählen nicht mit.',
+      previousPeriod: 'Vorheriger Zeitraum',
+      sections: 'Gewicht und Verschmutzung nach Abschnitt',
     },
   },
   closing: {

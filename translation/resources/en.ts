@@ -1199,6 +1199,8 @@ export const en = {
       latestVisit: 'Latest visit',
       createdOn: 'As recorded on {{date}}',
       plannedNotCounted: 'Planned cleanups are not counted.',
+      previousPeriod: 'Previous period',
+      sections: 'Weight and pollution by section',
     },
   },
   closing: {

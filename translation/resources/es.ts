@@ -1204,6 +1204,8 @@ export const es: typeof en = {
       latestVisit: 'Última visita',
       createdOn: 'Datos a {{date}}',
       plannedNotCounted: 'Las limpiezas previstas no cuentan.',
+      previousPeriod: 'Periodo anterior',
+      sections: 'Peso y contaminación por tramo',
     },
   },
   closing: {

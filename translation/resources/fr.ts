@@ -1217,6 +1217,8 @@ export const fr: typeof en = {
       latestVisit: 'Dernière visite',
       createdOn: 'Données au {{date}}',
       plannedNotCounted: 'Les nettoyages prévus ne comptent pas.',
+      previousPeriod: 'Période précédente',
+      sections: 'Poids et pollution par secteur',
     },
   },
   closing: {

@@ -1211,6 +1211,8 @@ export const it: typeof en = {
       latestVisit: 'Ultima visita',
       createdOn: 'Dati al {{date}}',
       plannedNotCounted: 'Le pulizie in programma non contano.',
+      previousPeriod: 'Periodo precedente',
+      sections: 'Peso e inquinamento per tratto',
     },
   },
   closing: {

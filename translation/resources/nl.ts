@@ -1215,6 +1215,8 @@ export const nl: typeof en = {
       latestVisit: 'Laatste bezoek',
       createdOn: 'Stand van {{date}}',
       plannedNotCounted: 'Geplande acties tellen niet mee.',
+      previousPeriod: 'Vorige periode',
+      sections: 'Gewicht en vervuiling per vak',
     },
   },
   closing: {

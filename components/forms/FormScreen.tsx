@@ -32,6 +32,7 @@ export function FormScreen({
     <Screen
       {...screenProps}
       backIcon="close"
+      hasFields
       footer={
         <>
           <SaveError message={form.saveError} />

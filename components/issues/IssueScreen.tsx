@@ -142,6 +142,7 @@ export function IssueScreen({route, navigation}: StackProps<'Issue'>) {
         return (
           <Screen
             title={t('issues.title')}
+            hasFields={canResolve}
             footer={
               canResolve && (
                 <>

@@ -1,4 +1,4 @@
-import {useEffect, useState} from 'react';
+import {useCallback, useEffect, useState} from 'react';
 
 import type {PhotoKind} from '../../models/photo';
 import type {CameraPermission} from '../../services/types';
@@ -10,6 +10,7 @@ import {useInFlight} from '../../state/useInFlight';
 import {Button} from '../generic/Button';
 import {Notice} from '../generic/Notice';
 import {Sheet} from '../generic/Sheet';
+import {useAnnouncement} from '../generic/useAnnouncement';
 import {PhotoKindChoice} from './PhotoKindChoice';
 
 interface PhotoCaptureSheetProps {
@@ -22,25 +23,35 @@ interface PhotoCaptureSheetProps {
 }
 
 /** Asks on mount, and checks again on return from the system settings. */
-function useCameraPermission(): CameraPermission | null {
-  const {camera} = useServices();
+function useCameraPermission() {
+  const {camera, logError} = useServices();
   const [permission, setPermission] = useState<CameraPermission | null>(null);
 
+  const treatAsDenied = useCallback(
+    (error: unknown): CameraPermission => {
+      logError('read the camera permission', error);
+      return 'denied';
+    },
+    [logError],
+  );
+
   useEffect(() => {
-    camera
-      .requestPermission()
-      .then(setPermission, () => setPermission('denied'));
-  }, [camera]);
+    camera.requestPermission().catch(treatAsDenied).then(setPermission);
+  }, [camera, treatAsDenied]);
+
+  async function refreshPermission(): Promise<CameraPermission> {
+    const result = await camera.checkPermission().catch(treatAsDenied);
+    setPermission(result);
+    return result;
+  }
 
   useAppStateListener(status => {
     if (status === 'active') {
-      camera
-        .checkPermission()
-        .then(setPermission, () => setPermission('denied'));
+      refreshPermission();
     }
   });
 
-  return permission;
+  return {permission, refreshPermission};
 }
 
 export function PhotoCaptureSheet({
@@ -52,9 +63,23 @@ export function PhotoCaptureSheet({
   const {t} = useLocalization();
   const {showToast} = useStores().feedback;
   const {camera, logError} = useServices();
-  const permission = useCameraPermission();
+  const {permission, refreshPermission} = useCameraPermission();
   const [kind, setKind] = useState(initialKind);
   const {runOnce} = useInFlight();
+
+  useAnnouncement(permission === 'unavailable' ? t('photos.noCamera') : null);
+
+  /** Only a launch reveals a missing camera, which gets a notice, not an error. */
+  async function takePhoto() {
+    try {
+      return await camera.takePhoto();
+    } catch (error) {
+      if ((await refreshPermission()) === 'granted') {
+        throw error;
+      }
+      return [];
+    }
+  }
 
   async function runPicker(launchPicker: PickPhotos) {
     try {
@@ -101,7 +126,7 @@ export function PhotoCaptureSheet({
         <Button
           icon="camera-outline"
           label={t('photos.take')}
-          onPress={() => capturePhoto(() => camera.takePhoto())}
+          onPress={() => capturePhoto(takePhoto)}
         />
       )}
       <Button

@@ -49,6 +49,17 @@ function launchGallery(): Promise<ImagePickerResponse> {
   });
 }
 
+/** Android reports a missing or disabled camera app only in the message. */
+function isMissingCameraError({
+  errorCode,
+  errorMessage,
+}: ImagePickerResponse): boolean {
+  return (
+    errorCode === 'camera_unavailable' ||
+    /^No Activity found/.test(errorMessage ?? '')
+  );
+}
+
 export function createCamera(): Camera {
   const permission =
     Platform.OS === 'ios' ? PERMISSIONS.IOS.CAMERA : PERMISSIONS.ANDROID.CAMERA;
@@ -93,7 +104,7 @@ export function createCamera(): Camera {
       mediaType: 'photo',
       presentationStyle: 'fullScreen',
     });
-    isCameraMissing = response.errorCode === 'camera_unavailable';
+    isCameraMissing = isMissingCameraError(response);
     return response;
   }
 

@@ -1205,7 +1205,7 @@ export const es: typeof en = {
       createdOn: 'Datos a {{date}}',
       plannedNotCounted: 'Las limpiezas previstas no cuentan.',
       previousPeriod: 'Periodo anterior',
-      sections: 'Peso y contaminación por tramo',
+      sections: 'Peso y suciedad por tramo',
     },
   },
   closing: {

@@ -1212,7 +1212,7 @@ export const it: typeof en = {
       createdOn: 'Dati al {{date}}',
       plannedNotCounted: 'Le pulizie in programma non contano.',
       previousPeriod: 'Periodo precedente',
-      sections: 'Peso e inquinamento per tratto',
+      sections: 'Peso e livello di sporco per tratto',
     },
   },
   closing: {

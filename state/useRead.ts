@@ -1,4 +1,4 @@
-import {useLocalization, useRepository} from './contexts';
+import {useLocalization, useRepository, useServices} from './contexts';
 import type {RepositoryCall} from './queries';
 import {useDialogs} from './useDialogs';
 
@@ -8,12 +8,14 @@ import {useDialogs} from './useDialogs';
  */
 export function useRead() {
   const repository = useRepository();
+  const {logError} = useServices();
   const {showMessage} = useDialogs();
   const {t} = useLocalization();
   return async function runRead<T>(read: RepositoryCall<T>): Promise<T | null> {
     try {
       return await read(repository);
-    } catch {
+    } catch (error) {
+      logError('read for an action', error);
       showMessage(t('error.actionFailedTitle'), t('error.loadFailedMessage'));
       return null;
     }

@@ -140,8 +140,6 @@ const useStyles = createThemedStyles(colors => ({
     paddingBottom: 10,
     color: colors.text,
     fontVariant: ['tabular-nums'],
-    outlineWidth: 0,
-    outlineStyle: 'solid',
   },
   line: {fontFamily: FONTS.semiBold, fontSize: 17},
   multiline: {fontFamily: FONTS.regular, fontSize: 16, minHeight: 88},

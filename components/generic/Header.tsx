@@ -57,7 +57,7 @@ export function Header({
       <View style={styles.content}>
         <View style={styles.layers}>
           <View style={styles.bar}>
-            <View testID="header-back" style={sideStyle}>
+            <View style={sideStyle}>
               {leftAction && <IconButton {...leftAction} color="onBar" />}
             </View>
             <View style={styles.title}>

@@ -69,7 +69,5 @@ const useStyles = createThemedStyles(colors => ({
     fontFamily: FONTS.regular,
     fontSize: 16,
     color: colors.text,
-    outlineWidth: 0,
-    outlineStyle: 'solid',
   },
 }));

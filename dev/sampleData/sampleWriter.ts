@@ -11,10 +11,10 @@ import {createWeight} from '../../models/weight';
 import type {Repository} from '../../services/repository/types';
 import type {BrowserServices} from '../standIns/browserServices';
 import {encodeJpeg} from '../standIns/canvasImageResizer';
-import {drawBeach, drawCloseUp} from './pictures';
+import {drawBeach, drawCloseUp} from './images';
 import {createRandom, pickRandom} from './random';
 import type {SampleClock} from './sampleClock';
-import type {Landmark, PictureObject} from './shapes';
+import type {Landmark, ImageSubject} from './shapes';
 
 const JPEG_QUALITY = 80;
 const MINUTES_PER_BAG = 3;
@@ -36,7 +36,7 @@ export interface SampleSection {
 interface SampleSpot {
   type: SpotType;
   description: string;
-  picture?: PictureObject;
+  imageSubject?: ImageSubject;
 }
 
 /** Records one event through the repository, in the order of a real day. */
@@ -78,8 +78,12 @@ export function createSampleWriter(
     return storePhoto(kind, drawBeach(landmark, litterCount, clock.getHour()));
   }
 
-  async function storeCloseUps(picture?: PictureObject): Promise<NewPhoto[]> {
-    return picture ? [await storePhoto('spot', drawCloseUp(picture))] : [];
+  async function storeCloseUps(
+    imageSubject?: ImageSubject,
+  ): Promise<NewPhoto[]> {
+    return imageSubject
+      ? [await storePhoto('spot', drawCloseUp(imageSubject))]
+      : [];
   }
 
   async function addBag(
@@ -167,7 +171,7 @@ export function createSampleWriter(
         HazardInput,
         'category' | 'count' | 'description' | 'secured'
       >,
-      picture?: PictureObject,
+      imageSubject?: ImageSubject,
     ) {
       const id = generateId();
       await repository.saveHazard({
@@ -175,7 +179,7 @@ export function createSampleWriter(
         eventId,
         sectionId: section.id,
         notes: null,
-        newPhotos: await storeCloseUps(picture),
+        newPhotos: await storeCloseUps(imageSubject),
         ...fields,
       });
       return id;
@@ -213,8 +217,8 @@ export function createSampleWriter(
       {hasPhoto = true} = {},
     ) {
       const spots = [];
-      for (const {picture, ...fields} of sampleSpots) {
-        const newPhotos = await storeCloseUps(picture);
+      for (const {imageSubject, ...fields} of sampleSpots) {
+        const newPhotos = await storeCloseUps(imageSubject);
         spots.push({id: generateId(), newPhotos, ...fields});
       }
       await repository.markSectionCleaned(section.id);

@@ -100,4 +100,4 @@ export const OBJECTS = {
     ['#F0A63A', 'M0 0L3 5H-3Z'],
   ],
 } satisfies Record<string, Shape[]>;
-export type PictureObject = keyof typeof OBJECTS;
+export type ImageSubject = keyof typeof OBJECTS;

@@ -96,17 +96,17 @@ async function recordInspections(
       {
         type: 'scattered_small',
         description: 'Foam beads along the tide line',
-        picture: 'beads',
+        imageSubject: 'beads',
       },
       {
         type: 'remaining_point',
         description: 'Rope buried by the steps',
-        picture: 'rope',
+        imageSubject: 'rope',
       },
       {
         type: 'remaining_point',
         description: 'Bottles behind the large boulder',
-        picture: 'bottle',
+        imageSubject: 'bottle',
       },
       {
         type: 'reclean_area',

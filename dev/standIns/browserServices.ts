@@ -3,6 +3,7 @@ import {strToU8} from 'fflate';
 import {addPageRule} from '../../services/pageLayout';
 import {systemClock} from '../../services/systemClock';
 import type {BackButton, Services} from '../../services/types';
+import {RESOURCES} from '../../translation/resources';
 import {createBackButton} from './backButton';
 import {createBrowserDatabase} from './browserDatabase';
 import {
@@ -20,6 +21,13 @@ import {DateTimeInput} from './DateTimeInput';
 import {createFflateArchiver} from './fflateArchiver';
 
 const DISCLAIMER_FLAG_PATH = '/app/disclaimer-shown';
+/** The accessible names of a header's left button, in every language. */
+const BACK_LABELS = new Set(
+  Object.values(RESOURCES).flatMap(({translation: {common}}) => [
+    common.back,
+    common.close,
+  ]),
+);
 
 export interface BrowserServices extends Services {
   files: BrowserFileSystem;
@@ -27,11 +35,9 @@ export interface BrowserServices extends Services {
 
 /** The navigator handles Back on Android but not in a browser. */
 function clickHeaderBackButton(): void {
-  const buttons = document.querySelectorAll<HTMLElement>(
-    '[data-testid="header-back"] button',
-  );
-  [...buttons]
-    .findLast(button => button.checkVisibility({visibilityProperty: true}))
+  [...document.querySelectorAll<HTMLElement>('#root button')]
+    .filter(button => BACK_LABELS.has(button.ariaLabel ?? ''))
+    .find(button => button.checkVisibility({visibilityProperty: true}))
     ?.click();
 }
 

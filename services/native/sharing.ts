@@ -2,6 +2,7 @@ import {shareAsync} from 'expo-sharing';
 import {Platform, Share} from 'react-native';
 
 import type {Sharing} from '../types';
+import {logError} from './errorLog';
 import {toFileUri} from './fileUris';
 
 export const sharing: Sharing = {
@@ -10,7 +11,7 @@ export const sharing: Sharing = {
     if (Platform.OS === 'ios') {
       // The promise never settles when the user cancels inside the chosen app.
       // A rejection is that app's own error, which it shows itself.
-      result.catch(() => {});
+      result.catch(error => logError('share text', error));
     } else {
       await result;
     }

@@ -14,7 +14,7 @@ import {IS_COLLECTED, IS_UNMEASURED, selectBagTotals} from './bagTotals';
 import type {Transaction} from './database';
 import {deleteFormDraft} from './drafts';
 import {assertEventEditable, getEventStatus, parseInput} from './guards';
-import {checkItemSave, checkSelection, deleteItem} from './items';
+import {checkItemSave, requireSelectedItems, deleteItem} from './items';
 import {updateStartedSections} from './sections';
 import {
   executeWithInList,
@@ -202,7 +202,7 @@ export async function deleteBags(
   bagIds: string[],
 ) {
   assertEventEditable(await getEventStatus(transaction, eventId));
-  await checkSelection(transaction, eventId, {bagIds, hazardIds: []});
+  await requireSelectedItems(transaction, eventId, {bagIds, hazardIds: []});
   await executeWithInList(
     transaction,
     'DELETE FROM drafts WHERE recordId IN',

@@ -16,7 +16,11 @@ import {
   parseInput,
 } from './guards';
 import {getHandover, type HandoverTable} from './handoverRows';
-import {checkSelection, CLEARED_LEFT_COLUMNS, reassignItems} from './items';
+import {
+  requireSelectedItems,
+  CLEARED_LEFT_COLUMNS,
+  reassignItems,
+} from './items';
 import {
   insertRows,
   selectIds,
@@ -53,7 +57,7 @@ export async function assertBagsMeasured(
 async function insertHandover(transaction: Transaction, input: HandoverInput) {
   const {bagIds, hazardIds, handedAt, ...handover} = input;
   assertTimeNotAhead(transaction, handedAt);
-  await checkSelection(transaction, input.eventId, input);
+  await requireSelectedItems(transaction, input.eventId, input);
   await assertBagsMeasured(transaction, input.eventId, bagIds);
   const {sequenceNumber} = await selectRow<{sequenceNumber: number}>(
     transaction,

@@ -92,8 +92,8 @@ export async function checkItemSave(
   return item;
 }
 
-/** Checks that the items exist in the event and are not handed over. */
-export async function checkSelection(
+/** Rejects unless the items exist in the event and are not handed over. */
+export async function requireSelectedItems(
   database: Queryable,
   eventId: string,
   {bagIds, hazardIds}: ItemSelection,
@@ -149,7 +149,7 @@ export async function moveItems(
 ) {
   const selection = parseInput(itemSelectionSchema, input);
   const {eventId} = await getEditableSection(transaction, sectionId);
-  await checkSelection(transaction, eventId, selection);
+  await requireSelectedItems(transaction, eventId, selection);
   await updateRows(transaction, 'bags', selection.bagIds, {sectionId});
   await updateRows(transaction, 'hazards', selection.hazardIds, {sectionId});
   await updateStartedSections(transaction, eventId);

@@ -7,7 +7,7 @@ import {deleteFormDraft} from './drafts';
 import {assertCanHandOver, getEventStatus, parseInput} from './guards';
 import {
   assertNotHandedOver,
-  checkSelection,
+  requireSelectedItems,
   CLEARED_LEFT_COLUMNS,
   getItemInEditableEvent,
   ITEM_TABLES,
@@ -25,7 +25,7 @@ export async function markLeftUncollected(
     input,
   );
   assertCanHandOver(await getEventStatus(transaction, eventId));
-  await checkSelection(transaction, eventId, selection);
+  await requireSelectedItems(transaction, eventId, selection);
   await reassignItems(transaction, selection, {
     ...CLEARED_LEFT_COLUMNS,
     status: 'left_uncollected',

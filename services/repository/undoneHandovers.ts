@@ -19,7 +19,7 @@ import {
   getEditableHandover,
   writeCorrection,
 } from './handovers';
-import {checkSelection, reassignItems} from './items';
+import {requireSelectedItems, reassignItems} from './items';
 import {hasRow, selectIds, type Queryable} from './sql';
 
 const IN_UNDONE_HANDOVER = 'eventId = ? AND undoneHandoverId = ?';
@@ -140,7 +140,11 @@ export async function setUndoneHandoverItems(
 ) {
   const selection = parseInput(itemSelectionSchema, input);
   const handover = await getEditableUndoneHandover(transaction, handoverId);
-  const items = await checkSelection(transaction, handover.eventId, selection);
+  const items = await requireSelectedItems(
+    transaction,
+    handover.eventId,
+    selection,
+  );
   if (items.some(item => item.status === 'left_uncollected')) {
     throw new RuleError({code: 'invalidStatusChange'});
   }

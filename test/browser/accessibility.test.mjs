@@ -4,7 +4,7 @@ import {findAxeViolations} from './support/axe.mjs';
 import {waitForStableLayout} from './support/pageState.mjs';
 import {setUpServer} from './support/previewSuite.mjs';
 import {PROFILES} from './support/profiles.mjs';
-import {checkScenes, SUITE_OPTIONS} from './support/sceneSuite.mjs';
+import {assertScenes, SUITE_OPTIONS} from './support/sceneSuite.mjs';
 
 /** Each main screen, and one scene for each kind of sheet, notice and toast. */
 const SCENE_NAMES = [
@@ -48,7 +48,7 @@ async function setColorScheme(page, colorScheme) {
 describe('no axe violation in light or dark', SUITE_OPTIONS, () => {
   const getPreview = setUpServer({bundleMode: 'development'});
 
-  checkScenes(
+  assertScenes(
     {getPreview, profile: PROFILES.light, sceneNames: SCENE_NAMES},
     async ({page}) => {
       const violations = await findAxeViolations(page);

@@ -1,10 +1,10 @@
 import {describe} from 'node:test';
 
-import {checkFullyVisible} from './support/layoutChecks.mjs';
+import {isFullyVisible} from './support/layoutChecks.mjs';
 import {waitForStableLayout} from './support/pageState.mjs';
 import {setUpServer} from './support/previewSuite.mjs';
 import {PROFILES} from './support/profiles.mjs';
-import {checkScenes, SUITE_OPTIONS} from './support/sceneSuite.mjs';
+import {assertScenes, SUITE_OPTIONS} from './support/sceneSuite.mjs';
 
 const KEYBOARD_HEIGHT = 280;
 const SAVE = ['common.save'];
@@ -44,7 +44,7 @@ async function findButtonProblems(app, sceneName) {
     if (sceneName.endsWith('-sheet')) {
       await button.evaluate(element => element.scrollIntoView());
     }
-    if (!(await checkFullyVisible(button))) {
+    if (!(await isFullyVisible(button))) {
       problems.push(`${key} is not fully visible`);
     }
   }
@@ -61,7 +61,7 @@ async function findKeyboardProblems(app, sceneName) {
   await page.setViewportSize({width, height: height - KEYBOARD_HEIGHT});
   await waitForStableLayout(page);
 
-  const problems = (await checkFullyVisible(field))
+  const problems = (await isFullyVisible(field))
     ? []
     : [`${key} is not fully visible`];
   problems.push(...(await findButtonProblems(app, sceneName)));
@@ -79,7 +79,7 @@ describe('forms', () => {
     'buttons are fully visible at 200% text and 320 dp',
     SUITE_OPTIONS,
     () => {
-      checkScenes(
+      assertScenes(
         {getPreview, sceneNames, profile: PROFILES['large-text']},
         findButtonProblems,
       );
@@ -87,7 +87,7 @@ describe('forms', () => {
   );
 
   describe('field and buttons stay above the keyboard', SUITE_OPTIONS, () => {
-    checkScenes(
+    assertScenes(
       {getPreview, sceneNames, profile: PROFILES.small},
       findKeyboardProblems,
     );

@@ -3,7 +3,7 @@ import {describe} from 'node:test';
 import {findLayoutProblems} from './support/layoutChecks.mjs';
 import {setUpServer} from './support/previewSuite.mjs';
 import {PROFILES} from './support/profiles.mjs';
-import {checkScenes, SUITE_OPTIONS} from './support/sceneSuite.mjs';
+import {assertScenes, SUITE_OPTIONS} from './support/sceneSuite.mjs';
 import {createLabelMatcher} from './support/translation.mjs';
 
 describe('no overflow, clipped label or target under 48 dp', () => {
@@ -13,7 +13,7 @@ describe('no overflow, clipped label or target under 48 dp', () => {
     describe(profileName, SUITE_OPTIONS, () => {
       const profile = PROFILES[profileName];
       const isLabel = createLabelMatcher(profile.locale);
-      checkScenes({getPreview, profile}, ({page}) =>
+      assertScenes({getPreview, profile}, ({page}) =>
         findLayoutProblems(page, isLabel),
       );
     });

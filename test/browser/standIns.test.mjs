@@ -89,7 +89,7 @@ describe('preview stand-ins', () => {
 
       await app.choosePhoto('photos.take');
 
-      await app.waitForText('photos.notSavedHint');
+      await app.waitForText('photos.failure.storage');
     }));
 
   it('saves a form once database=failedWrites is removed', () =>

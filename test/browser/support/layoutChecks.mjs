@@ -122,7 +122,7 @@ function isFullyVisible(element) {
  * Resolves with whether each edge of `locator` is inside the window and can be
  * touched. It polls, since a new screen ignores touches at first.
  */
-export async function checkFullyVisible(locator) {
+export async function isFullyVisible(locator) {
   const element = await locator.elementHandle();
   return locator
     .page()

@@ -10,7 +10,7 @@ export const SUITE_OPTIONS = {concurrency: 4};
  * Declares one test for each flow. It fails if `findProblems(app, sceneName)`
  * returns a problem in any scene of `sceneNames`, or of the flow if omitted.
  */
-export function checkScenes({getPreview, profile, sceneNames}, findProblems) {
+export function assertScenes({getPreview, profile, sceneNames}, findProblems) {
   const allNames = FLOWS.flatMap(flow => Object.keys(flow.scenes));
   for (const name of sceneNames ?? []) {
     assert.ok(allNames.includes(name), `Unknown scene: ${name}`);

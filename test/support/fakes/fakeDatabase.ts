@@ -82,7 +82,7 @@ export function createFakeDatabase(
       return {
         async execute(sql, parameters = []) {
           statements.push({sql, parameters});
-          faults.checkOperation(sql);
+          faults.countOperation(sql);
           return connection.execute(sql, parameters);
         },
         close: () => closeConnection(connection),

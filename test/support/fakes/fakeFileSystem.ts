@@ -14,7 +14,7 @@ export function createFakeFileSystem() {
     operation: () => Promise<Result>,
   ) {
     operations.push({name, paths});
-    faults.checkOperation([name, ...paths].join(' '));
+    faults.countOperation([name, ...paths].join(' '));
     return operation();
   }
 

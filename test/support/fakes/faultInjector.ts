@@ -26,7 +26,7 @@ export function createFaultInjector(defaultMessage: string) {
     },
     clearFaults: () => faults.clear(),
     /** Counts one operation and throws if a fault selects it. */
-    checkOperation(description: string) {
+    countOperation(description: string) {
       operationCount += 1;
       const fault = [...faults].find(({matches}) => matches(description));
       if (!fault) {

@@ -6,14 +6,14 @@ import {
   PICTURE_HEIGHT,
   PICTURE_WIDTH,
   type Landmark,
-  type PictureObject,
+  type ImageSubject,
   type Shape,
 } from './shapes';
 
 const PIXELS_PER_UNIT = 3;
 const BEACH_TOP = 252;
 
-const LITTER: PictureObject[] = [
+const LITTER: ImageSubject[] = [
   'bottle',
   'can',
   'rope',
@@ -60,7 +60,7 @@ function drawShapes(context: Context, shapes: Shape[]): void {
 
 function drawObject(
   context: Context,
-  object: PictureObject,
+  object: ImageSubject,
   placement: {x: number; y: number; scale: number; angle: number},
 ): void {
   context.save();
@@ -112,7 +112,7 @@ export function drawBeach(
   return context.canvas;
 }
 
-export function drawCloseUp(object: PictureObject): OffscreenCanvas {
+export function drawCloseUp(object: ImageSubject): OffscreenCanvas {
   const context = createContext();
   drawShapes(context, [
     ['#E9D7B0', 'M0 0H300V400H0Z'],

@@ -9,6 +9,7 @@ import {createThemedStyles} from '../../stylesheets/theme';
 import {AppText} from './AppText';
 import {Icon} from './Icon';
 import {Touchable} from './Touchable';
+import {useIsNarrow} from './useIsNarrow';
 
 /** Above this, three lines beside an action hold too few words. */
 const MAX_FONT_SCALE = 1.5;
@@ -24,21 +25,26 @@ function Toast({tone, isCompact}: ToastOutletProps & {tone: ToastTone}) {
   const styles = useStyles();
   const {hideToast} = useStores().feedback;
   const toast = useFeedbackState(state => state.toasts[tone]);
+  const isNarrow = useIsNarrow();
   if (!toast) {
     return null;
   }
   const {message, action} = toast;
   const isWarning = tone === 'warning';
+  // Beside an action, long words need the icon's room.
+  const hasIcon = !action || !isNarrow;
   const maxFontScale = isCompact ? MAX_COMPACT_FONT_SCALE : MAX_FONT_SCALE;
   return (
     <View
       testID="toast"
       style={[styles.toast, isCompact && styles.compactToast]}>
-      <Icon
-        name={isWarning ? 'alert' : 'check-circle'}
-        size={18}
-        color={isWarning ? 'barWarning' : 'barSuccess'}
-      />
+      {hasIcon && (
+        <Icon
+          name={isWarning ? 'alert' : 'check-circle'}
+          size={18}
+          color={isWarning ? 'barWarning' : 'barSuccess'}
+        />
+      )}
       <AppText
         variant={isCompact ? 'detail' : 'body'}
         color="onOverlay"
@@ -109,5 +115,5 @@ const useStyles = createThemedStyles(colors => ({
     paddingHorizontal: 16,
     borderRadius: TILE_RADIUS,
   },
-  compactAction: {minWidth: TOUCH_TARGET_SIZE, paddingHorizontal: 10},
+  compactAction: {minWidth: TOUCH_TARGET_SIZE, paddingHorizontal: 8},
 }));

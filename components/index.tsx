@@ -18,6 +18,7 @@ import {StackScreenLayout} from './generic/StackScreenLayout';
 import {useReducedMotion} from './generic/useReducedMotion';
 import {HandoverCorrectionScreen} from './handover/HandoverCorrectionScreen';
 import {PastHandoverScreen} from './handover/PastHandoverScreen';
+import {UndoneHandoverScreen} from './handover/UndoneHandoverScreen';
 import {HazardScreen} from './hazards/HazardScreen';
 import {NewHazardScreen} from './hazards/NewHazardScreen';
 import {InspectionScreen} from './inspections/InspectionScreen';
@@ -82,6 +83,7 @@ export function AppNavigator({isRestoring}: {isRestoring: boolean}) {
         <Stack.Screen name="NewHazard" component={NewHazardScreen} />
         <Stack.Screen name="Hazard" component={HazardScreen} />
         <Stack.Screen name="PastHandover" component={PastHandoverScreen} />
+        <Stack.Screen name="UndoneHandover" component={UndoneHandoverScreen} />
         <Stack.Screen
           name="HandoverCorrection"
           component={HandoverCorrectionScreen}

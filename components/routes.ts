@@ -31,7 +31,8 @@ export type StackRoutes = {
   NewHazard: {eventId: string; sectionId?: string};
   Hazard: {eventId: string; hazardId: string};
   PastHandover: {eventId: string; handoverId: string};
-  HandoverCorrection: {eventId: string; handoverId: string};
+  UndoneHandover: {eventId: string; handoverId: string};
+  HandoverCorrection: {eventId: string; handoverId: string; isUndone?: boolean};
   Inspection: {eventId: string; sectionId: string};
   /** `isEarlier` allows resolving the issue although its event is closed. */
   Inspections: {eventId: string; sectionId: string};

@@ -33,11 +33,16 @@ export const handoverInputSchema = handoverCorrectionSchema.extend({
 });
 export type HandoverInput = z.output<typeof handoverInputSchema>;
 
+/** New spot photos, by the ID of their section. */
+export const photosBySectionSchema = z.record(
+  idSchema,
+  z.array(newPhotoSchema),
+);
+
 export const leftItemsInputSchema = itemSelectionSchema.extend({
   eventId: idSchema,
   leftReason: requiredNotesSchema,
-  /** New spot photos, by the ID of their section. */
-  photosBySection: z.record(idSchema, z.array(newPhotoSchema)).default({}),
+  photosBySection: photosBySectionSchema.default({}),
 });
 export type LeftItemsInput = z.input<typeof leftItemsInputSchema>;
 

@@ -16,11 +16,13 @@ interface BagsHeadingProps {
   selection: ChecklistSelection;
 }
 
-/** The checklist's first heading, with the buttons that tick many bags. */
+/** With the buttons that tick many bags, except those of undone handovers. */
 export function BagsHeading({bags, sections, selection}: BagsHeadingProps) {
   const {t} = useLocalization();
   const [isSheetOpen, setIsSheetOpen] = useState(false);
-  const readyBags = bags.filter(bag => bag.status === 'filled');
+  const readyBags = bags.filter(
+    bag => bag.status === 'filled' && bag.undoneHandoverId === null,
+  );
   const canSelectMore = !readyBags.every(selection.hasItem);
 
   return (

@@ -2,59 +2,100 @@ import {memo} from 'react';
 
 import type {ChecklistBag} from '../../models/handover';
 import type {HazardRow} from '../../models/hazard';
+import type {ItemSelection} from '../../models/item';
 import {useLocalization} from '../../state/contexts';
 import {getHazardTitle, joinDetails} from '../../translation/recordText';
+import {formatBagWeight} from '../../translation/totalsText';
 import {AppText} from '../generic/AppText';
 import {ListRow, type RowPosition} from '../generic/ListRow';
 import {Pill} from '../generic/Pill';
 import {ItemStatusPill, NotSecuredPill} from '../records/StatusPills';
-import type {ChecklistSelection} from './useChecklistSelection';
+
+export type SetItemSelected = (
+  name: keyof ItemSelection,
+  itemId: string,
+  isSelected: boolean,
+) => void;
 
 interface ChecklistRowProps {
   position: RowPosition;
   isChecked: boolean;
-  setSelected: ChecklistSelection['setSelected'];
+  /** The recipient of the undone handover that the item belongs to. */
+  formerRecipientName?: string;
+  setItemSelected: SetItemSelected;
 }
 
-function BagReadiness({bag}: {bag: ChecklistBag}) {
-  const {t, formatWeight} = useLocalization();
-  if (bag.status === 'left_uncollected') {
-    return <ItemStatusPill status={bag.status} />;
-  }
-  if (bag.weight === null) {
-    return (
-      <Pill tone="warning" icon="scale" label={t('handover.needsWeighing')} />
-    );
-  }
-  if (bag.pieceCount === null) {
-    return (
-      <Pill tone="warning" icon="counter" label={t('handover.needsCounting')} />
-    );
-  }
-  return <AppText variant="bodyStrong">{formatWeight(bag.weight)}</AppText>;
+function FormerRecipientPill({name}: {name: string}) {
+  const {t} = useLocalization();
+  return <Pill tone="neutral" label={t('handover.wasWith', {name})} />;
+}
+
+function RowDetails({text}: {text: string}) {
+  return (
+    <AppText variant="detail" color="secondaryText" numberOfLines={2}>
+      {text}
+    </AppText>
+  );
 }
 
 function BagCheckbox({
   bag,
   sectionName,
-  setSelected,
+  formerRecipientName,
+  setItemSelected,
   ...rowProps
 }: ChecklistRowProps & {bag: ChecklistBag; sectionName?: string}) {
-  const {t} = useLocalization();
+  const localization = useLocalization();
+  const {t} = localization;
+
+  function renderReadiness() {
+    if (bag.status === 'left_uncollected') {
+      return <ItemStatusPill status={bag.status} />;
+    }
+    if (bag.weight === null) {
+      return <Pill tone="warning" label={t('handover.needsWeighing')} />;
+    }
+    if (bag.pieceCount === null) {
+      return <Pill tone="warning" label={t('handover.needsCounting')} />;
+    }
+    return formerRecipientName ? null : (
+      <AppText variant="bodyStrong">
+        {formatBagWeight(localization, bag)}
+      </AppText>
+    );
+  }
+
   return (
     <ListRow
       {...rowProps}
+      isDense
       title={bag.label}
-      subtitle={joinDetails(t(`wasteType.${bag.wasteType}`), sectionName)}
-      trailing={<BagReadiness bag={bag} />}
-      onPress={() => setSelected('bagIds', [bag], !rowProps.isChecked)}
+      subtitle={
+        <RowDetails
+          text={joinDetails(
+            t(`wasteType.${bag.wasteType}`),
+            sectionName,
+            bag.notes,
+          )}
+        />
+      }
+      trailing={
+        <>
+          {renderReadiness()}
+          {formerRecipientName && (
+            <FormerRecipientPill name={formerRecipientName} />
+          )}
+        </>
+      }
+      onPress={() => setItemSelected('bagIds', bag.id, !rowProps.isChecked)}
     />
   );
 }
 
 function HazardCheckbox({
   hazard,
-  setSelected,
+  formerRecipientName,
+  setItemSelected,
   ...rowProps
 }: ChecklistRowProps & {hazard: HazardRow}) {
   const {t} = useLocalization();
@@ -62,21 +103,31 @@ function HazardCheckbox({
   return (
     <ListRow
       {...rowProps}
+      isDense
       title={getHazardTitle(t, hazard)}
       subtitle={
-        <AppText variant="detail" color="secondaryText" numberOfLines={2}>
-          {joinDetails(hazard.sectionName, hazard.description)}
-        </AppText>
+        <RowDetails
+          text={joinDetails(
+            hazard.sectionName,
+            hazard.description,
+            hazard.notes,
+          )}
+        />
       }
       trailing={
-        (isLeft || !hazard.secured) && (
+        (isLeft || !hazard.secured || formerRecipientName) && (
           <>
             {isLeft && <ItemStatusPill status={hazard.status} />}
             {!hazard.secured && <NotSecuredPill />}
+            {formerRecipientName && (
+              <FormerRecipientPill name={formerRecipientName} />
+            )}
           </>
         )
       }
-      onPress={() => setSelected('hazardIds', [hazard], !rowProps.isChecked)}
+      onPress={() =>
+        setItemSelected('hazardIds', hazard.id, !rowProps.isChecked)
+      }
     />
   );
 }

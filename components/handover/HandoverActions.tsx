@@ -1,23 +1,21 @@
-import {useNavigation} from '@react-navigation/native';
 import {useState} from 'react';
 import {useWatch} from 'react-hook-form';
 
-import type {Bag} from '../../models/bag';
+import type {Section} from '../../models/section';
 import {useLocalization} from '../../state/contexts';
-import {useStores} from '../../state/stores';
 import {FieldError} from '../forms/FieldError';
 import {SaveError} from '../forms/SaveError';
 import {HandoverButtons} from './HandoverButtons';
 import {describeAmount} from './itemAmounts';
 import {LeftItemsSheet} from './LeftItemsSheet';
 import type {ChecklistSelection} from './useChecklistSelection';
+import {useHandoverFeedback} from './useHandoverFeedback';
 import type {HandoverForm} from './useHandoverForm';
-
-const MAX_NAMED_BAGS = 12;
 
 interface HandoverActionsProps {
   eventId: string;
   form: HandoverForm;
+  sections: Section[];
   selection: ChecklistSelection;
 }
 
@@ -25,12 +23,12 @@ interface HandoverActionsProps {
 export function HandoverActions({
   eventId,
   form,
+  sections,
   selection,
 }: HandoverActionsProps) {
   const localization = useLocalization();
-  const {showToast, showDialog} = useStores().feedback;
   const {t} = localization;
-  const navigation = useNavigation();
+  const {showConfirmation, offerWeighing} = useHandoverFeedback(eventId);
   const {control, setValue} = form.methods;
   const isLeftSheetOpen = useWatch({control, name: 'isLeftSheetOpen'});
   const [hasSelectionError, setHasSelectionError] = useState(false);
@@ -38,47 +36,13 @@ export function HandoverActions({
     setHasSelectionError(false);
   }
 
-  async function offerWeighing(bags: Pick<Bag, 'id' | 'label'>[]) {
-    const namedBags = bags.slice(0, MAX_NAMED_BAGS);
-    const labels = namedBags.map(bag => bag.label).join(', ');
-    const count = bags.length - namedBags.length;
-    const choice = await showDialog({
-      title: t('error.measurementsRequired'),
-      message:
-        count > 0
-          ? t('handover.unmeasuredMessageWithMore', {labels, count})
-          : t('handover.unmeasuredMessage', {labels}),
-      buttons: [
-        {label: t('bags.list.weighNow'), value: 'weigh', variant: 'primary'},
-        {
-          label: t('handover.untickBags', {count: bags.length}),
-          value: 'deselect',
-          variant: 'secondary',
-        },
-      ],
-    });
-    if (choice === 'weigh') {
-      const bagIds = bags.map(bag => bag.id);
-      navigation.navigate('WeighBags', {eventId, bagIds});
-    } else if (choice === 'deselect') {
-      selection.setSelected('bagIds', bags, false);
-    }
-  }
-
   function confirmHandover() {
     form.submitForm({
       save: (repository, input) =>
         repository.confirmHandover({...input, ...selection.getItemIds()}),
-      onSaved: ({id: handoverId, recipientName}) => {
-        form.startNextHandover();
-        showToast({
-          message: t('handover.handedOverTo', {name: recipientName}),
-          action: {
-            label: t('handover.view'),
-            onPress: () =>
-              navigation.navigate('PastHandover', {eventId, handoverId}),
-          },
-        });
+      onSaved: handover => {
+        form.clearForm();
+        showConfirmation(handover);
       },
       onInvalid: () => setHasSelectionError(selection.isEmpty),
       onViolation: violation => {
@@ -87,7 +51,9 @@ export function HandoverActions({
             setHasSelectionError(true);
             return true;
           case 'measurementsRequired':
-            offerWeighing(violation.bags);
+            offerWeighing(violation.bags, () =>
+              selection.setSelected('bagIds', violation.bags, false),
+            );
             return true;
           default:
             return false;
@@ -115,6 +81,7 @@ export function HandoverActions({
       {isLeftSheetOpen && (
         <LeftItemsSheet
           eventId={eventId}
+          sections={sections.filter(({id}) => selection.sectionIds.has(id))}
           selection={selection}
           onClose={() => setValue('isLeftSheetOpen', false)}
         />

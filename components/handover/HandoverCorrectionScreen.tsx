@@ -1,6 +1,7 @@
 import {getEditDraftKey} from '../../models/draft';
 import {handoverCorrectionSchema, type Handover} from '../../models/handover';
-import {useLocalization} from '../../state/contexts';
+import {createTypedTimeSchema} from '../../models/typedTime';
+import {useLocalization, useServices} from '../../state/contexts';
 import {useStores} from '../../state/stores';
 import {useRepositoryQuery} from '../../state/queries';
 import {useCloseScreen} from '../../state/useCloseScreen';
@@ -13,12 +14,23 @@ import {Button} from '../generic/Button';
 import {QueryScreen} from '../generic/QueryView';
 import type {StackProps} from '../routes';
 
-function CorrectionForm({handover}: {handover: Handover}) {
+interface CorrectionFormProps {
+  handover: Handover;
+  isUndone?: boolean;
+}
+
+function CorrectionForm({handover, isUndone}: CorrectionFormProps) {
+  const {clock} = useServices();
   const {t} = useLocalization();
   const {showToast} = useStores().feedback;
   const closeScreen = useCloseScreen();
   const form = useRecordForm({
-    schema: handoverCorrectionSchema,
+    schema: handoverCorrectionSchema.extend({
+      handedAt: createTypedTimeSchema(
+        () => clock.getTimestamp(),
+        handover.handedAt,
+      ),
+    }),
     getDefaultValues: () => ({
       id: handover.id,
       recipientName: handover.recipientName,
@@ -38,7 +50,10 @@ function CorrectionForm({handover}: {handover: Handover}) {
 
   function saveCorrection() {
     form.submitForm({
-      save: (repository, correction) => repository.correctHandover(correction),
+      save: (repository, correction) =>
+        isUndone
+          ? repository.correctUndoneHandover(correction)
+          : repository.correctHandover(correction),
       onSaved: () => {
         showToast({message: t('handover.corrected')});
         closeScreen();
@@ -71,9 +86,11 @@ function CorrectionForm({handover}: {handover: Handover}) {
         label={t('common.notes')}
         kind="multiline"
       />
-      <AppText variant="detail" color="secondaryText">
-        {t('handover.correctionHint')}
-      </AppText>
+      {!isUndone && (
+        <AppText variant="detail" color="secondaryText">
+          {t('handover.correctionHint')}
+        </AppText>
+      )}
     </FormScreen>
   );
 }
@@ -81,15 +98,18 @@ function CorrectionForm({handover}: {handover: Handover}) {
 export function HandoverCorrectionScreen({
   route,
 }: StackProps<'HandoverCorrection'>) {
-  const {handoverId} = route.params;
+  const {handoverId, isUndone} = route.params;
   const {t} = useLocalization();
   const query = useRepositoryQuery(
-    ['handoverCorrection', handoverId],
-    repository => repository.getHandover(handoverId),
+    ['handoverCorrection', handoverId, isUndone],
+    repository =>
+      isUndone
+        ? repository.getUndoneHandover(handoverId)
+        : repository.getHandover(handoverId),
   );
   return (
     <QueryScreen title={t('handover.correct')} query={query} hasForm>
-      {handover => <CorrectionForm handover={handover} />}
+      {handover => <CorrectionForm handover={handover} isUndone={isUndone} />}
     </QueryScreen>
   );
 }

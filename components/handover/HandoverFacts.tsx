@@ -1,13 +1,19 @@
-import type {HandoverRow} from '../../models/handover';
+import type {ReactNode} from 'react';
+
+import type {Handover} from '../../models/handover';
 import {useLocalization} from '../../state/contexts';
 import {AppText} from '../generic/AppText';
 import {Card} from '../generic/Card';
 import {LabeledValue} from '../generic/LabeledValue';
-import {describeAmount} from './itemAmounts';
 
-export function HandoverFacts({handover}: {handover: HandoverRow}) {
-  const localization = useLocalization();
-  const {t, formatDateTime} = localization;
+interface HandoverFactsProps {
+  handover: Handover;
+  /** Ends the card. */
+  children: ReactNode;
+}
+
+export function HandoverFacts({handover, children}: HandoverFactsProps) {
+  const {t, formatDateTime} = useLocalization();
   return (
     <Card>
       <LabeledValue label={t('handover.recipient')}>
@@ -19,10 +25,8 @@ export function HandoverFacts({handover}: {handover: HandoverRow}) {
       <LabeledValue label={t('common.time')}>
         {formatDateTime(handover.handedAt)}
       </LabeledValue>
-      <LabeledValue label={t('itemStatus.handed_over')}>
-        {describeAmount(localization, handover)}
-      </LabeledValue>
       <LabeledValue label={t('common.notes')}>{handover.notes}</LabeledValue>
+      {children}
     </Card>
   );
 }

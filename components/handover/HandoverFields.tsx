@@ -1,119 +1,113 @@
-import {useState, type ReactNode} from 'react';
+import {useState} from 'react';
 import {useWatch} from 'react-hook-form';
-import {ScrollView, StyleSheet, View} from 'react-native';
+import {StyleSheet, View} from 'react-native';
 
 import type {Recipient} from '../../models/handover';
-import {getCalendarDate} from '../../models/time';
-import {useLocalization, useServices} from '../../state/contexts';
-import {SCREEN_MARGIN} from '../../stylesheets/metrics';
+import {useLocalization} from '../../state/contexts';
+import {useEventOverview} from '../../state/currentEvent';
 import {FieldError} from '../forms/FieldError';
-import {PickerBox} from '../forms/PickerBox';
+import {PastCleanupNotice} from '../forms/PastCleanupNotice';
+import {TextField} from '../forms/TextField';
 import {useField} from '../forms/useField';
-import {AppText} from '../generic/AppText';
-import {Chip} from '../generic/Chip';
-import {QueuedHandoversNotice} from './QueuedHandoversNotice';
-import {RecentRecipients} from './RecentRecipients';
-import {RecipientFields} from './RecipientFields';
-import {TimeAndNotesSheet} from './TimeAndNotesSheet';
+import {IconButton} from '../generic/IconButton';
+import {HandoverDetailsRow} from './HandoverDetailsRow';
+import {HandoverDetailsSheet} from './HandoverDetailsSheet';
+import {RecipientChips, RecipientMenu} from './RecentRecipients';
 import type {
   HandoverForm,
   HandoverFormOutput,
   HandoverFormValues,
 } from './useHandoverForm';
 
+const DETAIL_NAMES = ['recipientRole', 'handedAt', 'notes'] as const;
+
+interface DetailErrorProps {
+  form: HandoverForm;
+  name: (typeof DETAIL_NAMES)[number];
+}
+
+/** The error of a field whose sheet is closed. A submit scrolls to it. */
+function DetailError({form: {control}, name}: DetailErrorProps) {
+  const field = useField<HandoverFormValues, HandoverFormOutput, string | null>(
+    {
+      control,
+      name,
+    },
+  );
+  return (
+    <View ref={field.containerRef} collapsable={false}>
+      <FieldError message={field.error} />
+    </View>
+  );
+}
+
 interface HandoverFieldsProps {
   form: HandoverForm;
   recipients: Recipient[];
-  /** The list's jump links, which share Add notes' row while it has room. */
-  links: ReactNode[];
+  /** Given when a long checklist lies above the past handovers. */
+  onShowPastHandovers?(): void;
 }
 
-export function HandoverFields({form, recipients, links}: HandoverFieldsProps) {
-  const {t, formatDateTime, formatTime} = useLocalization();
-  const {clock} = useServices();
-  const [isSheetOpen, setIsSheetOpen] = useState(false);
+export function HandoverFields({form, ...shortcuts}: HandoverFieldsProps) {
+  const {t} = useLocalization();
+  const {event} = useEventOverview();
+  const [sheet, setSheet] = useState<'details' | 'recipients' | null>(null);
   const {control} = form;
-  const handedAt = useWatch({control, name: 'handedAt'});
-  const notes = useField<HandoverFormValues, HandoverFormOutput, string | null>(
-    {control, name: 'notes'},
-  );
-  const hasRecipients = recipients.length > 0;
-  const today = getCalendarDate(clock.getTimestamp());
+  const isNameBlank = useWatch({control, name: 'recipientName'}) === '';
+  const hasRecipients = shortcuts.recipients.length > 0;
 
-  function openSheet() {
-    setIsSheetOpen(true);
+  function dismissSheet() {
+    setSheet(null);
   }
 
   return (
     <View style={styles.fields}>
-      <QueuedHandoversNotice form={form} />
-      <RecipientFields form={form}>
-        <PickerBox
-          label={t('common.time')}
-          value={handedAt ? formatTime(handedAt) : t('common.now')}
-          icon={null}
-          onPress={openSheet}
+      <View>
+        <TextField
+          control={control}
+          name="recipientName"
+          label={t('handover.recipient')}
+          autoCapitalize="words"
+          autoCorrect={false}
+          trailing={
+            hasRecipients &&
+            !isNameBlank && (
+              <IconButton
+                icon="history"
+                color="primary"
+                label={t('handover.recentRecipients')}
+                onPress={() => setSheet('recipients')}
+              />
+            )
+          }
+          footer={
+            <HandoverDetailsRow
+              form={form}
+              onPress={() => setSheet('details')}
+            />
+          }
         />
-      </RecipientFields>
-      {handedAt && getCalendarDate(handedAt) !== today ? (
-        <AppText variant="detail" color="secondaryText">
-          {t('handover.recordedFor', {dateTime: formatDateTime(handedAt)})}
-        </AppText>
-      ) : null}
-      <ScrollView
-        horizontal
-        showsHorizontalScrollIndicator={false}
-        keyboardShouldPersistTaps="handled"
-        style={styles.chipScroller}
-        contentContainerStyle={styles.chips}>
-        {!notes.value && (
-          <Chip
-            icon="note-plus-outline"
-            // The recipients are tapped more often and need the width.
-            label={hasRecipients ? '' : t('handover.addNotes')}
-            accessibilityLabel={t('handover.addNotes')}
-            onPress={openSheet}
-          />
-        )}
-        {hasRecipients ? (
-          <RecentRecipients form={form} recipients={recipients} />
-        ) : (
-          links
-        )}
-      </ScrollView>
-      {notes.value ? (
-        <View ref={notes.containerRef} collapsable={false}>
-          <PickerBox
-            label={t('common.notes')}
-            value={notes.value}
-            icon="pencil-outline"
-            isInvalid={notes.error !== null}
-            onPress={openSheet}
-          />
-          <FieldError message={notes.error} />
-        </View>
-      ) : null}
-      {hasRecipients && links.length > 0 && (
-        <View style={styles.links}>{links}</View>
+        {sheet !== 'details' &&
+          DETAIL_NAMES.map(name => (
+            <DetailError key={name} form={form} name={name} />
+          ))}
+      </View>
+      {hasRecipients && isNameBlank && (
+        <RecipientChips form={form} {...shortcuts} />
       )}
-      {isSheetOpen && (
-        <TimeAndNotesSheet
-          form={form}
-          onDismiss={() => setIsSheetOpen(false)}
-        />
+      <PastCleanupNotice
+        control={control}
+        name="handedAt"
+        eventDate={event.date}
+      />
+      {sheet === 'details' && (
+        <HandoverDetailsSheet form={form} onDismiss={dismissSheet} />
+      )}
+      {sheet === 'recipients' && (
+        <RecipientMenu form={form} {...shortcuts} onDismiss={dismissSheet} />
       )}
     </View>
   );
 }
 
-const styles = StyleSheet.create({
-  fields: {gap: 10},
-  chipScroller: {marginHorizontal: -SCREEN_MARGIN},
-  chips: {gap: 8, paddingHorizontal: SCREEN_MARGIN},
-  links: {
-    flexDirection: 'row',
-    flexWrap: 'wrap',
-    marginTop: -10,
-    marginHorizontal: -12,
-  },
-});
+const styles = StyleSheet.create({fields: {gap: 8}});

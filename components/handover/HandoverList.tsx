@@ -3,46 +3,67 @@ import type {FlashListRef} from '@shopify/flash-list';
 import {useMemo, useRef, type ReactNode, type RefObject} from 'react';
 import {StyleSheet, View} from 'react-native';
 
-import type {HandoverChecklist, HandoverRow} from '../../models/handover';
+import type {
+  ChecklistBag,
+  Handover,
+  HandoverChecklist,
+  HandoverRow,
+} from '../../models/handover';
 import type {Section} from '../../models/section';
 import {useLocalization} from '../../state/contexts';
 import {SCREEN_MARGIN} from '../../stylesheets/metrics';
-import {Button} from '../generic/Button';
 import {createGroupEntries, GroupedList} from '../generic/GroupedList';
 import {GroupHeading} from '../generic/GroupHeading';
+import type {RowPosition} from '../generic/ListRow';
 import {RevealFieldContext} from '../generic/ScrollBody';
-import {BagsHeading} from './BagsHeading';
-import {ChecklistBagRow, ChecklistHazardRow} from './ChecklistRows';
+import {
+  ChecklistBagRow,
+  ChecklistHazardRow,
+  type SetItemSelected,
+} from './ChecklistRows';
 import {PastHandoverRow} from './PastHandoverRow';
-import type {ChecklistSelection} from './useChecklistSelection';
 
-/** A group that starts below this index gets a link at the top of the list. */
+/** Past handovers that start below this index get a link at the top. */
 const MAX_UNLINKED_INDEX = 12;
 
-function createEntries(checklist: HandoverChecklist, handovers: HandoverRow[]) {
+type ChecklistItem = Pick<ChecklistBag, 'id' | 'undoneHandoverId'>;
+
+/** Dangerous items come first, where a long list of bags cannot hide them. */
+function createEntries(
+  checklist: HandoverChecklist,
+  handovers: HandoverRow[] = [],
+) {
   return [
-    ...createGroupEntries('bags', checklist.bags, bag => bag.id),
     ...createGroupEntries('hazards', checklist.hazards, hazard => hazard.id),
+    ...createGroupEntries('bags', checklist.bags, bag => bag.id),
     ...createGroupEntries('pastHandovers', handovers, handover => handover.id),
   ];
 }
 type Entry = ReturnType<typeof createEntries>[number];
 
 interface HandoverListProps {
-  /** `links` are the buttons that scroll to the groups below the bags. */
-  renderHeader(links: ReactNode[]): ReactNode;
+  renderHeader(onShowPastHandovers?: () => void): ReactNode;
   checklist: HandoverChecklist;
-  handovers: HandoverRow[];
+  /** The past handovers, which follow the checklist. */
+  handovers?: HandoverRow[];
+  /** Their items name their recipient. */
+  undoneHandovers: Handover[];
   sections: Section[];
-  selection: ChecklistSelection;
+  /** Replaces the plain heading of the bags. */
+  bagsHeading?: ReactNode;
+  isSelected(item: ChecklistItem): boolean;
+  setItemSelected: SetItemSelected;
 }
 
 export function HandoverList({
   renderHeader,
   checklist,
   handovers,
+  undoneHandovers,
   sections,
-  selection,
+  bagsHeading,
+  isSelected,
+  setItemSelected,
 }: HandoverListProps) {
   const {t} = useLocalization();
   const list = useRef<FlashListRef<Entry>>(null);
@@ -52,18 +73,11 @@ export function HandoverList({
     () => createEntries(checklist, handovers),
     [checklist, handovers],
   );
-  const links = (['hazards', 'pastHandovers'] as const)
-    .map(group => ({group, index: entries.findIndex(({key}) => key === group)}))
-    .filter(link => link.index > MAX_UNLINKED_INDEX)
-    .map(({group, index}) => (
-      <Button
-        key={group}
-        variant="text"
-        icon="arrow-down"
-        label={t(`handover.${group}`)}
-        onPress={() => list.current?.scrollToIndex({index})}
-      />
-    ));
+  const pastIndex = entries.findIndex(({key}) => key === 'pastHandovers');
+
+  function showPastHandovers() {
+    list.current?.scrollToIndex({index: pastIndex});
+  }
 
   function revealField(field: RefObject<View | null>) {
     if (headerView.current) {
@@ -76,15 +90,22 @@ export function HandoverList({
     }
   }
 
+  function getRowProps(entry: {row: ChecklistItem; position: RowPosition}) {
+    return {
+      position: entry.position,
+      isChecked: isSelected(entry.row),
+      formerRecipientName: undoneHandovers.find(
+        ({id}) => id === entry.row.undoneHandoverId,
+      )?.recipientName,
+      setItemSelected,
+    };
+  }
+
   function renderEntry({item: entry}: {item: Entry}) {
     switch (entry.type) {
       case 'heading':
-        return entry.group === 'bags' ? (
-          <BagsHeading
-            bags={checklist.bags}
-            sections={sections}
-            selection={selection}
-          />
+        return entry.group === 'bags' && bagsHeading ? (
+          <>{bagsHeading}</>
         ) : (
           <View style={styles.heading}>
             <GroupHeading
@@ -96,23 +117,16 @@ export function HandoverList({
       case 'bags':
         return (
           <ChecklistBagRow
+            {...getRowProps(entry)}
             bag={entry.row}
             sectionName={
               sections.find(({id}) => id === entry.row.sectionId)?.name
             }
-            position={entry.position}
-            isChecked={selection.hasItem(entry.row)}
-            setSelected={selection.setSelected}
           />
         );
       case 'hazards':
         return (
-          <ChecklistHazardRow
-            hazard={entry.row}
-            position={entry.position}
-            isChecked={selection.hasItem(entry.row)}
-            setSelected={selection.setSelected}
-          />
+          <ChecklistHazardRow {...getRowProps(entry)} hazard={entry.row} />
         );
       case 'pastHandovers':
         return (
@@ -129,7 +143,9 @@ export function HandoverList({
       ListHeaderComponent={
         <View ref={headerView} collapsable={false} style={styles.header}>
           <RevealFieldContext value={revealField}>
-            {renderHeader(links)}
+            {renderHeader(
+              pastIndex > MAX_UNLINKED_INDEX ? showPastHandovers : undefined,
+            )}
           </RevealFieldContext>
         </View>
       }
@@ -138,6 +154,6 @@ export function HandoverList({
 }
 
 const styles = StyleSheet.create({
-  header: {paddingTop: SCREEN_MARGIN},
-  heading: {paddingTop: 8},
+  header: {gap: 10, paddingTop: 12},
+  heading: {paddingTop: 4},
 });

@@ -1,6 +1,16 @@
+import {
+  NavigationContext,
+  NavigationRouteContext,
+} from '@react-navigation/native';
+import {useContext} from 'react';
+
 import {getNewRecordDraftKey} from '../../models/draft';
 import {idSchema} from '../../models/fields';
-import {leftItemsInputSchema} from '../../models/handover';
+import {
+  leftItemsInputSchema,
+  photosBySectionSchema,
+} from '../../models/handover';
+import type {Section} from '../../models/section';
 import {useLocalization} from '../../state/contexts';
 import {useStores} from '../../state/stores';
 import {useRecordForm} from '../../state/forms/useRecordForm';
@@ -8,30 +18,41 @@ import {SaveError} from '../forms/SaveError';
 import {TextField} from '../forms/TextField';
 import {Button} from '../generic/Button';
 import {Sheet} from '../generic/Sheet';
+import {PhotoField} from '../photos/PhotoField';
 import {describeAmount} from './itemAmounts';
 import type {ChecklistSelection} from './useChecklistSelection';
 
 const leftReasonFormSchema = leftItemsInputSchema
   .pick({leftReason: true})
-  .extend({id: idSchema});
+  .extend({id: idSchema, photosBySection: photosBySectionSchema});
 
 interface LeftItemsSheetProps {
   eventId: string;
+  /** The sections of the selected items. Each takes its own photos. */
+  sections: Section[];
   selection: ChecklistSelection;
   onClose(): void;
 }
 
 export function LeftItemsSheet({
   eventId,
+  sections,
   selection,
   onClose,
 }: LeftItemsSheetProps) {
   const localization = useLocalization();
   const {showToast} = useStores().feedback;
   const {t} = localization;
+  const navigation = useContext(NavigationContext);
+  const route = useContext(NavigationRouteContext);
   const form = useRecordForm({
     schema: leftReasonFormSchema,
-    getDefaultValues: () => ({id: eventId, leftReason: ''}),
+    getDefaultValues: () => ({
+      id: eventId,
+      leftReason: '',
+      photosBySection: Object.fromEntries(sections.map(({id}) => [id, []])),
+    }),
+    getPhotos: values => Object.values(values.photosBySection).flat(),
     getDiscardTitle: () => t('form.discardQuestion.leftItems'),
     draft: {
       formName: 'leftItems',
@@ -43,11 +64,12 @@ export function LeftItemsSheet({
 
   function markLeft() {
     form.submitForm({
-      save: (repository, {leftReason}) =>
+      save: (repository, {leftReason, photosBySection}) =>
         repository.markLeftUncollected({
           ...selection.getItemIds(),
           eventId,
           leftReason,
+          photosBySection,
         }),
       onSaved: () => {
         showToast({message: t('handover.markedLeft')});
@@ -70,7 +92,13 @@ export function LeftItemsSheet({
     <Sheet
       title={t('handover.leftTitle')}
       message={describeAmount(localization, selection.amount)}
-      onDismiss={dismissSheet}>
+      onDismiss={dismissSheet}
+      footer={
+        <>
+          <SaveError message={form.saveError} />
+          <Button label={t('handover.markLeft')} onPress={markLeft} />
+        </>
+      }>
       <TextField
         control={form.control}
         name="leftReason"
@@ -79,8 +107,21 @@ export function LeftItemsSheet({
         kind="multiline"
         autoFocus
       />
-      <SaveError message={form.saveError} />
-      <Button label={t('handover.markLeft')} onPress={markLeft} />
+      {/* A sheet renders outside the navigator, and a photo field needs its screen. */}
+      <NavigationContext value={navigation}>
+        <NavigationRouteContext value={route}>
+          {sections.map(({id, name}) => (
+            <PhotoField
+              key={id}
+              form={form}
+              name={`photosBySection.${id}`}
+              label={t('handover.leftPhotos', {section: name})}
+              kind="spot"
+              isKindFixed
+            />
+          ))}
+        </NavigationRouteContext>
+      </NavigationContext>
     </Sheet>
   );
 }

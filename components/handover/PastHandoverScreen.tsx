@@ -6,11 +6,13 @@ import {useLocalization} from '../../state/contexts';
 import {useRepositoryQuery} from '../../state/queries';
 import {usePagedLimit} from '../../state/usePagedLimit';
 import {SCREEN_MARGIN} from '../../stylesheets/metrics';
+import {formatPieceCount} from '../../translation/totalsText';
 import {BagListRow} from '../bags/BagListRow';
 import {ButtonRow} from '../generic/ButtonRow';
 import {ClosedEventNotice} from '../records/ClosedEventNotice';
 import {createGroupEntries, GroupedList} from '../generic/GroupedList';
 import {GroupHeading} from '../generic/GroupHeading';
+import {LabeledValue} from '../generic/LabeledValue';
 import {Notice} from '../generic/Notice';
 import {QueryScreen} from '../generic/QueryView';
 import {Screen} from '../generic/Screen';
@@ -18,6 +20,7 @@ import {HazardListRow} from '../hazards/HazardListRow';
 import type {StackProps} from '../routes';
 import {ShareReceiptButton} from '../summary/ShareReceiptButton';
 import {HandoverFacts} from './HandoverFacts';
+import {describeAmount} from './itemAmounts';
 import {UndoHandoverButton} from './UndoHandoverButton';
 
 interface HandoverItemsProps {
@@ -28,7 +31,8 @@ interface HandoverItemsProps {
 
 function HandoverItems({detail, isEditable, onEndReached}: HandoverItemsProps) {
   const {handover, bags, hazards} = detail;
-  const {t} = useLocalization();
+  const localization = useLocalization();
+  const {t} = localization;
   // Dangerous items come first, where a long list of bags cannot hide them.
   const entries = [
     ...createGroupEntries('hazards', hazards, hazard => hazard.id),
@@ -45,7 +49,7 @@ function HandoverItems({detail, isEditable, onEndReached}: HandoverItemsProps) {
             ) : (
               <GroupHeading
                 title={t('handover.bags')}
-                trailing={t('count.pieces', {count: handover.pieceCount})}
+                trailing={formatPieceCount(localization, handover)}
               />
             )}
           </View>
@@ -75,7 +79,11 @@ function HandoverItems({detail, isEditable, onEndReached}: HandoverItemsProps) {
       ListHeaderComponent={
         <View style={styles.header}>
           {!isEditable && <ClosedEventNotice />}
-          <HandoverFacts handover={handover} />
+          <HandoverFacts handover={handover}>
+            <LabeledValue label={t('itemStatus.handed_over')}>
+              {describeAmount(localization, handover)}
+            </LabeledValue>
+          </HandoverFacts>
           {isEditable && !handover.isLatest && (
             <Notice
               tone="neutral"

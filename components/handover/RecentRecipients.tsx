@@ -1,9 +1,11 @@
-import {useWatch} from 'react-hook-form';
-import {useWindowDimensions} from 'react-native';
+import {ScrollView, StyleSheet, useWindowDimensions} from 'react-native';
 
 import type {Recipient} from '../../models/handover';
+import {useLocalization} from '../../state/contexts';
+import {SCREEN_MARGIN} from '../../stylesheets/metrics';
 import {joinDetails} from '../../translation/recordText';
 import {Chip} from '../generic/Chip';
+import {MenuSheet} from '../generic/MenuSheet';
 import type {HandoverForm} from './useHandoverForm';
 
 /** A long name wraps, so that the next chip stays in view. */
@@ -12,24 +14,26 @@ const MAX_CHIP_WIDTH_FRACTION = 0.7;
 interface RecentRecipientsProps {
   form: HandoverForm;
   recipients: Recipient[];
+  onShowPastHandovers?(): void;
+}
+
+function fillRecipient({methods}: HandoverForm, recipient: Recipient) {
+  methods.setValue('recipientName', recipient.recipientName);
+  methods.setValue('recipientRole', recipient.recipientRole ?? '');
+  methods.clearErrors(['recipientName', 'recipientRole']);
 }
 
 /** One chip per recipient, which fills in the name and the role. */
-export function RecentRecipients({form, recipients}: RecentRecipientsProps) {
+export function RecipientChips({
+  form,
+  recipients,
+  onShowPastHandovers,
+}: RecentRecipientsProps) {
+  const {t} = useLocalization();
   const {width} = useWindowDimensions();
-  const {control, setValue, clearErrors} = form.methods;
-  const [name, role] = useWatch({
-    control,
-    name: ['recipientName', 'recipientRole'],
-  });
+  const chipStyle = {maxWidth: width * MAX_CHIP_WIDTH_FRACTION};
 
-  function selectRecipient({recipientName, recipientRole}: Recipient) {
-    setValue('recipientName', recipientName);
-    setValue('recipientRole', recipientRole ?? '');
-    clearErrors(['recipientName', 'recipientRole']);
-  }
-
-  return recipients.map((recipient, index) => {
+  function renderChip(recipient: Recipient, index: number) {
     const {recipientName, recipientRole} = recipient;
     const description = joinDetails(recipientName, recipientRole);
     const isNameAmbiguous = recipients.some(
@@ -38,14 +42,66 @@ export function RecentRecipients({form, recipients}: RecentRecipientsProps) {
     return (
       <Chip
         key={index}
-        role="radio"
         icon="history"
         label={isNameAmbiguous ? description : recipientName}
         accessibilityLabel={description}
-        isSelected={name === recipientName && role === (recipientRole ?? '')}
-        onPress={() => selectRecipient(recipient)}
-        style={{maxWidth: width * MAX_CHIP_WIDTH_FRACTION}}
+        onPress={() => fillRecipient(form, recipient)}
+        style={chipStyle}
       />
     );
-  });
+  }
+
+  return (
+    <ScrollView
+      horizontal
+      showsHorizontalScrollIndicator={false}
+      keyboardShouldPersistTaps="handled"
+      style={styles.scroller}
+      contentContainerStyle={styles.chips}>
+      {recipients.map(renderChip)}
+      {onShowPastHandovers && (
+        <Chip
+          icon="arrow-down"
+          label={t('handover.pastHandovers')}
+          onPress={onShowPastHandovers}
+          style={chipStyle}
+        />
+      )}
+    </ScrollView>
+  );
 }
+
+/** The same choices as the chips, for when a name is already typed. */
+export function RecipientMenu({
+  form,
+  recipients,
+  onShowPastHandovers,
+  onDismiss,
+}: RecentRecipientsProps & {onDismiss(): void}) {
+  const {t} = useLocalization();
+  return (
+    <MenuSheet
+      title={t('handover.recentRecipients')}
+      items={[
+        ...recipients.map(recipient => ({
+          label: recipient.recipientName,
+          detail: recipient.recipientRole ?? undefined,
+          icon: 'history' as const,
+          onPress: () => fillRecipient(form, recipient),
+        })),
+        onShowPastHandovers !== undefined && {
+          label: t('handover.pastHandovers'),
+          icon: 'arrow-down',
+          tone: 'neutral',
+          onPress: onShowPastHandovers,
+        },
+      ]}
+      onDismiss={onDismiss}
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  scroller: {marginHorizontal: -SCREEN_MARGIN},
+  chips: {gap: 8, paddingHorizontal: SCREEN_MARGIN},
+});

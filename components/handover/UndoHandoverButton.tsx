@@ -29,7 +29,7 @@ export function UndoHandoverButton({handover, style}: UndoHandoverButtonProps) {
         items: describeAmount(localization, handover, ', '),
       }),
       confirmLabel: t('handover.undo'),
-      isDestructive: true,
+      cancelLabel: t('handover.keep'),
     });
     if (
       isConfirmed &&
@@ -46,8 +46,7 @@ export function UndoHandoverButton({handover, style}: UndoHandoverButtonProps) {
   return (
     <Button
       variant="secondary"
-      label={t('common.undo')}
-      accessibilityLabel={t('handover.undo')}
+      label={t('handover.undo')}
       onPress={undoHandover}
       style={style}
     />

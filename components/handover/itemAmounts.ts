@@ -1,35 +1,31 @@
+import {sumBags, type BagAmount} from '../../models/bagAmount';
 import type {HandoverChecklist, HandoverRow} from '../../models/handover';
-import {isZeroWeight, sumWeights, type WeightUnit} from '../../models/weight';
+import {sumHazardCounts} from '../../models/hazard';
+import type {WeightUnit} from '../../models/weight';
 import type {Localization} from '../../translation';
-import {joinDetails} from '../../translation/recordText';
+import {formatBagsAndWeight} from '../../translation/totalsText';
 
-type ItemAmount = Pick<HandoverRow, 'bagCount' | 'weight' | 'hazardPieceCount'>;
+type ItemAmount = BagAmount & Pick<HandoverRow, 'hazardPieceCount'>;
 
 export function sumItems(
   {bags, hazards}: HandoverChecklist,
   weightUnit: WeightUnit,
 ): ItemAmount {
   return {
-    bagCount: bags.length,
-    weight: sumWeights(
-      bags.map(bag => bag.weight),
-      weightUnit,
-    ),
-    hazardPieceCount: hazards.reduce((sum, hazard) => sum + hazard.count, 0),
+    ...sumBags(bags, weightUnit),
+    hazardPieceCount: sumHazardCounts(hazards),
   };
 }
 
 /** `2 bags · 16.5 kg` and `3 dangerous items`; each is empty if it is zero. */
 export function describeAmountParts(
-  {t, formatWeight}: Localization,
-  {bagCount, weight, hazardPieceCount}: ItemAmount,
+  localization: Localization,
+  amount: ItemAmount,
 ): [bagText: string, hazardText: string] {
+  const {bagCount, hazardPieceCount: count} = amount;
   return [
-    joinDetails(
-      bagCount > 0 && t('count.bags', {count: bagCount}),
-      !isZeroWeight(weight) && formatWeight(weight),
-    ),
-    hazardPieceCount > 0 ? t('count.hazards', {count: hazardPieceCount}) : '',
+    bagCount > 0 ? formatBagsAndWeight(localization, amount) : '',
+    count > 0 ? localization.t('count.hazards', {count}) : '',
   ];
 }
 

@@ -1,23 +1,25 @@
-import {useCallback, useMemo} from 'react';
+import {useCallback, useEffect, useMemo} from 'react';
 import {useWatch} from 'react-hook-form';
 
 import type {HandoverChecklist} from '../../models/handover';
 import type {ItemSelection} from '../../models/item';
 import {useEventOverview} from '../../state/currentEvent';
+import type {SetItemSelected} from './ChecklistRows';
 import {sumItems} from './itemAmounts';
 import type {HandoverForm} from './useHandoverForm';
 
 export type ChecklistSelection = ReturnType<typeof useChecklistSelection>;
 
 /**
- * The ticked items, which are values of `form`. IDs that are no longer in
- * `checklist`, such as those of deleted bags, are ignored.
+ * The ticked items, which are values of `form`. An item that leaves
+ * `checklist`, such as a deleted bag, loses its tick.
  */
 export function useChecklistSelection(
   form: HandoverForm,
   checklist: HandoverChecklist,
+  isLoaded: boolean,
 ) {
-  const {control, getValues, setValue} = form.methods;
+  const {control, getValues, setValue, setValues} = form.methods;
   const {weightUnit} = useEventOverview().event;
   const bagIds = useWatch({control, name: 'bagIds'});
   const hazardIds = useWatch({control, name: 'hazardIds'});
@@ -29,6 +31,8 @@ export function useChecklistSelection(
     return {
       hasItem: (item: {id: string}) => idSet.has(item.id),
       isEmpty: bags.length + hazards.length === 0,
+      hasStaleId: bags.length + hazards.length < idSet.size,
+      sectionIds: new Set([...bags, ...hazards].map(item => item.sectionId)),
       amount: sumItems({bags, hazards}, weightUnit),
       getItemIds: () => ({
         bagIds: bags.map(bag => bag.id),
@@ -36,6 +40,12 @@ export function useChecklistSelection(
       }),
     };
   }, [checklist, bagIds, hazardIds, weightUnit]);
+
+  useEffect(() => {
+    if (isLoaded && selection.hasStaleId) {
+      setValues(selection.getItemIds());
+    }
+  }, [isLoaded, selection, setValues]);
 
   const setSelected = useCallback(
     (name: keyof ItemSelection, items: {id: string}[], isSelected: boolean) => {
@@ -46,10 +56,15 @@ export function useChecklistSelection(
     [getValues, setValue],
   );
 
+  const setItemSelected = useCallback<SetItemSelected>(
+    (name, id, isSelected) => setSelected(name, [{id}], isSelected),
+    [setSelected],
+  );
+
   function clearSelection() {
     setValue('bagIds', []);
     setValue('hazardIds', []);
   }
 
-  return {...selection, setSelected, clearSelection};
+  return {...selection, setSelected, setItemSelected, clearSelection};
 }

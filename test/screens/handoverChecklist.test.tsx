@@ -100,6 +100,29 @@ describe('selection', () => {
   });
 });
 
+describe('layout', () => {
+  async function launchWithNotes() {
+    const {services, section, addBag, addHazard} = await createActiveCleanup();
+    await addHazard(section, {description: 'Syringes by the steps'});
+    await addBag(section, {notes: 'Car tyre'});
+    await launchAtEvent(services, 'Handover');
+  }
+
+  test('lists dangerous items first, and each row with its notes', async () => {
+    await launchWithNotes();
+
+    const [hazardRow, bagRow] = screen.getAllByRole('checkbox');
+    expect(hazardRow).toHaveTextContent(/North cove · Syringes by the steps/);
+    expect(bagRow).toHaveTextContent(/Plastic · North cove · Car tyre/);
+  });
+
+  test('starts with the header collapsed', async () => {
+    await launchWithNotes();
+
+    expect(screen.getByText('Active · 3.5 kg · 1 bag')).toBeOnTheScreen();
+  });
+});
+
 test('keeps the focused input mounted while typing and ticking', async () => {
   const {services, section, addBag} = await createActiveCleanup();
   await addBag(section);

@@ -11,12 +11,13 @@ import {
   launchAtEvent,
   openTab,
   pressControl,
-  pressElement,
   waitUntilTouchable,
 } from '../support/app';
+import {pickTime} from '../support/pickTime';
 import {createActiveCleanup} from '../support/testRepository';
 
 const CONFIRM = /^Confirm handover/;
+const DETAILS = 'Role, time, notes';
 
 /** Opens the tab with B-001 ticked, B-002 unticked and a recipient typed. */
 async function fillHandoverForm() {
@@ -40,7 +41,7 @@ describe('with 140 ready bags', () => {
     for (let index = 0; index < 140; index += 1) {
       await addBag(section);
     }
-    await launchAtEvent(cleanup.services, 'Handover');
+    await launchAtEvent(cleanup.services);
     return cleanup;
   }
 
@@ -48,6 +49,7 @@ describe('with 140 ready bags', () => {
     const {repository, event} = await launchWithManyBags();
     const pressSpy = jest.spyOn(fireEvent, 'press');
 
+    await openTab('Handover');
     await pressControl('Select all ready');
     await pressControl('Municipal crew · Waste services');
     await pressControl('Confirm handover, 140 bags · 490.0 kg');
@@ -63,6 +65,8 @@ describe('with 140 ready bags', () => {
 
   test('links to the past handovers above the checklist', async () => {
     await launchWithManyBags();
+
+    await openTab('Handover');
 
     expect(getControl('Past handovers')).toBeOnTheScreen();
   });
@@ -80,12 +84,10 @@ test('moves the ticked items to a past handover and clears the form', async () =
 
 test('stores the role, time and notes', async () => {
   const {repository, event} = await fillHandoverForm();
+  await pressControl(DETAILS);
   await enterText('Role', 'Port authority');
-  await pressControl('Time, Now');
   await enterText('Notes', 'Second truck');
-  await pressControl('Time, Now');
-  fireEvent.changeText(screen.getByTestId('date-time-picker'), '08:15');
-  await pressControl('Done');
+  await pickTime('08:15');
   await pressControl('Done');
 
   await pressControl(CONFIRM);
@@ -99,16 +101,83 @@ test('stores the role, time and notes', async () => {
   ]);
 });
 
-test('marks a chosen recent recipient as checked', async () => {
+test('offers the recent recipients after a name is typed', async () => {
   const {services, event, section, addBag, addHandover} =
     await createActiveCleanup();
-  await addHandover(event.id, {bagIds: [(await addBag(section)).id]});
+  await addHandover(event.id, {
+    bagIds: [(await addBag(section)).id],
+    recipientRole: 'Driver',
+  });
   await addBag(section);
   await launchAtEvent(services, 'Handover');
+  await enterText('Recipient', 'Dave');
 
-  await pressElement(screen.getByRole('radio', {name: 'Municipal crew'}));
+  await pressControl('Recent recipients');
+  await pressControl('Municipal crew');
 
-  expect(screen.getByRole('radio', {name: 'Municipal crew'})).toBeChecked();
+  expect(getInput('Recipient')).toHaveDisplayValue('Municipal crew');
+  expect(getControl(DETAILS)).toHaveTextContent(/^Driver · Now/);
+});
+
+describe('a time more than five minutes ahead', () => {
+  async function pickTimeAhead() {
+    const cleanup = await fillHandoverForm();
+    cleanup.services.clock.setTimestamp('2026-04-19T00:10:00.000+02:00');
+    await pressControl(DETAILS);
+    await pickTime('23:50');
+    return cleanup;
+  }
+
+  test('is refused as soon as it is picked', async () => {
+    await pickTimeAhead();
+
+    expect(screen.getByRole('alert')).toHaveTextContent(/Check the date/);
+  });
+
+  test('is not stored', async () => {
+    const {repository, event} = await pickTimeAhead();
+    await pressControl('Done');
+
+    await pressControl(CONFIRM);
+
+    expect(screen.getByRole('alert')).toHaveTextContent(/in the future/);
+    expect(await repository.listHandovers(event.id)).toEqual([]);
+  });
+});
+
+describe('the date of a past cleanup', () => {
+  async function fillFormOn(date: string) {
+    const cleanup = await createActiveCleanup();
+    await cleanup.addBag(cleanup.section);
+    cleanup.services.clock.setTimestamp(`${date}T10:00:00.000+02:00`);
+    await launchAtEvent(cleanup.services, 'Handover');
+    await pressControl('B-001');
+    await enterText('Recipient', 'Harbour office');
+    return cleanup;
+  }
+
+  test('is not offered on the day after', async () => {
+    await fillFormOn('2026-04-19');
+
+    expect(screen.queryByText(/^Will be recorded/)).toBeNull();
+  });
+
+  test('is offered beside the date that would be recorded', async () => {
+    await fillFormOn('2026-04-20');
+
+    expect(screen.getByText(/recorded for today, .*20/)).toBeOnTheScreen();
+  });
+
+  test('is recorded after one press', async () => {
+    const {repository, event} = await fillFormOn('2026-04-20');
+
+    await pressControl(/^Use the cleanup’s date/);
+    await pressControl(CONFIRM);
+
+    expect(await repository.listHandovers(event.id)).toMatchObject([
+      {handedAt: '2026-04-18T10:00:00.000+02:00'},
+    ]);
+  });
 });
 
 test.each([0, 100])(

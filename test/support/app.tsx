@@ -3,7 +3,6 @@ import {AppState, StyleSheet} from 'react-native';
 
 import {App} from '../../App';
 import {DOUBLE_TAP_GUARD_MS} from '../../components/generic/DoubleTapGuard';
-import {useUndoneHandoverStore} from '../../state/undoneHandoverStore';
 import type {FakeServices} from './fakeServices';
 import {createTestRepository} from './testRepository';
 
@@ -54,7 +53,6 @@ export async function launchApp(
   services.disclaimerFlag.value ||= !isFirstLaunch;
   // The test's own repository reads what the app writes.
   services.database.isConnectionShared = true;
-  useUndoneHandoverStore.setState(useUndoneHandoverStore.getInitialState());
   processServices = {...services};
   await mountApp();
 }

@@ -1,3 +1,4 @@
+import {useEffect} from 'react';
 import {useWatch} from 'react-hook-form';
 
 import {useLocalization} from '../../state/contexts';
@@ -7,18 +8,32 @@ import {Button} from '../generic/Button';
 import {Sheet} from '../generic/Sheet';
 import type {HandoverForm} from './useHandoverForm';
 
-interface TimeAndNotesSheetProps {
+interface HandoverDetailsSheetProps {
   form: HandoverForm;
   onDismiss(): void;
 }
 
 /** Edits values of `form` directly, so dismissing it loses nothing. */
-export function TimeAndNotesSheet({form, onDismiss}: TimeAndNotesSheetProps) {
+export function HandoverDetailsSheet({
+  form,
+  onDismiss,
+}: HandoverDetailsSheetProps) {
   const {t} = useLocalization();
-  const {control, setValue} = form.methods;
+  const {control, setValue, trigger} = form.methods;
   const handedAt = useWatch({control, name: 'handedAt'});
+
+  // A time ahead is refused here, where it can be corrected.
+  useEffect(() => {
+    trigger('handedAt');
+  }, [handedAt, trigger]);
+
   return (
-    <Sheet title={t('handover.detailsTitle')} onDismiss={onDismiss}>
+    <Sheet title={t('handover.details')} onDismiss={onDismiss}>
+      <TextField
+        control={control}
+        name="recipientRole"
+        label={t('handover.role')}
+      />
       <TimestampField control={control} name="handedAt" />
       {handedAt !== null && (
         <Button

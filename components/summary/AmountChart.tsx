@@ -1,13 +1,13 @@
-import {View} from 'react-native';
+import {StyleSheet, View} from 'react-native';
 
 import type {BagAmount} from '../../models/bagAmount';
 import {listRatiosToHeaviest} from '../../models/weight';
 import {useLocalization} from '../../state/contexts';
-import {createThemedStyles} from '../../stylesheets/theme';
 import {joinDetails} from '../../translation/recordText';
 import {formatAmountWeight, formatCounts} from '../../translation/totalsText';
 import {AppText} from '../generic/AppText';
 import {Card} from '../generic/Card';
+import {RatioBar} from './RatioBar';
 
 interface ChartRow extends BagAmount {
   name: string;
@@ -20,7 +20,6 @@ interface ChartRow extends BagAmount {
  * has a line of its own, so that no word of it is broken.
  */
 export function AmountChart({rows}: {rows: ChartRow[]}) {
-  const styles = useStyles();
   const localization = useLocalization();
   const ratios = listRatiosToHeaviest(rows.map(row => row.weight));
 
@@ -30,7 +29,6 @@ export function AmountChart({rows}: {rows: ChartRow[]}) {
         const weight =
           row.bagCount > 0 && formatAmountWeight(localization, row);
         const details = row.details ?? formatCounts(localization, row);
-        const ratio = ratios[index] ?? 0;
         return (
           <View
             key={index}
@@ -41,9 +39,7 @@ export function AmountChart({rows}: {rows: ChartRow[]}) {
               <AppText style={styles.name}>{row.name}</AppText>
               {weight && <AppText variant="bodyStrong">{weight}</AppText>}
             </View>
-            {ratio > 0 && (
-              <View style={[styles.bar, {width: `${100 * ratio}%`}]} />
-            )}
+            <RatioBar ratio={ratios[index] ?? 0} />
             <AppText variant="caption" color="secondaryText">
               {details}
             </AppText>
@@ -54,7 +50,7 @@ export function AmountChart({rows}: {rows: ChartRow[]}) {
   );
 }
 
-const useStyles = createThemedStyles(colors => ({
+const styles = StyleSheet.create({
   card: {gap: 12, paddingVertical: 12},
   line: {
     flexDirection: 'row',
@@ -64,11 +60,4 @@ const useStyles = createThemedStyles(colors => ({
     columnGap: 8,
   },
   name: {flexShrink: 1},
-  bar: {
-    height: 8,
-    minWidth: 4,
-    marginVertical: 3,
-    borderRadius: 4,
-    backgroundColor: colors.chart,
-  },
-}));
+});

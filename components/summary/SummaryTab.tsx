@@ -1,23 +1,20 @@
-import {View} from 'react-native';
-
 import {isIncompletelyCleaned} from '../../models/section';
 import type {EventSummary} from '../../models/summary';
 import {useLocalization} from '../../state/contexts';
 import {useEventOverview} from '../../state/currentEvent';
 import {useRepositoryQuery} from '../../state/queries';
 import {EmptyState} from '../generic/EmptyState';
-import {GroupHeading} from '../generic/GroupHeading';
 import {QueryView} from '../generic/QueryView';
 import {ScreenBody} from '../generic/ScreenBody';
 import {ScrollBody} from '../generic/ScrollBody';
 import type {TabProps} from '../routes';
-import {AmountChart} from './AmountChart';
 import {CollectedCard} from './CollectedCard';
 import {ExportButton} from './ExportButton';
 import {HazardsCard} from './HazardsCard';
 import {IssuesPreview} from './IssuesPreview';
 import {RemainingWasteNotice} from './RemainingWasteNotice';
 import {SectionChart} from './SectionChart';
+import {WasteTypeChart} from './WasteTypeChart';
 
 function isSummaryEmpty(summary: EventSummary): boolean {
   const {totals, hazardCategories, sections} = summary;
@@ -25,21 +22,6 @@ function isSummaryEmpty(summary: EventSummary): boolean {
     totals.collected.bagCount + totals.left.bagCount === 0 &&
     hazardCategories.length === 0 &&
     !sections.some(isIncompletelyCleaned)
-  );
-}
-
-function WasteTypeChart({wasteTypes}: Pick<EventSummary, 'wasteTypes'>) {
-  const {t} = useLocalization();
-  return (
-    <View>
-      <GroupHeading title={t('report.byWasteType')} />
-      <AmountChart
-        rows={wasteTypes.map(row => ({
-          ...row,
-          name: t(`wasteType.${row.wasteType}`),
-        }))}
-      />
-    </View>
   );
 }
 

@@ -58,10 +58,10 @@ export function listSections(database: Queryable, eventId: string) {
   );
 }
 
-async function selectSectionRows(
+export async function selectSectionRows(
   database: Queryable,
-  column: string,
-  id: string,
+  condition: string,
+  parameters: string[],
 ): Promise<SectionRow[]> {
   const rows = await selectRows<WithWeightColumns<SectionRow>>(
     database,
@@ -79,19 +79,21 @@ async function selectSectionRows(
      FROM sections
      LEFT JOIN bags ON bags.eventId = sections.eventId
        AND bags.sectionId = sections.id AND ${IS_COLLECTED}
-     WHERE sections.${column} = ?
+     WHERE ${condition}
      GROUP BY sections.id ORDER BY sortOrder`,
-    [id],
+    parameters,
   );
   return rows.map(mapWeightColumns);
 }
 
 export function listSectionRows(database: Queryable, eventId: string) {
-  return selectSectionRows(database, 'eventId', eventId);
+  return selectSectionRows(database, 'sections.eventId = ?', [eventId]);
 }
 
 export async function getSectionRow(database: Queryable, sectionId: string) {
-  const [section] = await selectSectionRows(database, 'id', sectionId);
+  const [section] = await selectSectionRows(database, 'sections.id = ?', [
+    sectionId,
+  ]);
   return requireRow(section);
 }
 

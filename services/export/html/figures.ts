@@ -2,16 +2,21 @@ import type {BagAmount} from '../../../models/bagAmount';
 import type {BagTotals, EventSummary} from '../../../models/summary';
 import {listRatiosToHeaviest} from '../../../models/weight';
 import type {Localization} from '../../../translation';
+import {joinDetails} from '../../../translation/recordText';
 import {
+  describeLeftAmount,
   describeNoCollectedBags,
   formatAmountWeight,
   formatBagCount,
+  formatHandoverSplit,
   formatKilogramEquivalent,
   formatPieceValue,
   formatWeightValue,
+  hasEstimates,
   listAmountCaveats,
   type Caveat,
 } from '../../../translation/totalsText';
+import {renderFootnote, renderPill} from './blocks';
 import {html, type Markup} from './markup';
 
 export interface KeyFigure {
@@ -74,6 +79,22 @@ export function renderKeyFigures(figures: KeyFigure[]): Markup {
         </div>`,
     )}
   </div>`;
+}
+
+/** Follows the key figures: `note`, the handover split and what was left. */
+export function renderTotalsNotes(
+  localization: Localization,
+  totals: BagTotals,
+  note: string | null,
+): Markup {
+  const {collected, left} = totals;
+  return html`<div class="row spread split">
+      <p class="secondary">
+        ${joinDetails(note, collected.bagCount > 0 && formatHandoverSplit(localization, totals))}
+      </p>
+      ${left.bagCount > 0 && renderPill('warning', describeLeftAmount(localization, left))}
+    </div>
+    ${renderFootnote(hasEstimates(collected, left) && localization.t('report.estimateLegend'))}`;
 }
 
 /** One bar per row, in proportion to its weight. */

@@ -5,31 +5,20 @@ import {
   describeUnsecuredHazards,
   listRemainingStatements,
 } from '../../../translation/remainingWasteText';
-import {
-  describeLeftAmount,
-  formatHandoverSplit,
-  hasEstimates,
-  listAmountCaveats,
-} from '../../../translation/totalsText';
+import {listAmountCaveats} from '../../../translation/totalsText';
 import {describeSectionStatus} from '../entries';
 import {
   getIncompleteSectionsField,
   listRemainingEntries,
 } from '../remainingWaste';
 import type {ReportContext} from '../reportContext';
-import {
-  renderBlocks,
-  renderChapter,
-  renderEntry,
-  renderFields,
-  renderFootnote,
-  renderPill,
-} from './blocks';
+import {renderBlocks, renderChapter, renderEntry, renderFields} from './blocks';
 import {
   createHazardFigure,
   listAmountFigures,
   renderBreakdowns,
   renderKeyFigures,
+  renderTotalsNotes,
 } from './figures';
 import {html, type Content} from './markup';
 import {createAmountColumns, renderTables} from './table';
@@ -37,14 +26,13 @@ import {createAmountColumns, renderTables} from './table';
 function renderTotals(context: ReportContext): Content {
   const {t, formatInteger} = context;
   const {event, totals, openIssueCount} = context.summary;
-  const {collected, left} = totals;
   const status = t('report.labelled', {
     label: t('common.status'),
     value: t(`eventStatus.${event.status}`),
   });
   return [
     renderKeyFigures([
-      ...listAmountFigures(context, collected),
+      ...listAmountFigures(context, totals.collected),
       createHazardFigure(
         context,
         sumHazardCounts(context.summary.hazardCategories),
@@ -55,13 +43,7 @@ function renderTotals(context: ReportContext): Content {
         isWarning: openIssueCount > 0,
       },
     ]),
-    html`<div class="row spread split">
-      <p class="secondary">
-        ${joinDetails(status, collected.bagCount > 0 && formatHandoverSplit(context, totals))}
-      </p>
-      ${left.bagCount > 0 && renderPill('warning', describeLeftAmount(context, left))}
-    </div>`,
-    renderFootnote(hasEstimates(collected, left) && t('report.estimateLegend')),
+    renderTotalsNotes(context, totals, status),
   ];
 }
 

@@ -64,6 +64,10 @@ h3 { font-size: 13px; }
 .chart-value { width: 78px; text-align: right; font-weight: 700; white-space: nowrap; }
 .chart-detail { width: 134px; padding-left: 12px; }
 .bar { height: 8px; border-radius: 4px; background: ${colors.chart}; }
+.column-chart { font-size: 9px; text-align: center; white-space: nowrap; }
+.column-area { display: flex; flex-direction: column; justify-content: flex-end; height: 106px; margin-bottom: 2px; border-bottom: 1px solid ${colors.divider}; }
+.column { width: 70%; max-width: 56px; margin: 1px auto 0; border-radius: 3px 3px 0 0; background: ${colors.chart}; }
+.column.highlighted { background: ${colors.primary}; }
 
 .remaining-counts { color: ${colors.warning}; font-size: 12px; font-weight: 700; }
 .entry { padding: 4px 0; border-top: 1px solid ${colors.divider}; }
@@ -87,6 +91,7 @@ th { background: ${colors.primaryContainer}; color: ${colors.primary}; }
 td { border-bottom: 1px solid ${colors.divider}; }
 .annotated td { border-bottom: 0; }
 .row-note { padding: 0 6px 2px 20px; font-style: italic; }
+.single-line { overflow: hidden; white-space: nowrap; text-overflow: ellipsis; }
 .number { text-align: right; }
 .number + :not(.number) { padding-left: 16px; }
 .total td { border-top: 2px solid ${colors.primary}; border-bottom: 0; font-weight: 700; }

@@ -9,18 +9,23 @@ import type {Localization} from '../../../translation';
 import type {CellValue, Column} from '../columns';
 import {createBlock, type SheetBlock} from './sheets';
 
-/** A sum is empty, not zero, when no bag has that measurement. */
+/**
+ * Each of `units` has its own weight column. A sum is empty, not zero, when no
+ * bag has that measurement.
+ */
 export function listAmountColumns(
   {t}: Localization,
-  unit: WeightUnit,
+  ...units: WeightUnit[]
 ): Column<BagAmount>[] {
   return [
     [t('report.bags'), amount => amount.bagCount],
-    [
+    ...units.map((unit): Column<BagAmount> => [
       t('report.column.weight', {unit}),
       amount =>
-        isWeightKnown(amount) ? convertWeight(amount.weight, unit) : null,
-    ],
+        amount.weight.unit === unit && isWeightKnown(amount)
+          ? amount.weight
+          : null,
+    ]),
     [
       t('bags.pieces'),
       amount => (isPieceCountKnown(amount) ? amount.pieceCount : null),

@@ -1,9 +1,11 @@
 import {strToU8} from 'fflate';
 
+import {LANGUAGES} from '../../models/settings';
 import {addPageRule} from '../../services/pageLayout';
 import {systemClock} from '../../services/systemClock';
 import type {BackButton, Services} from '../../services/types';
-import {RESOURCES} from '../../translation/resources';
+import {createLocalization} from '../../translation';
+import {resolveLocale} from '../../translation/locale';
 import {createBackButton} from './backButton';
 import {createBrowserDatabase} from './browserDatabase';
 import {
@@ -23,10 +25,10 @@ import {createFflateArchiver} from './fflateArchiver';
 const DISCLAIMER_FLAG_PATH = '/app/disclaimer-shown';
 /** The accessible names of a header's left button, in every language. */
 const BACK_LABELS = new Set(
-  Object.values(RESOURCES).flatMap(({translation: {common}}) => [
-    common.back,
-    common.close,
-  ]),
+  LANGUAGES.flatMap(language => {
+    const {t} = createLocalization(resolveLocale('system', [language], true));
+    return [t('common.back'), t('common.close')];
+  }),
 );
 
 export interface BrowserServices extends Services {

@@ -1,6 +1,7 @@
 import {openApp} from '../support/appDriver.mjs';
 import {waitForStableLayout} from '../support/pageState.mjs';
 import {EVENT_FLOWS} from './events.mjs';
+import {FORM_FLOWS} from './forms.mjs';
 import {HANDOVER_FLOWS} from './handover.mjs';
 import {ITEM_FLOWS} from './items.mjs';
 import {SECTION_FLOWS} from './sections.mjs';
@@ -16,6 +17,7 @@ export const FLOWS = [
   ...EVENT_FLOWS,
   ...SECTION_FLOWS,
   ...ITEM_FLOWS,
+  ...FORM_FLOWS,
   ...HANDOVER_FLOWS,
 ];
 

@@ -39,9 +39,11 @@ export function canHandOver(status: EventStatus): boolean {
   return status === 'active' || status === 'collection_done';
 }
 
+export const MAX_EVENT_NAME_LENGTH = 80;
+
 export const eventInputSchema = z.object({
   id: idSchema,
-  name: createRequiredTextSchema(80),
+  name: createRequiredTextSchema(MAX_EVENT_NAME_LENGTH),
   date: calendarDateSchema,
   place: createOptionalTextSchema(200),
   /** Fixed while the event has a weighed bag. */

@@ -4,12 +4,15 @@ export function getPhotoPath(files: FileSystem, fileUri: string): string {
   return `${files.photoDirectory}/${fileUri}`;
 }
 
-/** Returns the sizes in bytes by `fileUri`, for the photo files that exist. */
+/** Sizes in bytes by `fileUri`. */
+export type PhotoSizes = Map<string, number>;
+
+/** Omits the photo files that are missing or empty. */
 export async function readPhotoSizes(files: FileSystem, fileUris: string[]) {
-  const photoSizes = new Map<string, number>();
+  const photoSizes: PhotoSizes = new Map();
   for (const fileUri of fileUris) {
     const size = await files.getFileSize(getPhotoPath(files, fileUri));
-    if (size !== null) {
+    if (size) {
       photoSizes.set(fileUri, size);
     }
   }

@@ -1,77 +1,78 @@
 import {SectionList, StyleSheet, View} from 'react-native';
 
 import type {EventRecords} from '../../models/eventRecords';
+import type {
+  BackupEvent,
+  DifferentEvent,
+} from '../../services/backup/classifyEvents';
 import {useLocalization} from '../../state/contexts';
 import {SCREEN_MARGIN} from '../../stylesheets/metrics';
-import {joinDetails} from '../../translation/recordText';
 import {AppText} from '../generic/AppText';
 import {GroupHeading} from '../generic/GroupHeading';
-import {IconTile} from '../generic/IconTile';
-import {getRowPosition, ListRow} from '../generic/ListRow';
-import {RestoreNotice} from './RestoreNotice';
+import {getRowPosition} from '../generic/ListRow';
+import {BackupEventRow} from './BackupEventRow';
+import {DifferentEventCard} from './DifferentEventCard';
+import {RestoreNotices} from './RestoreNotices';
 import type {OpenBackupState} from './useRestore';
 
-const GROUP_TILES = {
-  newEvents: {icon: 'calendar-plus', tone: 'primary'},
-  restoredEvents: {icon: 'calendar-check', tone: 'success'},
-  skippedEvents: {icon: 'cellphone-check', tone: 'neutral'},
-} as const;
+interface EventGroup {
+  key: 'newEvents' | 'restoredEvents' | 'differentEvents' | 'identicalEvents';
+  data: BackupEvent[];
+}
 
-/** Lists the events of a backup, split into added and skipped ones. */
-export function BackupContents({state}: {state: OpenBackupState}) {
-  const {backup} = state;
-  const isRestored = state.status === 'restored';
-  const {t, formatDate} = useLocalization();
-  const groups: {key: keyof typeof GROUP_TILES; data: EventRecords[]}[] = [
-    {key: isRestored ? 'restoredEvents' : 'newEvents', data: backup.newEvents},
-    {key: 'skippedEvents', data: backup.skippedEvents},
+interface BackupContentsProps {
+  state: OpenBackupState;
+  onAddCopy(records: EventRecords): void;
+}
+
+/** Lists the events of a backup by how they compare with the database. */
+export function BackupContents({state, onAddCopy}: BackupContentsProps) {
+  const {status, backup, copyNames} = state;
+  const {t} = useLocalization();
+  const groups: EventGroup[] = [
+    {key: 'differentEvents', data: backup.differentEvents},
+    {
+      key: status === 'restored' ? 'restoredEvents' : 'newEvents',
+      data: backup.newEvents,
+    },
+    {key: 'identicalEvents', data: backup.identicalEvents},
   ];
 
-  function describeRecords({event, sections, bags, photos}: EventRecords) {
-    const counts = joinDetails(
-      t('count.sections', {count: sections.length}),
-      t('count.bags', {count: bags.length}),
-      t('count.photos', {count: photos.length}),
-    );
-    const dateAndStatus = joinDetails(
-      formatDate(event.date),
-      t(`eventStatus.${event.status}`),
-    );
-    return `${dateAndStatus}\n${counts}`;
-  }
-
   return (
-    <SectionList
+    <SectionList<BackupEvent, EventGroup>
       sections={groups.filter(group => group.data.length > 0)}
-      keyExtractor={records => records.event.id}
+      keyExtractor={({records}) => records.event.id}
       stickySectionHeadersEnabled={false}
       contentContainerStyle={styles.content}
-      ListHeaderComponent={<RestoreNotice state={state} />}
+      ListHeaderComponent={<RestoreNotices state={state} />}
       renderSectionHeader={({section}) => (
         <View style={styles.heading}>
           <GroupHeading
             title={t(`backup.restore.${section.key}`)}
             trailing={t('count.cleanups', {count: section.data.length})}
           />
-          {section.key === 'skippedEvents' && (
+          {section.key === 'differentEvents' && (
             <AppText variant="detail" color="secondaryText" style={styles.note}>
-              {t('backup.restore.skippedNote')}
+              {t('backup.restore.differentNote')}
             </AppText>
           )}
         </View>
       )}
-      renderItem={({item, index, section}) => (
-        <ListRow
-          title={item.event.name}
-          subtitle={
-            <AppText variant="detail" color="secondaryText">
-              {describeRecords(item)}
-            </AppText>
-          }
-          leading={<IconTile {...GROUP_TILES[section.key]} />}
-          position={getRowPosition(index, section.data.length)}
-        />
-      )}
+      renderItem={({item, index, section}) =>
+        section.key === 'differentEvents' ? (
+          <DifferentEventCard
+            differentEvent={item as DifferentEvent}
+            copyName={copyNames[item.records.event.id]}
+            onAddCopy={() => onAddCopy(item.records)}
+          />
+        ) : (
+          <BackupEventRow
+            backupEvent={item}
+            group={section.key}
+            position={getRowPosition(index, section.data.length)}
+          />
+        )
+      }
     />
   );
 }

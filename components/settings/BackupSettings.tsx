@@ -2,7 +2,6 @@ import {useNavigation} from '@react-navigation/native';
 import {StyleSheet, View} from 'react-native';
 
 import {useLocalization} from '../../state/contexts';
-import {useRepositoryQuery} from '../../state/queries';
 import {useSettings} from '../../state/stores';
 import {useDialogs} from '../../state/useDialogs';
 import {AppText} from '../generic/AppText';
@@ -10,7 +9,16 @@ import {Button} from '../generic/Button';
 import {Card} from '../generic/Card';
 import {GroupHeading} from '../generic/GroupHeading';
 import {Pill} from '../generic/Pill';
-import {useBackup} from './useBackup';
+import {useBackup, useBackupStatus} from './useBackup';
+
+function StatusPill({changedCount}: {changedCount: number}) {
+  const {t} = useLocalization();
+  return changedCount > 0 ? (
+    <Pill tone="warning" icon="alert" label={t('backup.status.changed', {count: changedCount})} />
+  ) : (
+    <Pill tone="success" icon="check" label={t('backup.status.current')} />
+  );
+}
 
 export function BackupSettings() {
   const {t, formatDateTime} = useLocalization();
@@ -18,13 +26,11 @@ export function BackupSettings() {
   const {saveBackup} = useBackup();
   const {showMessage} = useDialogs();
   const {lastBackupAt} = useSettings();
-  const eventIds = useRepositoryQuery(['eventIds'], repository =>
-    repository.listEventIds(),
-  );
+  const status = useBackupStatus();
 
   function handleSavePress() {
     // An empty backup could replace a full one with the same file name.
-    if (eventIds.data?.length === 0) {
+    if (status?.eventCount === 0) {
       showMessage(t('settings.noEventsTitle'), t('settings.noEventsMessage'));
     } else {
       saveBackup();
@@ -42,17 +48,12 @@ export function BackupSettings() {
           </AppText>
         </View>
         <View style={styles.status}>
-          {lastBackupAt ? (
-            <Pill
-              tone="success"
-              icon="check"
-              label={t('settings.lastBackup', {
-                dateTime: formatDateTime(lastBackupAt),
-              })}
-            />
-          ) : (
-            <Pill tone="warning" icon="alert" label={t('settings.noBackup')} />
-          )}
+          {status && status.eventCount > 0 && <StatusPill changedCount={status.changedCount} />}
+          <AppText variant="detail" color="secondaryText">
+            {lastBackupAt
+              ? t('settings.lastBackup', {dateTime: formatDateTime(lastBackupAt)})
+              : t('settings.noBackup')}
+          </AppText>
         </View>
         <Button
           icon="tray-arrow-down"
@@ -72,5 +73,5 @@ export function BackupSettings() {
 
 const styles = StyleSheet.create({
   text: {gap: 4},
-  status: {alignItems: 'flex-start'},
+  status: {alignItems: 'flex-start', gap: 6},
 });

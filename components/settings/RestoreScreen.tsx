@@ -1,13 +1,12 @@
 import {useLocalization} from '../../state/contexts';
 import {Button} from '../generic/Button';
-import {DoubleTapGuard} from '../generic/DoubleTapGuard';
 import {EmptyState} from '../generic/EmptyState';
 import {Screen} from '../generic/Screen';
 import {useAnnouncement} from '../generic/useAnnouncement';
 import type {StackProps} from '../routes';
 import {BackupContents} from './BackupContents';
 import {describeRestoreError} from './backupErrorText';
-import {useRestore} from './useRestore';
+import {useRestore, type OpenBackupState} from './useRestore';
 
 function RejectedFile({error}: {error: unknown}) {
   const {t} = useLocalization();
@@ -25,33 +24,46 @@ function RejectedFile({error}: {error: unknown}) {
 
 export function RestoreScreen({navigation}: StackProps<'Restore'>) {
   const {t} = useLocalization();
-  const {state, chooseFile, confirmRestore} = useRestore();
+  const {state, chooseFile, restoreNewEvents, addCopy} = useRestore();
 
-  function renderButton() {
-    if (state.status === 'restored') {
-      return (
-        <Button
-          label={t('backup.restore.showEvents')}
-          onPress={() => navigation.popToTop()}
-        />
-      );
-    }
-    if ('backup' in state && state.backup.newEvents.length > 0) {
-      const count = state.backup.newEvents.length;
+  function renderPrimaryButton(openState: OpenBackupState) {
+    const {status, backup, copyNames} = openState;
+    const count = backup.newEvents.length;
+    if (status !== 'restored' && count > 0) {
+      const damagedCount = backup.newEvents.flatMap(
+        event => event.damagedPhotos,
+      ).length;
       return (
         <Button
           icon="backup-restore"
           label={
-            state.status === 'failed'
+            status === 'failed'
               ? t('common.retry')
               : t('backup.restore.confirm', {count})
           }
-          onPress={() => confirmRestore(state.backup)}
+          detail={
+            damagedCount > 0
+              ? t('backup.restore.withoutPhotos', {count: damagedCount})
+              : undefined
+          }
+          onPress={() => restoreNewEvents(openState)}
         />
       );
     }
-    return (
+    return status === 'restored' || Object.keys(copyNames).length > 0 ? (
       <Button
+        label={t('backup.restore.showEvents')}
+        onPress={() => navigation.popToTop()}
+      />
+    ) : null;
+  }
+
+  const primaryButton = 'backup' in state && renderPrimaryButton(state);
+  const footer = (
+    <>
+      {primaryButton}
+      <Button
+        variant={primaryButton ? 'text' : 'primary'}
         icon="folder-open-outline"
         label={
           state.status === 'initial'
@@ -60,17 +72,13 @@ export function RestoreScreen({navigation}: StackProps<'Restore'>) {
         }
         onPress={chooseFile}
       />
-    );
-  }
+    </>
+  );
 
   return (
     <Screen
       title={t('backup.restore.title')}
-      footer={
-        <DoubleTapGuard contentKey={state.status}>
-          {renderButton()}
-        </DoubleTapGuard>
-      }>
+      footer={footer}>
       {state.status === 'initial' && (
         <EmptyState
           icon="backup-restore"
@@ -80,7 +88,7 @@ export function RestoreScreen({navigation}: StackProps<'Restore'>) {
       )}
       {state.status === 'rejected' && <RejectedFile error={state.error} />}
       {/* A new key scrolls back to the notice that states the outcome. */}
-      {'backup' in state && <BackupContents key={state.status} state={state} />}
+      {'backup' in state && <BackupContents key={state.backup.workDirectory + state.status} state={state} onAddCopy={records => addCopy(state, records)} />}
     </Screen>
   );
 }

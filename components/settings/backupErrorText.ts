@@ -31,12 +31,16 @@ function describeFailure(t: TFunction, failure: BackupFailure): string {
         ),
       });
     case 'unsafePath':
-    case 'photoAbsent':
-      return t(`backup.failure.${failure.code}`, {path: failure.path});
+      return t('backup.failure.unsafePath', {path: failure.path});
     case 'notEnoughStorage':
       return t('backup.failure.notEnoughStorage', {
         megabytes: Math.ceil(failure.requiredBytes / BYTES_PER_MEGABYTE),
       });
+    case 'overLimit':
+      return t(
+        failure.eventCount > 1 ? 'backup.overLimit' : 'backup.overLimitSingle',
+        LIMITS,
+      );
     default:
       return t(`backup.failure.${failure.code}`, LIMITS);
   }
@@ -49,15 +53,7 @@ export function describeRestoreError(t: TFunction, error: unknown): string {
 }
 
 export function describeSaveError(t: TFunction, error: unknown): string {
-  if (!(error instanceof BackupError)) {
-    return t('backup.notSavedMessage');
-  }
-  switch (error.failure.code) {
-    case 'tooManyEntries':
-    case 'archiveTooLarge':
-    case 'manifestTooLarge':
-      return t('backup.overLimit', LIMITS);
-    default:
-      return describeFailure(t, error.failure);
-  }
+  return error instanceof BackupError
+    ? describeFailure(t, error.failure)
+    : t('backup.notSavedMessage');
 }

@@ -1,18 +1,23 @@
 import {writeBackup} from '../../services/backup/writeBackup';
-import {
-  useLocalization,
-  useRepository,
-  useServices,
-} from '../../state/contexts';
+import {useLocalization, useServices} from '../../state/contexts';
+import {useRepositoryQuery, useRepositoryWrite} from '../../state/queries';
 import {useStores} from '../../state/stores';
 import {useDialogs} from '../../state/useDialogs';
 import {useRetryableSave} from './useRetryableSave';
+
+/** Undefined while the status is unknown. */
+export function useBackupStatus() {
+  const query = useRepositoryQuery(['backupStatus'], repository =>
+    repository.getBackupStatus(),
+  );
+  return query.isError ? undefined : query.data;
+}
 
 export function useBackup() {
   const services = useServices();
   const {showToast} = useStores().feedback;
   const {cacheSettings} = useStores().settings;
-  const repository = useRepository();
+  const runWrite = useRepositoryWrite();
   const {t} = useLocalization();
   const {showMessage} = useDialogs();
   const runSave = useRetryableSave();
@@ -26,11 +31,11 @@ export function useBackup() {
       progressTitle: t('backup.saving'),
       failureTitle: t('backup.notSavedTitle'),
       save: onProgress =>
-        writeBackup(services, repository, {
+        runWrite(repository => writeBackup(services, repository, {
           eventId: eventId ?? null,
           documentName: t('backup.documentName'),
           onProgress,
-        }),
+        })),
     });
     if (!backup) {
       return false;

@@ -1,12 +1,15 @@
 import {useEffect, useState} from 'react';
 
+import {MAX_EVENT_NAME_LENGTH} from '../../models/event';
+import type {EventRecords} from '../../models/eventRecords';
 import {BackupError} from '../../services/backup/backupError';
 import {
   inspectBackup,
   type InspectedBackup,
 } from '../../services/backup/inspectBackup';
-import {restoreBackup} from '../../services/backup/restoreBackup';
+import {restoreBackup, restoreCopy} from '../../services/backup/restoreBackup';
 import {deleteTemporaryPath} from '../../services/backup/temporaryStorage';
+import {rejectOnAbort} from '../../services/rejectOnAbort';
 import {
   useLocalization,
   useRepository,
@@ -14,66 +17,101 @@ import {
 } from '../../state/contexts';
 import {useRepositoryWrite} from '../../state/queries';
 import {useStores} from '../../state/stores';
+import {useDialogs} from '../../state/useDialogs';
+import {describeRestoreError} from './backupErrorText';
 
 export interface OpenBackupState {
-  /** A `failed` restore can be repeated. */
+  /** The state of the backup's new events. A `failed` restore can be repeated. */
   status: 'inspected' | 'failed' | 'restored';
   backup: InspectedBackup;
+  /** The names of the added copies, by the ID of their source event. */
+  copyNames: Record<string, string>;
   error?: unknown;
 }
 
 type RestoreState =
   {status: 'initial'} | {status: 'rejected'; error: unknown} | OpenBackupState;
 
-/** Holds the two steps of a restore and owns the unpacked files between them. */
+/** Holds the steps of a restore and owns the unpacked files between them. */
 export function useRestore() {
   const services = useServices();
-  const {runWithProgress} = useStores().progress;
+  const {progress, settings} = useStores();
   const repository = useRepository();
   const runWrite = useRepositoryWrite();
+  const {showMessage} = useDialogs();
   const {t} = useLocalization();
   const [state, setState] = useState<RestoreState>({status: 'initial'});
-  const {files, fileDialogs} = services;
 
   const workDirectory =
-    state.status === 'inspected' || state.status === 'failed'
+    'backup' in state &&
+    (state.status !== 'restored' || state.backup.differentEvents.length > 0)
       ? state.backup.workDirectory
       : null;
   useEffect(
     () => () => {
       if (workDirectory) {
-        deleteTemporaryPath(files, workDirectory);
+        deleteTemporaryPath(services, workDirectory);
       }
     },
-    [files, workDirectory],
+    [services, workDirectory],
   );
+
+  function pickFile() {
+    return services.fileDialogs.pickFile().catch(error => {
+      services.logError('pickFile', error);
+      throw new BackupError({code: 'unreadableFile'});
+    });
+  }
 
   function chooseFile() {
     // The progress sheet also covers the picker's copy of a large file.
-    runWithProgress(t('backup.restore.checking'), async onProgress => {
-      const path = await fileDialogs.pickFile().catch(() => {
-        throw new BackupError({code: 'unreadableFile'});
-      });
-      if (path) {
-        const backup = await inspectBackup(
-          services,
-          repository,
-          path,
-          onProgress,
+    progress
+      .runWithProgress(t('backup.restore.checking'), async (onProgress, signal) => {
+        const path = await rejectOnAbort(pickFile(), signal);
+        if (path) {
+          const backup = await inspectBackup(services, repository, path, onProgress);
+          setState({status: 'inspected', backup, copyNames: {}});
+        }
+      })
+      .catch(error => setState({status: 'rejected', error}));
+  }
+
+  function restoreNewEvents({backup, copyNames}: OpenBackupState) {
+    progress
+      .runWithProgress(t('backup.restore.restoring'), async onProgress => {
+        settings.cacheSettings(
+          await runWrite(() =>
+            restoreBackup({services, repository, backup, onProgress}),
+          ),
         );
-        setState({status: 'inspected', backup});
-      }
-    }).catch(error => setState({status: 'rejected', error}));
+        setState({status: 'restored', backup, copyNames});
+      })
+      .catch(error => setState({status: 'failed', backup, copyNames, error}));
   }
 
-  function confirmRestore(backup: InspectedBackup) {
-    runWithProgress(t('backup.restore.restoring'), async onProgress => {
-      await runWrite(() =>
-        restoreBackup(files, repository, backup, onProgress),
+  function createCopyName(name: string) {
+    const suffixLength = t('backup.restore.copyName', {name: ''}).length;
+    const characters = [...name].slice(0, MAX_EVENT_NAME_LENGTH - suffixLength);
+    return t('backup.restore.copyName', {name: characters.join('')});
+  }
+
+  function addCopy(openState: OpenBackupState, records: EventRecords) {
+    const {backup, copyNames} = openState;
+    const name = createCopyName(records.event.name);
+    progress
+      .runWithProgress(t('backup.restore.restoring'), async onProgress => {
+        await runWrite(() =>
+          restoreCopy({services, repository, backup, onProgress}, records, name),
+        );
+        setState({...openState, copyNames: {...copyNames, [records.event.id]: name}});
+      })
+      .catch(error =>
+        showMessage(
+          t('backup.restore.failedTitle'),
+          describeRestoreError(t, error),
+        ),
       );
-      setState({status: 'restored', backup});
-    }).catch(error => setState({status: 'failed', backup, error}));
   }
 
-  return {state, chooseFile, confirmRestore};
+  return {state, chooseFile, restoreNewEvents, addCopy};
 }

@@ -1,3 +1,4 @@
+import {BackupError} from '../../services/backup/backupError';
 import type {ProgressListener} from '../../services/types';
 import {useLocalization} from '../../state/contexts';
 import {useDialogs} from '../../state/useDialogs';
@@ -12,12 +13,12 @@ interface RetryableSave<Result> {
 
 /**
  * Returns a function that runs `save` with progress and offers Retry after each
- * failure. It resolves with undefined if the user declines.
+ * failure that can pass. It resolves with undefined if the user declines.
  */
 export function useRetryableSave() {
   const {t} = useLocalization();
   const {runWithProgress} = useStores().progress;
-  const {confirmAction} = useDialogs();
+  const {confirmAction, showMessage} = useDialogs();
 
   return async function runSave<Result>(
     options: RetryableSave<Result>,
@@ -25,9 +26,14 @@ export function useRetryableSave() {
     try {
       return await runWithProgress(options.progressTitle, options.save);
     } catch (error) {
+      const message = describeSaveError(t, error);
+      if (error instanceof BackupError && error.failure.code === 'overLimit') {
+        await showMessage(options.failureTitle, message);
+        return undefined;
+      }
       const shouldRetry = await confirmAction({
         title: options.failureTitle,
-        message: describeSaveError(t, error),
+        message,
         confirmLabel: t('common.retry'),
       });
       return shouldRetry ? runSave(options) : undefined;

@@ -10,12 +10,13 @@ export const BYTES_PER_GIGABYTE = 1_000_000_000;
 export const MAX_ENTRY_COUNT = 50_000;
 export const MAX_UNPACKED_BYTES = 4 * BYTES_PER_GIGABYTE;
 export const MAX_MANIFEST_BYTES = 50 * BYTES_PER_MEGABYTE;
+/** Real records reach `MAX_MANIFEST_BYTES` first. */
+export const MAX_MANIFEST_VALUE_COUNT = 3_000_000;
 
 interface ArchiveLayout {
   /** The directory of the manifest: empty, or ending in `/`. */
   rootPrefix: string;
-  /** Sizes in bytes by path, relative to `rootPrefix`. */
-  fileSizes: Map<string, number>;
+  filePaths: string[];
   unpackedBytes: number;
 }
 
@@ -75,13 +76,19 @@ export function parseArchiveLayout(entries: ArchiveEntry[]): ArchiveLayout {
   }
 
   const rootPrefix = manifestEntry.path.slice(0, -MANIFEST_FILE_NAME.length);
-  const fileSizes = new Map(
-    fileEntries
-      .filter(entry => entry.path.startsWith(rootPrefix))
-      .map(entry => [
-        entry.path.slice(rootPrefix.length),
-        entry.uncompressedSize,
-      ]),
-  );
-  return {rootPrefix, fileSizes, unpackedBytes};
+  const filePaths = fileEntries.map(entry => entry.path);
+  return {rootPrefix, filePaths, unpackedBytes};
+}
+
+/**
+ * Bounds the memory that `JSON.parse` needs: 50 MB of `{},` would take 1 GB.
+ * Counts the characters that precede a value, also inside strings.
+ */
+export function assertManifestValueCount(text: string): void {
+  const delimiterPattern = /[{[,]/g;
+  for (let count = 1; delimiterPattern.test(text); count += 1) {
+    if (count > MAX_MANIFEST_VALUE_COUNT) {
+      throw new BackupError({code: 'tooManyValues'});
+    }
+  }
 }

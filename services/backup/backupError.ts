@@ -6,13 +6,15 @@ export interface FieldLocation {
   recordNames: string[];
 }
 
+export const LIMIT_CODES = ['tooManyEntries', 'archiveTooLarge', 'manifestTooLarge', 'tooManyValues'] as const;
+
 /** Why a backup cannot be written or restored, with its message's values. */
 export type BackupFailure =
   /** The file picker could not copy the file. */
   | {code: 'unreadableFile'}
   /** The file is truncated or is not a zip file. */
   | {code: 'unreadableArchive'}
-  /** The entry list is readable, but an entry's data is not. */
+  /** The entry list is readable, but the manifest or many other entries are not. */
   | {code: 'extractionFailed'}
   | {code: 'notBackup'}
   | {code: 'multipleBackups'}
@@ -23,8 +25,10 @@ export type BackupFailure =
       location: FieldLocation;
     }
   | {code: 'constraintViolation'}
-  | {code: 'unsafePath' | 'photoAbsent'; path: string}
-  | {code: 'tooManyEntries' | 'archiveTooLarge' | 'manifestTooLarge'}
+  | {code: 'unsafePath'; path: string}
+  | {code: (typeof LIMIT_CODES)[number]}
+  /** The events to back up exceed one of the limits. */
+  | {code: 'overLimit'; eventCount: number}
   | {code: 'notEnoughStorage'; requiredBytes: number};
 
 export class BackupError extends Error {

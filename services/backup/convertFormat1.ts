@@ -2,6 +2,12 @@ import {getValueAtPath} from './fieldLocation';
 
 type JsonObject = Record<string, unknown>;
 
+/** The top-level fields that a format 1 manifest lacks. */
+export const FORMAT_1_DEFAULTS = {
+  reporter: {reporterName: null, reporterContact: null},
+  photoFiles: [],
+};
+
 function isJsonObject(value: unknown): value is JsonObject {
   return typeof value === 'object' && value !== null && !Array.isArray(value);
 }

@@ -1,68 +1,78 @@
-import type {EventRecords} from '../../models/eventRecords';
+import type {Reporter} from '../../models/settings';
 import type {Timestamp} from '../../models/time';
+import type {PhotoSizes} from '../photoFiles';
 import type {Repository} from '../repository/types';
 import type {FileSystem, ProgressListener, Services} from '../types';
 import {
+  assertManifestValueCount,
   getPhotoEntryPath,
   MANIFEST_FILE_NAME,
   MAX_MANIFEST_BYTES,
-  parseArchiveLayout,
 } from './archiveLayout';
 import {BackupError} from './backupError';
-import {listPhotoFileUris, parseManifest} from './manifest';
-import {
-  checkFreeSpace,
-  createTemporaryPath,
-  deleteTemporaryPath,
-} from './temporaryStorage';
+import {classifyEvents, type EventGroups} from './classifyEvents';
+import {listPhotoFileUris} from './collections';
+import {parseManifest, type Manifest} from './manifest';
+import {createTemporaryPath, deleteTemporaryPath} from './temporaryStorage';
+import {unpackArchive} from './unpackArchive';
 
 /** A valid, unpacked backup. The caller deletes its `workDirectory`. */
-export interface InspectedBackup {
+export interface InspectedBackup extends EventGroups {
   createdAt: Timestamp;
-  newEvents: EventRecords[];
-  /** Events whose ID is already in the database. */
-  skippedEvents: EventRecords[];
-  /** The total size of the photos of `newEvents`. */
-  newPhotoBytes: number;
+  reporter: Reporter;
+  photoSizes: PhotoSizes;
   /** Holds the manifest and the photo directory. Ends in `/`. */
   rootDirectory: string;
   workDirectory: string;
 }
 
-async function readManifestJson(
-  files: FileSystem,
-  path: string,
-): Promise<unknown> {
+/** Unpacking, verifying the photos and comparing share the progress equally. */
+const PHASE_COUNT = 3;
+
+async function readManifest({files, logError}: Services, path: string) {
   // The archivers do not enforce the size that an entry declares.
   if (((await files.getFileSize(path)) ?? 0) > MAX_MANIFEST_BYTES) {
     throw new BackupError({code: 'manifestTooLarge'});
   }
+  let json: unknown;
   try {
+    const text = await files.readText(path);
+    assertManifestValueCount(text);
     // trim() removes the byte-order mark that Windows editors add.
-    return JSON.parse((await files.readText(path)).trim());
-  } catch {
-    throw new BackupError({code: 'unreadableManifest'});
+    json = JSON.parse(text.trim());
+  } catch (error) {
+    logError('readManifest', error);
+    throw error instanceof BackupError
+      ? error
+      : new BackupError({code: 'unreadableManifest'});
   }
+  return parseManifest(json);
 }
 
-async function unpackArchive(
-  {files, archiver}: Services,
-  archivePath: string,
-  outputDirectory: string,
+/** Resolves with the sizes of the intact photos. Format 1 has no checksums. */
+async function verifyPhotos(
+  files: FileSystem,
+  rootDirectory: string,
+  {events, photoFiles}: Manifest,
   onProgress: ProgressListener,
 ) {
-  const entries = await archiver.listEntries(archivePath).catch(() => {
-    throw new BackupError({code: 'unreadableArchive'});
-  });
-  const layout = parseArchiveLayout(entries);
-  await checkFreeSpace(files, layout.unpackedBytes);
-  await files.createDirectory(outputDirectory);
-  await archiver
-    .unzipArchive(archivePath, outputDirectory, onProgress)
-    .catch(() => {
-      throw new BackupError({code: 'extractionFailed'});
-    });
-  return layout;
+  const expectedFiles = new Map(photoFiles.map(file => [file.fileUri, file]));
+  const photoSizes: PhotoSizes = new Map();
+  const fileUris = listPhotoFileUris(events);
+  for (const [index, fileUri] of fileUris.entries()) {
+    onProgress(index / fileUris.length);
+    const path = rootDirectory + getPhotoEntryPath(fileUri);
+    const expected = expectedFiles.get(fileUri);
+    const size = await files.getFileSize(path);
+    const isAltered =
+      expected &&
+      (size !== expected.size ||
+        (await files.getSha256(path)) !== expected.sha256);
+    if (size && !isAltered) {
+      photoSizes.set(fileUri, size);
+    }
+  }
+  return photoSizes;
 }
 
 /**
@@ -77,40 +87,46 @@ export async function inspectBackup(
 ): Promise<InspectedBackup> {
   const {files} = services;
   const workDirectory = createTemporaryPath(services);
+  const getPhaseListener = (phaseIndex: number) => (fraction: number) =>
+    onProgress((phaseIndex + fraction) / PHASE_COUNT);
   try {
-    const {rootPrefix, fileSizes} = await unpackArchive(
+    const rootDirectory = await unpackArchive(
       services,
       archivePath,
       workDirectory,
-      onProgress,
+      getPhaseListener(0),
     );
-    const rootDirectory = `${workDirectory}/${rootPrefix}`;
-    const {createdAt, events} = parseManifest(
-      await readManifestJson(files, rootDirectory + MANIFEST_FILE_NAME),
+    const manifest = await readManifest(
+      services,
+      rootDirectory + MANIFEST_FILE_NAME,
     );
-    const absentPath = listPhotoFileUris(events)
-      .map(getPhotoEntryPath)
-      .find(path => !fileSizes.has(path));
-    if (absentPath) {
-      throw new BackupError({code: 'photoAbsent', path: absentPath});
-    }
-
-    const existingIds = new Set(await repository.listEventIds());
-    const newEvents = events.filter(({event}) => !existingIds.has(event.id));
+    const photoSizes = await verifyPhotos(
+      files,
+      rootDirectory,
+      manifest,
+      getPhaseListener(1),
+    );
+    const eventGroups = await classifyEvents(
+      files,
+      repository,
+      manifest.events,
+      photoSizes,
+      getPhaseListener(2),
+    );
+    onProgress(1);
+    const {createdAt, reporter} = manifest;
     return {
       createdAt,
-      newEvents,
-      skippedEvents: events.filter(({event}) => existingIds.has(event.id)),
-      newPhotoBytes: listPhotoFileUris(newEvents)
-        .map(fileUri => fileSizes.get(getPhotoEntryPath(fileUri)) ?? 0)
-        .reduce((sum, size) => sum + size, 0),
+      reporter,
+      ...eventGroups,
+      photoSizes,
       rootDirectory,
       workDirectory,
     };
   } catch (error) {
-    await deleteTemporaryPath(files, workDirectory);
+    await deleteTemporaryPath(services, workDirectory);
     throw error;
   } finally {
-    await deleteTemporaryPath(files, archivePath);
+    await deleteTemporaryPath(services, archivePath);
   }
 }

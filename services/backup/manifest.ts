@@ -2,33 +2,54 @@ import * as z from 'zod';
 
 import {eventRecordsSchema, type EventRecords} from '../../models/eventRecords';
 import {timestampSchema} from '../../models/fields';
+import {newPhotoSchema} from '../../models/photo';
+import {reporterSchema, type Reporter} from '../../models/settings';
 import type {Timestamp} from '../../models/time';
 import {isOutsideArchive} from './archiveLayout';
 import {BackupError} from './backupError';
-import {convertFormat1Event} from './convertFormat1';
+import {COLLECTION_NAMES} from './collections';
+import {convertFormat1Event, FORMAT_1_DEFAULTS} from './convertFormat1';
 import {
   getFieldLocation,
   getValueAtPath,
   type ManifestPath,
 } from './fieldLocation';
 import {findBrokenReference, findDuplicateValue} from './references';
-import {findStatusConflict} from './statusConflicts';
+import {findContradiction} from './contradictions';
 
 const FORMAT_NAME = 'strandline-backup';
 const FORMAT_VERSION = 2;
 
-const manifestSchema = z.object({
-  format: z.literal(FORMAT_NAME),
-  formatVersion: z.literal(FORMAT_VERSION),
-  createdAt: timestampSchema,
-  events: z.array(eventRecordsSchema),
-});
-export type Manifest = z.output<typeof manifestSchema>;
+/** Leaves the elements unchecked; see `parseValue`. */
+const arraySchema = z.custom<unknown[]>(Array.isArray);
 
-const CROSS_RECORD_CHECKS = [
+const headerSchema = z.object({
+  formatVersion: z.literal([1, FORMAT_VERSION]),
+  createdAt: timestampSchema,
+  reporter: reporterSchema,
+  events: arraySchema,
+  photoFiles: arraySchema,
+});
+
+const photoFileSchema = z.object({
+  fileUri: newPhotoSchema.shape.fileUri,
+  size: z.int().min(1),
+  sha256: z.hash('sha256').toLowerCase(),
+});
+export type PhotoFile = z.output<typeof photoFileSchema>;
+
+export interface Manifest {
+  createdAt: Timestamp;
+  reporter: Reporter;
+  events: EventRecords[];
+  /** Empty in a format 1 backup. */
+  photoFiles: PhotoFile[];
+}
+
+const CROSS_RECORD_RULES = [
   {code: 'duplicateValue', findPath: findDuplicateValue},
   {code: 'brokenReference', findPath: findBrokenReference},
-  {code: 'invalidField', findPath: findStatusConflict},
+  {code: 'invalidField', findPath: findContradiction},
 ] as const;
 
 function createFieldError(json: unknown, path: ManifestPath): BackupError {
@@ -44,32 +65,69 @@ function createFieldError(json: unknown, path: ManifestPath): BackupError {
   return new BackupError({code: 'invalidField', location});
 }
 
-function convertFormat1(json: object) {
-  const events = getValueAtPath(json, ['events']);
-  return {
-    ...json,
-    formatVersion: 2,
-    events: Array.isArray(events) ? events.map(convertFormat1Event) : events,
-  };
+/**
+ * Parses the `value` at `path` of `json`. Call it for one record at a time:
+ * zod collects every error of an array, which can exhaust the heap.
+ */
+function parseValue<Output>(
+  json: unknown,
+  path: ManifestPath,
+  schema: z.ZodType<Output>,
+  value: unknown,
+): Output {
+  const {data, error} = schema.safeParse(value);
+  if (error) {
+    throw createFieldError(json, [...path, ...(error.issues[0]?.path ?? [])]);
+  }
+  return data;
 }
 
-/** Checks the format, every field and every reference. Throws `BackupError`. */
+function parseEvent(json: unknown, eventIndex: number, value: unknown) {
+  const {shape} = eventRecordsSchema;
+  function parseMember<Output>(path: ManifestPath, schema: z.ZodType<Output>) {
+    const fullPath = ['events', eventIndex, ...path];
+    return parseValue(json, fullPath, schema, getValueAtPath(value, path));
+  }
+
+  const event = parseMember(['event'], shape.event);
+  const collections = COLLECTION_NAMES.map(name => [
+    name,
+    parseMember([name], arraySchema).map((_record, index) =>
+      parseMember<unknown>([name, index], shape[name].element),
+    ),
+  ]);
+  return {event, ...Object.fromEntries(collections)} as EventRecords;
+}
+
+/** Validates the format, every field and every reference. Throws `BackupError`. */
 export function parseManifest(json: unknown): Manifest {
   if (getValueAtPath(json, ['format']) !== FORMAT_NAME) {
     throw new BackupError({code: 'notBackup'});
   }
-  const formatVersion = getValueAtPath(json, ['formatVersion']);
-  if (typeof formatVersion === 'number' && formatVersion > FORMAT_VERSION) {
+  const version = getValueAtPath(json, ['formatVersion']);
+  if (typeof version === 'number' && version > FORMAT_VERSION) {
     throw new BackupError({code: 'newerFormat'});
   }
 
-  const {data: manifest, error} = manifestSchema.safeParse(
-    formatVersion === 1 ? convertFormat1(json as object) : json,
-  );
-  if (error) {
-    throw createFieldError(json, error.issues[0]?.path ?? []);
-  }
-  for (const {code, findPath} of CROSS_RECORD_CHECKS) {
+  const header = parseValue(json, [], headerSchema, {
+    ...(json as object),
+    ...(version === 1 && FORMAT_1_DEFAULTS),
+  });
+  const manifest = {
+    createdAt: header.createdAt,
+    reporter: header.reporter,
+    events: header.events.map((value, index) =>
+      parseEvent(
+        json,
+        index,
+        version === 1 ? convertFormat1Event(value) : value,
+      ),
+    ),
+    photoFiles: header.photoFiles.map((value, index) =>
+      parseValue(json, ['photoFiles', index], photoFileSchema, value),
+    ),
+  };
+  for (const {code, findPath} of CROSS_RECORD_RULES) {
     const path = findPath(manifest.events);
     if (path) {
       throw new BackupError({code, location: getFieldLocation(manifest, path)});
@@ -78,19 +136,11 @@ export function parseManifest(json: unknown): Manifest {
   return manifest;
 }
 
-/** Throws the `BackupError` that restoring these `events` would throw. */
-export function createManifest(
-  events: EventRecords[],
-  createdAt: Timestamp,
-): Manifest {
-  return parseManifest({
-    format: FORMAT_NAME,
-    formatVersion: FORMAT_VERSION,
-    createdAt,
-    events,
+/** Throws the `BackupError` that restoring `manifest` would throw. */
+export function serializeManifest(manifest: Manifest): string {
+  const header = {format: FORMAT_NAME, formatVersion: FORMAT_VERSION};
+  return JSON.stringify({
+    ...header,
+    ...parseManifest({...header, ...manifest}),
   });
-}
-
-export function listPhotoFileUris(events: EventRecords[]): string[] {
-  return events.flatMap(({photos}) => photos.map(photo => photo.fileUri));
 }

@@ -1,70 +1,58 @@
 import type {EventRecords} from '../../models/eventRecords';
-import {PHOTO_OWNER_TYPES} from '../../models/photo';
 import {toLabelKey} from '../../models/textKeys';
+import {COLLECTION_NAMES, type ChildRecord} from './collections';
 import type {ManifestPath} from './fieldLocation';
 
-const COLLECTION_NAMES = [
-  'sections',
-  'bags',
-  'hazards',
-  'handovers',
-  'inspections',
-  'spots',
-  'photos',
-] as const;
+type FieldName<Row> = Row extends unknown ? keyof Row : never;
+type ReferenceField = Extract<FieldName<ChildRecord>, `${string}Id`>;
 
-interface ReferenceFields {
-  eventId?: string;
-  sectionId?: string;
-  handoverId?: string | null;
-  inspectionId?: string;
-  ownerType?: string;
-  ownerId?: string;
-}
+/** The record type that each field refers to. The type rejects a missing field. */
+const REFERENCE_TARGETS = {
+  eventId: 'event',
+  sectionId: 'section',
+  handoverId: 'handover',
+  undoneHandoverId: 'undoneHandover',
+  inspectionId: 'inspection',
+  resolvedByInspectionId: 'inspection',
+  ownerId: 'owner',
+} satisfies Record<ReferenceField, string> & Record<string, string>;
+
+type ReferenceFields = Partial<
+  Record<keyof typeof REFERENCE_TARGETS | 'ownerType', string | null>
+>;
+
+export const REFERENCE_FIELDS = Object.keys(
+  REFERENCE_TARGETS,
+) as (keyof typeof REFERENCE_TARGETS)[];
 
 /** Returns a function that names the first dangling reference of a record. */
-function createReferenceChecker(records: EventRecords) {
-  const sectionIds = new Set(records.sections.map(section => section.id));
-  const handoverIds = new Set(records.handovers.map(handover => handover.id));
-  const owners = {
-    section: records.sections.map(({id}) => ({id, sectionId: id})),
-    hazard: records.hazards,
-    inspection: records.inspections,
-    spot: records.spots,
-  };
-  const sectionIdsByOwner = new Map<string, string>(
-    PHOTO_OWNER_TYPES.flatMap(type =>
-      owners[type].map(
-        owner => [`${type}:${owner.id}`, owner.sectionId] as const,
-      ),
-    ),
-  );
+function createReferenceFinder(records: EventRecords) {
+  /** By `<collection>:<ID>`. The value is null for a record without a section. */
+  const sectionIds = new Map<string, string | null>([
+    [`events:${records.event.id}`, null],
+  ]);
+  for (const name of COLLECTION_NAMES) {
+    for (const record of records[name]) {
+      const ownId = name === 'sections' ? record.id : null;
+      const sectionId = 'sectionId' in record ? record.sectionId : ownId;
+      sectionIds.set(`${name}:${record.id}`, sectionId);
+    }
+  }
 
-  return (record: ReferenceFields): keyof ReferenceFields | null => {
-    const {eventId, sectionId, handoverId, inspectionId, ownerId} = record;
-    if (eventId && eventId !== records.event.id) {
-      return 'eventId';
-    }
-    if (sectionId && !sectionIds.has(sectionId)) {
-      return 'sectionId';
-    }
-    if (handoverId && !handoverIds.has(handoverId)) {
-      return 'handoverId';
-    }
-    if (
-      inspectionId &&
-      sectionIdsByOwner.get(`inspection:${inspectionId}`) !== sectionId
-    ) {
-      return 'inspectionId';
-    }
-    if (
-      ownerId &&
-      sectionIdsByOwner.get(`${record.ownerType}:${ownerId}`) !== sectionId
-    ) {
-      return 'ownerId';
-    }
-    return null;
-  };
+  return (record: ReferenceFields) =>
+    REFERENCE_FIELDS.find(field => {
+      const id = record[field];
+      if (!id) {
+        return false;
+      }
+      const type =
+        field === 'ownerId' ? record.ownerType : REFERENCE_TARGETS[field];
+      const sectionId = sectionIds.get(`${type}s:${id}`);
+      return (
+        sectionId === undefined ||
+        (sectionId !== null && sectionId !== record.sectionId)
+      );
+    });
 }
 
 /** A reference must stay within its event, and an owner within its section. */
@@ -72,7 +60,7 @@ export function findBrokenReference(
   events: EventRecords[],
 ): ManifestPath | null {
   for (const [eventIndex, records] of events.entries()) {
-    const findBrokenField = createReferenceChecker(records);
+    const findBrokenField = createReferenceFinder(records);
     for (const collectionName of COLLECTION_NAMES) {
       for (const [index, record] of records[collectionName].entries()) {
         const field = findBrokenField(record);
@@ -85,7 +73,10 @@ export function findBrokenReference(
   return null;
 }
 
-/** Finds a repeated ID or photo file name, or a label repeated in its event. */
+/**
+ * Finds a repeated ID or photo file name, or a label or handover number that is
+ * repeated in its event.
+ */
 export function findDuplicateValue(
   events: EventRecords[],
 ): ManifestPath | null {
@@ -97,13 +88,13 @@ export function findDuplicateValue(
   }
 
   for (const [eventIndex, records] of events.entries()) {
-    if (isRepeated(`events:${records.event.id}`)) {
+    if (isRepeated(records.event.id)) {
       return ['events', eventIndex, 'event', 'id'];
     }
     for (const collectionName of COLLECTION_NAMES) {
       for (const [index, record] of records[collectionName].entries()) {
         const recordPath = ['events', eventIndex, collectionName, index];
-        if (isRepeated(`${collectionName}:${record.id}`)) {
+        if (isRepeated(record.id)) {
           return [...recordPath, 'id'];
         }
         if ('fileUri' in record && isRepeated(`file:${record.fileUri}`)) {
@@ -114,6 +105,12 @@ export function findDuplicateValue(
           isRepeated(`label:${eventIndex}:${toLabelKey(record.label)}`)
         ) {
           return [...recordPath, 'label'];
+        }
+        if (
+          'handedAt' in record &&
+          isRepeated(`handover:${eventIndex}:${record.sequenceNumber}`)
+        ) {
+          return [...recordPath, 'sequenceNumber'];
         }
       }
     }

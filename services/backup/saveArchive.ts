@@ -21,9 +21,9 @@ export async function saveArchive(
     await writeContents(contentDirectory);
     await archiver.zipDirectory(contentDirectory, archivePath, onZipProgress);
     // Frees the space for the copy that the save dialog writes.
-    await deleteTemporaryPath(files, contentDirectory);
+    await deleteTemporaryPath(services, contentDirectory);
     return await fileDialogs.saveFile(archivePath, ZIP_MIME_TYPE);
   } finally {
-    await deleteTemporaryPath(files, workDirectory);
+    await deleteTemporaryPath(services, workDirectory);
   }
 }

@@ -7,13 +7,13 @@ export function createTemporaryPath({files, generateId}: Services): string {
 
 /** Never rejects, because the next startup empties the temporary directory. */
 export async function deleteTemporaryPath(
-  files: FileSystem,
+  {files, logError}: Services,
   path: string,
 ): Promise<void> {
-  await files.deletePath(path).catch(() => undefined);
+  await files.deletePath(path).catch(error => logError('deleteTemporaryPath', error));
 }
 
-export async function checkFreeSpace(
+export async function assertFreeSpace(
   files: FileSystem,
   requiredBytes: number,
 ): Promise<void> {

@@ -1,22 +1,24 @@
-import type {EventRecords} from '../../models/eventRecords';
 import {getCalendarDate, type Timestamp} from '../../models/time';
 import {createFileName} from '../export/fileNames';
-import {getPhotoPath} from '../photoFiles';
+import {getPhotoPath, readPhotoSizes, type PhotoSizes} from '../photoFiles';
 import type {Repository} from '../repository/types';
 import type {FileSystem, ProgressListener, Services} from '../types';
 import {
+  assertManifestValueCount,
   getPhotoEntryPath,
   MANIFEST_FILE_NAME,
   parseArchiveLayout,
   PHOTO_DIRECTORY_NAME,
 } from './archiveLayout';
-import {createManifest, listPhotoFileUris, type Manifest} from './manifest';
+import {BackupError, LIMIT_CODES} from './backupError';
+import {filterPhotos, listPhotoFileUris} from './collections';
+import {serializeManifest, type Manifest, type PhotoFile} from './manifest';
 import {saveArchive} from './saveArchive';
-import {checkFreeSpace} from './temporaryStorage';
+import {assertFreeSpace} from './temporaryStorage';
 
 interface SavedBackup {
   createdAt: Timestamp;
-  /** Photos that the backup omits because their file does not exist. */
+  /** Photos that the backup omits because their file is missing or empty. */
   missingPhotoCount: number;
 }
 
@@ -28,21 +30,7 @@ interface BackupOptions {
   onProgress: ProgressListener;
 }
 
-/** Sizes in bytes by `fileUri`, for the photo files that exist. */
-type PhotoSizes = Map<string, number>;
-
-async function readPhotoSizes(files: FileSystem, fileUris: string[]) {
-  const photoSizes: PhotoSizes = new Map();
-  for (const fileUri of fileUris) {
-    const size = await files.getFileSize(getPhotoPath(files, fileUri));
-    if (size !== null) {
-      photoSizes.set(fileUri, size);
-    }
-  }
-  return photoSizes;
-}
-
-/** Applies restore's limits before any photo is copied. */
+/** Throws the `BackupError` of any limit that restore would apply. */
 function getUnpackedBytes(manifestBytes: number, photoSizes: PhotoSizes) {
   return parseArchiveLayout([
     {
@@ -59,27 +47,47 @@ function getUnpackedBytes(manifestBytes: number, photoSizes: PhotoSizes) {
   ]).unpackedBytes;
 }
 
-async function writeBackupFiles(
+async function copyPhotos(
+  files: FileSystem,
+  outputDirectory: string,
+  photoSizes: PhotoSizes,
+  onProgress: ProgressListener,
+) {
+  // The copied files and their archive exist at the same time.
+  await assertFreeSpace(files, 2 * getUnpackedBytes(0, photoSizes));
+  await files.createDirectory(`${outputDirectory}/${PHOTO_DIRECTORY_NAME}`);
+  const photoFiles: PhotoFile[] = [];
+  for (const [fileUri, size] of photoSizes) {
+    const path = getPhotoPath(files, fileUri);
+    await files.copyFile(
+      path,
+      `${outputDirectory}/${getPhotoEntryPath(fileUri)}`,
+    );
+    photoFiles.push({fileUri, size, sha256: await files.getSha256(path)});
+    onProgress(photoFiles.length / photoSizes.size);
+  }
+  return photoFiles;
+}
+
+async function writeManifest(
   files: FileSystem,
   outputDirectory: string,
   manifest: Manifest,
   photoSizes: PhotoSizes,
-  onProgress: ProgressListener,
 ) {
-  const manifestPath = `${outputDirectory}/${MANIFEST_FILE_NAME}`;
-  await files.writeText(manifestPath, JSON.stringify(manifest));
-  const manifestBytes = (await files.getFileSize(manifestPath)) ?? 0;
-  // The copied files and their archive exist at the same time.
-  await checkFreeSpace(files, 2 * getUnpackedBytes(manifestBytes, photoSizes));
+  const path = `${outputDirectory}/${MANIFEST_FILE_NAME}`;
+  const text = serializeManifest(manifest);
+  assertManifestValueCount(text);
+  await files.writeText(path, text);
+  const manifestBytes = (await files.getFileSize(path)) ?? 0;
+  await assertFreeSpace(files, getUnpackedBytes(manifestBytes, photoSizes));
+}
 
-  await files.createDirectory(`${outputDirectory}/${PHOTO_DIRECTORY_NAME}`);
-  for (const [index, fileUri] of [...photoSizes.keys()].entries()) {
-    await files.copyFile(
-      getPhotoPath(files, fileUri),
-      `${outputDirectory}/${getPhotoEntryPath(fileUri)}`,
-    );
-    onProgress((index + 1) / photoSizes.size);
-  }
+function toSaveError(error: unknown, eventCount: number) {
+  const isOverLimit =
+    error instanceof BackupError &&
+    LIMIT_CODES.some(code => code === error.failure.code);
+  return isOverLimit ? new BackupError({code: 'overLimit', eventCount}) : error;
 }
 
 /** Saves a backup through the save dialog. Returns null on cancel. */
@@ -88,47 +96,56 @@ export async function writeBackup(
   repository: Repository,
   {eventId, documentName, onProgress}: BackupOptions,
 ): Promise<SavedBackup | null> {
-  const {files, clock} = services;
-  const events: EventRecords[] = [];
-  for (const id of eventId ? [eventId] : await repository.listEventIds()) {
-    events.push(await repository.getEventRecords(id));
-  }
-  const fileUris = listPhotoFileUris(events);
+  const {files, clock, logError} = services;
+  // A database that cannot be written must not prevent its backup.
+  const logWriteError = (error: unknown) => logError('recordBackup', error);
+  await repository.beginBackup().catch(logWriteError);
+
+  const allEvents = eventId
+    ? [await repository.getEventRecords(eventId)]
+    : await repository.listAllEventRecords();
+  const eventIds = allEvents.map(({event}) => event.id);
+  const {reporterName, reporterContact} = await repository.getSettings();
+  const fileUris = listPhotoFileUris(allEvents);
   const photoSizes = await readPhotoSizes(files, fileUris);
-  const manifest = createManifest(
-    events.map(records => ({
-      ...records,
-      photos: records.photos.filter(photo => photoSizes.has(photo.fileUri)),
-    })),
-    clock.getTimestamp(),
-  );
+  const createdAt = clock.getTimestamp();
+
+  async function writeContents(directory: string) {
+    const manifest = {
+      createdAt,
+      reporter: {reporterName, reporterContact},
+      events: allEvents.map(records =>
+        filterPhotos(records, fileUri => photoSizes.has(fileUri)),
+      ),
+      photoFiles: await copyPhotos(files, directory, photoSizes, fraction =>
+        onProgress(fraction / 2),
+      ),
+    };
+    await writeManifest(files, directory, manifest, photoSizes);
+  }
 
   const fileName = createFileName({
     documentName,
-    subject: eventId ? events[0]?.event.name : undefined,
-    date: getCalendarDate(manifest.createdAt),
+    subject: eventId ? allEvents[0]?.event.name : undefined,
+    date: getCalendarDate(createdAt),
     extension: 'zip',
   });
   const isSaved = await saveArchive(
     services,
     fileName,
-    outputDirectory =>
-      writeBackupFiles(files, outputDirectory, manifest, photoSizes, fraction =>
-        onProgress(fraction / 2),
-      ),
+    writeContents,
     fraction => onProgress(0.5 + fraction / 2),
-  );
+  ).catch(error => {
+    throw toSaveError(error, eventIds.length);
+  });
   if (!isSaved) {
     return null;
   }
+  await repository.completeBackup(eventIds, createdAt).catch(logWriteError);
   if (!eventId) {
-    // The backup is saved even if its time cannot be stored.
     await repository
-      .updateSettings({lastBackupAt: manifest.createdAt})
-      .catch(() => undefined);
+      .updateSettings({lastBackupAt: createdAt})
+      .catch(logWriteError);
   }
-  return {
-    createdAt: manifest.createdAt,
-    missingPhotoCount: fileUris.length - photoSizes.size,
-  };
+  return {createdAt, missingPhotoCount: fileUris.length - photoSizes.size};
 }

@@ -45,14 +45,16 @@ export async function selectBagRows(
   return rows.map(mapBagColumns);
 }
 
+/** A null `eventId` selects every event. */
 export async function listBagRecords(
   database: Queryable,
-  eventId: string,
+  eventId: string | null,
 ): Promise<Bag[]> {
   const rows = await selectRows<WithWeightColumns<Bag>>(
     database,
-    `SELECT ${BAG_COLUMNS} FROM bags WHERE eventId = ? ORDER BY rowid`,
-    [eventId],
+    `SELECT ${BAG_COLUMNS} FROM bags
+     ${eventId ? 'WHERE eventId = ?' : ''} ORDER BY rowid`,
+    eventId ? [eventId] : [],
   );
   return rows.map(mapBagColumns);
 }

@@ -1,53 +1,91 @@
+import * as z from 'zod';
+
+import type {CleanupEvent} from '../../models/event';
 import {eventRecordsSchema, type EventRecords} from '../../models/eventRecords';
-import type {Inspection} from '../../models/inspection';
-import type {Photo} from '../../models/photo';
+import {handoverSchema} from '../../models/handover';
+import {hazardSchema} from '../../models/hazard';
+import {inspectionSchema, spotSchema} from '../../models/inspection';
+import {photoSchema} from '../../models/photo';
 import {RuleError} from '../../models/ruleError';
+import {sectionSchema} from '../../models/section';
 import {toNameKey} from '../../models/textKeys';
+import {groupBy} from '../export/groupBy';
 import {listBagRecords, toBagColumns} from './bagRows';
 import type {Transaction} from './database';
-import {getEvent, getEventKeyColumns} from './events';
+import {EVENT_COLUMNS, getEvent, getEventKeyColumns} from './events';
 import {parseInput} from './guards';
-import {listHandoverRecords} from './handoverRows';
-import {listHazardRecords} from './hazards';
-import {INSPECTION_COLUMNS, selectSpots} from './inspections';
-import {PHOTO_COLUMNS, toPhotoColumns} from './photos';
-import {listSections} from './sections';
-import {insertRows, selectRows, type ColumnValues, type Queryable} from './sql';
+import {toPhotoColumns} from './photos';
+import {insertRows, listColumns, selectRows, type ColumnValues, type Queryable} from './sql';
 import {assertWeightUnit} from './weights';
 
 /** Android reports no error codes, so only the message identifies the cause. */
 const CONSTRAINT_ERROR_PATTERN = /constraint/i;
 
-export async function getEventRecords(
+/** The records of one table by event. A null `eventId` selects every event. */
+async function selectRecords<Schema extends z.ZodObject>(
   database: Queryable,
-  eventId: string,
-): Promise<EventRecords> {
-  function selectRecords<Row>(table: string, columns: string) {
-    return selectRows<Row>(
-      database,
-      `SELECT ${columns} FROM ${table} WHERE eventId = ? ORDER BY rowid`,
-      [eventId],
-    );
-  }
+  eventId: string | null,
+  table: string,
+  schema: Schema,
+  orderColumn = 'rowid',
+) {
+  const rows = await selectRows<Record<string, unknown>>(
+    database,
+    `SELECT eventId AS parentId, ${listColumns(table, schema)} FROM ${table}
+     ${eventId ? 'WHERE eventId = ?' : ''} ORDER BY ${orderColumn}`,
+    eventId ? [eventId] : [],
+  );
+  const booleanFields = Object.keys(schema.shape).filter(
+    field => schema.shape[field] instanceof z.ZodBoolean,
+  );
+  const rowsByEvent = groupBy(rows, row => row.parentId);
+  return (id: string) =>
+    (rowsByEvent.get(id) ?? []).map(({parentId: _parentId, ...record}) => {
+      booleanFields.forEach(field => (record[field] = Boolean(record[field])));
+      return record as z.output<Schema>;
+    });
+}
 
-  return {
-    event: await getEvent(database, eventId),
-    sections: await listSections(database, eventId),
-    bags: await listBagRecords(database, eventId),
-    hazards: await listHazardRecords(database, eventId),
-    handovers: await listHandoverRecords(database, 'handovers', eventId),
-    undoneHandovers: await listHandoverRecords(
-      database,
-      'undoneHandovers',
-      eventId,
-    ),
-    inspections: await selectRecords<Inspection>(
-      'inspections',
-      INSPECTION_COLUMNS,
-    ),
-    spots: await selectSpots(database, 'eventId = ?', [eventId]),
-    photos: await selectRecords<Photo>('photos', PHOTO_COLUMNS),
-  };
+/** Takes one statement for each table. Returns a function of the event. */
+async function selectChildRecords(database: Queryable, eventId: string | null) {
+  const select = <Schema extends z.ZodObject>(
+    table: string,
+    schema: Schema,
+    orderColumn?: string,
+  ) => selectRecords(database, eventId, table, schema, orderColumn);
+  const getSections = await select('sections', sectionSchema, 'sortOrder');
+  const bagsByEvent = groupBy(await listBagRecords(database, eventId), bag => bag.eventId);
+  const getHazards = await select('hazards', hazardSchema);
+  const getHandovers = await select('handovers', handoverSchema, 'sequenceNumber');
+  const getUndoneHandovers = await select('undoneHandovers', handoverSchema, 'sequenceNumber');
+  const getInspections = await select('inspections', inspectionSchema);
+  const getSpots = await select('spots', spotSchema);
+  const getPhotos = await select('photos', photoSchema);
+  return (event: CleanupEvent): EventRecords => ({
+    event,
+    sections: getSections(event.id),
+    bags: bagsByEvent.get(event.id) ?? [],
+    hazards: getHazards(event.id),
+    handovers: getHandovers(event.id),
+    undoneHandovers: getUndoneHandovers(event.id),
+    inspections: getInspections(event.id),
+    spots: getSpots(event.id),
+    photos: getPhotos(event.id),
+  });
+}
+
+export async function getEventRecords(database: Queryable, eventId: string) {
+  const event = await getEvent(database, eventId);
+  const addChildRecords = await selectChildRecords(database, eventId);
+  return addChildRecords(event);
+}
+
+export async function listAllEventRecords(database: Queryable) {
+  const events = await selectRows<CleanupEvent>(
+    database,
+    `SELECT ${EVENT_COLUMNS} FROM events ORDER BY rowid`,
+  );
+  return events.map(await selectChildRecords(database, null));
 }
 
 /** Returns the rows by table name, with parent tables first. */

@@ -1,7 +1,6 @@
 import {
   handoverSchema,
   type ChecklistBag,
-  type Handover,
   type HandoverChecklist,
   type HandoverDetail,
   type HandoverRow,
@@ -34,20 +33,6 @@ const ITEM_REFERENCES = {
 export type HandoverTable = keyof typeof ITEM_REFERENCES;
 
 export const IN_HANDOVER = 'eventId = ? AND handoverId = ?';
-
-/** In the order of `sequenceNumber`. */
-export function listHandoverRecords(
-  database: Queryable,
-  table: HandoverTable,
-  eventId: string,
-) {
-  return selectRows<Handover>(
-    database,
-    `SELECT ${listColumns(table, handoverSchema)} FROM ${table}
-     WHERE eventId = ? ORDER BY sequenceNumber`,
-    [eventId],
-  );
-}
 
 /** In the order of `sequenceNumber`. */
 async function selectWithAmounts(

@@ -2,7 +2,6 @@ import {
   hazardInputSchema,
   hazardSchema,
   type HazardInput,
-  type HazardItem,
   type HazardRow,
 } from '../../models/hazard';
 import type {EventSummary} from '../../models/summary';
@@ -43,15 +42,6 @@ export async function selectHazardRows(
     secured: Boolean(row.secured),
     isUnsecuredIssueOpen: Boolean(row.isUnsecuredIssueOpen),
   }));
-}
-
-export async function listHazardRecords(database: Queryable, eventId: string) {
-  const rows = await selectRows<HazardItem>(
-    database,
-    `SELECT ${HAZARD_COLUMNS} FROM hazards WHERE eventId = ? ORDER BY rowid`,
-    [eventId],
-  );
-  return rows.map(row => ({...row, secured: Boolean(row.secured)}));
 }
 
 export function listHazards(

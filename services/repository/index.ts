@@ -1,4 +1,5 @@
 import type {FileSystem, Services} from '../types';
+import * as backups from './backups';
 import * as bagBatches from './bagBatches';
 import * as bagLabels from './bagLabels';
 import * as bags from './bags';
@@ -147,6 +148,7 @@ export async function openRepository(
 
     listSectionPhotos: bindRead(photos.listSectionPhotos),
     listOwnerPhotos: bindRead(photos.listOwnerPhotos),
+    getAfterPhotoFileUri: bindRead(photos.getAfterPhotoFileUri),
     getPhoto: bindRead(photos.getPhoto),
     listPhotoDetails: bindRead(photos.listPhotoDetails),
     addSectionPhoto: bindWrite(photos.addSectionPhoto),
@@ -164,7 +166,15 @@ export async function openRepository(
     updateSettings: bindWrite(settings.updateSettings),
 
     getEventRecords: bindRead(eventRecords.getEventRecords),
+    listAllEventRecords: bindRead(eventRecords.listAllEventRecords),
     insertEventRecords: bindWrite(eventRecords.insertEventRecords),
+
+    getBackupStatus: bindRead(backups.getBackupStatus),
+    getEventBackupTime: bindRead(backups.getEventBackupTime),
+    dismissBackupNotice: bindWrite(backups.dismissBackupNotice),
+    beginBackup: bindWrite(backups.beginBackup),
+    completeBackup: bindWrite(backups.completeBackup),
+    restoreRecords: bindWrite(backups.restoreRecords),
 
     storePhotoFiles: fileQueue.storePhotoFiles,
     releasePhotoFiles: fileQueue.releasePhotoFiles,

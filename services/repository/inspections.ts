@@ -26,9 +26,9 @@ import {
   type Queryable,
 } from './sql';
 
-export const INSPECTION_COLUMNS = listColumns('inspections', inspectionSchema);
+const INSPECTION_COLUMNS = listColumns('inspections', inspectionSchema);
 
-export async function selectSpots(
+async function selectSpots(
   database: Queryable,
   condition: string,
   parameters: string[],

@@ -23,7 +23,7 @@ import {
 
 type PhotoOwner = Omit<Photo, keyof NewPhoto>;
 
-export const PHOTO_COLUMNS = listColumns('photos', photoSchema);
+const PHOTO_COLUMNS = listColumns('photos', photoSchema);
 export const OLDEST_PHOTO_FIRST = 'julianday(takenAt), photos.rowid';
 
 /** Adds the foreign key column of the photo's owner. */
@@ -62,6 +62,16 @@ function selectPhotos(database: Queryable, column: string, id: string) {
 
 export function listSectionPhotos(database: Queryable, sectionId: string) {
   return selectPhotos(database, 'sectionId', sectionId);
+}
+
+export async function getAfterPhotoFileUri(database: Queryable, eventId: string) {
+  const [photo] = await selectRows<{fileUri: string}>(
+    database,
+    `SELECT fileUri FROM photos WHERE eventId = ? AND kind = 'after'
+     ORDER BY rowid DESC LIMIT 1`,
+    [eventId],
+  );
+  return photo?.fileUri ?? null;
 }
 
 export function listOwnerPhotos(database: Queryable, ownerId: string) {

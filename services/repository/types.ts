@@ -1,3 +1,4 @@
+import type {BackupStatus, RestoredRecords} from '../../models/backup';
 import type {
   BagFilter,
   BagInput,
@@ -181,6 +182,8 @@ interface PhotoMethods {
   listSectionPhotos(sectionId: string): Promise<Photo[]>;
   /** Oldest first. */
   listOwnerPhotos(ownerId: string): Promise<Photo[]>;
+  /** The event's most recently added after photo. */
+  getAfterPhotoFileUri(eventId: string): Promise<string | null>;
   getPhoto(photoId: string): Promise<PhotoDetail>;
   /** `listSectionPhotos` with what the viewer needs. */
   listPhotoDetails(sectionId: string): Promise<PhotoDetail[]>;
@@ -215,9 +218,27 @@ interface AppDataMethods {
   /** In insertion order. */
   listEventIds(): Promise<string[]>;
   getEventRecords(eventId: string): Promise<EventRecords>;
+  /** In insertion order. */
+  listAllEventRecords(): Promise<EventRecords[]>;
   /** Inserts all `events` or none. Their photo files must be stored first. */
   insertEventRecords(events: EventRecords[]): Promise<void>;
   close(): Promise<void>;
+}
+
+interface BackupMethods {
+  getBackupStatus(): Promise<BackupStatus>;
+  /** Null when the event has changes that no backup holds. */
+  getEventBackupTime(eventId: string): Promise<Timestamp | null>;
+  dismissBackupNotice(): Promise<void>;
+  /** Call before reading the records of a backup. */
+  beginBackup(): Promise<void>;
+  /** Marks the events as backed up, except those changed since `beginBackup`. */
+  completeBackup(eventIds: string[], createdAt: Timestamp): Promise<void>;
+  /**
+   * Inserts the events as backed up, and the reporter if none is set. Resolves
+   * with the resulting settings.
+   */
+  restoreRecords(records: RestoredRecords): Promise<Settings>;
 }
 
 /**
@@ -235,6 +256,7 @@ export interface Repository
     SectionMethods,
     ItemMethods,
     HandoverMethods,
+    BackupMethods,
     InspectionMethods,
     PhotoMethods,
     AppDataMethods {}

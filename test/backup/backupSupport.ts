@@ -1,5 +1,5 @@
-import {inspectBackup} from '../../services/backup/inspectBackup';
-import {restoreBackup} from '../../services/backup/restoreBackup';
+import {inspectBackup, type InspectedBackup} from '../../services/backup/inspectBackup';
+import {restoreBackup, restoreCopy} from '../../services/backup/restoreBackup';
 import {deleteTemporaryPath} from '../../services/backup/temporaryStorage';
 import {writeBackup} from '../../services/backup/writeBackup';
 import {
@@ -33,18 +33,40 @@ export function inspectArchive(
   return inspectBackup(services, repository, path, jest.fn());
 }
 
+export function createRestoreContext(
+  {services, repository}: TestRepository,
+  backup: InspectedBackup,
+) {
+  return {services, repository, backup, onProgress: jest.fn()};
+}
+
 export async function restoreArchive(
   device: TestRepository,
   archive: Uint8Array,
 ) {
-  const {files} = device.services;
   const backup = await inspectArchive(device, archive);
   try {
-    await restoreBackup(files, device.repository, backup, jest.fn());
+    await restoreBackup(createRestoreContext(device, backup));
   } finally {
-    await deleteTemporaryPath(files, backup.workDirectory);
+    await deleteTemporaryPath(device.services, backup.workDirectory);
   }
   return backup;
+}
+
+/** Adds a copy of the first event of `archive` that differs on `device`. */
+export async function restoreArchiveCopy(
+  device: TestRepository,
+  archive: Uint8Array,
+  name: string,
+) {
+  const backup = await inspectArchive(device, archive);
+  const {records} = backup.differentEvents[0]!;
+  try {
+    await restoreCopy(createRestoreContext(device, backup), records, name);
+  } finally {
+    await deleteTemporaryPath(device.services, backup.workDirectory);
+  }
+  return records;
 }
 
 /**

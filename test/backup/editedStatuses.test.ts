@@ -10,7 +10,7 @@ async function restoreEditedBackup(edit) {
   const archive = await saveBackupArchive(await createSampleDevice());
   const device = await createTestRepository();
   const {newEvents} = await restoreArchive(device, editManifest(archive, edit));
-  const [activeId, closedId] = newEvents.map(({event}) => event.id);
+  const [activeId, closedId] = newEvents.map(({records}) => records.event.id);
   return {repository: device.repository, activeId, closedId};
 }
 

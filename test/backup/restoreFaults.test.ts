@@ -2,10 +2,12 @@ import {restoreBackup} from '../../services/backup/restoreBackup';
 import {expectAtomicWrite} from '../support/faultInjection';
 import {createTestRepository} from '../support/testRepository';
 import {
+  createRestoreContext,
   createSampleDevice,
   inspectArchive,
   readDeviceState,
   restoreArchive,
+  restoreArchiveCopy,
   saveBackupArchive,
 } from './backupSupport';
 
@@ -19,6 +21,17 @@ test('restores everything or nothing when any statement or file operation fails'
   });
 });
 
+test('adds a whole copy or nothing when any statement or file operation fails', async () => {
+  await expectAtomicWrite(async device => {
+    const event = await device.addActiveEvent();
+    const section = await device.addSection(event.id);
+    await device.addPhoto(section.id);
+    const archive = await saveBackupArchive(device);
+    await device.addBag(section);
+    return () => restoreArchiveCopy(device, archive, 'Copy');
+  });
+});
+
 test('succeeds when a failed restore is repeated', async () => {
   const source = await createSampleDevice();
   const target = await createTestRepository();
@@ -26,10 +39,10 @@ test('succeeds when a failed restore is repeated', async () => {
   const backup = await inspectArchive(target, await saveBackupArchive(source));
   database.failStatement(/INSERT INTO spots/);
   await expect(
-    restoreBackup(files, target.repository, backup, jest.fn()),
+    restoreBackup(createRestoreContext(target, backup)),
   ).rejects.toThrow('disk is full');
 
-  await restoreBackup(files, target.repository, backup, jest.fn());
+  await restoreBackup(createRestoreContext(target, backup));
 
   await files.deletePath(backup.workDirectory);
   expect(await readDeviceState(target)).toEqual(await readDeviceState(source));

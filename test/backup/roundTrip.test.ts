@@ -29,6 +29,53 @@ test('reproduces every column and every photo byte in an empty install', async (
   expect(Object.keys(state.files)).toHaveLength(6);
 });
 
+// Without this, the test above would pass for a column that no backup holds.
+test('the sample events give every column a value other than its default', async () => {
+  const {executeSql} = (await createSampleDevice()).services.database;
+  const tables = await executeSql(
+    `SELECT name FROM sqlite_master WHERE type = 'table' AND name NOT IN
+       ('settings', 'drafts', 'draftFiles', 'fileDeletionQueue', 'backupMarkers')`,
+  );
+
+  const unusedColumns = [];
+  for (const {name: table} of tables) {
+    for (const column of await executeSql(`PRAGMA table_info(${table})`)) {
+      const rows = await executeSql(
+        `SELECT 1 FROM ${table} WHERE ${column.name} IS NOT ${column.dflt_value}`,
+      );
+      if (rows.length === 0) {
+        unusedColumns.push(`${table}.${column.name}`);
+      }
+    }
+  }
+
+  expect(unusedColumns).toEqual([]);
+});
+
+describe('who reports', () => {
+  const REPORTER = {reporterName: 'Beach Friends', reporterContact: '555 0100'};
+
+  async function restoreReporter(deviceReporter: object) {
+    const source = await createSampleDevice();
+    await source.repository.updateSettings(REPORTER);
+    const target = await createTestRepository();
+    await target.repository.updateSettings(deviceReporter);
+    await restoreArchive(target, await saveBackupArchive(source));
+    return target.repository.getSettings();
+  }
+
+  test('is restored where none is set', async () => {
+    expect(await restoreReporter({})).toMatchObject(REPORTER);
+  });
+
+  test('is not mixed into the one that is set', async () => {
+    expect(await restoreReporter({reporterName: 'Dune Watch'})).toMatchObject({
+      reporterName: 'Dune Watch',
+      reporterContact: null,
+    });
+  });
+});
+
 test('restores a deleted event from its own backup', async () => {
   const device = await createSampleDevice();
   const {active: eventId} = device.eventIds;
@@ -65,10 +112,10 @@ test('skips and names an existing event without overwriting it', async () => {
 
   const backup = await restoreArchive(device, archive);
 
-  expect(backup.skippedEvents.map(records => records.event.name)).toContain(
+  expect(backup.differentEvents.map(({records}) => records.event.name)).toContain(
     event.name,
   );
-  expect(backup.newEvents.map(records => records.event.id)).toEqual([
+  expect(backup.newEvents.map(({records}) => records.event.id)).toEqual([
     eventIds.closed,
   ]);
   expect((await repository.getEvent(event.id)).name).toBe('Renamed');

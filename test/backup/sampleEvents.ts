@@ -1,6 +1,12 @@
 import {BAG_CONDITIONS, WASTE_TYPES} from '../../models/bag';
 import {HAZARD_CATEGORIES} from '../../models/hazard';
-import {buildKilograms, buildSpot, type SectionKey} from '../support/builders';
+import {
+  buildKilograms,
+  buildPounds,
+  buildSpot,
+  createId,
+  type SectionKey,
+} from '../support/builders';
 import type {TestRepository} from '../support/testRepository';
 
 const SPECIAL_TEXT = 'Tràigh, "north" <b>50%</b> {{count}} 🐚\nIt\'s line two';
@@ -45,7 +51,7 @@ async function addItems(device: TestRepository, section: SectionKey) {
   const hazardIds = await addHazards(device, section);
   await device.addHandover(eventId, {
     recipientRole: 'Waste service',
-    handedAt: '2026-04-18T17:21:00.000+10:00',
+    handedAt: '2026-04-18T16:21:00.000+10:00',
     notes: 'First truck',
     bagIds: bagIds.slice(0, 2),
     hazardIds: hazardIds.slice(0, 1),
@@ -61,6 +67,10 @@ async function addItems(device: TestRepository, section: SectionKey) {
   await device.repository.resolveIssue(
     {kind: 'left_bag', recordId: bagIds[3]!},
     'Collected by tractor',
+  );
+  await device.repository.resolveIssue(
+    {kind: 'left_hazard', recordId: hazardIds[1]!},
+    'Taken by the ranger',
   );
   await device.repository.resolveIssue(
     {kind: 'unsecured_hazard', recordId: hazardIds[3]!},
@@ -119,15 +129,47 @@ async function addClosedEvent(device: TestRepository) {
   return id;
 }
 
+/** In pounds, with estimated bags and an undone handover. */
+async function addFinishedEvent(device: TestRepository) {
+  const {repository} = device;
+  const {id} = await device.addActiveEvent({
+    name: 'River mouth',
+    date: '2026-03-14',
+    weightUnit: 'lb',
+  });
+  const section = await device.addSection(id, {name: 'Sandbank'});
+  const bagId = createId();
+  await repository.addBagBatch({
+    id: bagId,
+    eventId: id,
+    sectionId: section.id,
+    wasteType: 'mixed',
+    notes: null,
+    bagCount: 2,
+    weight: buildPounds(220.3),
+    pieceCount: 81,
+  });
+  const hazard = await device.addHazard(section, {secured: false});
+  const handover = await device.addHandover(id, {
+    recipientRole: 'Waste service',
+    notes: 'Wrong truck',
+    bagIds: [bagId],
+    hazardIds: [hazard.id],
+  });
+  await repository.resolveIssue(
+    {kind: 'unsecured_hazard', recordId: hazard.id},
+    null,
+  );
+  await repository.undoHandover(handover.id);
+  await repository.changeEventStatus(id, 'finish');
+  return id;
+}
+
 /** Adds four events that together use every record type, field and status. */
 export async function addSampleEvents(device: TestRepository) {
   const active = await addActiveEvent(device);
   const closed = await addClosedEvent(device);
   await device.addEvent({name: 'Dune path sweep', date: '2026-05-08'});
-  const {id} = await device.addActiveEvent({
-    name: 'River mouth',
-    date: '2026-03-14',
-  });
-  await device.repository.changeEventStatus(id, 'finish');
-  return {active, closed};
+  const finished = await addFinishedEvent(device);
+  return {active, closed, finished};
 }

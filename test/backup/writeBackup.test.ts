@@ -1,3 +1,5 @@
+import {createHash} from 'node:crypto';
+
 import {unzipSync} from 'fflate';
 
 import {MAX_UNPACKED_BYTES} from '../../services/backup/archiveLayout';
@@ -109,13 +111,35 @@ test('counts a photo whose file is missing', async () => {
   expect(await runBackup()).toMatchObject({missingPhotoCount: 1});
 });
 
+test('counts a photo whose file is empty', async () => {
+  const {files} = device.services;
+  files.writeBytes(files.listFiles(files.photoDirectory)[0]!, new Uint8Array());
+
+  expect(await runBackup()).toMatchObject({missingPhotoCount: 1});
+});
+
+test('records the size and the SHA-256 of each photo', async () => {
+  const archive = await saveBackupArchive(device, device.eventIds.closed);
+
+  const [{fileUri, size, sha256}] = readManifest(archive).photoFiles;
+  const bytes = unzipSync(archive)[`photos/${fileUri}`]!;
+  expect(size).toBe(bytes.length);
+  expect(sha256).toBe(createHash('sha256').update(bytes).digest('hex'));
+});
+
+test('saves a backup of a database that cannot be written', async () => {
+  device.services.database.failStatement(/^(INSERT|UPDATE)/, {isPersistent: true});
+
+  expect(await runBackup()).not.toBeNull();
+});
+
 test('writes a restorable backup when a photo file is missing', async () => {
   await deleteFirstPhotoFile();
   const target = await createTestRepository();
 
   const backup = await restoreArchive(target, await saveBackupArchive(device));
 
-  expect(backup.newEvents.flatMap(({photos}) => photos)).toHaveLength(5);
+  expect(backup.newEvents.flatMap(({records}) => records.photos)).toHaveLength(5);
 });
 
 test('refuses to write a backup over the size limit', async () => {
@@ -127,7 +151,7 @@ test('refuses to write a backup over the size limit', async () => {
     );
 
   await expect(runBackup()).rejects.toMatchObject({
-    failure: {code: 'archiveTooLarge'},
+    failure: {code: 'overLimit', eventCount: 4},
   });
   expect(fileDialogs.savedFiles).toEqual([]);
 });

@@ -97,19 +97,21 @@ describe('migration 2', () => {
     return services.database.executeSql(sql);
   }
 
-  test.each(['version1', 'version1Queues'] as const)(
+  test.each([
+    ['version1', RECORD_TABLES],
+    // The migration resets the section of this fixture that has lost its bag.
+    ['version1Queues', RECORD_TABLES.filter(table => table !== 'sections')],
+  ] as const)(
     'keeps every record and photo file of %s',
-    async name => {
+    async (name, tables) => {
       const services = createFixtureServices(name);
       const {files} = services;
-      const expectedRows = await readTables(services, RECORD_TABLES);
+      const expectedRows = await readTables(services, tables);
       const expectedPaths = files.listFiles(files.photoDirectory);
 
       await createTestRepository(services);
 
-      expect(await readTables(services, RECORD_TABLES)).toMatchObject(
-        expectedRows,
-      );
+      expect(await readTables(services, tables)).toMatchObject(expectedRows);
       expect(files.listFiles(files.photoDirectory)).toEqual(expectedPaths);
     },
   );

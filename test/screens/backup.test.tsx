@@ -89,6 +89,68 @@ test('reports a photo that is not in the backup', async () => {
   expect(screen.getByText(/^1 photo is not in the backup/)).toBeOnTheScreen();
 });
 
+test('shows a backup as current only until the next change', async () => {
+  const {services, section, addBag} = await createActiveCleanup();
+  await openSettings(services);
+  await pressControl('Save backup');
+  expect(screen.getByText('Every cleanup is backed up')).toBeOnTheScreen();
+  await killApp(services);
+  await addBag(section);
+
+  await openSettings(services);
+
+  expect(screen.queryByText('Every cleanup is backed up')).toBeNull();
+  expect(screen.getByText('1 cleanup has changes that are not backed up')).toBeOnTheScreen();
+});
+
+test('does not send a single cleanup that is too large to its menu', async () => {
+  const {services, section, addPhoto} = await createActiveCleanup();
+  await addPhoto(section.id);
+  jest.spyOn(services.files, 'getFileSize').mockResolvedValue(5e9);
+  await openSettings(services);
+
+  await pressControl('Save backup');
+
+  expect(screen.getByText(/^This cleanup is more than one backup/)).toBeOnTheScreen();
+  expect(screen.queryByText(/its own menu|^Retry$/)).toBeNull();
+});
+
+describe('the notice in the events list', () => {
+  const NOTICE = '1 finished cleanup has changes that are not backed up.';
+
+  async function launchWithFinishedCleanup() {
+    const cleanup = await createActiveCleanup();
+    await cleanup.repository.changeEventStatus(cleanup.event.id, 'finish');
+    await launchApp(cleanup.services);
+    expect(screen.getByText(NOTICE)).toBeOnTheScreen();
+    return cleanup;
+  }
+
+  test('is absent while the cleanup is active', async () => {
+    await launchApp((await createActiveCleanup()).services);
+
+    expect(screen.queryByText(NOTICE)).toBeNull();
+  });
+
+  test('ends with a backup', async () => {
+    await launchWithFinishedCleanup();
+
+    await pressControl('Save backup');
+
+    expect(screen.queryByText(NOTICE)).toBeNull();
+  });
+
+  test('stays dismissed after a relaunch', async () => {
+    const {services} = await launchWithFinishedCleanup();
+
+    await pressControl('Not now');
+    await killApp(services);
+    await launchApp(services);
+
+    expect(screen.queryByText(NOTICE)).toBeNull();
+  });
+});
+
 test('writes no backup without an event', async () => {
   const services = createFakeServices();
   await openSettings(services);

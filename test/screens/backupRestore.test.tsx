@@ -1,9 +1,10 @@
 import {screen} from '@testing-library/react-native';
 
-import {editManifest} from '../backup/archiveSupport';
+import {editManifest, readManifest, rezipArchive} from '../backup/archiveSupport';
 import {createSampleDevice, saveBackupArchive} from '../backup/backupSupport';
 import {getControl, launchApp, pressControl} from '../support/app';
 import {createFakeServices, type FakeServices} from '../support/fakeServices';
+import {createActiveCleanup} from '../support/testRepository';
 
 async function chooseArchive(services: FakeServices, bytes: Uint8Array | null) {
   services.fileDialogs.pickedBytes = bytes;
@@ -53,7 +54,7 @@ test('names the skipped events in the result', async () => {
   await pressControl('Restore 1 cleanup');
 
   expect(screen.getByText('1 cleanup restored')).toBeOnTheScreen();
-  expect(screen.getByText('Skipped: already on this phone')).toBeOnTheScreen();
+  expect(screen.getByText('Skipped: the same on this phone')).toBeOnTheScreen();
   expect(screen.getByText('Spring cleanup')).toBeOnTheScreen();
 });
 
@@ -64,6 +65,91 @@ test('offers no restore when every event exists', async () => {
 
   expect(screen.getByText(/nothing new in this backup/)).toBeOnTheScreen();
   expect(screen.queryByRole('button', {name: /^Restore \d/})).toBeNull();
+});
+
+describe('a cleanup that differs', () => {
+  async function chooseBackupWithDeletedBag(name = 'Spring cleanup') {
+    const cleanup = await createActiveCleanup();
+    const {repository, event, section, addBag} = cleanup;
+    await repository.saveEvent({...event, name});
+    await addBag(section);
+    const bag = await addBag(section);
+    const archive = await saveBackupArchive(cleanup);
+    await repository.deleteBag(bag.id);
+    await chooseArchive(cleanup.services, archive);
+    return cleanup;
+  }
+
+  test('shows the figures of both versions, and what differs', async () => {
+    await chooseBackupWithDeletedBag();
+
+    expect(screen.queryByText(/nothing new/)).toBeNull();
+    expect(screen.getByText('7.0 kg collected')).toBeOnTheScreen();
+    expect(screen.getByText('3.5 kg collected')).toBeOnTheScreen();
+    expect(screen.getByText('Only in the backup')).toBeOnTheScreen();
+    expect(screen.getByText('1 bag (B-002)')).toBeOnTheScreen();
+  });
+
+  test('is added as a copy beside the version on the phone', async () => {
+    await chooseBackupWithDeletedBag();
+
+    await pressControl(/^Add as a copy/);
+    expect(screen.queryByText('Add as a copy')).toBeNull();
+    await pressControl('Show cleanups');
+
+    expect(screen.getByText('Spring cleanup (copy)')).toBeOnTheScreen();
+    expect(screen.getByText('Spring cleanup')).toBeOnTheScreen();
+  });
+
+  test('keeps the mark of a copy within the length of a name', async () => {
+    await chooseBackupWithDeletedBag('🐚'.repeat(80));
+
+    await pressControl(/^Add as a copy/);
+
+    expect(screen.getByText(`Added as “${'🐚'.repeat(73)} (copy)”`)).toBeOnTheScreen();
+  });
+
+  test('can be added again after a failed write', async () => {
+    const {services} = await chooseBackupWithDeletedBag();
+    services.database.failStatement(/INSERT INTO bags/);
+    await pressControl(/^Add as a copy/);
+    expect(screen.getByText('Nothing was restored')).toBeOnTheScreen();
+    await pressControl('OK');
+
+    await pressControl(/^Add as a copy/);
+
+    expect(screen.getByText(/^Added as/)).toBeOnTheScreen();
+  });
+});
+
+test('names the cleanup and section of a missing photo, and restores the rest', async () => {
+  const archive = await createArchive();
+  const {fileUri} = readManifest(archive).events[1].photos[0];
+  await chooseArchive(
+    createFakeServices(),
+    rezipArchive(archive, files => {
+      delete files[`photos/${fileUri}`];
+      return files;
+    }),
+  );
+  expect(
+    screen.getByText(/^After the storm · 21 Feb 2026 · Harbour wall · Before/),
+  ).toBeOnTheScreen();
+
+  await pressControl('Restore 4 cleanups, without 1 photo');
+
+  expect(screen.getByText('4 cleanups restored')).toBeOnTheScreen();
+});
+
+test('replaces a valid file with another one', async () => {
+  const services = createFakeServices();
+  await chooseArchive(services, await createArchive());
+  services.fileDialogs.pickedBytes = await saveBackupArchive(await createActiveCleanup());
+
+  await pressControl('Choose another file');
+
+  expect(getControl('Restore 1 cleanup')).toBeOnTheScreen();
+  expect(listTemporaryFiles(services)).toHaveLength(1);
 });
 
 test('keeps the first step when the picker is cancelled', async () => {

@@ -88,7 +88,7 @@ export const STARTUP_FLOWS = [
         pressControl('settings.title'),
         pressControl('settings.restore'),
         chooseFile('backup.restore.chooseFile', `${FIXTURES}/backup.zip`),
-        waitForText('backup.restore.skippedEvents'),
+        waitForText('backup.restore.identicalEvents'),
       ],
     },
   },

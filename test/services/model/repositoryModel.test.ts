@@ -3,7 +3,8 @@ import fc from 'fast-check';
 import {sumAmounts} from '../../../models/bagAmount';
 import {getViolation} from '../../../models/ruleError';
 import {isIncompletelyCleaned} from '../../../models/section';
-import {createManifest} from '../../../services/backup/manifest';
+import {DEFAULT_SETTINGS} from '../../../models/settings';
+import {serializeManifest} from '../../../services/backup/manifest';
 import {createActiveCleanup} from '../../support/testRepository';
 import {EVENT_OPERATIONS} from './eventOperations';
 import {HANDOVER_OPERATIONS} from './handoverOperations';
@@ -61,7 +62,12 @@ async function readActualState(repository, eventId) {
   const {summary, handovers, records} =
     await repository.getEventReport(eventId);
   // Throws if the operations have reached a state that a backup would refuse.
-  createManifest([records], records.event.createdAt);
+  serializeManifest({
+    createdAt: records.event.createdAt,
+    reporter: DEFAULT_SETTINGS,
+    events: [records],
+    photoFiles: [],
+  });
   const {rows} = await repository.listEvents(summary.event.name, 1);
   return {
     status: summary.event.status,

@@ -22,10 +22,10 @@ function findInspectionIndex({inspections, spots}: EventRecords): number {
 }
 
 /**
- * Finds a section status that contradicts the latest inspection, or a clean
- * inspection with spots. Either would misreport what is fully cleaned.
+ * Finds a section status that contradicts the latest inspection, a clean
+ * inspection with spots, or a weight in another unit than its event's.
  */
-export function findStatusConflict(
+export function findContradiction(
   events: EventRecords[],
 ): ManifestPath | null {
   for (const [eventIndex, records] of events.entries()) {
@@ -36,6 +36,12 @@ export function findStatusConflict(
     const inspectionIndex = findInspectionIndex(records);
     if (inspectionIndex >= 0) {
       return ['events', eventIndex, 'inspections', inspectionIndex, 'result'];
+    }
+    const bagIndex = records.bags.findIndex(
+      ({weight}) => weight && weight.unit !== records.event.weightUnit,
+    );
+    if (bagIndex >= 0) {
+      return ['events', eventIndex, 'bags', bagIndex, 'weight', 'unit'];
     }
   }
   return null;

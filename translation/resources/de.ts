@@ -170,7 +170,6 @@ export const de: typeof en = {
     spot: 'Stelle',
   },
   form: {
-    discardTitle: 'Änderungen verwerfen?',
     discardMessage: 'Deine Eingaben wurden noch nicht gespeichert.',
     discard: 'Verwerfen',
     keepEditing: 'Weiter bearbeiten',

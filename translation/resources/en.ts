@@ -170,8 +170,7 @@ export const en = {
     spot: 'Spot',
   },
   form: {
-    discardTitle: 'Discard your changes?',
-    discardMessage: 'What you entered here has not been saved.',
+    discardMessage: 'What you entered has not been saved.',
     discard: 'Discard',
     keepEditing: 'Keep editing',
     notSaved: 'Not saved',

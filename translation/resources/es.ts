@@ -171,8 +171,7 @@ export const es: typeof en = {
     spot: 'Punto',
   },
   form: {
-    discardTitle: '¿Descartar los cambios?',
-    discardMessage: 'Lo que has escrito aquí no se ha guardado.',
+    discardMessage: 'Lo que has escrito no se ha guardado.',
     discard: 'Descartar',
     keepEditing: 'Seguir editando',
     notSaved: 'No se ha guardado',

@@ -170,7 +170,6 @@ export const fr: typeof en = {
     spot: 'Point',
   },
   form: {
-    discardTitle: 'Abandonner les modifications\u00a0?',
     discardMessage: 'Votre saisie n’a pas été enregistrée.',
     discard: 'Abandonner',
     keepEditing: 'Continuer la saisie',

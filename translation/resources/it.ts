@@ -171,7 +171,6 @@ export const it: typeof en = {
     spot: 'Punto',
   },
   form: {
-    discardTitle: 'Scartare le modifiche?',
     discardMessage: 'Quello che hai inserito non è stato salvato.',
     discard: 'Scarta',
     keepEditing: 'Continua a modificare',

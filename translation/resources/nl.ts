@@ -170,8 +170,7 @@ export const nl: typeof en = {
     spot: 'Plek',
   },
   form: {
-    discardTitle: 'Wijzigingen weggooien?',
-    discardMessage: 'Wat je hier hebt ingevuld, is niet opgeslagen.',
+    discardMessage: 'Wat je hebt ingevuld, is niet opgeslagen.',
     discard: 'Weggooien',
     keepEditing: 'Verder bewerken',
     notSaved: 'Niet opgeslagen',

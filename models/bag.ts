@@ -94,6 +94,11 @@ export function hasMeasurements(
   return bag.weight !== null && bag.pieceCount !== null;
 }
 
+/** The status of a bag that is neither handed over nor left. */
+export function getWaitingStatus(bag: Pick<Bag, 'weight' | 'pieceCount'>) {
+  return hasMeasurements(bag) ? 'filled' : 'open';
+}
+
 export interface BagFilter {
   search: string;
   sectionId: string | null;

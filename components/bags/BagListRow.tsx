@@ -3,6 +3,7 @@ import {useNavigation} from '@react-navigation/native';
 import type {BagRow} from '../../models/bag';
 import {useLocalization} from '../../state/contexts';
 import {joinDetails} from '../../translation/recordText';
+import {markEstimate} from '../../translation/totalsText';
 import {AppText} from '../generic/AppText';
 import {Icon} from '../generic/Icon';
 import {IconTile} from '../generic/IconTile';
@@ -73,13 +74,18 @@ export function BagListRow({
           {weight === null ? (
             <MissingValue label={t('bags.notWeighed')} />
           ) : (
-            <AppText variant="rowTitle">{formatWeight(weight)}</AppText>
+            <AppText variant="rowTitle">
+              {markEstimate(formatWeight(weight), bag.isWeightEstimated)}
+            </AppText>
           )}
           {pieceCount === null ? (
             <MissingValue label={t('bags.notCounted')} />
           ) : (
             <AppText variant="detail" color="secondaryText">
-              {t('count.pieces', {count: pieceCount})}
+              {markEstimate(
+                t('count.pieces', {count: pieceCount}),
+                bag.isPieceCountEstimated,
+              )}
             </AppText>
           )}
         </>

@@ -5,6 +5,7 @@ import type {Section} from '../../models/section';
 import {useLocalization} from '../../state/contexts';
 import {useRepositoryQuery} from '../../state/queries';
 import {useCloseScreen} from '../../state/useCloseScreen';
+import {markEstimate} from '../../translation/totalsText';
 import {FieldRow} from '../forms/FieldRow';
 import {FormScreen} from '../forms/FormScreen';
 import {AppText} from '../generic/AppText';
@@ -81,14 +82,21 @@ function BagCard({bag}: {bag: BagRow}) {
           {weight === null ? (
             t('bags.notWeighed')
           ) : (
-            <AppText variant="title">{formatWeight(weight)}</AppText>
+            <AppText variant="title">
+              {markEstimate(formatWeight(weight), bag.isWeightEstimated)}
+            </AppText>
           )}
         </LabeledValue>
         <LabeledValue label={t('bags.pieces')}>
           {pieceCount === null ? (
             t('bags.notCounted')
           ) : (
-            <AppText variant="title">{formatInteger(pieceCount)}</AppText>
+            <AppText variant="title">
+              {markEstimate(
+                formatInteger(pieceCount),
+                bag.isPieceCountEstimated,
+              )}
+            </AppText>
           )}
         </LabeledValue>
       </FieldRow>

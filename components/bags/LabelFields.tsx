@@ -7,11 +7,10 @@ import {useLocalization} from '../../state/contexts';
 import {MAX_CONTENT_WIDTH, SCREEN_MARGIN} from '../../stylesheets/metrics';
 import {FieldRow} from '../forms/FieldRow';
 import {SectionField} from '../forms/SectionPicker';
-import {TextField} from '../forms/TextField';
+import {LINE_FONT_SIZE, TextField} from '../forms/TextField';
 import {Chip} from '../generic/Chip';
 import type {BagForm} from './useBagForm';
 
-const LINE_FONT_SIZE = 17;
 const LABEL_WEIGHT = 5;
 const SECTION_WEIGHT = 7;
 /** The field's padding and borders, and room for the cursor. */
@@ -53,7 +52,7 @@ export function LabelFields({form, sections, suggestion}: LabelFieldsProps) {
   const {control, methods} = form;
   const {errors} = useFormState({control});
   const label = useWatch({control, name: 'label'});
-  const {isFullWidth} = useLabelLayout(
+  const {isFullWidth, fontSize} = useLabelLayout(
     [...label].slice(0, MAX_LABEL_LENGTH).join(''),
   );
   const isSuggestionUsed = label === suggestion?.label;
@@ -66,6 +65,7 @@ export function LabelFields({form, sections, suggestion}: LabelFieldsProps) {
           control={control}
           name="label"
           label={t('bags.label')}
+          fontSize={fontSize}
           autoCapitalize="characters"
           autoCorrect={false}
           onNext={() => methods.setFocus('weight')}

@@ -1,12 +1,12 @@
 import {useFormState} from 'react-hook-form';
 
+import {getWaitingStatus} from '../../models/bag';
 import {
   createBagBatchFormSchema,
   type BagBatchFormValues,
   type BagBatchInput,
 } from '../../models/bagBatch';
 import {getNewRecordDraftKey} from '../../models/draft';
-import {getWaitingStatus} from '../../services/repository/bags';
 import {useLocalization, useServices} from '../../state/contexts';
 import {useRecordForm} from '../../state/forms/useRecordForm';
 import {useStores} from '../../state/stores';

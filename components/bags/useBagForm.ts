@@ -4,6 +4,7 @@ import {useWatch} from 'react-hook-form';
 
 import {
   createBagFormSchema,
+  getWaitingStatus,
   type Bag,
   type BagFormValues,
   type BagInput,
@@ -12,7 +13,6 @@ import {isEditDraftKey} from '../../models/draft';
 import type {CleanupEvent} from '../../models/event';
 import {encodeFieldError} from '../../models/fieldError';
 import type {RuleViolation} from '../../models/ruleError';
-import {getWaitingStatus} from '../../services/repository/bags';
 import {useLocalization, useServices} from '../../state/contexts';
 import {useRecordForm, type RecordForm} from '../../state/forms/useRecordForm';
 import {useStores} from '../../state/stores';

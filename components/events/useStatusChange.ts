@@ -34,6 +34,7 @@ export function useStatusChange({
 }: StatusChangeOptions) {
   const {t} = useLocalization();
   const {showToast} = useStores().feedback;
+  const {setBagFilter} = useStores().bagFilter;
   const runAction = useAction();
   const {confirmAction} = useDialogs();
   const [phase, setPhase] = useState<'idle' | 'writing' | 'cooldown'>('idle');
@@ -70,6 +71,10 @@ export function useStatusChange({
       repository.changeEventStatus(event.id, transition),
     );
     setPhase(isChanged ? 'cooldown' : 'idle');
+    if (isChanged && transition === 'close') {
+      // The Close sheet filters for waiting bags, of which there are now none.
+      setBagFilter(event.id, {});
+    }
     if (isChanged) {
       showToast({message: t(`events.statusChanged.${transition}`)});
     }

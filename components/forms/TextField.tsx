@@ -15,6 +15,7 @@ import {FieldError} from './FieldError';
 import {useFieldStyles} from './fieldStyles';
 import {useField, type FieldProps} from './useField';
 
+export const LINE_FONT_SIZE = 17;
 const LABEL_TOP = 9;
 const LABEL_HEIGHT = textStyles.caption.lineHeight ?? 0;
 
@@ -36,6 +37,8 @@ interface TextFieldProps<Values extends FieldValues, Output>
     > {
   kind?: keyof typeof INPUT_PROPS;
   unit?: string;
+  /** Replaces the size that `kind` has. */
+  fontSize?: number;
   /** An icon button after the input. */
   trailing?: ReactNode;
   /** A row below the input, inside the box. */
@@ -47,7 +50,7 @@ interface TextFieldProps<Values extends FieldValues, Output>
 export function TextField<Values extends FieldValues, Output>(
   props: TextFieldProps<Values, Output>,
 ) {
-  const {label, kind = 'line', unit, onNext} = props;
+  const {label, kind = 'line', unit, fontSize, onNext} = props;
   const styles = useStyles();
   const fieldStyles = useFieldStyles();
   const colors = useColors();
@@ -97,6 +100,7 @@ export function TextField<Values extends FieldValues, Output>(
             style={[
               styles.input,
               styles[kind],
+              fontSize !== undefined && {fontSize},
               Boolean(props.placeholder) && !field.value && styles.empty,
               {paddingTop: LABEL_TOP + LABEL_HEIGHT * fontScale + 1},
             ]}
@@ -141,7 +145,7 @@ const useStyles = createThemedStyles(colors => ({
     color: colors.text,
     fontVariant: ['tabular-nums'],
   },
-  line: {fontFamily: FONTS.semiBold, fontSize: 17},
+  line: {fontFamily: FONTS.semiBold, fontSize: LINE_FONT_SIZE},
   multiline: {fontFamily: FONTS.regular, fontSize: 16, minHeight: 88},
   // A placeholder must not look like a value.
   empty: {fontFamily: FONTS.regular, fontSize: 16},

@@ -1,6 +1,6 @@
 import {
   bagInputSchema,
-  hasMeasurements,
+  getWaitingStatus,
   type Bag,
   type BagFilter,
   type BagInput,
@@ -26,11 +26,6 @@ import {
   type Queryable,
 } from './sql';
 import {assertWeightUnit, getWeightUnit} from './weights';
-
-/** The status of a bag that is neither handed over nor left. */
-export function getWaitingStatus(bag: Pick<Bag, 'weight' | 'pieceCount'>) {
-  return hasMeasurements(bag) ? 'filled' : 'open';
-}
 
 const COMPACT_LABEL = "replace(replace(searchKey, '-', ''), ' ', '')";
 

@@ -1,7 +1,8 @@
+import {getWaitingStatus} from '../../models/bag';
 import {leftItemsInputSchema, type LeftItemsInput} from '../../models/handover';
 import type {ItemType} from '../../models/item';
 import {RuleError} from '../../models/ruleError';
-import {getBag, getWaitingStatus} from './bags';
+import {getBag} from './bags';
 import type {Transaction} from './database';
 import {deleteFormDraft} from './drafts';
 import {assertCanHandOver, getEventStatus, parseInput} from './guards';

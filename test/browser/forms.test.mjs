@@ -15,6 +15,7 @@ const FORMS = {
   'event-form': {field: 'common.notes', buttons: SAVE},
   'section-form': {field: 'sections.hazardNotes', buttons: SAVE_AND_NEW},
   'bag-form': {field: 'common.notes', buttons: SAVE_AND_NEW},
+  'bag-batch-form': {field: 'common.notes', buttons: SAVE},
   'bag-form-edit': {field: 'common.notes', buttons: SAVE},
   'bag-handed-over': {field: 'common.notes', buttons: ['bags.item.saveNotes']},
   'weighing-form': {

@@ -1,4 +1,9 @@
-import {buildEvent, buildPhoto} from '../support/builders';
+import {
+  buildEvent,
+  buildKilograms,
+  buildPhoto,
+  createId,
+} from '../support/builders';
 import {createCompleteCleanup} from './completeCleanup';
 import {expectViolation} from './expectViolation';
 
@@ -11,6 +16,9 @@ const WRITE_ARGUMENTS = {
   unmarkSectionCleaned: ({section}) => [section.id],
   deleteSection: ({section}) => [section.id],
   saveBag: ({leftBag}) => [leftBag],
+  addBagBatch: ({leftBag}) => [{...leftBag, id: createId(), bagCount: 2}],
+  splitBag: ({leftBag}) => [{...leftBag, weight: buildKilograms(120)}],
+  deleteBags: ({event, leftBag}) => [event.id, [leftBag.id]],
   deleteBag: ({leftBag}) => [leftBag.id],
   saveHazard: ({hazard}) => [hazard],
   deleteHazard: ({hazard}) => [hazard.id],

@@ -5,6 +5,7 @@ import {
   getControl,
   getInput,
   launchAtEvent,
+  openTab,
   pressControl,
 } from '../support/app';
 import {createActiveCleanup} from '../support/testRepository';
@@ -183,6 +184,26 @@ describe('a filter', () => {
     await pressControl('Save');
 
     expect(getControl('Metal, Type')).toBeOnTheScreen();
+  });
+
+  it('that the Close sheet set ends when the cleanup is closed', async () => {
+    const {services, repository, event, section, addBag, addInspection} =
+      await createActiveCleanup();
+    await addBag(section);
+    await addInspection(section.id);
+    await repository.changeEventStatus(event.id, 'finish');
+    await launchAtEvent(services);
+    await pressControl('Close');
+    await pressControl(/^1 bag/);
+    await openTab('Handover');
+    await pressControl(/^B-001/);
+    await enterText('Recipient', 'Council truck');
+    await pressControl(/^Confirm handover/);
+
+    await pressControl('Close');
+    await openTab('Bags');
+
+    expect(getControl(/^B-001/)).toBeOnTheScreen();
   });
 
   it('keeps a selected bag that it hides from moving', async () => {

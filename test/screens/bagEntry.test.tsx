@@ -1,5 +1,5 @@
 import {screen} from '@testing-library/react-native';
-import {Keyboard, TextInput} from 'react-native';
+import {Keyboard} from 'react-native';
 
 import {
   enterText,
@@ -8,6 +8,7 @@ import {
   launchAtEvent,
   pressControl,
 } from '../support/app';
+import {createPressCounter, getFocusedLabel} from '../support/pressCounter';
 import {createActiveCleanup} from '../support/testRepository';
 
 async function openBagForm() {
@@ -29,33 +30,18 @@ function listStoredBags({services}: Awaited<ReturnType<typeof openBagForm>>) {
   );
 }
 
-/** The label of the input that most recently received `focus()`. */
-function getFocusedLabel() {
-  const input = jest.mocked(TextInput.prototype.focus).mock.contexts.at(-1);
-  return (input as TextInput).props['aria-label'];
-}
-
 describe('Save and new', () => {
   it('logs a repeat bag with two presses plus digits', async () => {
     const context = await openBagForm();
     await pressControl('Metal');
     await logBag('3.5', '40');
-    let pressCount = 0;
+    const counter = createPressCounter();
 
-    async function typeInto(label: string, digits: string) {
-      if (getFocusedLabel() !== label) {
-        pressCount += 1;
-        getInput(label).parent?.instance.focus();
-      }
-      await enterText(label, digits);
-    }
+    await counter.enterText('Weight', '4.2');
+    await counter.enterText('Pieces', '35');
+    await counter.pressControl('Save and new');
 
-    await typeInto('Weight', '4.2');
-    await typeInto('Pieces', '35');
-    pressCount += 1;
-    await pressControl('Save and new');
-
-    expect(pressCount).toBe(2);
+    expect(counter.getPressCount()).toBe(2);
     expect(getFocusedLabel()).toBe('Weight');
     expect(await listStoredBags(context)).toEqual([
       {label: 'B-001', weightTenths: 35, pieceCount: 40, wasteType: 'metal'},

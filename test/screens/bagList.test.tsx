@@ -186,7 +186,7 @@ describe('selection', () => {
     await pressControl(/^B-001/);
 
     expect(
-      screen.getByText('Handed-over bags cannot be moved'),
+      screen.getByText('Handed-over bags cannot be moved or deleted'),
     ).toBeOnTheScreen();
     expect(getControl('Move, 0 bags')).toBeOnTheScreen();
   });

@@ -67,6 +67,15 @@ const FORMS = [
     label: 'Notes',
   },
   {
+    form: 'several bags',
+    subject: 'new bags',
+    tab: 'Bags',
+    steps: ['Add several'],
+    label: 'Number of bags',
+    text: '17',
+    storedValue: '"label":"B-021"',
+  },
+  {
     form: 'bag',
     subject: 'B-001',
     tab: 'Bags',

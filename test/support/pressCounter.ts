@@ -2,6 +2,10 @@ import {TextInput} from 'react-native';
 
 import {enterText, getInput, pressControl} from './app';
 
+beforeEach(() => {
+  jest.mocked(TextInput.prototype.focus).mockClear();
+});
+
 /** The label of the input that most recently received `focus()`. */
 export function getFocusedLabel(): string | undefined {
   const input = jest.mocked(TextInput.prototype.focus).mock.contexts.at(-1);
@@ -19,11 +23,14 @@ export function createPressCounter() {
     },
     async enterText(label: string, text: string) {
       const input = getInput(label);
-      const hasAutoFocus = input.props.autoFocus && pressCount === 1;
-      if (getFocusedLabel() !== label && !hasAutoFocus) {
+      const focusedLabel = getFocusedLabel();
+      const hasFocus = focusedLabel
+        ? focusedLabel === label
+        : input.props.autoFocus;
+      if (!hasFocus) {
         pressCount += 1;
+        input.parent?.instance.focus();
       }
-      input.parent?.instance.focus();
       await enterText(label, text);
     },
   };

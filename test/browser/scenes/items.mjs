@@ -76,7 +76,7 @@ export const ITEM_FLOWS = [
         dismissSheet,
         enterText('bags.weight', '60'),
         pressControl('common.save'),
-        waitForText('fieldError.weightRange'),
+        waitForText('fieldError.weightRange', {max: 50, unit: 'kg'}),
       ],
       'bag-form-write-failed': [
         enterText('bags.weight', '6'),
@@ -87,7 +87,47 @@ export const ITEM_FLOWS = [
       'bag-form-saved': [
         setOption('database', ''),
         pressControl('bags.saveAndNew'),
-        waitForText('common.undo'),
+        waitForText('common.edit'),
+      ],
+      'bag-form-long-label': [enterText('bags.label', 'NORTH-COVE-GROUP-014')],
+      'bag-form-custom-label': [
+        enterText('bags.label', 'N-014'),
+        enterText('bags.weight', '4'),
+        pressControl('bags.saveAndNew'),
+        waitForText('bags.continueLabel', {label: 'N-015'}),
+      ],
+    },
+  },
+  {
+    scenes: {
+      'bag-batch-form': [
+        openActiveEvent,
+        openTab('Bags'),
+        pressControl('bags.batch.title'),
+      ],
+      'bag-batch-form-invalid': [
+        enterText('bags.batch.bagCount', '14'),
+        enterText('bags.batch.totalWeight', '860'),
+        pressControl('common.save'),
+      ],
+      'bag-batch-form-filled': [
+        enterText('bags.batch.totalWeight', '86'),
+        enterText('bags.batch.totalPieces', '600'),
+      ],
+      'bags-estimated': [
+        pressControl('common.save'),
+        waitForText('bags.batch.saved', {count: 14}),
+      ],
+      'bag-form-estimated': [pressControl({text: '*≈*6*'})],
+      'weighing-form-second': [
+        goBack,
+        pressControl('bags.batch.title'),
+        enterText('bags.batch.bagCount', '2'),
+        enterText('common.notes', 'Stacked by the steps, with blue rope'),
+        pressControl('common.save'),
+        pressControl('bags.list.weighNow'),
+        pressControl('bags.weighing.skip'),
+        waitForText('bags.weighing.previous'),
       ],
     },
   },

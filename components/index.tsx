@@ -28,6 +28,7 @@ import {CompareScreen} from './photos/CompareScreen';
 import {PhotoScreen} from './photos/PhotoScreen';
 import {SectionFormScreen} from './sections/SectionFormScreen';
 import {SectionScreen} from './sections/SectionScreen';
+import {ReporterScreen} from './settings/ReporterScreen';
 import {RestoreScreen} from './settings/RestoreScreen';
 import {SettingsScreen} from './settings/SettingsScreen';
 import type {StackRoutes} from './routes';
@@ -102,6 +103,7 @@ export function AppNavigator({isRestoring}: {isRestoring: boolean}) {
           options={HORIZONTAL_GESTURE_OPTIONS}
         />
         <Stack.Screen name="Settings" component={SettingsScreen} />
+        <Stack.Screen name="Reporter" component={ReporterScreen} />
         <Stack.Screen name="Restore" component={RestoreScreen} />
       </Stack.Navigator>
     </NavigationContainer>

@@ -41,6 +41,7 @@ export type StackRoutes = {
   /** `earlierSectionId` is the same section in an earlier visit. */
   Compare: {eventId: string; sectionId?: string; earlierSectionId?: string};
   Settings: undefined;
+  Reporter: undefined;
   Restore: undefined;
 };
 

@@ -10,8 +10,12 @@ export type FormName =
   | 'leftItems'
   | 'inspection'
   | 'issue'
+  | 'reporter'
   /** Not a form: marks a photo between its picker and its record. */
   | 'photo';
+
+/** The reporter is a pair of settings, so it has no ID of its own. */
+export const REPORTER_RECORD_ID = 'reporter';
 
 /** The unsaved values of one open form. */
 export interface Draft {

@@ -1,3 +1,5 @@
+import type {ReactNode} from 'react';
+
 import type {Tone} from '../../stylesheets/colors';
 import {AppText} from './AppText';
 import type {IconName} from './Icon';
@@ -22,12 +24,20 @@ interface MenuSheetProps {
   /** `false` entries are skipped, so that items can be conditional. */
   items: (MenuItem | false)[];
   onDismiss(): void;
+  /** Shown above the items. */
+  children?: ReactNode;
 }
 
 /** Dismisses itself before it runs the pressed item. */
-export function MenuSheet({items, onDismiss, ...content}: MenuSheetProps) {
+export function MenuSheet({
+  items,
+  onDismiss,
+  children,
+  ...content
+}: MenuSheetProps) {
   return (
     <Sheet {...content} onDismiss={onDismiss}>
+      {children}
       <SheetRows
         rows={items.filter(item => item !== false)}
         renderRow={(item, position) => (

@@ -10,6 +10,7 @@ import {Screen} from '../generic/Screen';
 import {ScrollBody} from '../generic/ScrollBody';
 import {BackupSettings} from './BackupSettings';
 import {DisplaySettings} from './DisplaySettings';
+import {ReporterSettings} from './ReporterSettings';
 
 const STORAGE_TOPICS = ['records', 'photos', 'sharing'] as const;
 
@@ -19,6 +20,7 @@ export function SettingsScreen() {
     <Screen title={t('settings.title')}>
       <ScrollBody>
         <BackupSettings />
+        <ReporterSettings />
         <DisplaySettings />
         <View>
           <GroupHeading title={t('settings.storageHeading')} />

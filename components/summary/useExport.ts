@@ -6,6 +6,7 @@ import {useLocalization, useServices} from '../../state/contexts';
 import {useStores} from '../../state/stores';
 import {useDialogs} from '../../state/useDialogs';
 import {describeExportError} from './exportErrorText';
+import {useReporterOffer} from './useReporterOffer';
 
 /** Resolves with a text or a file to share. */
 type DocumentFactory = (
@@ -18,7 +19,8 @@ type DocumentFactory = (
  */
 export function useExport() {
   const {t} = useLocalization();
-  const {runWithProgress} = useStores().progress;
+  const {progress, feedback} = useStores();
+  const offer = useReporterOffer();
   const {sharing, logError} = useServices();
   const {confirmAction, showMessage} = useDialogs();
 
@@ -41,6 +43,14 @@ export function useExport() {
     }
   }
 
+  /** For a first export that no `ExportSheet` has started, such as a receipt. */
+  function offerReporter() {
+    if (offer.isDue()) {
+      offer.markOffered();
+      feedback.showToast({message: offer.title, action: offer.action});
+    }
+  }
+
   /** Resolves with whether the user asks for a retry. */
   async function showFailure(error: unknown): Promise<boolean> {
     if (error instanceof ExportError && error.failure.code === 'noPhotos') {
@@ -60,7 +70,7 @@ export function useExport() {
 
   return async function runExport(createDocument: DocumentFactory) {
     try {
-      const document = await runWithProgress(
+      const document = await progress.runWithProgress(
         t('summary.export.progressTitle'),
         // An export changes no record, so a cancel need not wait for it.
         (onProgress, signal) =>
@@ -70,6 +80,7 @@ export function useExport() {
         await runExportStep({code: 'shareFailed'}, () =>
           shareDocument(document),
         );
+        offerReporter();
       }
     } catch (error) {
       if (await showFailure(error)) {

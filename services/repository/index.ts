@@ -164,6 +164,7 @@ export async function openRepository(
 
     getSettings: bindRead(settings.getSettings),
     updateSettings: bindWrite(settings.updateSettings),
+    saveReporter: bindWrite(settings.saveReporter),
 
     getEventRecords: bindRead(eventRecords.getEventRecords),
     listAllEventRecords: bindRead(eventRecords.listAllEventRecords),

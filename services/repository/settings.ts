@@ -1,9 +1,13 @@
+import {REPORTER_RECORD_ID} from '../../models/draft';
 import {
   DEFAULT_SETTINGS,
+  reporterSchema,
   settingsSchema,
+  type Reporter,
   type Settings,
 } from '../../models/settings';
 import type {Transaction} from './database';
+import {deleteFormDraft} from './drafts';
 import {parseInput} from './guards';
 import {insertRows, selectRows, type Queryable} from './sql';
 
@@ -30,4 +34,9 @@ export async function updateSettings(
     Object.entries(settings).map(([name, value]) => ({name, value})),
     'INSERT OR REPLACE',
   );
+}
+
+export async function saveReporter(transaction: Transaction, input: Reporter) {
+  await updateSettings(transaction, parseInput(reporterSchema, input));
+  await deleteFormDraft(transaction, 'reporter', REPORTER_RECORD_ID);
 }

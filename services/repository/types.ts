@@ -33,7 +33,7 @@ import type {Issue, IssueKey} from '../../models/issue';
 import type {ItemSelection, ItemType} from '../../models/item';
 import type {NewPhoto, Photo, PhotoDetail, PhotoKind} from '../../models/photo';
 import type {Section, SectionInput, SectionRow} from '../../models/section';
-import type {Settings} from '../../models/settings';
+import type {Reporter, Settings} from '../../models/settings';
 import type {
   EventOverview,
   EventReport,
@@ -215,6 +215,7 @@ interface AppDataMethods {
   deletePhotoDrafts(): Promise<number>;
   getSettings(): Promise<Settings>;
   updateSettings(changes: Partial<Settings>): Promise<void>;
+  saveReporter(reporter: Reporter): Promise<void>;
   /** In insertion order. */
   listEventIds(): Promise<string[]>;
   getEventRecords(eventId: string): Promise<EventRecords>;

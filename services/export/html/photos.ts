@@ -1,10 +1,9 @@
+import type {PhotoKind} from '../../../models/photo';
 import {formatPhotoCaption} from '../../../translation/photoText';
 import {getHazardTitle, joinDetails} from '../../../translation/recordText';
 import type {ReportContext} from '../reportContext';
 import type {ReportPhoto} from '../reportPhotos';
-import {html, type Markup} from './markup';
-
-const PHOTOS_PER_ROW = 4;
+import {html, type Content, type Markup} from './markup';
 
 /** The spot or dangerous item that `photo` shows. */
 function getPhotoSubject(
@@ -36,42 +35,44 @@ function renderPhoto(context: ReportContext, photo: ReportPhoto): Markup {
   </div>`;
 }
 
-/**
- * The first before and after photo form a large pair. The others follow in
- * rows of small ones, further pairs first. No photo is cropped.
- */
-export function renderPhotoRows(
-  context: ReportContext,
-  photos: ReportPhoto[],
-): {pairRows: Markup[]; otherRows: Markup[]} {
-  const listKind = (kind: ReportPhoto['kind']) =>
+/** Pairs of a before and an after photo, then each other photo on its own. */
+function groupPhotos(photos: ReportPhoto[]): ReportPhoto[][] {
+  const listKind = (kind: PhotoKind) =>
     photos.filter(photo => photo.kind === kind);
   const before = listKind('before');
   const after = listKind('after');
-  const [firstPair, ...otherPairs] = before.flatMap((photo, index) => {
-    const partner = after[index];
-    return partner ? [[photo, partner]] : [];
-  });
-  const pairCount = Math.min(before.length, after.length);
-  const others = [
-    ...otherPairs.flat(),
-    ...before.slice(pairCount),
-    ...after.slice(pairCount),
-    ...listKind('spot'),
+  return [
+    ...Array.from({length: Math.max(before.length, after.length)}, (_, index) =>
+      [before[index], after[index]].filter(photo => photo !== undefined),
+    ),
+    ...listKind('spot').map(photo => [photo]),
   ];
-  const renderRow = (className: string, row: ReportPhoto[]) =>
-    html`<div class="row columns photos ${className}">
-      ${row.map(photo => renderPhoto(context, photo))}
+}
+
+/**
+ * `lead` is the first pair, to stand beside the section's text. The others flow
+ * like words, so that each keeps its proportions and no row is split.
+ */
+export function renderPhotos(
+  context: ReportContext,
+  photos: ReportPhoto[],
+): {lead: Content; others: Content} {
+  const [firstGroup = [], ...otherGroups] = groupPhotos(photos);
+  // Without a pair, the next photo takes the free place.
+  const leadPhotos =
+    firstGroup.length === 1
+      ? [...firstGroup, ...(otherGroups.shift() ?? [])]
+      : firstGroup;
+  const renderGroup = (group: ReportPhoto[]) =>
+    html`<div class="photo-group">
+      ${group.map(photo => renderPhoto(context, photo))}
     </div>`;
   return {
-    pairRows: firstPair ? [renderRow('pair', firstPair)] : [],
-    otherRows: Array.from(
-      {length: Math.ceil(others.length / PHOTOS_PER_ROW)},
-      (_, index) =>
-        renderRow(
-          '',
-          others.slice(index * PHOTOS_PER_ROW, (index + 1) * PHOTOS_PER_ROW),
-        ),
-    ),
+    lead:
+      leadPhotos.length > 0 &&
+      html`<div class="lead-photos">${renderGroup(leadPhotos)}</div>`,
+    others:
+      otherGroups.length > 0 &&
+      html`<div class="photos">${otherGroups.map(renderGroup)}</div>`,
   };
 }

@@ -12,14 +12,14 @@ import {groupBy} from '../groupBy';
 import type {ReportContext} from '../reportContext';
 import type {ReportPhoto} from '../reportPhotos';
 import {
-  renderChapter,
+  renderBlocks,
   renderEntry,
   renderFields,
   renderFootnote,
   renderPill,
 } from './blocks';
 import {html, type Content} from './markup';
-import {renderPhotoRows} from './photos';
+import {renderPhotos} from './photos';
 
 interface SectionPhotos {
   included: ReportPhoto[];
@@ -48,28 +48,31 @@ function describeAbsentPhotos(
   );
 }
 
-function listSectionBlocks(
+/** `chapterHeading` shares the first block, to stay on its page. */
+function renderSection(
   context: ReportContext,
   section: SectionRow,
   photos: SectionPhotos,
-): Content[] {
-  const {pairRows, otherRows} = renderPhotoRows(context, photos.included);
-  const heading = html`<div class="section-start">
+  chapterHeading: Content,
+): Content {
+  const {lead, others} = renderPhotos(context, photos.included);
+  const [firstInspection, ...laterInspections] = context
+    .listInspections(section.id)
+    .map(row => renderEntry(context, describeInspection(context, row)));
+  const start = html`<div class="section-start">
     <div class="row spread section-title">
       <h3>${section.name}</h3>
       ${renderPill(getStatusTone(section), describeSectionStatus(context, section))}
     </div>
+    ${lead}
     <p>${describeSectionBags(context, section)}</p>
     ${renderFields(context, [
       ...listStartFields(context, section),
       ...listAccessFields(context, section),
     ])}
-    ${renderFootnote(describeAbsentPhotos(context, photos))}
+    ${renderFootnote(describeAbsentPhotos(context, photos))} ${firstInspection}
   </div>`;
-  const inspections = context
-    .listInspections(section.id)
-    .map(row => renderEntry(context, describeInspection(context, row)));
-  return [heading, ...inspections, ...pairRows, ...otherRows];
+  return [renderBlocks(chapterHeading, [start, ...laterInspections]), others];
 }
 
 export function renderSectionResults(
@@ -80,14 +83,18 @@ export function renderSectionResults(
   const includedPhotos = groupBy(photos, photo => photo.sectionId);
   const storedPhotos = groupBy(records.photos, photo => photo.sectionId);
   const omittedCount = records.photos.length - photos.length;
-  const blocks = summary.sections.flatMap(section =>
-    listSectionBlocks(context, section, {
-      included: includedPhotos.get(section.id) ?? [],
-      stored: storedPhotos.get(section.id) ?? [],
-    }),
-  );
   return [
-    renderChapter(t('report.sections'), blocks),
+    summary.sections.map((section, index) =>
+      renderSection(
+        context,
+        section,
+        {
+          included: includedPhotos.get(section.id) ?? [],
+          stored: storedPhotos.get(section.id) ?? [],
+        },
+        index === 0 && html`<h2>${t('report.sections')}</h2>`,
+      ),
+    ),
     renderFootnote(
       omittedCount > 0 && t('report.photo.omitted', {count: omittedCount}),
     ),

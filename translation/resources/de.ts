@@ -419,7 +419,7 @@ export const de: typeof en = {
       handedOver_one: '{{count, number}} Eintrag ist übergeben',
       handedOver_other: '{{count, number}} Einträge sind übergeben',
       handedOverHint:
-        'Was übergeben ist, lässt sich weder verschieben noch löschen. Mache zuerst die Übergabe rückgängig.',
+        'Was übergeben ist, lässt sich weder verschieben noch löschen. Nimm zuerst die Übergabe zurück.',
       moveAll: 'In anderen Abschnitt verschieben',
       chooseBags: 'Säcke zum Verschieben wählen',
       addSectionHint:
@@ -613,7 +613,7 @@ export const de: typeof en = {
       noSectionMessage:
         'Jeder Sack und jeder Gefahrenfund gehört zu dem Abschnitt, aus dem er stammt.',
       handedOverMessage:
-        'Nur die Notizen lassen sich noch ändern. Für andere Korrekturen mache die Übergabe rückgängig.',
+        'Nur die Notizen lassen sich noch ändern. Für andere Korrekturen nimm die Übergabe zurück.',
       viewHandover: 'Übergabe ansehen',
       unmarkLeft: 'Widerrufen',
       unmarkLeftTitle: '„Zurückgelassen“ widerrufen?',
@@ -685,10 +685,7 @@ export const de: typeof en = {
     title: 'Übergabe',
     recipient: 'Empfänger',
     role: 'Funktion',
-    addNotes: 'Notizen ergänzen',
-    detailsTitle: 'Zeit und Notizen',
     useCurrentTime: 'Aktuelle Zeit verwenden',
-    recordedFor: 'Wird eingetragen für {{dateTime}}',
     bags: 'Säcke',
     hazards: 'Gefahrenfunde',
     pastHandovers: 'Bisherige Übergaben',
@@ -735,10 +732,6 @@ export const de: typeof en = {
     undone: 'Übergabe zurückgenommen',
     undoLaterFirst:
       'Nimm zuerst die späteren Übergaben zurück. Sie bleiben erhalten, sodass du sie erneut bestätigen kannst.',
-    queuedTitle_one: '{{count, number}} weitere Übergabe bleibt erhalten',
-    queuedTitle_other: '{{count, number}} weitere Übergaben bleiben erhalten',
-    queuedMessage: 'Die nächste erscheint, wenn du diese bestätigst.',
-    discardCurrent: 'Übergabe unten verwerfen',
     handedOverTo: 'Übergeben an {{name}}',
     undoneHandovers: 'Zurückgenommene Übergaben',
     undoneTitle: 'Zurückgenommene Übergabe',
@@ -757,6 +750,8 @@ export const de: typeof en = {
     recentRecipients: 'Letzte Empfänger',
     leftPhotos: 'Foto der Stelle in {{section}}',
     keep: 'Übergabe behalten',
+    datedToday: 'Datiert auf heute, {{date}}',
+    useDate: '{{date}} nehmen',
   },
   inspections: {
     title: 'Nachkontrolle',

@@ -422,7 +422,7 @@ export const fr: typeof en = {
       handedOver_one: '{{count, number}} élément a été remis',
       handedOver_other: '{{count, number}} éléments ont été remis',
       handedOverHint:
-        'Les éléments remis ne peuvent être ni déplacés ni supprimés. Annulez d’abord la remise.',
+        'Les éléments remis ne peuvent être ni déplacés ni supprimés. Révoquez d’abord la remise.',
       moveAll: 'Déplacer vers un autre secteur',
       chooseBags: 'Choisir les sacs à déplacer',
       addSectionHint: 'Il n’y a pas d’autre secteur où les déplacer.',
@@ -614,7 +614,7 @@ export const fr: typeof en = {
       noSectionMessage:
         'Chaque sac et chaque objet dangereux est rattaché au secteur d’où il vient.',
       handedOverMessage:
-        'Seules les notes sont modifiables. Pour corriger le reste, annulez la remise.',
+        'Seules les notes sont modifiables. Pour corriger le reste, révoquez la remise.',
       viewHandover: 'Voir la remise',
       unmarkLeft: 'Retirer la mention',
       unmarkLeftTitle:
@@ -687,10 +687,7 @@ export const fr: typeof en = {
     title: 'Remise',
     recipient: 'Destinataire',
     role: 'Fonction',
-    addNotes: 'Ajouter des notes',
-    detailsTitle: 'Heure et notes',
     useCurrentTime: 'Utiliser l’heure actuelle',
-    recordedFor: 'Sera datée du {{dateTime}}',
     bags: 'Sacs',
     hazards: 'Objets dangereux',
     pastHandovers: 'Remises précédentes',
@@ -737,10 +734,6 @@ export const fr: typeof en = {
     undone: 'Remise révoquée',
     undoLaterFirst:
       'Pour révoquer celle-ci, révoquez d’abord les suivantes. Elles sont conservées pour que vous puissiez les reconfirmer.',
-    queuedTitle_one: '{{count, number}} autre remise est conservée',
-    queuedTitle_other: '{{count, number}} autres remises sont conservées',
-    queuedMessage: 'La suivante reviendra quand vous confirmerez celle-ci.',
-    discardCurrent: 'Abandonner la remise ci-dessous',
     handedOverTo: 'Remis à {{name}}',
     undoneHandovers: 'Remises révoquées',
     undoneTitle: 'Remise révoquée',
@@ -759,6 +752,8 @@ export const fr: typeof en = {
     recentRecipients: 'Destinataires récents',
     leftPhotos: 'Photo du point dans {{section}}',
     keep: 'Garder la remise',
+    datedToday: 'Datée d’aujourd’hui, {{date}}',
+    useDate: 'Dater du {{date}}',
   },
   inspections: {
     title: 'Contrôle de suivi',

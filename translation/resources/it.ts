@@ -416,7 +416,7 @@ export const it: typeof en = {
       handedOver_one: '{{count, number}} elemento consegnato',
       handedOver_other: '{{count, number}} elementi consegnati',
       handedOverHint:
-        'Gli elementi consegnati non si possono spostare né eliminare. Annulla prima la consegna.',
+        'Gli elementi consegnati non si possono spostare né eliminare. Revoca prima la consegna.',
       moveAll: 'Sposta tutto in un altro tratto',
       chooseBags: 'Scegli i sacchi da spostare',
       addSectionHint: 'Non c’è un altro tratto in cui spostarli.',
@@ -610,7 +610,7 @@ export const it: typeof en = {
       noSectionMessage:
         'Ogni sacco e oggetto pericoloso appartiene al tratto da cui proviene.',
       handedOverMessage:
-        'Puoi modificare solo le note. Per correggere il resto, annulla la consegna.',
+        'Puoi modificare solo le note. Per correggere il resto, revoca la consegna.',
       viewHandover: 'Vedi consegna',
       unmarkLeft: 'Revoca',
       unmarkLeftTitle: 'Revocare «Lasciato sul posto»?',
@@ -682,10 +682,7 @@ export const it: typeof en = {
     title: 'Consegna',
     recipient: 'Destinatario',
     role: 'Ruolo',
-    addNotes: 'Aggiungi note',
-    detailsTitle: 'Ora e note',
     useCurrentTime: 'Usa l’ora attuale',
-    recordedFor: 'Sarà registrata con data {{dateTime}}',
     bags: 'Sacchi',
     hazards: 'Oggetti pericolosi',
     pastHandovers: 'Consegne precedenti',
@@ -732,10 +729,6 @@ export const it: typeof en = {
     undone: 'Consegna revocata',
     undoLaterFirst:
       'Per revocare questa, revoca prima le successive. Vengono conservate, così puoi confermarle di nuovo.',
-    queuedTitle_one: '{{count, number}} altra consegna è conservata',
-    queuedTitle_other: '{{count, number}} altre consegne sono conservate',
-    queuedMessage: 'La successiva ricompare quando confermi questa.',
-    discardCurrent: 'Scarta la consegna qui sotto',
     handedOverTo: 'Consegnato a {{name}}',
     undoneHandovers: 'Consegne revocate',
     undoneTitle: 'Consegna revocata',
@@ -754,6 +747,8 @@ export const it: typeof en = {
     recentRecipients: 'Destinatari recenti',
     leftPhotos: 'Foto del punto in {{section}}',
     keep: 'Mantieni la consegna',
+    datedToday: 'Con data di oggi, {{date}}',
+    useDate: 'Usa {{date}}',
   },
   inspections: {
     title: 'Controllo del tratto',

@@ -77,13 +77,18 @@ h2 + .entry, .site + .entry { border-top: 0; }
 .section-start { padding: 12px 0 3px; }
 h2 + .section-start { padding-top: 0; }
 .section-title { margin-bottom: 3px; padding-bottom: 3px; border-bottom: 2px solid ${colors.primary}; }
-.photos { padding-top: 5px; }
-.photo { width: calc(25% - 7.5px); }
-.photo img { display: block; max-width: 100%; max-height: 150px; margin-bottom: 2px; border-radius: 6px; }
-.pair .photo { width: auto; max-width: calc(50% - 5px); }
-.pair img { max-height: 190px; }
-.pair .caption { width: 0; min-width: 100%; }
-.caption { font-size: 9px; line-height: 1.25; }
+.section-start::after { content: ''; display: block; clear: both; }
+.section-start .entry { margin-top: 4px; overflow: hidden; }
+.photos { margin-right: -8px; font-size: 0; }
+.photo-group { display: inline-block; padding: 4px 8px 0 0; vertical-align: top; white-space: nowrap; }
+.photo { display: inline-block; min-width: 90px; vertical-align: top; white-space: normal; }
+.photo + .photo { margin-left: 4px; }
+.photo img { display: block; max-width: 160px; max-height: 120px; margin-bottom: 2px; border-radius: 6px; }
+.photo .card { width: 120px; margin-bottom: 2px; font-size: 10px; }
+.lead-photos { float: right; margin-left: 14px; font-size: 0; }
+.lead-photos .photo-group { padding: 2px 0 0; }
+.lead-photos img { max-width: 216px; max-height: 180px; }
+.caption { width: 0; min-width: 100%; font-size: 8.5px; line-height: 1.25; }
 
 table { width: 100%; border-collapse: collapse; table-layout: fixed; font-size: 10px; line-height: 12px; }
 th, td { padding: 1.5px 6px; text-align: left; vertical-align: top; }

@@ -11,6 +11,7 @@ import {BagScreen} from './bags/BagScreen';
 import {NewBagBatchScreen} from './bags/NewBagBatchScreen';
 import {NewBagScreen} from './bags/NewBagScreen';
 import {WeighBagsScreen} from './bags/WeighBagsScreen';
+import {EventClosedScreen} from './closing/EventClosedScreen';
 import {EventFormScreen} from './events/EventFormScreen';
 import {EventScreen} from './events/EventScreen';
 import {EventsScreen} from './events/EventsScreen';
@@ -75,6 +76,7 @@ export function AppNavigator({isRestoring}: {isRestoring: boolean}) {
         <Stack.Screen name="Events" component={EventsScreen} />
         <Stack.Screen name="EventForm" component={EventFormScreen} />
         <Stack.Screen name="Event" component={EventScreen} />
+        <Stack.Screen name="EventClosed" component={EventClosedScreen} />
         <Stack.Screen name="Section" component={SectionScreen} />
         <Stack.Screen name="SectionForm" component={SectionFormScreen} />
         <Stack.Screen name="NewBag" component={NewBagScreen} />

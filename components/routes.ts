@@ -21,6 +21,7 @@ export type StackRoutes = {
   Events: undefined;
   EventForm: {eventId?: string; repeatedEventId?: string};
   Event: {eventId: string} & Partial<NavigatorScreenParams<EventTabRoutes>>;
+  EventClosed: {eventId: string};
   Section: {eventId: string; sectionId: string};
   SectionForm: {eventId: string; sectionId?: string};
   NewBag: {eventId: string; sectionId?: string};

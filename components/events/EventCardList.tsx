@@ -10,6 +10,7 @@ import {
 } from '../../stylesheets/metrics';
 import {GroupHeading} from '../generic/GroupHeading';
 import {MenuSheet} from '../generic/MenuSheet';
+import {BackupNotice} from '../settings/BackupNotice';
 import {EventCard} from './EventCard';
 import {EventListTotals} from './EventListTotals';
 import {useEventMenuItems} from './useEventMenuItems';
@@ -50,6 +51,7 @@ export function EventCardList({list, onEndReached}: EventCardListProps) {
         data={list.rows}
         keyExtractor={event => event.id}
         renderItem={renderEvent}
+        ListHeaderComponent={BackupNotice}
         ListFooterComponent={<EventListTotals list={list} />}
         onEndReached={onEndReached}
         maintainVisibleContentPosition={{disabled: true}}

@@ -1,3 +1,4 @@
+import {useNavigation} from '@react-navigation/native';
 import {useEffect, useState} from 'react';
 
 import type {
@@ -35,6 +36,7 @@ export function useStatusChange({
   const {t} = useLocalization();
   const {showToast} = useStores().feedback;
   const {setBagFilter} = useStores().bagFilter;
+  const navigation = useNavigation();
   const runAction = useAction();
   const {confirmAction} = useDialogs();
   const [phase, setPhase] = useState<'idle' | 'writing' | 'cooldown'>('idle');
@@ -74,8 +76,8 @@ export function useStatusChange({
     if (isChanged && transition === 'close') {
       // The Close sheet filters for waiting bags, of which there are now none.
       setBagFilter(event.id, {});
-    }
-    if (isChanged) {
+      navigation.navigate('EventClosed', {eventId: event.id});
+    } else if (isChanged) {
       showToast({message: t(`events.statusChanged.${transition}`)});
     }
   }

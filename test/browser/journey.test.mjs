@@ -86,6 +86,7 @@ describe('a complete cleanup', () => {
       await app.pressControl('eventTransition.finish');
       const report = await shareTextReport(app);
       await app.pressControl('eventTransition.close');
+      await app.pressControl('common.done');
       await app.waitForText('eventStatus.closed');
 
       await app.page.reload();

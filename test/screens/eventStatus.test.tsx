@@ -37,7 +37,8 @@ describe('status action', () => {
     for (const [action, status] of [
       ['Start cleaning', 'Active'],
       ['Finish collection', 'Collection done'],
-      ['Close', 'Closed'],
+      ['Close', /^Cleanup closed/],
+      ['Done', 'Closed'],
       ['Reopen', 'Collection done'],
     ]) {
       await pressControl(action);
@@ -129,7 +130,7 @@ describe('Close', () => {
   });
 
   it.each([
-    ['Close anyway', 'Closed'],
+    ['Close anyway', '2 issues stay open'],
     ['Cancel', 'Collection done'],
   ])('counts open issues, and "%s" results in %s', async (button, status) => {
     const context = await createActiveCleanup();

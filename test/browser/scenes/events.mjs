@@ -124,6 +124,10 @@ export const EVENT_FLOWS = [
         pressControl('eventTransition.close'),
         waitForText('events.closeWithIssues.confirm'),
       ],
+      'event-closed': [
+        pressControl('events.closeWithIssues.confirm'),
+        waitForText('closing.heading'),
+      ],
     },
   },
 ];

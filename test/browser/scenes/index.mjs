@@ -1,5 +1,6 @@
 import {openApp} from '../support/appDriver.mjs';
 import {waitForStableLayout} from '../support/pageState.mjs';
+import {BACKUP_FLOWS} from './backup.mjs';
 import {EVENT_FLOWS} from './events.mjs';
 import {FORM_FLOWS} from './forms.mjs';
 import {HANDOVER_FLOWS} from './handover.mjs';
@@ -14,6 +15,7 @@ import {STARTUP_FLOWS} from './startup.mjs';
  */
 export const FLOWS = [
   ...STARTUP_FLOWS,
+  ...BACKUP_FLOWS,
   ...EVENT_FLOWS,
   ...SECTION_FLOWS,
   ...ITEM_FLOWS,

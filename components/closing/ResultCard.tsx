@@ -1,0 +1,98 @@
+import {View} from 'react-native';
+
+import {sumHazardCounts} from '../../models/hazard';
+import type {EventSummary} from '../../models/summary';
+import {useLocalization} from '../../state/contexts';
+import {CARD_RADIUS} from '../../stylesheets/metrics';
+import {createThemedStyles} from '../../stylesheets/theme';
+import {textStyles} from '../../stylesheets/typography';
+import {joinDetails} from '../../translation/recordText';
+import {
+  formatCounts,
+  listCaveats,
+  formatWeightValue,
+} from '../../translation/totalsText';
+import {AppText} from '../generic/AppText';
+import {Icon} from '../generic/Icon';
+import {PhotoImage} from '../photos/PhotoImage';
+import {ShoreIllustration} from './ShoreIllustration';
+
+const MAX_FIGURE_SCALE = 1.25;
+
+interface ResultCardProps {
+  summary: EventSummary;
+  /** Null when the event has no after photo. */
+  fileUri: string | null;
+}
+
+export function ResultCard({summary, fileUri}: ResultCardProps) {
+  const styles = useStyles();
+  const localization = useLocalization();
+  const {t, formatDate} = localization;
+  const {event, totals, hazardCategories} = summary;
+  const {collected} = totals;
+  const hazardCount = sumHazardCounts(hazardCategories);
+  // The counts already name the bags without a weight or a piece count.
+  const caveats = listCaveats(localization, totals)
+    .filter(({kind}) => kind !== 'unweighed' && kind !== 'uncounted')
+    .map(({label}) => label);
+  return (
+    <View style={styles.card}>
+      {fileUri ? (
+        <PhotoImage fileUri={fileUri} style={styles.image} />
+      ) : (
+        <ShoreIllustration style={styles.image} />
+      )}
+      <View accessible style={styles.text}>
+        <View style={styles.status}>
+          <Icon name="check-circle" size={18} color="onBar" />
+          <AppText variant="detailStrong" color="onBar" style={styles.label}>
+            {joinDetails(
+              t('events.statusChanged.close'),
+              event.place,
+              formatDate(event.date),
+            )}
+          </AppText>
+        </View>
+        <AppText
+          variant="keyFigure"
+          color="onBar"
+          maxFontSizeMultiplier={MAX_FIGURE_SCALE}>
+          {formatWeightValue(localization, collected)}{' '}
+          <AppText
+            variant="header"
+            color="onBar"
+            maxFontSizeMultiplier={MAX_FIGURE_SCALE}
+            style={styles.unit}>
+            {t('closing.collectedUnit', {unit: collected.weight.unit})}
+          </AppText>
+        </AppText>
+        <AppText color="onBar">
+          {joinDetails(
+            formatCounts(localization, collected),
+            hazardCount > 0 && t('count.hazards', {count: hazardCount}),
+          )}
+        </AppText>
+        {caveats.length > 0 && (
+          <AppText variant="detail" color="onBarSecondary">
+            {joinDetails(...caveats)}
+          </AppText>
+        )}
+      </View>
+    </View>
+  );
+}
+
+const useStyles = createThemedStyles(colors => ({
+  card: {
+    overflow: 'hidden',
+    borderRadius: CARD_RADIUS,
+    backgroundColor: colors.bar,
+  },
+  image: {width: '100%', aspectRatio: 360 / 170},
+  text: {gap: 2, padding: 16},
+  status: {flexDirection: 'row', gap: 6},
+  label: {flexShrink: 1},
+  // On Android, the line height of nested text applies to the whole line.
+  unit: {lineHeight: textStyles.keyFigure.lineHeight},
+}));

@@ -8,6 +8,7 @@ import {SCREEN_MARGIN, TOUCH_TARGET_SIZE} from '../../stylesheets/metrics';
 import {createThemedStyles} from '../../stylesheets/theme';
 import type {Localization} from '../../translation';
 import {joinDetails} from '../../translation/recordText';
+import {formatAmountWeight} from '../../translation/totalsText';
 import {AppText} from '../generic/AppText';
 import {Icon, type IconName} from '../generic/Icon';
 import {Touchable} from '../generic/Touchable';
@@ -25,16 +26,15 @@ const STATUS_ICONS: Record<EventStatus, {name: IconName; color: ColorName}> = {
   closed: {name: 'lock', color: 'onBarSecondary'},
 };
 
-/** `199.2 kg · 42 bags`, or only the weight where `isNarrow`. */
+/** `199.2 kg · 42 bags`, or only the first of them where `isNarrow`. */
 export function describeCollected(
-  {t, formatWeight}: Localization,
+  localization: Localization,
   {totals: {collected}}: EventOverview,
   isNarrow: boolean,
 ): string {
-  return joinDetails(
-    formatWeight(collected.weight),
-    !isNarrow && t('count.bags', {count: collected.bagCount}),
-  );
+  const weight = formatAmountWeight(localization, collected);
+  const bags = localization.t('count.bags', {count: collected.bagCount});
+  return isNarrow ? (weight ?? bags) : joinDetails(weight, bags);
 }
 
 interface HeaderStatusProps {

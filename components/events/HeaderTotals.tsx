@@ -2,25 +2,32 @@ import {StyleSheet, View} from 'react-native';
 
 import type {EventOverview} from '../../models/summary';
 import {useLocalization} from '../../state/contexts';
+import {
+  formatPieceValue,
+  formatWeightValue,
+} from '../../translation/totalsText';
 import {AppText} from '../generic/AppText';
 
 /** The characters of all figures that fit one line at the large size. */
 const MAX_LARGE_CHARACTER_COUNT = 16;
 
 export function HeaderTotals({overview}: {overview: EventOverview}) {
-  const {t, formatInteger, formatWeightParts} = useLocalization();
-  const {weight, bagCount, pieceCount} = overview.totals.collected;
-  const counts = [
-    ['bags', bagCount],
-    ['pieces', pieceCount],
-    ['openIssues', overview.openIssueCount],
-  ] as const;
+  const localization = useLocalization();
+  const {t, formatInteger} = localization;
+  const {collected} = overview.totals;
+  const {weight, bagCount, pieceCount} = collected;
+  const {openIssueCount} = overview;
   const figures = [
-    formatWeightParts(weight),
-    ...counts.map(([key, count]) => ({
-      value: formatInteger(count),
-      unit: t(`unit.${key}`, {count}),
-    })),
+    {value: formatWeightValue(localization, collected), unit: weight.unit},
+    {value: formatInteger(bagCount), unit: t('unit.bags', {count: bagCount})},
+    {
+      value: formatPieceValue(localization, collected),
+      unit: t('unit.pieces', {count: pieceCount}),
+    },
+    {
+      value: formatInteger(openIssueCount),
+      unit: t('unit.openIssues', {count: openIssueCount}),
+    },
   ];
   const characterCount = figures.map(({value}) => value).join('').length;
   const variant =

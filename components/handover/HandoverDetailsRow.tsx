@@ -12,27 +12,36 @@ import type {HandoverForm} from './useHandoverForm';
 
 interface HandoverDetailsRowProps {
   form: HandoverForm;
+  /** True when a past cleanup's handover would not get that cleanup's date. */
+  hasDateWarning: boolean;
   onPress(): void;
 }
 
 /** The role, time and notes in one line, which opens their sheet. */
-export function HandoverDetailsRow({form, onPress}: HandoverDetailsRowProps) {
+export function HandoverDetailsRow({
+  form,
+  hasDateWarning,
+  onPress,
+}: HandoverDetailsRowProps) {
   const styles = useStyles();
   const localization = useLocalization();
-  const {t} = localization;
+  const {t, formatDate} = localization;
   const today = getCalendarDate(useServices().clock.getTimestamp());
   const [role, handedAt, notes] = useWatch({
     control: form.control,
     name: ['recipientRole', 'handedAt', 'notes'],
   });
+  const nowText = hasDateWarning
+    ? t('handover.datedToday', {date: formatDate(today)})
+    : t('common.now');
   const time = handedAt
     ? formatHandoverTime(localization, handedAt, today)
-    : t('common.now');
+    : nowText;
   return (
     <Touchable onPress={onPress} style={styles.row}>
       <AppText
-        variant="detail"
-        color="secondaryText"
+        variant={hasDateWarning ? 'detailStrong' : 'detail'}
+        color={hasDateWarning ? 'warning' : 'secondaryText'}
         numberOfLines={2}
         style={styles.text}>
         {joinDetails(role?.trim(), time, notes?.trim())}

@@ -1,14 +1,16 @@
 import {useState} from 'react';
 import {useWatch} from 'react-hook-form';
-import {StyleSheet, View} from 'react-native';
+import {ScrollView, StyleSheet, View} from 'react-native';
 
 import type {Recipient} from '../../models/handover';
 import {useLocalization} from '../../state/contexts';
 import {useEventOverview} from '../../state/currentEvent';
+import {SCREEN_MARGIN} from '../../stylesheets/metrics';
 import {FieldError} from '../forms/FieldError';
-import {PastCleanupNotice} from '../forms/PastCleanupNotice';
 import {TextField} from '../forms/TextField';
 import {useField} from '../forms/useField';
+import {usePastCleanupDate} from '../forms/usePastCleanupDate';
+import {Chip} from '../generic/Chip';
 import {IconButton} from '../generic/IconButton';
 import {HandoverDetailsRow} from './HandoverDetailsRow';
 import {HandoverDetailsSheet} from './HandoverDetailsSheet';
@@ -49,12 +51,19 @@ interface HandoverFieldsProps {
 }
 
 export function HandoverFields({form, ...shortcuts}: HandoverFieldsProps) {
-  const {t} = useLocalization();
+  const {t, formatDate} = useLocalization();
   const {event} = useEventOverview();
   const [sheet, setSheet] = useState<'details' | 'recipients' | null>(null);
   const {control} = form;
   const isNameBlank = useWatch({control, name: 'recipientName'}) === '';
   const hasRecipients = shortcuts.recipients.length > 0;
+  const hasRecipientChips = hasRecipients && isNameBlank;
+  const pastDate = usePastCleanupDate({
+    control,
+    name: 'handedAt',
+    eventDate: event.date,
+  });
+  const hasDateWarning = pastDate !== null && !pastDate.isEventDate;
 
   function dismissSheet() {
     setSheet(null);
@@ -83,6 +92,7 @@ export function HandoverFields({form, ...shortcuts}: HandoverFieldsProps) {
           footer={
             <HandoverDetailsRow
               form={form}
+              hasDateWarning={hasDateWarning}
               onPress={() => setSheet('details')}
             />
           }
@@ -92,14 +102,23 @@ export function HandoverFields({form, ...shortcuts}: HandoverFieldsProps) {
             <DetailError key={name} form={form} name={name} />
           ))}
       </View>
-      {hasRecipients && isNameBlank && (
-        <RecipientChips form={form} {...shortcuts} />
+      {(hasDateWarning || hasRecipientChips) && (
+        <ScrollView
+          horizontal
+          showsHorizontalScrollIndicator={false}
+          keyboardShouldPersistTaps="handled"
+          style={styles.chipScroller}
+          contentContainerStyle={styles.chips}>
+          {hasDateWarning && (
+            <Chip
+              icon="calendar-clock-outline"
+              label={t('handover.useDate', {date: formatDate(event.date)})}
+              onPress={pastDate.applyEventDate}
+            />
+          )}
+          {hasRecipientChips && <RecipientChips form={form} {...shortcuts} />}
+        </ScrollView>
       )}
-      <PastCleanupNotice
-        control={control}
-        name="handedAt"
-        eventDate={event.date}
-      />
       {sheet === 'details' && (
         <HandoverDetailsSheet form={form} onDismiss={dismissSheet} />
       )}
@@ -110,4 +129,8 @@ export function HandoverFields({form, ...shortcuts}: HandoverFieldsProps) {
   );
 }
 
-const styles = StyleSheet.create({fields: {gap: 8}});
+const styles = StyleSheet.create({
+  fields: {gap: 8},
+  chipScroller: {marginHorizontal: -SCREEN_MARGIN},
+  chips: {gap: 8, paddingHorizontal: SCREEN_MARGIN},
+});

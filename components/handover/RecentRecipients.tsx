@@ -1,8 +1,7 @@
-import {ScrollView, StyleSheet, useWindowDimensions} from 'react-native';
+import {useWindowDimensions} from 'react-native';
 
 import type {Recipient} from '../../models/handover';
 import {useLocalization} from '../../state/contexts';
-import {SCREEN_MARGIN} from '../../stylesheets/metrics';
 import {joinDetails} from '../../translation/recordText';
 import {Chip} from '../generic/Chip';
 import {MenuSheet} from '../generic/MenuSheet';
@@ -52,12 +51,7 @@ export function RecipientChips({
   }
 
   return (
-    <ScrollView
-      horizontal
-      showsHorizontalScrollIndicator={false}
-      keyboardShouldPersistTaps="handled"
-      style={styles.scroller}
-      contentContainerStyle={styles.chips}>
+    <>
       {recipients.map(renderChip)}
       {onShowPastHandovers && (
         <Chip
@@ -67,7 +61,7 @@ export function RecipientChips({
           style={chipStyle}
         />
       )}
-    </ScrollView>
+    </>
   );
 }
 
@@ -100,8 +94,3 @@ export function RecipientMenu({
     />
   );
 }
-
-const styles = StyleSheet.create({
-  scroller: {marginHorizontal: -SCREEN_MARGIN},
-  chips: {gap: 8, paddingHorizontal: SCREEN_MARGIN},
-});

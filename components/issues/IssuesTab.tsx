@@ -39,15 +39,12 @@ function IssueList({sections, issues, earlierIssues}: IssueListProps) {
   const [isExpanded, setIsExpanded] = useState(false);
   const openIssues = issues.filter(issue => issue.resolvedAt === null);
   const resolvedIssues = issues.filter(issue => issue.resolvedAt !== null);
+  const isAllClear =
+    sections.length + openIssues.length + earlierIssues.length === 0;
   const entries = [
     ...createGroupEntries('notFullyCleaned', sections, section => section.id),
-    ...(openIssues.length > 0
-      ? createGroupEntries('openIssues', openIssues, getIssueId)
-      : [
-          createHeadingEntry(
-            earlierIssues.length > 0 ? 'noOwnIssues' : 'allClear',
-          ),
-        ]),
+    ...createGroupEntries('openIssues', openIssues, getIssueId),
+    ...(isAllClear ? [createHeadingEntry('allClear')] : []),
     ...createGroupEntries('earlier', earlierIssues, getIssueId),
     ...createGroupEntries('resolved', resolvedIssues, getIssueId).filter(
       entry => isExpanded || entry.type === 'heading',
@@ -68,15 +65,14 @@ function IssueList({sections, issues, earlierIssues}: IssueListProps) {
             />
           </View>
         );
-      case 'noOwnIssues':
-        return (
-          <AppText color="secondaryText" style={styles.notice}>
-            {t('issues.earlier.noneOwn')}
-          </AppText>
-        );
       case 'earlier':
         return (
           <View style={styles.heading}>
+            {openIssues.length === 0 && (
+              <AppText color="secondaryText" style={styles.noOwnIssues}>
+                {t('issues.earlier.noneOwn')}
+              </AppText>
+            )}
             <EarlierIssuesHeading issueCount={earlierIssues.length} />
           </View>
         );
@@ -165,6 +161,7 @@ export function IssuesTab() {
 
 const styles = StyleSheet.create({
   heading: {paddingTop: 8},
+  noOwnIssues: {paddingHorizontal: 2, paddingVertical: 8},
   notice: {paddingTop: SCREEN_MARGIN},
   toggle: {
     flexDirection: 'row',

@@ -16,6 +16,7 @@ async function launchAfterEarlierVisit({isClosed = true} = {}) {
   const cleanup = await createActiveCleanup();
   const {repository, event} = cleanup;
   await repository.saveEvent({...event, place: 'Gull Bay'});
+  await cleanup.addBag(cleanup.section);
   const january = await cleanup.addActiveEvent({
     name: 'Winter cleanup',
     place: 'Gull Bay',

@@ -45,6 +45,38 @@ describe('list', () => {
     expect(getControl('North cove')).toHaveTextContent(/1 spot left/);
   });
 
+  test('shows no all-clear beside a section that needs recleaning', async () => {
+    const {services, section, addInspection} = await createActiveCleanup();
+    await addInspection(section.id, {result: 'needs_recleaning'});
+
+    await launchAtEvent(services, 'Issues');
+
+    expect(screen.getByText('Not fully cleaned')).toBeOnTheScreen();
+    expect(screen.queryByText('No open issues')).toBeNull();
+  });
+
+  test('names the section of every kind, and the notes of a left bag', async () => {
+    const {services, event, section, ...cleanup} = await createActiveCleanup();
+    const bag = await cleanup.addBag(section, {notes: 'Ghost net'});
+    const hazard = await cleanup.addHazard(section, {secured: false});
+    await cleanup.markLeft(event.id, {
+      bagIds: [bag.id],
+      hazardIds: [hazard.id],
+    });
+    await cleanup.addInspection(section.id, {spots: [buildSpot()]});
+
+    await launchAtEvent(services, 'Issues');
+
+    expect(getControl(LEFT_BAG)).toHaveTextContent(/North cove · Ghost net/);
+    for (const title of [
+      'Sharps × 2',
+      'Sharps × 2 left uncollected',
+      /^Scattered/,
+    ]) {
+      expect(getControl(title)).toHaveTextContent(/North cove/);
+    }
+  });
+
   test('resolves the two issues of one dangerous item separately', async () => {
     const {services, event, section, addHazard, markLeft} =
       await createActiveCleanup();
@@ -174,4 +206,19 @@ test('names the recipient of an unsecured item that is handed over', async () =>
   await pressControl(/^Sharps × 2/);
 
   expect(screen.getByText('Handed over to Municipal crew')).toBeOnTheScreen();
+});
+
+test('does not offer to reopen an item that was handed over as secured', async () => {
+  const {services, repository, event, section, addHazard, addHandover} =
+    await createActiveCleanup();
+  const {id} = await addHazard(section, {secured: false});
+  await repository.resolveIssue({kind: 'unsecured_hazard', recordId: id}, null);
+  await addHandover(event.id, {hazardIds: [id]});
+  await launchAtEvent(services, 'Issues');
+  await pressControl('Resolved (1)');
+
+  await pressControl('Sharps × 2');
+
+  expect(screen.getByText(/^Resolved .*2026/)).toBeOnTheScreen();
+  expect(screen.queryByText('Reopen issue')).toBeNull();
 });

@@ -60,7 +60,7 @@ export interface PickedPhoto {
 
 export interface Camera {
   /** Never prompts. */
-  checkPermission(): Promise<CameraPermission>;
+  getPermission(): Promise<CameraPermission>;
   /** Prompts if the system still allows it. */
   requestPermission(): Promise<CameraPermission>;
   openSettings(): Promise<void>;

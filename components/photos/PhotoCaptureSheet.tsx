@@ -40,7 +40,7 @@ function useCameraPermission() {
   }, [camera, treatAsDenied]);
 
   async function refreshPermission(): Promise<CameraPermission> {
-    const result = await camera.checkPermission().catch(treatAsDenied);
+    const result = await camera.getPermission().catch(treatAsDenied);
     setPermission(result);
     return result;
   }

@@ -12,7 +12,7 @@ function addCameraFaults(camera: Camera): Camera {
   const getPermission = async () => getOption('camera') ?? 'granted';
   return {
     ...camera,
-    checkPermission: getPermission,
+    getPermission,
     requestPermission: getPermission,
   };
 }

@@ -71,7 +71,7 @@ export async function createBrowserServices(): Promise<BrowserServices> {
     files,
     database: createBrowserDatabase(files),
     camera: {
-      checkPermission: async () => 'granted',
+      getPermission: async () => 'granted',
       requestPermission: async () => 'granted',
       openSettings: () =>
         showTextDialog('Settings', 'A phone opens its app settings here.'),

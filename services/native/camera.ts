@@ -109,7 +109,7 @@ export function createCamera(): Camera {
   }
 
   return {
-    checkPermission: async () => toCameraPermission(await check(permission)),
+    getPermission: async () => toCameraPermission(await check(permission)),
     requestPermission,
     openSettings: () => openSettings('application'),
     takePhoto: () => runPicker('camera', launchPermittedCamera),

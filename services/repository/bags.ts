@@ -14,7 +14,7 @@ import {IS_COLLECTED, IS_UNMEASURED, selectBagTotals} from './bagTotals';
 import type {Transaction} from './database';
 import {deleteFormDraft} from './drafts';
 import {assertEventEditable, getEventStatus, parseInput} from './guards';
-import {checkItemSave, requireSelectedItems, deleteItem} from './items';
+import {requireSavableItem, requireSelectedItems, deleteItem} from './items';
 import {updateStartedSections} from './sections';
 import {
   executeWithInList,
@@ -164,7 +164,7 @@ function getRemainingEstimates(storedBag: Bag, input: BagInput) {
 
 export async function saveBag(transaction: Transaction, input: BagInput) {
   const bag = parseInput(bagInputSchema, input);
-  const storedBag = await checkItemSave(transaction, 'bag', bag);
+  const storedBag = await requireSavableItem(transaction, 'bag', bag);
   await assertLabelFree(transaction, bag);
   assertWeightUnit(bag.weight, await getWeightUnit(transaction, bag.eventId));
   const {id, eventId, ...fields} = bag;

@@ -15,7 +15,13 @@ import type {Transaction} from './database';
 import {EVENT_COLUMNS, getEvent, getEventKeyColumns} from './events';
 import {parseInput} from './guards';
 import {toPhotoColumns} from './photos';
-import {insertRows, listColumns, selectRows, type ColumnValues, type Queryable} from './sql';
+import {
+  insertRows,
+  listColumns,
+  selectRows,
+  type ColumnValues,
+  type Queryable,
+} from './sql';
 import {assertWeightUnit} from './weights';
 
 /** Android reports no error codes, so only the message identifies the cause. */
@@ -54,10 +60,21 @@ async function selectChildRecords(database: Queryable, eventId: string | null) {
     orderColumn?: string,
   ) => selectRecords(database, eventId, table, schema, orderColumn);
   const getSections = await select('sections', sectionSchema, 'sortOrder');
-  const bagsByEvent = groupBy(await listBagRecords(database, eventId), bag => bag.eventId);
+  const bagsByEvent = groupBy(
+    await listBagRecords(database, eventId),
+    bag => bag.eventId,
+  );
   const getHazards = await select('hazards', hazardSchema);
-  const getHandovers = await select('handovers', handoverSchema, 'sequenceNumber');
-  const getUndoneHandovers = await select('undoneHandovers', handoverSchema, 'sequenceNumber');
+  const getHandovers = await select(
+    'handovers',
+    handoverSchema,
+    'sequenceNumber',
+  );
+  const getUndoneHandovers = await select(
+    'undoneHandovers',
+    handoverSchema,
+    'sequenceNumber',
+  );
   const getInspections = await select('inspections', inspectionSchema);
   const getSpots = await select('spots', spotSchema);
   const getPhotos = await select('photos', photoSchema);
@@ -107,7 +124,7 @@ function toTableRows({event, ...records}: EventRecords) {
 }
 
 /** Rejects with `invalidInput` and the table name if a constraint fails. */
-async function insertCheckedRows(
+async function insertValidatedRows(
   transaction: Transaction,
   table: string,
   rows: ColumnValues[],
@@ -129,7 +146,7 @@ export async function insertEventRecords(
     const records = parseInput(eventRecordsSchema, input);
     const {event} = records;
     records.bags.forEach(bag => assertWeightUnit(bag.weight, event.weightUnit));
-    await insertCheckedRows(transaction, 'events', [
+    await insertValidatedRows(transaction, 'events', [
       {...event, ...getEventKeyColumns(event)},
     ]);
     for (const [table, rows] of Object.entries(toTableRows(records))) {
@@ -137,7 +154,7 @@ export async function insertEventRecords(
       if (rows.some(row => row.eventId !== event.id)) {
         throw new RuleError({code: 'invalidInput', fieldPath: table});
       }
-      await insertCheckedRows(transaction, table, rows);
+      await insertValidatedRows(transaction, table, rows);
     }
   }
 }

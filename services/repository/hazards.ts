@@ -10,7 +10,7 @@ import type {Transaction} from './database';
 import {deleteFormDraft} from './drafts';
 import {parseInput} from './guards';
 import {buildOpenIssueCondition} from './issues';
-import {checkItemSave, deleteItem, listItemNameColumns} from './items';
+import {requireSavableItem, deleteItem, listItemNameColumns} from './items';
 import {insertPhotos} from './photos';
 import {updateStartedSections} from './sections';
 import {
@@ -92,7 +92,7 @@ export async function getNewHazardSectionId(
 export async function saveHazard(transaction: Transaction, input: HazardInput) {
   const {newPhotos, ...hazard} = parseInput(hazardInputSchema, input);
   const {id, eventId, ...fields} = hazard;
-  if (await checkItemSave(transaction, 'hazard', hazard)) {
+  if (await requireSavableItem(transaction, 'hazard', hazard)) {
     await updateRows(
       transaction,
       'hazards',

@@ -75,7 +75,7 @@ export async function getItemInEditableEvent(
 }
 
 /** Checks the rules of saving an item. Returns undefined for a new item. */
-export async function checkItemSave(
+export async function requireSavableItem(
   database: Queryable,
   itemType: ItemType,
   input: {id: string; eventId: string; sectionId: string},

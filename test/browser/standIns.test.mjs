@@ -83,6 +83,22 @@ describe('preview stand-ins', () => {
       await app.findControl('photos.name.before', {time: '*'});
     }));
 
+  it('blocks a floating button during the double-tap guard', () =>
+    withApp({}, async app => {
+      await app.pressControl({text: 'Spring cleanup'});
+      await app.openTab('events.tab.Summary');
+      const button = await app.findControl('summary.export.title');
+
+      const pointerEvents = await button.evaluate(async element => {
+        element.click();
+        await Promise.resolve();
+        return element.ownerDocument.defaultView.getComputedStyle(element)
+          .pointerEvents;
+      });
+
+      assert.equal(pointerEvents, 'none');
+    }));
+
   it('reports an unsaved photo when storage=full', () =>
     withApp({storage: 'full'}, async app => {
       await openPhotoSheet(app);

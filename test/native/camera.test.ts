@@ -40,12 +40,12 @@ it.each([
   setPermissionStatus(status);
   const camera = createCamera();
 
-  expect(await camera.checkPermission()).toBe(expected);
+  expect(await camera.getPermission()).toBe(expected);
   expect(await camera.requestPermission()).toBe(expected);
 });
 
 it("checks the platform's camera permission without prompting", async () => {
-  await createCamera().checkPermission();
+  await createCamera().getPermission();
 
   expect(check).toHaveBeenCalledWith(`${Platform.OS}.permission.CAMERA`);
   expect(request).not.toHaveBeenCalled();
@@ -100,7 +100,7 @@ it('reports unavailable after a launch finds no camera', async () => {
   const camera = createCamera();
 
   await expect(camera.takePhoto()).rejects.toThrow('camera_unavailable');
-  expect(await camera.checkPermission()).toBe('unavailable');
+  expect(await camera.getPermission()).toBe('unavailable');
 });
 
 it('ignores a second launch while a picker is open', async () => {

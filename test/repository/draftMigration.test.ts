@@ -181,3 +181,45 @@ test('the photo of a draft keeps its import time as the time added', async () =>
     {timeSource: 'added'},
   ]);
 });
+
+describe('a draft of a stored bag', () => {
+  /** Migrates the fixture with one more draft, of a handed-over bag. */
+  async function migrateBagDraft(formName: string, getKey, values: object) {
+    const services = createFixtureServices('version1');
+    const {executeSql} = services.database;
+    const [bag] = await executeSql(
+      'SELECT * FROM bags WHERE handoverId IS NOT NULL',
+    );
+    await executeSql(
+      "INSERT INTO drafts VALUES (?, ?, ?, ?, NULL, ?, 'null')",
+      [getKey(bag), formName, bag.id, bag.eventId, JSON.stringify(values)],
+    );
+    const {repository} = await createTestRepository(services);
+    const readValues = async (key: string) =>
+      JSON.parse((await repository.getDraft(key)).valuesJson);
+    return {bag, readValues};
+  }
+
+  test('keeps only the measurements of the weighing queue', async () => {
+    const {bag, readValues} = await migrateBagDraft(
+      'bag',
+      ({eventId}) => `bag:edit:${eventId}`,
+      {label: 'B-001', weightTenths: '4,2', pieceCount: '', notes: ''},
+    );
+
+    expect(await readValues(`bag:edit:${bag.eventId}`)).toEqual({
+      weight: '4,2',
+      pieceCount: '',
+    });
+  });
+
+  test('moves typed notes to the key of the bag form', async () => {
+    const {bag, readValues} = await migrateBagDraft(
+      'itemNotes',
+      ({id}) => `itemNotes:edit:${id}`,
+      {notes: 'Wet'},
+    );
+
+    expect(await readValues(`bag:edit:${bag.id}`)).toEqual({notes: 'Wet'});
+  });
+});

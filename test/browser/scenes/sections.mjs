@@ -66,7 +66,7 @@ export const SECTION_FLOWS = [
       'section-form-storage-full': [
         setOption('storage', 'full'),
         choosePhoto('photos.take'),
-        waitForText('photos.notSavedHint'),
+        waitForText('photos.failure.storage'),
       ],
     },
   },

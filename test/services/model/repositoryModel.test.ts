@@ -112,7 +112,7 @@ async function readActualState(repository, eventId) {
 }
 
 /** Returns the violation code, or `accepted`. */
-async function checkOperation(repository, {violations, run, apply}) {
+async function verifyOperation(repository, {violations, run, apply}) {
   const expectedCodes = Object.keys(violations).filter(
     code => violations[code],
   );
@@ -143,7 +143,7 @@ test('matches the reference model over 200 random operation sequences', async ()
     if (!operation) {
       return false;
     }
-    const outcome = await checkOperation(repository, operation);
+    const outcome = await verifyOperation(repository, operation);
     outcomes.add(outcome);
     Object.keys(operation.violations).forEach(code => declaredCodes.add(code));
     if (outcome === 'accepted') {

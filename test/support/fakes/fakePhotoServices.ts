@@ -41,7 +41,7 @@ export function createFakeCamera(files: MemoryFileSystem) {
     galleryFiles: null as {name: string | null; bytes: Uint8Array}[] | null,
     launches: [] as ('camera' | 'gallery')[],
     openSettingsCount: 0,
-    checkPermission: async () => camera.permission,
+    getPermission: async () => camera.permission,
     requestPermission: async () => camera.permission,
     async openSettings() {
       camera.openSettingsCount += 1;

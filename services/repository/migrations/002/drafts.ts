@@ -53,8 +53,8 @@ async function reduceWeighingDrafts(transaction: Transaction) {
 }
 
 /**
- * The notes of a handed-over item now use the draft key of the item's own form. If
- * it has both drafts, the one whose form version 1 would open stays.
+ * The notes of a handed-over item now use the draft key of the item's own form.
+ * If it has both drafts, the one whose form version 1 would open stays.
  */
 async function renameItemNotesDrafts(transaction: Transaction) {
   for (const itemType of ['bag', 'hazard']) {

@@ -451,8 +451,6 @@ export const de: typeof en = {
     saving: 'Foto wird gespeichert',
     saved: 'Foto gespeichert',
     notSaved: 'Foto nicht gespeichert',
-    notSavedHint:
-      'Das Foto ließ sich nicht speichern. Gib Speicherplatz frei und versuche es noch einmal, oder speichere ohne Foto.',
     fileMissing: 'Fotodatei fehlt',
     permissionTitle: 'Kein Zugriff auf die Kamera',
     permissionMessage:
@@ -534,12 +532,7 @@ export const de: typeof en = {
       'Der Sack wird mit Messwerten und Notizen aus dieser Aktion entfernt. Das lässt sich nicht rückgängig machen.',
     savedWithoutNextLabel:
       '{{label}} gespeichert. Gib eine Kennung für den nächsten Sack ein.',
-    undo: {
-      removed: '{{label}} entfernt, Eingaben sind wieder da',
-      queuedTitle: 'Deine Eingaben für {{label}} bleiben erhalten',
-      queuedMessage: 'Sie erscheinen wieder, wenn du diesen Sack speicherst.',
-      discardUndone: 'Sack unten verwerfen',
-    },
+    undo: {},
     list: {
       emptyTitle: 'Noch keine Säcke',
       emptyMessage:

@@ -442,8 +442,6 @@ export const en = {
     saving: 'Saving photo',
     saved: 'Photo saved',
     notSaved: 'Photo not saved',
-    notSavedHint:
-      'The photo could not be stored. Free up some space and try again, or save without it.',
     fileMissing: 'Photo file is missing',
     permissionTitle: 'Camera access is off',
     permissionMessage:
@@ -523,12 +521,7 @@ export const en = {
     deleteMessage:
       'The bag, its measurements and its notes are removed from this cleanup. This cannot be undone.',
     savedWithoutNextLabel: '{{label}} saved. Type a label for the next bag.',
-    undo: {
-      removed: '{{label}} removed, entries restored',
-      queuedTitle: 'Your entries for {{label}} are kept',
-      queuedMessage: 'They return when you save this bag.',
-      discardUndone: 'Discard the bag below',
-    },
+    undo: {},
     list: {
       emptyTitle: 'No bags yet',
       emptyMessage:

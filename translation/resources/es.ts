@@ -444,8 +444,6 @@ export const es: typeof en = {
     saving: 'Guardando la foto',
     saved: 'Foto guardada',
     notSaved: 'Foto no guardada',
-    notSavedHint:
-      'No se ha podido guardar la foto. Libera espacio e inténtalo de nuevo, o guarda sin ella.',
     fileMissing: 'Falta el archivo de la foto',
     permissionTitle: 'Sin acceso a la cámara',
     permissionMessage:
@@ -524,12 +522,7 @@ export const es: typeof en = {
       'La bolsa, sus medidas y sus notas se borran de esta limpieza. No se puede deshacer.',
     savedWithoutNextLabel:
       'Se ha guardado {{label}}. Escribe la etiqueta de la siguiente bolsa.',
-    undo: {
-      removed: '{{label}} eliminada, datos recuperados',
-      queuedTitle: 'Tus datos de {{label}} se conservan',
-      queuedMessage: 'Volverán cuando guardes esta bolsa.',
-      discardUndone: 'Descartar la bolsa de abajo',
-    },
+    undo: {},
     list: {
       emptyTitle: 'Aún no hay bolsas',
       emptyMessage:

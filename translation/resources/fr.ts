@@ -452,8 +452,6 @@ export const fr: typeof en = {
     saving: 'Enregistrement de la photo',
     saved: 'Photo enregistrée',
     notSaved: 'Photo non enregistrée',
-    notSavedHint:
-      'La photo n’a pas pu être enregistrée. Libérez de l’espace et réessayez, ou enregistrez sans elle.',
     fileMissing: 'Fichier photo introuvable',
     permissionTitle: 'Accès à l’appareil photo désactivé',
     permissionMessage:
@@ -536,12 +534,7 @@ export const fr: typeof en = {
       'Le sac, ses mesures et ses notes sont retirés de ce nettoyage. Cette action est définitive.',
     savedWithoutNextLabel:
       '{{label}} enregistré. Saisissez l’étiquette du sac suivant.',
-    undo: {
-      removed: '{{label}} retiré, saisie rétablie',
-      queuedTitle: 'Votre saisie pour {{label}} est conservée',
-      queuedMessage: 'Elle reviendra quand vous enregistrerez ce sac.',
-      discardUndone: 'Abandonner le sac ci-dessous',
-    },
+    undo: {},
     list: {
       emptyTitle: 'Aucun sac pour l’instant',
       emptyMessage:

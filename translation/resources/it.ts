@@ -446,8 +446,6 @@ export const it: typeof en = {
     saving: 'Salvataggio della foto',
     saved: 'Foto salvata',
     notSaved: 'Foto non salvata',
-    notSavedHint:
-      'Impossibile salvare la foto. Libera spazio e riprova, oppure salva senza foto.',
     fileMissing: 'Manca il file della foto',
     permissionTitle: 'Accesso alla fotocamera disattivato',
     permissionMessage:
@@ -529,12 +527,7 @@ export const it: typeof en = {
       'Il sacco, le sue misure e le sue note vengono rimossi da questa pulizia. L’operazione è definitiva.',
     savedWithoutNextLabel:
       '{{label}} salvato. Scrivi l’etichetta del prossimo sacco.',
-    undo: {
-      removed: '{{label}} rimosso, dati recuperati',
-      queuedTitle: 'I dati di {{label}} sono conservati',
-      queuedMessage: 'Ricompaiono quando salvi questo sacco.',
-      discardUndone: 'Scarta il sacco qui sotto',
-    },
+    undo: {},
     list: {
       emptyTitle: 'Ancora nessun sacco',
       emptyMessage:

@@ -451,8 +451,6 @@ export const nl: typeof en = {
     saving: 'Foto opslaan',
     saved: 'Foto opgeslagen',
     notSaved: 'Foto niet opgeslagen',
-    notSavedHint:
-      'De foto kon niet worden opgeslagen. Maak ruimte vrij en probeer het opnieuw, of sla op zonder foto.',
     fileMissing: 'Fotobestand ontbreekt',
     permissionTitle: 'Geen toegang tot de camera',
     permissionMessage:
@@ -534,12 +532,7 @@ export const nl: typeof en = {
       'De zak verdwijnt met metingen en notities uit deze actie. Dit kun je niet ongedaan maken.',
     savedWithoutNextLabel:
       '{{label}} opgeslagen. Typ een label voor de volgende zak.',
-    undo: {
-      removed: '{{label}} verwijderd, invoer teruggezet',
-      queuedTitle: 'Je invoer voor {{label}} blijft bewaard',
-      queuedMessage: 'Die komt terug als je deze zak opslaat.',
-      discardUndone: 'Zak hieronder weggooien',
-    },
+    undo: {},
     list: {
       emptyTitle: 'Nog geen zakken',
       emptyMessage:

@@ -15,7 +15,7 @@ export type Database = ReturnType<typeof createDatabase>;
 /** Serializes reads and transactions, which share one connection. */
 export function createDatabase(
   connection: SqlConnection,
-  services: Pick<Services, 'clock' | 'generateId'>,
+  services: Pick<Services, 'clock' | 'generateId' | 'logError'>,
 ) {
   const mutex = new Mutex();
 
@@ -40,7 +40,9 @@ export function createDatabase(
         return result;
       } catch (error) {
         // ROLLBACK fails when SQLite has already rolled back, as on a full disk.
-        await Promise.allSettled([connection.execute('ROLLBACK')]);
+        await connection
+          .execute('ROLLBACK')
+          .catch(cause => services.logError('roll back', cause));
         throw error;
       }
     });

@@ -1,4 +1,4 @@
-import type {FileSystem, Services} from '../types';
+import type {Services} from '../types';
 import * as backups from './backups';
 import * as bagBatches from './bagBatches';
 import * as bagLabels from './bagLabels';
@@ -27,24 +27,30 @@ import * as undoneHandovers from './undoneHandovers';
 import * as weights from './weights';
 
 /** Never rejects, because records can be saved without either directory. */
-async function prepareDirectories(files: FileSystem): Promise<void> {
-  await Promise.allSettled([files.deletePath(files.temporaryDirectory)]);
-  await Promise.allSettled([
-    files.createDirectory(files.temporaryDirectory),
-    files.createDirectory(files.photoDirectory),
-  ]);
+async function prepareDirectories({
+  files,
+  logError,
+}: Pick<Services, 'files' | 'logError'>): Promise<void> {
+  await files
+    .deletePath(files.temporaryDirectory)
+    .catch(error => logError('empty the temporary directory', error));
+  for (const path of [files.temporaryDirectory, files.photoDirectory]) {
+    await files
+      .createDirectory(path)
+      .catch(error => logError(`create ${path}`, error));
+  }
 }
 
 /** Rejects with `DatabaseOpenError`, before any file is changed. */
 export async function openRepository(
   services: Pick<
     Services,
-    'database' | 'files' | 'clock' | 'generateId' | 'locale'
+    'database' | 'files' | 'clock' | 'generateId' | 'locale' | 'logError'
   >,
 ): Promise<Repository> {
   const database = await openDatabase(services);
-  const fileQueue = createPhotoFileQueue(database, services.files);
-  await prepareDirectories(services.files);
+  const fileQueue = createPhotoFileQueue(database, services);
+  await prepareDirectories(services);
   await fileQueue.releaseAllPhotoFiles();
 
   function bindRead<Args extends unknown[], Result>(

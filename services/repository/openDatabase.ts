@@ -56,7 +56,10 @@ async function probeDatabase(database: Queryable): Promise<void> {
 
 /** Rejects with `DatabaseOpenError`. */
 export async function openDatabase(
-  services: Pick<Services, 'database' | 'clock' | 'generateId' | 'locale'>,
+  services: Pick<
+    Services,
+    'database' | 'clock' | 'generateId' | 'locale' | 'logError'
+  >,
 ): Promise<Database> {
   let database: Database | undefined;
   try {
@@ -66,7 +69,9 @@ export async function openDatabase(
     await database.runRead(probeDatabase);
     return database;
   } catch (error) {
-    await Promise.allSettled([database?.close()]);
+    await database
+      ?.close()
+      .catch(cause => services.logError('close the database', cause));
     throw toOpenError(error, 'unreadable');
   }
 }

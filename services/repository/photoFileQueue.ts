@@ -3,7 +3,7 @@ import {Mutex} from 'async-mutex';
 import {newPhotoSchema} from '../../models/photo';
 import {RuleError} from '../../models/ruleError';
 import {getPhotoPath} from '../photoFiles';
-import type {FileSystem, ProgressListener} from '../types';
+import type {ProgressListener, Services} from '../types';
 import type {Database, Transaction} from './database';
 import {parseInput} from './guards';
 import {executeWithInList, insertRows, selectRows, type Queryable} from './sql';
@@ -40,7 +40,10 @@ function listDeletableFiles(database: Queryable) {
  * Keeps the photo directory consistent with the `photos` table. A stored file
  * has either a photo row or a queue row: triggers on `photos` swap the two.
  */
-export function createPhotoFileQueue(database: Database, files: FileSystem) {
+export function createPhotoFileQueue(
+  database: Database,
+  {files, logError}: Pick<Services, 'files' | 'logError'>,
+) {
   /** Prevents a file name from being queued again while it is being deleted. */
   const mutex = new Mutex();
 
@@ -53,11 +56,11 @@ export function createPhotoFileQueue(database: Database, files: FileSystem) {
   async function deleteAndDequeueFiles() {
     const deletedFileUris: string[] = [];
     for (const {fileUri} of await database.runRead(listDeletableFiles)) {
-      const [deletion] = await Promise.allSettled([
-        files.deletePath(getPhotoPath(files, fileUri)),
-      ]);
-      if (deletion.status === 'fulfilled') {
+      try {
+        await files.deletePath(getPhotoPath(files, fileUri));
         deletedFileUris.push(fileUri);
+      } catch (error) {
+        logError(`delete ${fileUri}`, error);
       }
     }
     if (deletedFileUris.length > 0) {
@@ -67,25 +70,28 @@ export function createPhotoFileQueue(database: Database, files: FileSystem) {
 
   /** Never rejects: after a failure the files stay queued for the next call. */
   async function deleteQueuedFiles() {
-    await Promise.allSettled([mutex.runExclusive(deleteAndDequeueFiles)]);
+    await mutex
+      .runExclusive(deleteAndDequeueFiles)
+      .catch(error => logError('delete queued photo files', error));
   }
 
   async function releasePhotoFiles(fileUris: string[]) {
-    await Promise.allSettled([
-      updateQueue('UPDATE fileDeletionQueue SET isRetained = 0', fileUris),
-    ]);
+    await updateQueue(
+      'UPDATE fileDeletionQueue SET isRetained = 0',
+      fileUris,
+    ).catch(error => logError('release photo files', error));
     await deleteQueuedFiles();
   }
 
   /** Call at startup, when no form of the previous launch is open. */
   async function releaseAllPhotoFiles() {
-    await Promise.allSettled([
-      database.runTransaction(transaction =>
+    await database
+      .runTransaction(transaction =>
         transaction.execute(
           'UPDATE fileDeletionQueue SET isRetained = 0 WHERE isRetained = 1',
         ),
-      ),
-    ]);
+      )
+      .catch(error => logError('release all photo files', error));
     await deleteQueuedFiles();
   }
 

@@ -16,7 +16,11 @@ async function openSmallDatabase() {
   );
   await connection.execute('CREATE TABLE note (text)');
   await connection.execute(`PRAGMA max_page_count = ${MAX_PAGE_COUNT}`);
-  return createDatabase(connection, {clock: systemClock, generateId: String});
+  return createDatabase(connection, {
+    clock: systemClock,
+    generateId: String,
+    logError: jest.fn(),
+  });
 }
 
 function insertNotes(database, texts) {

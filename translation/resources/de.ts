@@ -532,7 +532,6 @@ export const de: typeof en = {
       'Der Sack wird mit Messwerten und Notizen aus dieser Aktion entfernt. Das lässt sich nicht rückgängig machen.',
     savedWithoutNextLabel:
       '{{label}} gespeichert. Gib eine Kennung für den nächsten Sack ein.',
-    undo: {},
     list: {
       emptyTitle: 'Noch keine Säcke',
       emptyMessage:

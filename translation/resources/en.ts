@@ -521,7 +521,6 @@ export const en = {
     deleteMessage:
       'The bag, its measurements and its notes are removed from this cleanup. This cannot be undone.',
     savedWithoutNextLabel: '{{label}} saved. Type a label for the next bag.',
-    undo: {},
     list: {
       emptyTitle: 'No bags yet',
       emptyMessage:

@@ -522,7 +522,6 @@ export const es: typeof en = {
       'La bolsa, sus medidas y sus notas se borran de esta limpieza. No se puede deshacer.',
     savedWithoutNextLabel:
       'Se ha guardado {{label}}. Escribe la etiqueta de la siguiente bolsa.',
-    undo: {},
     list: {
       emptyTitle: 'Aún no hay bolsas',
       emptyMessage:

@@ -534,7 +534,6 @@ export const fr: typeof en = {
       'Le sac, ses mesures et ses notes sont retirés de ce nettoyage. Cette action est définitive.',
     savedWithoutNextLabel:
       '{{label}} enregistré. Saisissez l’étiquette du sac suivant.',
-    undo: {},
     list: {
       emptyTitle: 'Aucun sac pour l’instant',
       emptyMessage:

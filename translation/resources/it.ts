@@ -527,7 +527,6 @@ export const it: typeof en = {
       'Il sacco, le sue misure e le sue note vengono rimossi da questa pulizia. L’operazione è definitiva.',
     savedWithoutNextLabel:
       '{{label}} salvato. Scrivi l’etichetta del prossimo sacco.',
-    undo: {},
     list: {
       emptyTitle: 'Ancora nessun sacco',
       emptyMessage:

@@ -532,7 +532,6 @@ export const nl: typeof en = {
       'De zak verdwijnt met metingen en notities uit deze actie. Dit kun je niet ongedaan maken.',
     savedWithoutNextLabel:
       '{{label}} opgeslagen. Typ een label voor de volgende zak.',
-    undo: {},
     list: {
       emptyTitle: 'Nog geen zakken',
       emptyMessage:

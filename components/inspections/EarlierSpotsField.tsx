@@ -4,8 +4,9 @@ import {View} from 'react-native';
 import type {RemainingSpot} from '../../models/inspection';
 import {useLocalization} from '../../state/contexts';
 import {GroupHeading} from '../generic/GroupHeading';
-import {getRowPosition, ListRow} from '../generic/ListRow';
+import {ListRow} from '../generic/ListRow';
 import {Pill} from '../generic/Pill';
+import {SheetRows} from '../generic/SheetRows';
 import type {InspectionForm} from './useInspectionForm';
 
 interface EarlierSpotsFieldProps {
@@ -25,28 +26,32 @@ export function EarlierSpotsField({form, spots}: EarlierSpotsFieldProps) {
         title={t('inspections.earlierSpots')}
         trailing={t('inspections.tickResolved')}
       />
-      {spots.map((spot, index) => {
-        const isResolved = field.value.includes(spot.id);
-        return (
-          <ListRow
-            key={spot.id}
-            title={t(`spotType.${spot.type}`)}
-            subtitle={spot.description}
-            badge={
-              isResolved && <Pill tone="success" label={t('issues.resolved')} />
-            }
-            isChecked={isResolved}
-            position={getRowPosition(index, spots.length)}
-            onPress={() =>
-              field.onChange(
-                isResolved
-                  ? field.value.filter(id => id !== spot.id)
-                  : [...field.value, spot.id],
-              )
-            }
-          />
-        );
-      })}
+      <SheetRows
+        rows={spots}
+        renderRow={(spot, position) => {
+          const isResolved = field.value.includes(spot.id);
+          return (
+            <ListRow
+              title={t(`spotType.${spot.type}`)}
+              subtitle={spot.description}
+              badge={
+                isResolved && (
+                  <Pill tone="success" label={t('issues.resolved')} />
+                )
+              }
+              isChecked={isResolved}
+              position={position}
+              onPress={() =>
+                field.onChange(
+                  isResolved
+                    ? field.value.filter(id => id !== spot.id)
+                    : [...field.value, spot.id],
+                )
+              }
+            />
+          );
+        }}
+      />
     </View>
   );
 }

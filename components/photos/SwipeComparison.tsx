@@ -64,47 +64,47 @@ export function SwipeComparison({
   }
 
   return (
-    <GestureDetector gesture={Gesture.Race(drag, tap)} touchAction="pan-y">
-      <View
-        accessible
-        collapsable={false}
-        accessibilityRole="adjustable"
-        aria-label={label}
-        aria-valuemin={0}
-        aria-valuemax={100}
-        aria-valuenow={Math.round(fraction * 100)}
-        accessibilityActions={[{name: 'increment'}, {name: 'decrement'}]}
-        onAccessibilityAction={({nativeEvent: {actionName}}) =>
-          moveDivider(
-            fraction +
-              (actionName === 'increment' ? 1 : -1) * ACCESSIBILITY_STEP,
-          )
-        }
-        onLayout={event => setWidth(event.nativeEvent.layout.width)}
-        style={[
-          styles.frame,
-          {aspectRatio: frameRatio, maxWidth: maxHeight * frameRatio},
-        ]}>
-        <View style={styles.layers}>
-          {renderPhoto(rightPhoto)}
-          <View style={[styles.leftClip, {width: dividerOffset}]}>
-            {renderPhoto(leftPhoto)}
-          </View>
-          <View style={[styles.divider, {left: dividerOffset - 1}]}>
-            <View style={styles.handle}>
-              <Icon name="arrow-left-right" color="onBarIndicator" />
+    // Yoga applies `aspectRatio` before `maxWidth`, so each has its own view.
+    <View style={[styles.column, {maxWidth: maxHeight * frameRatio}]}>
+      <GestureDetector gesture={Gesture.Race(drag, tap)} touchAction="pan-y">
+        <View
+          accessible
+          collapsable={false}
+          accessibilityRole="adjustable"
+          aria-label={label}
+          aria-valuemin={0}
+          aria-valuemax={100}
+          aria-valuenow={Math.round(fraction * 100)}
+          accessibilityActions={[{name: 'increment'}, {name: 'decrement'}]}
+          onAccessibilityAction={({nativeEvent: {actionName}}) =>
+            moveDivider(
+              fraction +
+                (actionName === 'increment' ? 1 : -1) * ACCESSIBILITY_STEP,
+            )
+          }
+          onLayout={event => setWidth(event.nativeEvent.layout.width)}
+          style={[styles.frame, {aspectRatio: frameRatio}]}>
+          <View style={styles.layers}>
+            {renderPhoto(rightPhoto)}
+            <View style={[styles.leftClip, {width: dividerOffset}]}>
+              {renderPhoto(leftPhoto)}
+            </View>
+            <View style={[styles.divider, {left: dividerOffset - 1}]}>
+              <View style={styles.handle}>
+                <Icon name="arrow-left-right" color="onBarIndicator" />
+              </View>
             </View>
           </View>
         </View>
-      </View>
-    </GestureDetector>
+      </GestureDetector>
+    </View>
   );
 }
 
 const useStyles = createThemedStyles(colors => ({
+  column: {width: '100%', alignSelf: 'center'},
   frame: {
     width: '100%',
-    alignSelf: 'center',
     overflow: 'hidden',
     borderRadius: WHOLE_PHOTO_RADIUS,
   },

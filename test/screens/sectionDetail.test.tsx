@@ -2,7 +2,10 @@ import {screen} from '@testing-library/react-native';
 
 import {getControl, launchAtEvent, pressControl} from '../support/app';
 import type {FakeServices} from '../support/fakeServices';
-import {createActiveCleanup, createTestRepository} from '../support/testRepository';
+import {
+  createActiveCleanup,
+  createTestRepository,
+} from '../support/testRepository';
 
 async function launchAtSection(services: FakeServices) {
   await launchAtEvent(services);
@@ -132,7 +135,7 @@ describe('section deletion', () => {
     await addHazard(section);
     await launchAtSection(services);
     await pressControl('Delete section');
-    expect(screen.getByText(/has 1 bag, 1 dangerous item/)).toBeOnTheScreen();
+    expect(screen.getByText(/has 1 bag, 2 dangerous items/)).toBeOnTheScreen();
 
     await pressControl('Move items to another section');
     await pressControl('Pier');

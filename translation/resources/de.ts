@@ -819,6 +819,8 @@ export const de: typeof en = {
       resolveMessage:
         '„{{name}}“ vom {{date}} wird dafür wieder geöffnet und sofort erneut abgeschlossen. Die Berichte der Aktion zeigen das Problem dann als erledigt.',
       resolveConfirm: 'Erledigen und wieder abschließen',
+      leftHint:
+        'Damit ist das Problem erledigt, und keine Summe ändert sich. Hast du es jetzt eingesammelt, erfasse es auch in der aktuellen Aktion.',
     },
     sectionSpotPhotos: 'Stellen-Fotos dieses Abschnitts',
   },

@@ -806,6 +806,8 @@ export const en = {
       resolveMessage:
         '“{{name}}” of {{date}} will be reopened to record this, and closed again at once. Its reports will show the issue as resolved.',
       resolveConfirm: 'Resolve and close again',
+      leftHint:
+        'Resolving closes this issue, and no total changes. If you have collected it now, also log it in the current cleanup.',
     },
     sectionSpotPhotos: 'Spot photos of this section',
   },

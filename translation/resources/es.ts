@@ -809,6 +809,8 @@ export const es: typeof en = {
       resolveMessage:
         '«{{name}}», del {{date}}, se reabrirá para anotarlo y se volverá a cerrar enseguida. Sus informes mostrarán la incidencia como resuelta.',
       resolveConfirm: 'Resolver y volver a cerrar',
+      leftHint:
+        'Al resolverla se cierra la incidencia y los totales no cambian. Si lo has recogido ahora, anótalo también en la limpieza actual.',
     },
     sectionSpotPhotos: 'Fotos de puntos de este tramo',
   },

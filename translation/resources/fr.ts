@@ -820,6 +820,8 @@ export const fr: typeof en = {
       resolveMessage:
         '«\u00a0{{name}}\u00a0» du {{date}} sera rouvert pour le noter, puis aussitôt clôturé de nouveau. Ses rapports indiqueront le problème comme réglé.',
       resolveConfirm: 'Régler et clôturer de nouveau',
+      leftHint:
+        'Le problème sera clos et aucun total ne change. Si vous venez de le ramasser, notez-le aussi dans le nettoyage en cours.',
     },
     sectionSpotPhotos: 'Photos de points de ce secteur',
   },

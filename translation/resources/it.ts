@@ -815,6 +815,8 @@ export const it: typeof en = {
       resolveMessage:
         '«{{name}}» ({{date}}) sarà riaperta per registrarlo e subito richiusa. I suoi rapporti mostreranno il problema come risolto.',
       resolveConfirm: 'Risolvi e richiudi',
+      leftHint:
+        'Il problema viene chiuso e i totali non cambiano. Se ora lo hai raccolto, registralo anche nella pulizia in corso.',
     },
     sectionSpotPhotos: 'Foto dei punti di questo tratto',
   },

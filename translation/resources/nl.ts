@@ -818,6 +818,8 @@ export const nl: typeof en = {
       resolveMessage:
         '‘{{name}}’ van {{date}} wordt hiervoor heropend en meteen weer afgesloten. De rapporten tonen het punt dan als opgelost.',
       resolveConfirm: 'Oplossen en weer afsluiten',
+      leftHint:
+        'Hiermee sluit je dit punt en de totalen veranderen niet. Heb je het nu opgehaald, leg het dan ook vast in de huidige actie.',
     },
     sectionSpotPhotos: 'Foto’s van plekken in dit vak',
   },

@@ -1,4 +1,5 @@
 import {useState} from 'react';
+import {StyleSheet, View} from 'react-native';
 
 import type {Section} from '../../models/section';
 import {useLocalization} from '../../state/contexts';
@@ -8,6 +9,7 @@ import {useAction} from '../../state/useAction';
 import {useDialogs} from '../../state/useDialogs';
 import {Button} from '../generic/Button';
 import {ButtonRow} from '../generic/ButtonRow';
+import {IconButton} from '../generic/IconButton';
 import {MoveItemsSheet} from '../items/MoveItemsSheet';
 
 interface BagSelectionFooterProps {
@@ -51,34 +53,32 @@ export function BagSelectionFooter({
   }
 
   const canMove = sections.length > 1;
-  const deleteButton = (
-    <Button
-      variant={canMove ? 'destructiveText' : 'destructive'}
-      label={t('common.delete')}
-      detail={canMove ? undefined : countText}
-      onPress={count === 0 ? showEmptyHint : deleteBags}
-    />
-  );
-
   return (
     <>
-      {canMove && deleteButton}
-      <ButtonRow>
-        <Button
-          variant="secondary"
+      <View style={styles.row}>
+        <IconButton
+          icon="close"
           label={t('common.cancel')}
           onPress={onFinish}
         />
-        {canMove ? (
-          <Button
-            label={t('bags.selection.move')}
-            detail={countText}
-            onPress={count === 0 ? showEmptyHint : () => setIsMoving(true)}
-          />
-        ) : (
-          deleteButton
-        )}
-      </ButtonRow>
+        <View style={styles.actions}>
+          <ButtonRow>
+            <Button
+              variant={canMove ? 'destructiveText' : 'destructive'}
+              label={t('common.delete')}
+              detail={canMove ? undefined : countText}
+              onPress={count === 0 ? showEmptyHint : deleteBags}
+            />
+            {canMove && (
+              <Button
+                label={t('bags.selection.move')}
+                detail={countText}
+                onPress={count === 0 ? showEmptyHint : () => setIsMoving(true)}
+              />
+            )}
+          </ButtonRow>
+        </View>
+      </View>
       {isMoving && (
         <MoveItemsSheet
           selection={{bagIds, hazardIds: []}}
@@ -90,3 +90,8 @@ export function BagSelectionFooter({
     </>
   );
 }
+
+const styles = StyleSheet.create({
+  row: {flexDirection: 'row', alignItems: 'center', gap: 4},
+  actions: {flex: 1},
+});

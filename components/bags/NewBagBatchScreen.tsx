@@ -69,17 +69,16 @@ function NewBagBatchForm({event, sections, defaults}: NewBagData) {
       title={t('bags.batch.title')}
       form={form}
       buttons={<Button label={t('common.save')} onPress={saveBags} />}>
-      <FieldRow isStacked={'bagCount' in errors}>
-        <TextField
-          control={control}
-          name="bagCount"
-          label={t('bags.batch.bagCount')}
-          kind="integer"
-          autoFocus
-          onNext={() => methods.setFocus('weight')}
-        />
-        <SectionField control={control} name="sectionId" sections={sections} />
-      </FieldRow>
+      <SectionField control={control} name="sectionId" sections={sections} />
+      <TextField
+        control={control}
+        name="bagCount"
+        label={t('bags.batch.bagCount')}
+        kind="integer"
+        autoFocus
+        onNext={() => methods.setFocus('weight')}
+      />
+
       <FieldRow isStacked={'weight' in errors || 'pieceCount' in errors}>
         <TextField
           control={control}

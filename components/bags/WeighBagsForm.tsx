@@ -89,10 +89,9 @@ export function WeighBagsForm({
       );
     } catch (error) {
       logError('read a bag to weigh', error);
-      showMessage(
-        t('bags.weighing.nextFailedTitle'),
-        t('bags.weighing.nextFailedMessage'),
-      );
+      const key =
+        id === nextBagId ? 'bags.weighing.nextFailed' : 'error.loadFailed';
+      showMessage(t(`${key}Title`), t(`${key}Message`));
     }
   }
 

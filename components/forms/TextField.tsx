@@ -16,6 +16,8 @@ import {useFieldStyles} from './fieldStyles';
 import {useField, type FieldProps} from './useField';
 
 export const LINE_FONT_SIZE = 17;
+/** More characters do not fit half a row of a small phone at the large size. */
+const MAX_LARGE_NUMBER_LENGTH = 4;
 const LABEL_TOP = 9;
 const LABEL_HEIGHT = textStyles.caption.lineHeight ?? 0;
 
@@ -59,6 +61,9 @@ export function TextField<Values extends FieldValues, Output>(
   const input = useRef<TextInput>(null);
   const field = useField<Values, Output, string | null>(props, input);
   const [isFocused, setIsFocused] = useState(false);
+  const isNumber = kind === 'decimal' || kind === 'integer';
+  const isLongNumber =
+    isNumber && (field.value ?? '').length > MAX_LARGE_NUMBER_LENGTH;
   const activeColor = isFocused ? 'primary' : 'secondaryText';
 
   // The input fills the box beneath the label, so the whole box is its target.
@@ -100,6 +105,7 @@ export function TextField<Values extends FieldValues, Output>(
             style={[
               styles.input,
               styles[kind],
+              isLongNumber && styles.longNumber,
               fontSize !== undefined && {fontSize},
               Boolean(props.placeholder) && !field.value && styles.empty,
               {paddingTop: LABEL_TOP + LABEL_HEIGHT * fontScale + 1},
@@ -151,6 +157,7 @@ const useStyles = createThemedStyles(colors => ({
   empty: {fontFamily: FONTS.regular, fontSize: 16},
   decimal: numberInput,
   integer: numberInput,
+  longNumber: {fontSize: 22},
   label: {
     position: 'absolute',
     top: 2,

@@ -161,3 +161,11 @@ export async function createActiveCleanup(services = createFakeServices()) {
   const section = await context.addSection(event.id);
   return {...context, event, section};
 }
+
+/** `createActiveCleanup` for an event that is weighed in pounds. */
+export async function createPoundsCleanup() {
+  const context = await createActiveCleanup();
+  const event = {...context.event, weightUnit: 'lb' as const};
+  await context.repository.saveEvent(event);
+  return {...context, event};
+}

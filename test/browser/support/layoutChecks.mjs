@@ -108,7 +108,7 @@ export async function findLayoutProblems(page, isLabel) {
   ].filter(Boolean);
 }
 
-function isFullyVisible(element) {
+function isTouchableAtEdges(element) {
   const {x, y, width, height} = element.getBoundingClientRect();
   return [
     [x + width / 2, y + 1],
@@ -126,7 +126,7 @@ export async function isFullyVisible(locator) {
   const element = await locator.elementHandle();
   return locator
     .page()
-    .waitForFunction(isFullyVisible, element, {
+    .waitForFunction(isTouchableAtEdges, element, {
       timeout: VISIBILITY_TIMEOUT_MILLISECONDS,
     })
     .then(

@@ -41,6 +41,7 @@ export type Issue = IssueFields &
         label: string;
         wasteType: WasteType;
         weight: Weight | null;
+        isWeightEstimated: boolean;
         notes: string | null;
       } & LeftItemFields)
     | {kind: 'spot'; spotType: SpotType; description: string}

@@ -82,7 +82,7 @@ export function ListRow({
         hasDecoration && leading
       )}
       <View style={[styles.text, isDense && styles.denseText]}>
-        <View style={styles.titleLine}>
+        <View style={[styles.titleLine, isDense && styles.denseTitleLine]}>
           <AppText variant="rowTitle" style={styles.title}>
             {title}
           </AppText>
@@ -133,8 +133,9 @@ const useStyles = createThemedStyles(colors => ({
     paddingVertical: 12,
     backgroundColor: colors.surface,
   },
-  dense: {minHeight: 52, paddingVertical: 5},
+  dense: {minHeight: 51, paddingVertical: 4},
   denseText: {gap: 0},
+  denseTitleLine: {justifyContent: 'space-between'},
   first: {borderTopLeftRadius: CARD_RADIUS, borderTopRightRadius: CARD_RADIUS},
   last: {
     borderBottomLeftRadius: CARD_RADIUS,

@@ -1,7 +1,9 @@
-import {memo} from 'react';
+import {memo, type ReactNode} from 'react';
+import {StyleSheet, View} from 'react-native';
 
+import type {BagStatus} from '../../models/bag';
 import type {ChecklistBag} from '../../models/handover';
-import type {HazardRow} from '../../models/hazard';
+import type {HazardRow, HazardStatus} from '../../models/hazard';
 import type {ItemSelection} from '../../models/item';
 import {useLocalization} from '../../state/contexts';
 import {getHazardTitle, joinDetails} from '../../translation/recordText';
@@ -25,9 +27,26 @@ interface ChecklistRowProps {
   setItemSelected: SetItemSelected;
 }
 
-function FormerRecipientPill({name}: {name: string}) {
+interface RowPillsProps extends Pick<ChecklistRowProps, 'formerRecipientName'> {
+  status: BagStatus | HazardStatus;
+  /** What else needs attention. */
+  children: ReactNode;
+}
+
+/** On the title's line, which leaves the row's whole width to the notes. */
+function RowPills({
+  status,
+  formerRecipientName: name,
+  children,
+}: RowPillsProps) {
   const {t} = useLocalization();
-  return <Pill tone="neutral" label={t('handover.wasWith', {name})} />;
+  return (
+    <View style={styles.pills}>
+      {status === 'left_uncollected' && <ItemStatusPill status={status} />}
+      {children}
+      {name && <Pill tone="neutral" label={t('handover.wasWith', {name})} />}
+    </View>
+  );
 }
 
 function RowDetails({text}: {text: string}) {
@@ -47,24 +66,8 @@ function BagCheckbox({
 }: ChecklistRowProps & {bag: ChecklistBag; sectionName?: string}) {
   const localization = useLocalization();
   const {t} = localization;
-
-  function renderReadiness() {
-    if (bag.status === 'left_uncollected') {
-      return <ItemStatusPill status={bag.status} />;
-    }
-    if (bag.weight === null) {
-      return <Pill tone="warning" label={t('handover.needsWeighing')} />;
-    }
-    if (bag.pieceCount === null) {
-      return <Pill tone="warning" label={t('handover.needsCounting')} />;
-    }
-    return formerRecipientName ? null : (
-      <AppText variant="bodyStrong">
-        {formatBagWeight(localization, bag)}
-      </AppText>
-    );
-  }
-
+  const missingKey =
+    bag.weight === null ? 'handover.needsWeighing' : 'handover.needsCounting';
   return (
     <ListRow
       {...rowProps}
@@ -79,13 +82,20 @@ function BagCheckbox({
           )}
         />
       }
-      trailing={
-        <>
-          {renderReadiness()}
-          {formerRecipientName && (
-            <FormerRecipientPill name={formerRecipientName} />
+      badge={
+        <RowPills status={bag.status} formerRecipientName={formerRecipientName}>
+          {bag.status === 'open' && (
+            <Pill tone="warning" label={t(missingKey)} />
           )}
-        </>
+        </RowPills>
+      }
+      trailing={
+        bag.status === 'filled' &&
+        !formerRecipientName && (
+          <AppText variant="bodyStrong">
+            {formatBagWeight(localization, bag)}
+          </AppText>
+        )
       }
       onPress={() => setItemSelected('bagIds', bag.id, !rowProps.isChecked)}
     />
@@ -99,7 +109,6 @@ function HazardCheckbox({
   ...rowProps
 }: ChecklistRowProps & {hazard: HazardRow}) {
   const {t} = useLocalization();
-  const isLeft = hazard.status === 'left_uncollected';
   return (
     <ListRow
       {...rowProps}
@@ -114,16 +123,12 @@ function HazardCheckbox({
           )}
         />
       }
-      trailing={
-        (isLeft || !hazard.secured || formerRecipientName) && (
-          <>
-            {isLeft && <ItemStatusPill status={hazard.status} />}
-            {!hazard.secured && <NotSecuredPill />}
-            {formerRecipientName && (
-              <FormerRecipientPill name={formerRecipientName} />
-            )}
-          </>
-        )
+      badge={
+        <RowPills
+          status={hazard.status}
+          formerRecipientName={formerRecipientName}>
+          {!hazard.secured && <NotSecuredPill />}
+        </RowPills>
       }
       onPress={() =>
         setItemSelected('hazardIds', hazard.id, !rowProps.isChecked)
@@ -135,3 +140,7 @@ function HazardCheckbox({
 // Memoized, so that a tick renders only the row that it changes.
 export const ChecklistBagRow = memo(BagCheckbox);
 export const ChecklistHazardRow = memo(HazardCheckbox);
+
+const styles = StyleSheet.create({
+  pills: {flexDirection: 'row', flexWrap: 'wrap', gap: 4, maxWidth: '100%'},
+});

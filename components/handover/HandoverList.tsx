@@ -107,7 +107,7 @@ export function HandoverList({
         return entry.group === 'bags' && bagsHeading ? (
           <>{bagsHeading}</>
         ) : (
-          <View style={styles.heading}>
+          <View style={entry.group === 'pastHandovers' && styles.heading}>
             <GroupHeading
               title={t(`handover.${entry.group}`)}
               color={entry.group === 'hazards' ? 'warning' : 'primary'}
@@ -154,6 +154,6 @@ export function HandoverList({
 }
 
 const styles = StyleSheet.create({
-  header: {gap: 10, paddingTop: 12},
-  heading: {paddingTop: 4},
+  header: {gap: 10, paddingTop: 10},
+  heading: {paddingTop: 8},
 });

@@ -33,7 +33,6 @@ function UndoneHandoverCard({handover}: {handover: HandoverWithAmount}) {
       amountText || t('handover.noItems'),
     ),
     leading: <IconTile icon="undo-variant" size={44} />,
-    isDense: true,
   };
   if (!canHandOver(event.status)) {
     return <ListRow {...rowProps} />;

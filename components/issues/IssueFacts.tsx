@@ -4,6 +4,7 @@ import type {Issue} from '../../models/issue';
 import type {Photo} from '../../models/photo';
 import {useLocalization} from '../../state/contexts';
 import {getIssueTitle, joinDetails} from '../../translation/recordText';
+import {formatBagWeight} from '../../translation/totalsText';
 import {AppText} from '../generic/AppText';
 import {Card} from '../generic/Card';
 import {GroupHeading} from '../generic/GroupHeading';
@@ -42,7 +43,8 @@ export function IssueFacts({
   sectionPhotos,
   eventName,
 }: IssueFactsProps) {
-  const {t, formatDate, formatWeight} = useLocalization();
+  const localization = useLocalization();
+  const {t, formatDate} = localization;
   const isNarrow = useIsNarrow();
   return (
     <Card>
@@ -69,7 +71,7 @@ export function IssueFacts({
         <LabeledValue label={t('issues.contents')}>
           {joinDetails(
             t(`wasteType.${issue.wasteType}`),
-            issue.weight !== null && formatWeight(issue.weight),
+            formatBagWeight(localization, issue),
           )}
         </LabeledValue>
       ) : (

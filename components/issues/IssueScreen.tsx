@@ -58,6 +58,7 @@ export function IssueScreen({route, navigation}: StackProps<'Issue'>) {
   const closeScreen = useCloseScreen();
   const unmarkLeft = useUnmarkLeft();
   const isLeftItem = requiresResolutionNote(kind);
+  const leftHintKey = isEarlier ? 'issues.earlier.leftHint' : 'issues.leftHint';
   const query = useRepositoryQuery(['issue', kind, recordId], repository =>
     readIssueDetail(repository, {kind, recordId}),
   );
@@ -174,7 +175,7 @@ export function IssueScreen({route, navigation}: StackProps<'Issue'>) {
               )}
               {canResolve && kind !== 'spot' && (
                 <AppText variant="detail" color="secondaryText">
-                  {t(isLeftItem ? 'issues.leftHint' : 'issues.unsecuredHint')}
+                  {t(isLeftItem ? leftHintKey : 'issues.unsecuredHint')}
                 </AppText>
               )}
               <IssueLinks issue={issue} />

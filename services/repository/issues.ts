@@ -48,7 +48,7 @@ const ISSUE_SOURCES: Record<IssueKind, IssueSource> = {
     condition: "bags.status = 'left_uncollected'",
     resolvedAtColumn: 'resolvedAt',
     detailColumns: `label, wasteType, notes, leftReason, resolutionNote,
-      weightTenths, ${buildWeightUnitColumn('bags')}`,
+      weightTenths, isWeightEstimated, ${buildWeightUnitColumn('bags')}`,
   },
   spot: {
     table: 'spots',
@@ -84,7 +84,10 @@ type IssueColumns =
 function toIssue(row: IssueColumns): Issue {
   switch (row.kind) {
     case 'left_bag':
-      return mapWeightColumns(row);
+      return {
+        ...mapWeightColumns(row),
+        isWeightEstimated: Boolean(row.isWeightEstimated),
+      };
     case 'unsecured_hazard':
       return {...row, secured: Boolean(row.secured)};
     default:

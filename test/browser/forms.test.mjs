@@ -25,7 +25,7 @@ const FORMS = {
   'hazard-form': {field: 'common.notes', buttons: SAVE},
   'inspection-form': {field: 'common.notes', buttons: SAVE},
   handover: {
-    field: 'handover.role',
+    field: 'handover.recipient',
     buttons: ['handover.markLeft', 'handover.confirm'],
   },
   'handover-time-sheet': {field: 'common.notes', buttons: ['common.done']},

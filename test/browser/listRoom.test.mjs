@@ -32,6 +32,7 @@ describe('room for the lists at 390×844', () => {
     withApp({}, async app => {
       await openActiveEvent(app);
       await openTab('Handover')(app);
+      // Undoing and deleting a handover returns its 12 bags to the checklist.
       await app.pressControl({text: '12 *kg'});
       await app.pressControl('handover.undo');
       await app.waitForText('handover.keep');
@@ -40,9 +41,12 @@ describe('room for the lists at 390×844', () => {
       await app.waitForText('handover.deleteMessage');
       await app.pressControl('common.delete');
       await app.waitForText('handover.deleted');
-      await app.page.getByRole('alert').waitFor({state: 'detached'});
+      await app.page
+        .getByText('Undone handover deleted')
+        .waitFor({state: 'detached'});
 
-      assert.ok((await app.page.evaluate(countVisibleRows)) >= 7);
+      const rowCount = await app.page.evaluate(countVisibleRows);
+      assert.ok(rowCount >= 7, `rowCount is ${rowCount}`);
     }));
 
   it('gives a scrolled list the height of the header’s totals', () =>

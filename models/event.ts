@@ -84,6 +84,10 @@ export interface CloseBlockers {
   sectionCount: number;
 }
 
+export function isCloseBlocked(blockers: CloseBlockers): boolean {
+  return Object.values(blockers).some(count => count > 0);
+}
+
 export interface EventRecordCounts {
   sectionCount: number;
   bagCount: number;

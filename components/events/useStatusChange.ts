@@ -1,10 +1,11 @@
 import {useNavigation} from '@react-navigation/native';
 import {useEffect, useState} from 'react';
 
-import type {
-  CloseBlockers,
-  EventStatus,
-  EventTransition,
+import {
+  isCloseBlocked,
+  type CloseBlockers,
+  type EventStatus,
+  type EventTransition,
 } from '../../models/event';
 import type {EventOverview} from '../../models/summary';
 import {useLocalization} from '../../state/contexts';
@@ -50,7 +51,7 @@ export function useStatusChange({
   }, [phase]);
 
   async function confirmClose(): Promise<boolean> {
-    if (Object.values(closeBlockers ?? {}).some(count => count !== 0)) {
+    if (closeBlockers && isCloseBlocked(closeBlockers)) {
       onCloseBlocked();
       return false;
     }

@@ -1,6 +1,7 @@
 import {useNavigation} from '@react-navigation/native';
 
 import type {HazardRow} from '../../models/hazard';
+import {isWaiting} from '../../models/itemStatus';
 import {useLocalization} from '../../state/contexts';
 import {getHazardTitle, joinDetails} from '../../translation/recordText';
 import {IconTile} from '../generic/IconTile';
@@ -26,7 +27,7 @@ export function HazardListRow({hazard, position}: HazardListRowProps) {
       title={getHazardTitle(t, hazard)}
       badge={
         <>
-          {(status !== 'recorded' || !isUnsecured) && (
+          {(!isWaiting({status}) || !isUnsecured) && (
             <ItemStatusPill status={status} />
           )}
           {isUnsecured && <NotSecuredPill />}

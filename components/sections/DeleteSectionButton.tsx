@@ -2,6 +2,7 @@ import {useState} from 'react';
 
 import {EMPTY_BAG_FILTER} from '../../models/bag';
 import {sumHazardCounts} from '../../models/hazard';
+import {isReadOnly} from '../../models/itemStatus';
 import type {Section} from '../../models/section';
 import type {Repository} from '../../services/repository/types';
 import {useLocalization} from '../../state/contexts';
@@ -26,9 +27,7 @@ async function readContents(repository: Repository, {id, eventId}: Section) {
       repository.listSectionPhotos(id),
       repository.listSections(eventId),
     ]);
-  const movableHazards = hazards.filter(
-    hazard => hazard.status !== 'handed_over',
-  );
+  const movableHazards = hazards.filter(hazard => !isReadOnly(hazard));
   return {
     itemCounts,
     movableItems: {bagIds, hazardIds: movableHazards.map(hazard => hazard.id)},

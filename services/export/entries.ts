@@ -2,6 +2,7 @@ import type {Bag} from '../../models/bag';
 import type {HandoverRow} from '../../models/handover';
 import type {HazardItem} from '../../models/hazard';
 import type {Inspection} from '../../models/inspection';
+import {isWaiting} from '../../models/itemStatus';
 import type {Section, SectionRow} from '../../models/section';
 import type {Reporter} from '../../models/settings';
 import type {Localization} from '../../translation';
@@ -74,7 +75,7 @@ export function describeHazard(
       handover
         ? t('handover.handedOverTo', {name: handover.recipientName})
         : t(
-            hazard.status === 'recorded'
+            isWaiting(hazard)
               ? 'itemStatus.waiting'
               : 'itemStatus.left_uncollected',
           ),

@@ -1,7 +1,13 @@
 import type {BagStatus} from '../../models/bag';
 import {sumAmounts, type BagAmount} from '../../models/bagAmount';
+import {
+  COLLECTED_STATUSES,
+  WAITING_STATUSES,
+  type ItemStatus,
+} from '../../models/itemStatus';
 import type {BagTotals, EventSummary} from '../../models/summary';
 import type {WeightUnit} from '../../models/weight';
+import {buildIsCollected} from './itemStatus';
 import {selectRows, type Queryable} from './sql';
 import {
   buildWeightUnitColumn,
@@ -9,8 +15,7 @@ import {
   type WithWeightColumns,
 } from './weights';
 
-/** Bags left uncollected count toward no collected total. */
-export const IS_COLLECTED = "bags.status <> 'left_uncollected'";
+export const IS_COLLECTED = buildIsCollected('bags');
 
 /** Aggregates `bags` into a `BagAmount`, also on the right of a LEFT JOIN. */
 export const BAG_AMOUNT_COLUMNS = `
@@ -31,15 +36,15 @@ export function buildBagTotals(
   amounts: StatusAmount[],
   weightUnit: WeightUnit,
 ): BagTotals {
-  const sumStatuses = (...statuses: BagStatus[]) =>
+  const sumStatuses = (...statuses: readonly ItemStatus[]) =>
     sumAmounts(
       amounts.filter(amount => statuses.includes(amount.status)),
       weightUnit,
     );
   return {
-    collected: sumStatuses('open', 'filled', 'handed_over'),
+    collected: sumStatuses(...COLLECTED_STATUSES),
     handedOver: sumStatuses('handed_over'),
-    waiting: sumStatuses('open', 'filled'),
+    waiting: sumStatuses(...WAITING_STATUSES),
     left: sumStatuses('left_uncollected'),
     unmeasuredCount: sumStatuses('open').bagCount,
   };

@@ -15,6 +15,7 @@ import type {Transaction} from './database';
 import {deleteFormDraft} from './drafts';
 import {assertEventEditable, getEventStatus, parseInput} from './guards';
 import {requireSavableItem, requireSelectedItems, deleteItem} from './items';
+import {buildIsReadOnly, buildIsWaiting} from './itemStatus';
 import {updateStartedSections} from './sections';
 import {
   executeWithInList,
@@ -63,7 +64,7 @@ function buildFilterCondition(eventId: string, filter: BagFilter) {
     parameters.push(...search.parameters);
   }
   if (filter.status === 'waiting') {
-    conditions.push("status IN ('open', 'filled')");
+    conditions.push(buildIsWaiting('bags'));
   } else {
     addCondition('status = ?', filter.status);
   }
@@ -104,7 +105,7 @@ export function listMovableBagIds(
   const {condition, parameters} = buildFilterCondition(eventId, filter);
   return selectIds(
     database,
-    `SELECT id FROM bags WHERE ${condition} AND status <> 'handed_over'
+    `SELECT id FROM bags WHERE ${condition} AND NOT ${buildIsReadOnly('bags')}
      ORDER BY rowid DESC`,
     parameters,
   );

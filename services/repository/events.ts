@@ -3,6 +3,7 @@ import {
   eventInputSchema,
   eventSchema,
   type CleanupEvent,
+  isCloseBlocked,
   type CloseBlockers,
   type EventInput,
   type EventList,
@@ -18,6 +19,7 @@ import type {Transaction} from './database';
 import {deleteFormDraft, deleteRecordWithDrafts} from './drafts';
 import {assertEventEditable, getEventStatus, parseInput} from './guards';
 import {OPEN_ISSUE_COUNT_COLUMN} from './issues';
+import {buildIsWaiting} from './itemStatus';
 import {copySections} from './sections';
 import {
   hasRow,
@@ -108,9 +110,9 @@ export function getCloseBlockers(database: Queryable, eventId: string) {
     database,
     `SELECT
        (SELECT COUNT(*) FROM bags
-        WHERE eventId = events.id AND status IN ('open', 'filled')) AS bagCount,
+        WHERE eventId = events.id AND ${buildIsWaiting('bags')}) AS bagCount,
        (SELECT COALESCE(SUM(count), 0) FROM hazards
-        WHERE eventId = events.id AND status = 'recorded') AS hazardCount,
+        WHERE eventId = events.id AND ${buildIsWaiting('hazards')}) AS hazardCount,
        (SELECT COUNT(*) FROM sections
         WHERE eventId = events.id AND NOT EXISTS
           (SELECT 1 FROM inspections WHERE sectionId = sections.id)
@@ -188,7 +190,7 @@ export async function changeEventStatus(
   }
   if (transition === 'close') {
     const blockers = await getCloseBlockers(transaction, eventId);
-    if (Object.values(blockers).some(count => count > 0)) {
+    if (isCloseBlocked(blockers)) {
       throw new RuleError({code: 'closeBlocked', ...blockers});
     }
   }

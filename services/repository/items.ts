@@ -1,11 +1,10 @@
-import type {BagStatus} from '../../models/bag';
 import {notesSchema} from '../../models/fields';
-import type {HazardStatus} from '../../models/hazard';
 import {
   itemSelectionSchema,
   type ItemSelection,
   type ItemType,
 } from '../../models/item';
+import {isReadOnly, type ItemStatus} from '../../models/itemStatus';
 import {RuleError} from '../../models/ruleError';
 import type {Transaction} from './database';
 import {deleteFormDraft, deleteRecordWithDrafts} from './drafts';
@@ -23,7 +22,7 @@ import {executeWithInList, requireRow, updateRows, type Queryable} from './sql';
 interface ItemState {
   id: string;
   eventId: string;
-  status: BagStatus | HazardStatus;
+  status: ItemStatus;
 }
 
 export const ITEM_TABLES = {bag: 'bags', hazard: 'hazards'} as const;
@@ -57,7 +56,7 @@ function selectItemStates(
 }
 
 export function assertNotHandedOver(item: ItemState): void {
-  if (item.status === 'handed_over') {
+  if (isReadOnly(item)) {
     throw new RuleError({code: 'itemHandedOver'});
   }
 }

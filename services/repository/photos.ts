@@ -1,5 +1,6 @@
 import {isEventEditable, type EventStatus} from '../../models/event';
 import type {HazardStatus} from '../../models/hazard';
+import {isReadOnly} from '../../models/itemStatus';
 import {
   newPhotoSchema,
   photoSchema,
@@ -64,7 +65,10 @@ export function listSectionPhotos(database: Queryable, sectionId: string) {
   return selectPhotos(database, 'sectionId', sectionId);
 }
 
-export async function getAfterPhotoFileUri(database: Queryable, eventId: string) {
+export async function getAfterPhotoFileUri(
+  database: Queryable,
+  eventId: string,
+) {
   const [photo] = await selectRows<{fileUri: string}>(
     database,
     `SELECT fileUri FROM photos WHERE eventId = ? AND kind = 'after'
@@ -105,7 +109,7 @@ async function selectPhotoStates(
     let editViolation: RuleViolation | null = null;
     if (!isEventEditable(eventStatus)) {
       editViolation = {code: 'eventClosed'};
-    } else if (hazardStatus === 'handed_over') {
+    } else if (hazardStatus && isReadOnly({status: hazardStatus})) {
       editViolation = {code: 'itemHandedOver'};
     }
     const photo: PhotoDetail = {...row, isEditable: editViolation === null};

@@ -20,6 +20,7 @@ import {
   parseInput,
 } from './guards';
 import {buildOpenIssueCount} from './issues';
+import {buildIsReadOnly} from './itemStatus';
 import {insertPhotos, OLDEST_PHOTO_FIRST} from './photos';
 import {
   executeWithInList,
@@ -98,7 +99,6 @@ export async function getSectionRow(database: Queryable, sectionId: string) {
 }
 
 export function countSectionItems(database: Queryable, sectionId: string) {
-  const isHandedOver = `${IN_SECTION} AND status = 'handed_over'`;
   return selectRow<{
     bagCount: number;
     hazardCount: number;
@@ -109,8 +109,10 @@ export function countSectionItems(database: Queryable, sectionId: string) {
        (SELECT COUNT(*) FROM bags WHERE ${IN_SECTION}) AS bagCount,
        (SELECT COALESCE(SUM(count), 0) FROM hazards WHERE ${IN_SECTION})
          AS hazardCount,
-       (SELECT COUNT(*) FROM bags WHERE ${isHandedOver}) +
-       (SELECT COALESCE(SUM(count), 0) FROM hazards WHERE ${isHandedOver})
+       (SELECT COUNT(*) FROM bags
+        WHERE ${IN_SECTION} AND ${buildIsReadOnly('bags')}) +
+       (SELECT COALESCE(SUM(count), 0) FROM hazards
+        WHERE ${IN_SECTION} AND ${buildIsReadOnly('hazards')})
          AS handedOverCount
      FROM sections WHERE id = ?`,
     [sectionId],

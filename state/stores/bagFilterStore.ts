@@ -1,6 +1,7 @@
 import {createStore} from 'zustand';
 
 import {EMPTY_BAG_FILTER, type Bag, type BagFilter} from '../../models/bag';
+import {isWaiting} from '../../models/itemStatus';
 import {toSearchKey} from '../../models/textKeys';
 
 interface BagFilterState {
@@ -17,8 +18,10 @@ function getMatchingCriteria(
   {search, sectionId, wasteType, status}: BagFilter,
   bag: SavedBag,
 ): BagFilter {
-  const isWaiting = bag.status === 'open' || bag.status === 'filled';
-  const hasStatus = status === 'waiting' ? isWaiting : status === bag.status;
+  const hasStatus =
+    status === 'waiting'
+      ? bag.status !== undefined && isWaiting({status: bag.status})
+      : status === bag.status;
   const hasText = toSearchKey(bag.label ?? '').includes(toSearchKey(search));
   return {
     search: hasText ? search : '',

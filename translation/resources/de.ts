@@ -744,6 +744,8 @@ export const de: typeof en = {
     keep: 'Übergabe behalten',
     datedToday: 'Datiert auf heute, {{date}}',
     useDate: '{{date}} nehmen',
+    deselectBags_one: 'Diesen Sack abwählen',
+    deselectBags_other: 'Diese Säcke abwählen',
   },
   inspections: {
     title: 'Nachkontrolle',
@@ -775,6 +777,7 @@ export const de: typeof en = {
       '{{count, number}} frühere Stellen, die damit erledigt wurden, sind wieder offen.',
     savedFor: 'Kontrolle von {{name}} gespeichert',
     none: 'Keine Kontrollen',
+    selectResolved: 'Hake an, was erledigt ist',
   },
   issues: {
     notFullyCleaned: 'Nicht ganz gereinigt',

@@ -732,6 +732,8 @@ export const en = {
     keep: 'Keep handover',
     datedToday: 'Dated today, {{date}}',
     useDate: 'Use {{date}}',
+    deselectBags_one: 'Untick this bag',
+    deselectBags_other: 'Untick these bags',
   },
   inspections: {
     title: 'Follow-up inspection',
@@ -763,6 +765,7 @@ export const en = {
       '{{count, number}} earlier spots that it resolved are open again.',
     savedFor: 'Inspection of {{name}} saved',
     none: 'No inspections',
+    selectResolved: 'Tick those that are resolved',
   },
   issues: {
     notFullyCleaned: 'Not fully cleaned',

@@ -734,6 +734,8 @@ export const es: typeof en = {
     keep: 'Mantener la entrega',
     datedToday: 'Con fecha de hoy, {{date}}',
     useDate: 'Usar {{date}}',
+    deselectBags_one: 'Desmarcar esta bolsa',
+    deselectBags_other: 'Desmarcar estas bolsas',
   },
   inspections: {
     title: 'Revisión posterior',
@@ -765,6 +767,7 @@ export const es: typeof en = {
       '{{count, number}} puntos anteriores que resolvió vuelven a quedar abiertos.',
     savedFor: 'Revisión de {{name}} guardada',
     none: 'No hay revisiones',
+    selectResolved: 'Marca los que estén resueltos',
   },
   issues: {
     notFullyCleaned: 'Sin limpiar del todo',

@@ -746,6 +746,8 @@ export const fr: typeof en = {
     keep: 'Garder la remise',
     datedToday: 'Datée d’aujourd’hui, {{date}}',
     useDate: 'Dater du {{date}}',
+    deselectBags_one: 'Décocher ce sac',
+    deselectBags_other: 'Décocher ces sacs',
   },
   inspections: {
     title: 'Contrôle de suivi',
@@ -777,6 +779,7 @@ export const fr: typeof en = {
       '{{count, number}} points précédents qu’il avait réglés sont rouverts.',
     savedFor: 'Contrôle de {{name}} enregistré',
     none: 'Aucun contrôle',
+    selectResolved: 'Cochez ceux qui sont réglés',
   },
   issues: {
     notFullyCleaned: 'Pas entièrement nettoyé',

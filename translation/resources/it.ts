@@ -741,6 +741,8 @@ export const it: typeof en = {
     keep: 'Mantieni la consegna',
     datedToday: 'Con data di oggi, {{date}}',
     useDate: 'Usa {{date}}',
+    deselectBags_one: 'Deseleziona questo sacco',
+    deselectBags_other: 'Deseleziona questi sacchi',
   },
   inspections: {
     title: 'Controllo del tratto',
@@ -772,6 +774,7 @@ export const it: typeof en = {
       '{{count, number}} punti precedenti che aveva risolto tornano aperti.',
     savedFor: 'Controllo di {{name}} salvato',
     none: 'Nessun controllo',
+    selectResolved: 'Spunta quelli risolti',
   },
   issues: {
     notFullyCleaned: 'Non del tutto puliti',

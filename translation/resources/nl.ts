@@ -743,6 +743,8 @@ export const nl: typeof en = {
     keep: 'Overdracht behouden',
     datedToday: 'Datum van vandaag, {{date}}',
     useDate: 'Gebruik {{date}}',
+    deselectBags_one: 'Deze zak uitvinken',
+    deselectBags_other: 'Deze zakken uitvinken',
   },
   inspections: {
     title: 'Nacontrole',
@@ -774,6 +776,7 @@ export const nl: typeof en = {
       '{{count, number}} eerdere plekken die ermee zijn opgelost, staan weer open.',
     savedFor: 'Controle van {{name}} opgeslagen',
     none: 'Geen controles',
+    selectResolved: 'Vink aan wat is opgelost',
   },
   issues: {
     notFullyCleaned: 'Niet helemaal schoon',

@@ -44,6 +44,8 @@ export interface EventReport {
   /** Oldest first. */
   handovers: HandoverRow[];
   resolvedIssues: Issue[];
+  /** The open issues of earlier visits. */
+  earlierIssues: Issue[];
   records: EventRecords;
   reporter: Reporter;
 }

@@ -1,7 +1,11 @@
 import type {Bag} from '../../models/bag';
 import type {Issue} from '../../models/issue';
 import {isolateText} from '../../translation/bidirectionalText';
-import {getIssueReason, getIssueTitle} from '../../translation/recordText';
+import {
+  getIssueReason,
+  getIssueTitle,
+  joinDetails,
+} from '../../translation/recordText';
 import {
   describeBagContents,
   describeHazard,
@@ -66,10 +70,10 @@ function describeIssues(context: ReportContext, issues: Issue[]): Entry[] {
 }
 
 /**
- * The list under "Still on the beach". All dangerous items come first, so a
- * section can appear a second time, for its bags and spots.
+ * All dangerous items come first, so a section can appear a second time, for
+ * its bags and spots.
  */
-export function listRemainingEntries(context: ReportContext): SectionEntries[] {
+function listOwnEntries(context: ReportContext): SectionEntries[] {
   const {remaining, hazardsById, summary, sectionsById} = context;
   const isHazard = (issue: Issue) => hazardsById.has(issue.recordId);
   const hazardGroups = groupBy(
@@ -101,6 +105,40 @@ export function listRemainingEntries(context: ReportContext): SectionEntries[] {
         }
       : [];
   });
+}
+
+function describeEarlierIssue(
+  {t, formatDate}: ReportContext,
+  issue: Issue,
+): Entry {
+  const isUnsecured = issue.kind === 'unsecured_hazard';
+  return {
+    title: getIssueTitle(t, issue),
+    warning: isUnsecured ? t('common.notSecured') : undefined,
+    details: joinDetails(
+      issue.sectionName,
+      formatDate(issue.eventDate),
+      issue.kind === 'left_bag' ? issue.notes : issue.description,
+      'leftReason' in issue && issue.leftReason,
+      isUnsecured &&
+        issue.recipientName &&
+        t('handover.handedOverTo', {name: issue.recipientName}),
+    ),
+    fields: [],
+  };
+}
+
+/** The list under "Still on the beach". Earlier visits come last. */
+export function listRemainingEntries(context: ReportContext): SectionEntries[] {
+  const {t, earlierIssues} = context;
+  const earlierEntries = {
+    name: t('issues.earlier.title'),
+    fields: [],
+    entries: earlierIssues.map(issue => describeEarlierIssue(context, issue)),
+  };
+  return [...listOwnEntries(context), earlierEntries].filter(
+    group => group.entries.length > 0,
+  );
 }
 
 export function getIncompleteSectionsField({

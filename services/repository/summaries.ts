@@ -5,7 +5,7 @@ import type {
   EventSummary,
 } from '../../models/summary';
 import {listWasteTypeTotals, selectBagTotals} from './bagTotals';
-import {EARLIER_ISSUE_COUNT_COLUMN} from './earlierIssues';
+import {EARLIER_ISSUE_COUNT_COLUMN, listEarlierIssues} from './earlierIssues';
 import {getEventRecords} from './eventRecords';
 import {EVENT_COLUMNS} from './events';
 import {listHandovers} from './handoverRows';
@@ -60,6 +60,7 @@ export async function getEventReport(
     summary: await getEventSummary(database, eventId),
     handovers: (await listHandovers(database, eventId)).reverse(),
     resolvedIssues: issues.filter(issue => issue.resolvedAt !== null),
+    earlierIssues: await listEarlierIssues(database, eventId, null),
     records: await getEventRecords(database, eventId),
     reporter: await getSettings(database),
   };

@@ -43,7 +43,7 @@ it('exports all of 2,000 bags', async () => {
   const {exportText, exportPdf, exportReceipt, exportCsv} =
     await loadExporters(cleanup);
   const lastRow = 'B-2000 North cove Plastic Intact 3.5 40';
-  expect(exportText()).toContain('B-1999, B-2000\n');
+  expect(exportText()).toContain('Bags: B-1–B-2000\n');
   expect(extractText(await exportPdf())).toContain(
     `${lastRow} Handed over Collected 7,000.0 80,000`,
   );

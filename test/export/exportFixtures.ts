@@ -1,11 +1,14 @@
 import Papa from 'papaparse';
+import readXlsxFile from 'read-excel-file/node';
 
 import type {Bag} from '../../models/bag';
+import type {EventInput} from '../../models/event';
 import type {ItemType} from '../../models/item';
 import type {EventReport} from '../../models/summary';
 import {exportCsv} from '../../services/export/csv';
 import {exportPdfReport, exportReceipt} from '../../services/export/pdf';
 import {createTextReport} from '../../services/export/textReport';
+import {exportWorkbook} from '../../services/export/workbook/eventWorkbook';
 import {createLocalization} from '../../translation';
 import {resolveLocale} from '../../translation/locale';
 import {
@@ -65,6 +68,14 @@ function createExporters(
           report.handovers[0],
         ),
       ),
+    /** Returns the rows by sheet name, as an independent reader finds them. */
+    async exportWorkbook() {
+      const {path} = await exportWorkbook(services, localization, report);
+      const sheets = await readXlsxFile(
+        Buffer.from(services.files.readBytes(path)),
+      );
+      return Object.fromEntries(sheets.map(({sheet, data}) => [sheet, data]));
+    },
     exportCsv: async (itemType: ItemType) =>
       readFile(await exportCsv(services, localization, report, itemType)),
   };
@@ -119,6 +130,7 @@ export async function createRecordedCleanup() {
   });
   const glass = await addHazard(pier, {category: 'glass', count: 14});
   await addHazard(cove, {category: 'sharps', count: 2, secured: false});
+  context.services.clock.setTimestamp('2026-04-18T09:30:00.000+02:00');
   await context.addHandover(event.id, {
     recipientRole: 'Waste services',
     handedAt: '2026-04-18T17:21:00.000+10:00',
@@ -134,9 +146,10 @@ export async function createRecordedCleanup() {
 export async function createLargeCleanup(
   bagCount: number,
   getOverrides = (_index: number): Partial<Bag> => ({}),
+  eventOverrides: Partial<EventInput> = {},
 ) {
   const context = await createTestRepository();
-  const template = await context.addActiveEvent();
+  const template = await context.addActiveEvent(eventOverrides);
   await context.addSection(template.id);
   const records = await context.repository.getEventRecords(template.id);
   const event = {...records.event, id: createId()};
@@ -154,6 +167,7 @@ export async function createLargeCleanup(
     createdAt: event.createdAt,
     ...getOverrides(index),
   }));
+  await context.repository.deleteEvent(template.id);
   await context.repository.insertEventRecords([
     {...records, event, sections: [section], bags},
   ]);

@@ -40,7 +40,7 @@ it('puts before and after photos in one row', async () => {
   await cleanup.addPhoto(cleanup.section.id, {kind: 'after'});
   await cleanup.addPhoto(cleanup.section.id, {kind: 'before'});
   const html = await (await loadExporters(cleanup)).exportPdf();
-  const [, ...photoRows] = html.split('class="row columns photos"');
+  const [, ...photoRows] = html.split('class="photo-group"');
   expect(photoRows).toEqual([
     expect.stringMatching(/alt="Before".*alt="After"/s),
   ]);
@@ -89,8 +89,36 @@ it('gives every section its first pair before any section gets more', async () =
   await addPhotos(cleanup, pier.id, {count: 1});
   await addPhotos(cleanup, pier.id, {count: 1, kind: 'after'});
   const text = extractText(await (await loadExporters(cleanup)).exportPdf());
-  expect(text).toContain('After · North cove');
-  expect(text).toMatch(/Before · Pier.*After · Pier/);
+  expect(text).toMatch(/After · [^·]+ North cove/);
+  expect(text).toMatch(/Before · [^·]+ Pier After · [^·]+ Pier/);
+});
+
+it('pairs the oldest before photo with the newest after photo', async () => {
+  const cleanup = await createActiveCleanup();
+  for (const [kind, day] of [
+    ['before', 16],
+    ['before', 15],
+    ['after', 17],
+    ['after', 18],
+  ]) {
+    const takenAt = `2026-04-${day}T08:15:00.000+02:00`;
+    await cleanup.addPhoto(cleanup.section.id, {
+      kind,
+      takenAt,
+      timeSource: 'taken',
+    });
+  }
+  const text = extractText(await (await loadExporters(cleanup)).exportPdf());
+  expect(text).toContain(
+    'Before · 15 Apr 2026, 08:15 North cove After · 18 Apr 2026, 08:15',
+  );
+});
+
+it('captions an import time as added', async () => {
+  const cleanup = await createActiveCleanup();
+  await cleanup.addPhoto(cleanup.section.id, {timeSource: 'added'});
+  const text = extractText(await (await loadExporters(cleanup)).exportPdf());
+  expect(text).toContain('Before · Added 18 Apr 2026, 09:00');
 });
 
 it('prints again with half the photos when the PDF reaches 10 MB', async () => {

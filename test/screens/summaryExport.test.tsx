@@ -1,5 +1,6 @@
 import {screen} from '@testing-library/react-native';
 
+import {getPhotoPath} from '../../services/photoFiles';
 import {
   createRecordedCleanup,
   extractText,
@@ -11,6 +12,7 @@ import {
   openTab,
   pressControl,
 } from '../support/app';
+import {createActiveCleanup} from '../support/testRepository';
 
 async function openSummary() {
   const cleanup = await createRecordedCleanup();
@@ -28,11 +30,17 @@ function sumColumn(rows: Record<string, string>[], header: string) {
   return rows.reduce((sum, row) => sum + Number(row[header]), 0);
 }
 
-it('lists the text report first in the Export menu', async () => {
+it('lists the text report first, and the workbook before the CSV files', async () => {
   await openSummary();
   await pressControl('Export');
-  const [firstItem] = screen.getAllByRole('button', {name: /report$|CSV/});
-  expect(firstItem).toHaveTextContent(/Share text report/);
+  const labels = screen.getAllByText(/report$|workbook$|CSV/);
+  expect(labels.map(label => label.props.children)).toEqual([
+    'Share text report',
+    'PDF report',
+    'Excel workbook',
+    'Spreadsheet (CSV)',
+    'Dangerous items (CSV)',
+  ]);
 });
 
 it('shows the same totals on the screen and in every document', async () => {
@@ -46,7 +54,7 @@ it('shows the same totals on the screen and in every document', async () => {
     await exportDocument(name);
   }
   expect(screen.getByText('12.3 kg')).toBeOnTheScreen();
-  expect(screen.getByText('4 bags · 1,265 pieces')).toBeOnTheScreen();
+  expect(screen.getByText(/^4 bags · 1,265 pieces/)).toBeOnTheScreen();
   expect(screen.getByText(/^7.5 kg handed over/)).toBeOnTheScreen();
   expect(screen.getByText('14 Glass')).toBeOnTheScreen();
   await openTab('Handover');
@@ -60,9 +68,13 @@ it('shows the same totals on the screen and in every document', async () => {
   const collectedRows = parseCsv(bagsCsv).filter(
     row => row.Status !== 'Left uncollected',
   );
-  expect(text).toContain('Collected: 12.3\u00a0kg · 4 bags · 1,265 pieces');
+  expect(text).toContain(
+    'Collected: 12.3\u00a0kg · 4 bags (1 unweighed) · 1,265 pieces',
+  );
   expect(text).toContain('Glass: 14\nSharps: 2');
-  expect(extractText(pdf)).toContain('12.3 kg 4 bags 1,265 pieces');
+  expect(extractText(pdf)).toContain(
+    '12.3 kg 1 bag unweighed 4 bags 1,265 pieces',
+  );
   expect(extractText(pdf)).toContain('Glass 14 Sharps 2');
   expect(collectedRows).toHaveLength(4);
   expect(sumColumn(collectedRows, 'Weight (kg)')).toBeCloseTo(12.3);
@@ -86,6 +98,16 @@ it.each([
     'Dangerous items (CSV)',
     'Strandline-dangerous-items-Spring-cleanup-2026-04-18.csv',
     'text/csv',
+  ],
+  [
+    'Excel workbook',
+    'Strandline-report-Spring-cleanup-2026-04-18.xlsx',
+    'application/vnd.openxmlformats-officedocument.spreadsheetml.sheet',
+  ],
+  [
+    'All photos',
+    'Strandline-photos-Spring-cleanup-2026-04-18.zip',
+    'application/zip',
   ],
 ])('shares %s as %s', async (name, fileName, mimeType) => {
   const {sharing} = await openSummary();
@@ -131,4 +153,60 @@ it('shares nothing when the failure message is cancelled', async () => {
   await exportDocument('Spreadsheet (CSV)');
   await pressControl('Cancel');
   expect(sharing.sharedFiles).toEqual([]);
+});
+
+it.each([
+  [
+    'The records could not be read',
+    'Share text report',
+    ({database}) => database.failStatement(/FROM settings/),
+  ],
+  [
+    'could not create the PDF',
+    'PDF report',
+    ({printer}) => (printer.error = new Error('Timeout')),
+  ],
+  [
+    'The file could not be written',
+    'Excel workbook',
+    ({files}) => files.failOperation(/^writeBase64/),
+  ],
+  [
+    'About 1 MB must be free',
+    'All photos',
+    ({files}) => files.getFreeSpace.mockResolvedValue(1),
+  ],
+  [
+    'share sheet could not be opened',
+    'PDF report',
+    ({sharing}) => (sharing.error = new Error('No activity')),
+  ],
+])('gives the cause "%s" when %s fails', async (cause, name, injectFault) => {
+  const services = await openSummary();
+  await exportDocument('Share text report');
+  injectFault(services);
+  await exportDocument(name);
+  expect(screen.getByText(cause, {exact: false})).toHaveTextContent(
+    /Your records are unchanged\.$/,
+  );
+});
+
+it('says that there are no photos to export', async () => {
+  await launchAtEvent((await createActiveCleanup()).services, 'Summary');
+  await exportDocument('All photos');
+  expect(screen.getByText('No photos to export')).toBeOnTheScreen();
+});
+
+it('asks before it shares a zip file that lacks a photo', async () => {
+  const {services, section, addPhoto} = await createActiveCleanup();
+  const {files, sharing} = services;
+  await addPhoto(section.id);
+  await files.deletePath(
+    getPhotoPath(files, (await addPhoto(section.id)).fileUri),
+  );
+  await launchAtEvent(services, 'Summary');
+  await exportDocument('All photos');
+  expect(screen.getByText(/^1 photo is left out/)).toBeOnTheScreen();
+  await pressControl('Share anyway');
+  expect(sharing.sharedFiles).toHaveLength(1);
 });

@@ -37,6 +37,15 @@ test.each([
     'Übergabebeleg',
     async exporters => extractText(await exporters.exportReceipt()),
   ],
+  [
+    'workbook',
+    'Belegnummer',
+    async exporters =>
+      Object.entries(await exporters.exportWorkbook())
+        .flat(3)
+        .filter(cell => typeof cell === 'string')
+        .join(' '),
+  ],
   ['bag CSV', 'Gewicht (kg)', exporters => exporters.exportCsv('bag')],
   ['hazard CSV', 'Kategorie', exporters => exporters.exportCsv('hazard')],
 ])('the German %s has no English word', async (_, heading, exportDocument) => {

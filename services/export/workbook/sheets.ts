@@ -121,6 +121,10 @@ export function createTableSheet<Row>(
 ): Sheet {
   return {
     ...createBlockSheet(name, [createBlock(columns, rows)]),
-    autoFilter: true,
+    // The library rejects `true` for rows that are arrays.
+    autoFilter: {
+      from: {row: 1, column: 1},
+      to: {row: rows.length + 1, column: columns.length},
+    },
   };
 }

@@ -16,7 +16,7 @@ interface BagsHeadingProps {
   selection: ChecklistSelection;
 }
 
-/** With the buttons that tick many bags, except those of undone handovers. */
+/** With the buttons that select many bags, except those of undone handovers. */
 export function BagsHeading({bags, sections, selection}: BagsHeadingProps) {
   const {t} = useLocalization();
   const [isSheetOpen, setIsSheetOpen] = useState(false);

@@ -137,7 +137,7 @@ function HazardCheckbox({
   );
 }
 
-// Memoized, so that a tick renders only the row that it changes.
+// Memoized, so that a selection renders only the row that it changes.
 export const ChecklistBagRow = memo(BagCheckbox);
 export const ChecklistHazardRow = memo(HazardCheckbox);
 

@@ -19,7 +19,7 @@ interface HandoverActionsProps {
   selection: ChecklistSelection;
 }
 
-/** The footer: the two things that can happen to the ticked items. */
+/** The footer: the two things that can happen to the selected items. */
 export function HandoverActions({
   eventId,
   form,

@@ -11,7 +11,7 @@ const TEXT_KEYS = {
   closed: 'closedEmpty',
 } as const;
 
-/** Shown when there is neither an item to tick nor a past handover. */
+/** Shown when there is neither an item to select nor a past handover. */
 export function HandoverEmptyState() {
   const {t} = useLocalization();
   const {event} = useEventOverview();

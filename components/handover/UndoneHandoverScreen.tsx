@@ -33,7 +33,7 @@ async function readScreenData(repository: Repository, handoverId: string) {
 }
 type ScreenData = Awaited<ReturnType<typeof readScreenData>>;
 
-/** Puts the items that the handover had on mount first, so no tick moves a row. */
+/** Puts the items that the handover had on mount first, so selecting moves no row. */
 function useOwnItemsFirst(checklist: HandoverChecklist, handoverId: string) {
   const [ownIds] = useState(
     () =>
@@ -145,7 +145,7 @@ function UndoneHandoverView({
   );
 }
 
-/** Every tick is a write, so leaving the screen has nothing to ask about. */
+/** Every selection is a write, so leaving the screen has nothing to ask about. */
 export function UndoneHandoverScreen(props: StackProps<'UndoneHandover'>) {
   const {handoverId} = props.route.params;
   const {t} = useLocalization();

@@ -11,8 +11,8 @@ import type {HandoverForm} from './useHandoverForm';
 export type ChecklistSelection = ReturnType<typeof useChecklistSelection>;
 
 /**
- * The ticked items, which are values of `form`. An item that leaves
- * `checklist`, such as a deleted bag, loses its tick.
+ * The selected items, which are values of `form`. An item that leaves
+ * `checklist`, such as a deleted bag, is deselected.
  */
 export function useChecklistSelection(
   form: HandoverForm,

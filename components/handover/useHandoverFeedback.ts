@@ -44,7 +44,7 @@ export function useHandoverFeedback(eventId: string) {
       buttons: [
         {label: t('bags.list.weighNow'), value: 'weigh', variant: 'primary'},
         {
-          label: t('handover.untickBags', {count: bags.length}),
+          label: t('handover.deselectBags', {count: bags.length}),
           value: 'deselect',
           variant: 'secondary',
         },

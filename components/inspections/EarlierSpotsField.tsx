@@ -24,7 +24,7 @@ export function EarlierSpotsField({form, spots}: EarlierSpotsFieldProps) {
     <View>
       <GroupHeading
         title={t('inspections.earlierSpots')}
-        trailing={t('inspections.tickResolved')}
+        trailing={t('inspections.selectResolved')}
       />
       <SheetRows
         rows={spots}

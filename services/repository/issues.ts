@@ -11,6 +11,7 @@ import type {Timestamp} from '../../models/time';
 import type {Transaction} from './database';
 import {deleteFormDraft} from './drafts';
 import {assertEventEditable, getEventStatus, parseInput} from './guards';
+import {buildIsReadOnly} from './itemStatus';
 import {requireRow, selectRows, updateRows, type Queryable} from './sql';
 import {
   buildWeightUnitColumn,
@@ -177,7 +178,7 @@ export async function writeResolution(
     await transaction.execute(
       `UPDATE hazards
        SET unsecuredResolvedAt = ?, undoneResolvedAt = NULL,
-         secured = CASE status WHEN 'handed_over' THEN secured ELSE ? END
+         secured = CASE WHEN ${buildIsReadOnly('hazards')} THEN secured ELSE ? END
        WHERE id = ?`,
       [resolvedAt, Number(resolved), recordId],
     );

@@ -64,7 +64,7 @@ describe('saveInspection', () => {
     expect(isIncompletelyCleaned(section)).toBe(true);
   });
 
-  test('resolves the ticked earlier spots', async () => {
+  test('resolves the selected earlier spots', async () => {
     const {inspect, listInspections} = await createSection();
     const spots = [buildSpot(), buildSpot()];
     await inspect({spots});

@@ -158,7 +158,7 @@ describe('the add button', () => {
 });
 
 describe('selection', () => {
-  it('moves only the ticked bags', async () => {
+  it('moves only the selected bags', async () => {
     await openMixedList();
     await pressControl('Select');
     await pressControl(/^B-004/);
@@ -179,7 +179,7 @@ describe('selection', () => {
     expect(getControl(/^B-003/)).toBeChecked();
   });
 
-  it('explains why a handed-over bag cannot be ticked', async () => {
+  it('explains why a handed-over bag cannot be selected', async () => {
     await openMixedList();
     await pressControl('Select');
 

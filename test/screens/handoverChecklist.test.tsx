@@ -63,7 +63,7 @@ describe('selection', () => {
     expect(getControl('Confirm handover, 1 bag · 2.0 kg')).toBeOnTheScreen();
   });
 
-  test('Clear selection unticks every item', async () => {
+  test('Clear selection deselects every item', async () => {
     const {services, section, addBag, addHazard} = await createActiveCleanup();
     await addBag(section);
     await addHazard(section);
@@ -123,7 +123,7 @@ describe('layout', () => {
   });
 });
 
-test('keeps the focused input mounted while typing and ticking', async () => {
+test('keeps the focused input mounted while typing and selecting', async () => {
   const {services, section, addBag} = await createActiveCleanup();
   await addBag(section);
   await launchAtEvent(services, 'Handover');

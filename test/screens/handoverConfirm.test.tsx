@@ -19,7 +19,7 @@ import {createActiveCleanup} from '../support/testRepository';
 const CONFIRM = /^Confirm handover/;
 const DETAILS = 'Role, time, notes';
 
-/** Opens the tab with B-001 ticked, B-002 unticked and a recipient typed. */
+/** Opens the tab with B-001 selected, B-002 unselected and a recipient typed. */
 async function fillHandoverForm() {
   const cleanup = await createActiveCleanup();
   await cleanup.addBag(cleanup.section);
@@ -72,7 +72,7 @@ describe('with 140 ready bags', () => {
   });
 });
 
-test('moves the ticked items to a past handover and clears the form', async () => {
+test('moves the selected items to a past handover and clears the form', async () => {
   await fillHandoverForm();
 
   await pressControl(CONFIRM);
@@ -219,7 +219,7 @@ test('requires a recipient', async () => {
   expect(screen.getByRole('alert')).toHaveTextContent('Fill in this field');
 });
 
-test('requires a ticked item until one is ticked', async () => {
+test('requires a selected item until one is selected', async () => {
   await fillHandoverForm();
   await pressControl('B-001');
 
@@ -230,7 +230,7 @@ test('requires a ticked item until one is ticked', async () => {
   expect(screen.queryByRole('alert')).toBeNull();
 });
 
-test('ignores a ticked bag that has been deleted since', async () => {
+test('ignores a selected bag that has been deleted since', async () => {
   const {repository, event} = await fillHandoverForm();
   await pressControl('B-002');
   await openTab('Bags');
@@ -259,7 +259,7 @@ test('restores the recipient and the selection after a kill', async () => {
   );
 });
 
-describe('with a ticked bag that lacks a weight', () => {
+describe('with a selected bag that lacks a weight', () => {
   async function confirmWithUnweighedBag() {
     const {services, section, addBag} = await createActiveCleanup();
     await addBag(section, {weight: null});
@@ -293,7 +293,7 @@ describe('with a ticked bag that lacks a weight', () => {
     expect(getControl('Confirm handover, 2 bags · 5.5 kg')).toBeOnTheScreen();
   });
 
-  test('can untick only that bag', async () => {
+  test('can deselect only that bag', async () => {
     await confirmWithUnweighedBag();
 
     await pressControl('Untick this bag');

@@ -56,7 +56,7 @@ test('requires a reason', async () => {
   expect(screen.getByRole('alert')).toHaveTextContent('Fill in this field');
 });
 
-test('requires a ticked item', async () => {
+test('requires a selected item', async () => {
   await openLeftSheet();
   await pressControl('Dismiss');
   await pressControl('B-001');

@@ -7,7 +7,10 @@ import {
   pressControl,
 } from '../support/app';
 import {buildSpot} from '../support/builders';
-import {createActiveCleanup, createTestRepository} from '../support/testRepository';
+import {
+  createActiveCleanup,
+  createTestRepository,
+} from '../support/testRepository';
 
 async function openSection(services) {
   await launchAtEvent(services);
@@ -119,7 +122,9 @@ test.each([
 test("offers a past cleanup's date in one tap", async () => {
   const {services, repository, addActiveEvent, addSection} =
     await createTestRepository();
-  const section = await addSection((await addActiveEvent({date: '2025-10-04'})).id);
+  const section = await addSection(
+    (await addActiveEvent({date: '2025-10-04'})).id,
+  );
   await openSection(services);
   await pressControl('Mark cleaned and inspect');
 
@@ -170,7 +175,7 @@ test('Save and next skips inspected sections and wraps around', async () => {
   expect(screen.getByRole('heading', {name: 'North cove'})).toBeOnTheScreen();
 });
 
-test('resolves only the earlier spots that are ticked', async () => {
+test('resolves only the earlier spots that are selected', async () => {
   const {repository, event} = await startSecondInspection();
 
   await pressControl('Rope');
@@ -187,7 +192,7 @@ test('presets needs recleaning for a section with that status', async () => {
   expect(screen.queryByText(/stays? open/)).toBeNull();
 });
 
-test('counts the unticked earlier spots while Clean is chosen', async () => {
+test('counts the unselected earlier spots while Clean is chosen', async () => {
   await startSecondInspection();
 
   await pressControl('Clean');

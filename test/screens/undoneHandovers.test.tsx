@@ -138,7 +138,7 @@ test('a double tap confirms only one', async () => {
   expect(listUndoneRecipients()).toEqual(['Harbour office']);
 });
 
-test('Confirm again clears the tick that its item had in the form', async () => {
+test('Confirm again deselects its item in the form', async () => {
   await launchWithUndone();
   await pressControl('B-001');
 
@@ -192,7 +192,7 @@ test('a closed cleanup lists them without actions', async () => {
 });
 
 describe('an opened one', () => {
-  test('stores each tick, so that leaving asks nothing', async () => {
+  test('stores each selection, so that leaving asks nothing', async () => {
     await launchWithUndone();
     await pressControl(FIRST_ROW);
 

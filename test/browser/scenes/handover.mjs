@@ -49,7 +49,7 @@ export const HANDOVER_FLOWS = [
         waitForText('bags.list.weighNow'),
       ],
       'handover-left-sheet': [
-        pressControl('handover.untickBags', {count: 1}),
+        pressControl('handover.deselectBags', {count: 1}),
         pressControl('handover.markLeft'),
       ],
       'handover-confirmed': [

@@ -130,7 +130,7 @@ export function TextField<Values extends FieldValues, Output>(
           ) : null}
           {props.trailing}
         </View>
-        {props.footer}{' '}
+        {props.footer}
       </View>
       <FieldError message={field.error} />
     </View>

@@ -696,8 +696,6 @@ export const de: typeof en = {
       'Es wurde nichts übergeben. Ergänze die fehlenden Werte für: {{labels}} und {{count, number}} weiteren Sack',
     unmeasuredMessageWithMore_other:
       'Es wurde nichts übergeben. Ergänze die fehlenden Werte für: {{labels}} und {{count, number}} weitere Säcke',
-    untickBags_one: 'Diesen Sack abwählen',
-    untickBags_other: 'Diese Säcke abwählen',
     markLeft: 'Liegen lassen',
     leftTitle: 'Warum bleibt das liegen?',
     leftReason: 'Grund',
@@ -751,7 +749,6 @@ export const de: typeof en = {
     title: 'Nachkontrolle',
     heading: 'Kontrollen',
     earlierSpots: 'Frühere Stellen',
-    tickResolved: 'Hake an, was erledigt ist',
     spotsStayOpen_one: '{{count, number}} frühere Stelle bleibt offen',
     spotsStayOpen_other: '{{count, number}} frühere Stellen bleiben offen',
     result: 'Ergebnis',

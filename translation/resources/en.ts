@@ -685,8 +685,6 @@ export const en = {
       'Nothing was handed over. Enter the missing values for: {{labels}} and {{count, number}} more bag',
     unmeasuredMessageWithMore_other:
       'Nothing was handed over. Enter the missing values for: {{labels}} and {{count, number}} more bags',
-    untickBags_one: 'Untick this bag',
-    untickBags_other: 'Untick these bags',
     markLeft: 'Mark as left uncollected',
     leftTitle: 'Why is this staying behind?',
     leftReason: 'Reason',
@@ -739,7 +737,6 @@ export const en = {
     title: 'Follow-up inspection',
     heading: 'Inspections',
     earlierSpots: 'Earlier spots',
-    tickResolved: 'Tick those that are resolved',
     spotsStayOpen_one: '{{count, number}} earlier spot stays open',
     spotsStayOpen_other: '{{count, number}} earlier spots stay open',
     result: 'Result',

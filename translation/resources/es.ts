@@ -685,8 +685,6 @@ export const es: typeof en = {
       'No se ha entregado nada. Completa los datos que faltan de: {{labels}} y {{count, number}} bolsa más',
     unmeasuredMessageWithMore_other:
       'No se ha entregado nada. Completa los datos que faltan de: {{labels}} y {{count, number}} bolsas más',
-    untickBags_one: 'Desmarcar esta bolsa',
-    untickBags_other: 'Desmarcar estas bolsas',
     markLeft: 'Dejar sin recoger',
     leftTitle: '¿Por qué se queda aquí?',
     leftReason: 'Motivo',
@@ -741,7 +739,6 @@ export const es: typeof en = {
     title: 'Revisión posterior',
     heading: 'Revisiones',
     earlierSpots: 'Puntos anteriores',
-    tickResolved: 'Marca los que estén resueltos',
     spotsStayOpen_one: '{{count, number}} punto anterior sigue abierto',
     spotsStayOpen_other: '{{count, number}} puntos anteriores siguen abiertos',
     result: 'Resultado',

@@ -698,8 +698,6 @@ export const fr: typeof en = {
       'Rien n’a été remis. Complétez les valeurs manquantes pour\u00a0: {{labels}} et {{count, number}} autre sac',
     unmeasuredMessageWithMore_other:
       'Rien n’a été remis. Complétez les valeurs manquantes pour\u00a0: {{labels}} et {{count, number}} autres sacs',
-    untickBags_one: 'Décocher ce sac',
-    untickBags_other: 'Décocher ces sacs',
     markLeft: 'Laisser sur place',
     leftTitle: 'Pourquoi le laisser sur place\u00a0?',
     leftReason: 'Motif',
@@ -753,7 +751,6 @@ export const fr: typeof en = {
     title: 'Contrôle de suivi',
     heading: 'Contrôles',
     earlierSpots: 'Points précédents',
-    tickResolved: 'Cochez ceux qui sont réglés',
     spotsStayOpen_one: '{{count, number}} point précédent reste ouvert',
     spotsStayOpen_other: '{{count, number}} points précédents restent ouverts',
     result: 'Résultat',

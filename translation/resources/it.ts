@@ -693,8 +693,6 @@ export const it: typeof en = {
       'Non è stato consegnato nulla. Inserisci i valori mancanti per: {{labels}} e {{count, number}} altro sacco',
     unmeasuredMessageWithMore_other:
       'Non è stato consegnato nulla. Inserisci i valori mancanti per: {{labels}} e altri {{count, number}} sacchi',
-    untickBags_one: 'Deseleziona questo sacco',
-    untickBags_other: 'Deseleziona questi sacchi',
     markLeft: 'Lascia sul posto',
     leftTitle: 'Perché resta qui?',
     leftReason: 'Motivo',
@@ -748,7 +746,6 @@ export const it: typeof en = {
     title: 'Controllo del tratto',
     heading: 'Controlli',
     earlierSpots: 'Punti precedenti',
-    tickResolved: 'Spunta quelli risolti',
     spotsStayOpen_one: '{{count, number}} punto precedente resta aperto',
     spotsStayOpen_other: '{{count, number}} punti precedenti restano aperti',
     result: 'Esito',

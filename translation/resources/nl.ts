@@ -695,8 +695,6 @@ export const nl: typeof en = {
       'Er is niets overgedragen. Vul de ontbrekende waarden in voor: {{labels}} en nog {{count, number}} zak',
     unmeasuredMessageWithMore_other:
       'Er is niets overgedragen. Vul de ontbrekende waarden in voor: {{labels}} en nog {{count, number}} zakken',
-    untickBags_one: 'Deze zak uitvinken',
-    untickBags_other: 'Deze zakken uitvinken',
     markLeft: 'Laten liggen',
     leftTitle: 'Waarom blijft dit liggen?',
     leftReason: 'Reden',
@@ -750,7 +748,6 @@ export const nl: typeof en = {
     title: 'Nacontrole',
     heading: 'Controles',
     earlierSpots: 'Eerdere plekken',
-    tickResolved: 'Vink aan wat is opgelost',
     spotsStayOpen_one: '{{count, number}} eerdere plek blijft open',
     spotsStayOpen_other: '{{count, number}} eerdere plekken blijven open',
     result: 'Resultaat',

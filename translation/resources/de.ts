@@ -1039,9 +1039,6 @@ export const de: typeof en = {
       createdAt: 'Backup vom {{dateTime}}',
       newEvents: 'Wird hinzugefügt',
       restoredEvents: 'Hinzugefügt',
-      skippedEvents: 'Ausgelassen: schon auf diesem Handy',
-      skippedNote:
-        'Diese bleiben, wie sie sind. Um den Stand aus dem Backup zu nutzen, lösche zuerst die Aktion auf diesem Handy.',
       nothingOverwritten: 'Auf diesem Handy wird nichts überschrieben.',
       nothingNew: 'Dieses Backup enthält nichts Neues.',
       confirm_one: '{{count, number}} Aktion einspielen',
@@ -1106,7 +1103,6 @@ export const de: typeof en = {
         'Die Daten in diesem Backup widersprechen einander oder einer Aktion auf diesem Handy. Versuche das Original.',
       unsafePath:
         'Dieses Backup verweist auf eine Datei außerhalb der ZIP-Datei: {{path}}',
-      photoAbsent: 'In diesem Backup fehlt ein Foto: {{path}}',
       tooManyEntries:
         'Diese ZIP-Datei enthält mehr als die {{entryCount, number}} Dateien, die ein Backup haben darf.',
       archiveTooLarge:
@@ -1216,7 +1212,7 @@ export const de: typeof en = {
       'Sie stehen im Bericht und erscheinen beim nächsten Besuch.',
     heading: 'Bevor du gehst',
     pdfDetail: 'Für die Behörde',
-    notBackedUp: 'Die abgeschlossene Aktion ist noch nicht gesichert',
+    notBackedUp: 'Seit dem Abschluss nicht gesichert',
     backedUp: 'Gesichert: {{dateTime}}',
     repeatDetail: 'Den nächsten Besuch planen',
   },

@@ -1025,9 +1025,6 @@ export const en = {
       createdAt: 'Backup from {{dateTime}}',
       newEvents: 'Will be added',
       restoredEvents: 'Added',
-      skippedEvents: 'Skipped: already on this phone',
-      skippedNote:
-        'These stay as they are. To use the version in the backup, first delete the cleanup on this phone.',
       nothingOverwritten: 'Nothing on this phone will be overwritten.',
       nothingNew: 'There is nothing new in this backup.',
       confirm_one: 'Restore {{count, number}} cleanup',
@@ -1090,7 +1087,6 @@ export const en = {
       constraintViolation:
         'The records in this backup contradict each other, or clash with a cleanup on this phone. Try the original backup.',
       unsafePath: 'This backup points to a file outside the zip file: {{path}}',
-      photoAbsent: 'A photo is missing from this backup: {{path}}',
       tooManyEntries:
         'This zip file holds more than {{entryCount, number}} files, which is the limit for a backup.',
       archiveTooLarge:
@@ -1200,7 +1196,7 @@ export const en = {
       'They are in the report, and show at your next visit.',
     heading: 'Before you go',
     pdfDetail: 'For the authority',
-    notBackedUp: 'The closed cleanup is not backed up yet',
+    notBackedUp: 'Not backed up since closing',
     backedUp: 'Backed up: {{dateTime}}',
     repeatDetail: 'Plan the next visit',
   },

@@ -1029,9 +1029,6 @@ export const es: typeof en = {
       createdAt: 'Copia del {{dateTime}}',
       newEvents: 'Se añadirán',
       restoredEvents: 'Añadidas',
-      skippedEvents: 'Omitidas: ya están en este móvil',
-      skippedNote:
-        'Se quedan como están. Para usar la versión de la copia, elimina antes la limpieza de este móvil.',
       nothingOverwritten: 'No se sobrescribirá nada en este móvil.',
       nothingNew: 'Esta copia no tiene nada nuevo.',
       confirm_one: 'Restaurar {{count, number}} limpieza',
@@ -1096,7 +1093,6 @@ export const es: typeof en = {
         'Los registros de esta copia se contradicen o chocan con una limpieza de este móvil. Prueba con la copia original.',
       unsafePath:
         'Esta copia remite a un archivo que está fuera del zip: {{path}}',
-      photoAbsent: 'Falta una foto en esta copia: {{path}}',
       tooManyEntries:
         'Este zip contiene más de {{entryCount, number}} archivos, el límite de una copia.',
       archiveTooLarge:
@@ -1206,7 +1202,7 @@ export const es: typeof en = {
       'Figuran en el informe y aparecerán en tu próxima visita.',
     heading: 'Antes de irte',
     pdfDetail: 'Para la autoridad',
-    notBackedUp: 'La limpieza cerrada aún no tiene copia',
+    notBackedUp: 'Sin copia desde el cierre',
     backedUp: 'Copia guardada: {{dateTime}}',
     repeatDetail: 'Planifica la próxima visita',
   },

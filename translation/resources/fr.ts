@@ -1040,9 +1040,6 @@ export const fr: typeof en = {
       createdAt: 'Sauvegarde du {{dateTime}}',
       newEvents: 'À ajouter',
       restoredEvents: 'Ajoutés',
-      skippedEvents: 'Ignorés\u00a0: déjà sur ce téléphone',
-      skippedNote:
-        'Ils restent tels quels. Pour utiliser la version de la sauvegarde, supprimez d’abord le nettoyage sur ce téléphone.',
       nothingOverwritten: 'Rien ne sera écrasé sur ce téléphone.',
       nothingNew: 'Cette sauvegarde ne contient rien de nouveau.',
       confirm_one: 'Restaurer {{count, number}} nettoyage',
@@ -1107,7 +1104,6 @@ export const fr: typeof en = {
         'Les données de cette sauvegarde se contredisent ou sont en conflit avec un nettoyage de ce téléphone. Essayez la sauvegarde d’origine.',
       unsafePath:
         'Cette sauvegarde renvoie à un fichier situé hors du zip\u00a0: {{path}}',
-      photoAbsent: 'Il manque une photo dans cette sauvegarde\u00a0: {{path}}',
       tooManyEntries:
         'Ce zip contient plus de {{entryCount, number}} fichiers, la limite d’une sauvegarde.',
       archiveTooLarge:
@@ -1219,7 +1215,7 @@ export const fr: typeof en = {
       'Ils figurent dans le rapport et s’afficheront à votre prochaine visite.',
     heading: 'Avant de partir',
     pdfDetail: 'Pour les autorités',
-    notBackedUp: 'Le nettoyage clôturé n’est pas encore sauvegardé',
+    notBackedUp: 'Non sauvegardé depuis la clôture',
     backedUp: 'Sauvegardé\u00a0: {{dateTime}}',
     repeatDetail: 'Planifier la prochaine visite',
   },

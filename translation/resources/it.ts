@@ -1038,9 +1038,6 @@ export const it: typeof en = {
       createdAt: 'Backup: {{dateTime}}',
       newEvents: 'Da aggiungere',
       restoredEvents: 'Aggiunte',
-      skippedEvents: 'Saltate: già su questo telefono',
-      skippedNote:
-        'Restano come sono. Per usare la versione del backup, elimina prima la pulizia da questo telefono.',
       nothingOverwritten: 'Su questo telefono non verrà sovrascritto nulla.',
       nothingNew: 'In questo backup non c’è niente di nuovo.',
       confirm_one: 'Ripristina {{count, number}} pulizia',
@@ -1104,7 +1101,6 @@ export const it: typeof en = {
       constraintViolation:
         'I dati di questo backup si contraddicono o sono in conflitto con una pulizia su questo telefono. Prova il backup originale.',
       unsafePath: 'Questo backup rimanda a un file esterno allo zip: {{path}}',
-      photoAbsent: 'In questo backup manca una foto: {{path}}',
       tooManyEntries:
         'Questo zip contiene più di {{entryCount, number}} file, il limite per un backup.',
       archiveTooLarge:
@@ -1212,7 +1208,7 @@ export const it: typeof en = {
       'Sono nel rapporto e compariranno alla prossima visita.',
     heading: 'Prima di andare',
     pdfDetail: 'Per le autorità',
-    notBackedUp: 'La pulizia chiusa non è ancora in un backup',
+    notBackedUp: 'Nessun backup dalla chiusura',
     backedUp: 'Backup salvato: {{dateTime}}',
     repeatDetail: 'Pianifica la prossima visita',
   },

@@ -1040,9 +1040,6 @@ export const nl: typeof en = {
       createdAt: 'Back-up van {{dateTime}}',
       newEvents: 'Wordt toegevoegd',
       restoredEvents: 'Toegevoegd',
-      skippedEvents: 'Overgeslagen: al op deze telefoon',
-      skippedNote:
-        'Deze blijven zoals ze zijn. Wil je de versie uit de back-up, verwijder dan eerst de actie op deze telefoon.',
       nothingOverwritten: 'Op deze telefoon wordt niets overschreven.',
       nothingNew: 'Deze back-up bevat niets nieuws.',
       confirm_one: '{{count, number}} actie terugzetten',
@@ -1107,7 +1104,6 @@ export const nl: typeof en = {
         'De gegevens in deze back-up spreken elkaar tegen of botsen met een actie op deze telefoon. Probeer de originele back-up.',
       unsafePath:
         'Deze back-up verwijst naar een bestand buiten het zipbestand: {{path}}',
-      photoAbsent: 'In deze back-up ontbreekt een foto: {{path}}',
       tooManyEntries:
         'Dit zipbestand bevat meer dan {{entryCount, number}} bestanden, de limiet voor een back-up.',
       archiveTooLarge:
@@ -1217,7 +1213,7 @@ export const nl: typeof en = {
       'Ze staan in het rapport en verschijnen bij je volgende bezoek.',
     heading: 'Voor je gaat',
     pdfDetail: 'Voor de instantie',
-    notBackedUp: 'Van de afgesloten actie is nog geen back-up',
+    notBackedUp: 'Geen back-up sinds het afsluiten',
     backedUp: 'Back-up opgeslagen: {{dateTime}}',
     repeatDetail: 'Plan het volgende bezoek',
   },

@@ -13,16 +13,15 @@ import {
   SCREEN_MARGIN,
 } from '../../stylesheets/metrics';
 import {joinDetails} from '../../translation/recordText';
-import {formatBagTotals} from '../../translation/totalsText';
 import {Button} from '../generic/Button';
 import {EmptyState} from '../generic/EmptyState';
 import {GroupHeading} from '../generic/GroupHeading';
 import {getRowPosition} from '../generic/ListRow';
 import {useHeaderCollapseOnScroll} from '../generic/useHeaderCollapse';
 import {isItemEditable} from '../items/isItemEditable';
-import {ListTotals} from '../items/ListTotals';
 import {BagFilterBar} from './BagFilterBar';
 import {BagListRow} from './BagListRow';
+import {BagListTotals} from './BagListTotals';
 import {UnmeasuredNotice} from './UnmeasuredNotice';
 import type {BagSelection} from './useBagSelection';
 
@@ -184,19 +183,7 @@ export function BagListView({
         </EmptyState>
       }
       ListFooterComponent={
-        matchCount > leftCount ? (
-          <ListTotals
-            totals={formatBagTotals(localization, {
-              ...list,
-              bagCount: matchCount - leftCount,
-            })}
-            note={
-              leftCount > 0
-                ? t('bags.list.excludesLeft', {count: leftCount})
-                : null
-            }
-          />
-        ) : null
+        matchCount > 0 ? <BagListTotals list={list} /> : null
       }
     />
   );

@@ -50,7 +50,7 @@ export function ResultCard({summary, fileUri}: ResultCardProps) {
             {joinDetails(
               t('events.statusChanged.close'),
               event.place,
-              formatDate(event.date),
+              formatDate(event.date).replace(/ /g, '\u00a0'),
             )}
           </AppText>
         </View>

@@ -1,6 +1,7 @@
 import {useNavigation} from '@react-navigation/native';
 import {StyleSheet, View} from 'react-native';
 
+import type {BackupStatus} from '../../models/backup';
 import {useLocalization} from '../../state/contexts';
 import {useSettings} from '../../state/stores';
 import {useDialogs} from '../../state/useDialogs';
@@ -8,24 +9,38 @@ import {AppText} from '../generic/AppText';
 import {Button} from '../generic/Button';
 import {Card} from '../generic/Card';
 import {GroupHeading} from '../generic/GroupHeading';
-import {Pill} from '../generic/Pill';
+import {Notice} from '../generic/Notice';
 import {useBackup, useBackupStatus} from './useBackup';
 
-function StatusPill({changedCount}: {changedCount: number}) {
-  const {t} = useLocalization();
-  return changedCount > 0 ? (
-    <Pill tone="warning" icon="alert" label={t('backup.status.changed', {count: changedCount})} />
-  ) : (
-    <Pill tone="success" icon="check" label={t('backup.status.current')} />
+function StatusNotice({status}: {status: BackupStatus}) {
+  const {t, formatDateTime} = useLocalization();
+  const {lastBackupAt} = useSettings();
+  const isCurrent = status.changedCount === 0;
+  // Restored events are backed up, although this device has made no backup.
+  const messageWithoutBackup = isCurrent ? null : t('settings.noBackup');
+  return (
+    <Notice
+      tone={isCurrent ? 'success' : 'warning'}
+      icon={isCurrent ? 'check-circle' : 'alert'}
+      title={
+        isCurrent
+          ? t('backup.status.current')
+          : t('backup.status.changed', {count: status.changedCount})
+      }
+      message={
+        lastBackupAt
+          ? t('settings.lastBackup', {dateTime: formatDateTime(lastBackupAt)})
+          : messageWithoutBackup
+      }
+    />
   );
 }
 
 export function BackupSettings() {
-  const {t, formatDateTime} = useLocalization();
+  const {t} = useLocalization();
   const navigation = useNavigation();
   const {saveBackup} = useBackup();
   const {showMessage} = useDialogs();
-  const {lastBackupAt} = useSettings();
   const status = useBackupStatus();
 
   function handleSavePress() {
@@ -47,14 +62,7 @@ export function BackupSettings() {
             {t('settings.backupAdvice')}
           </AppText>
         </View>
-        <View style={styles.status}>
-          {status && status.eventCount > 0 && <StatusPill changedCount={status.changedCount} />}
-          <AppText variant="detail" color="secondaryText">
-            {lastBackupAt
-              ? t('settings.lastBackup', {dateTime: formatDateTime(lastBackupAt)})
-              : t('settings.noBackup')}
-          </AppText>
-        </View>
+        {status && status.eventCount > 0 && <StatusNotice status={status} />}
         <Button
           icon="tray-arrow-down"
           label={t('settings.saveBackup')}
@@ -71,7 +79,4 @@ export function BackupSettings() {
   );
 }
 
-const styles = StyleSheet.create({
-  text: {gap: 4},
-  status: {alignItems: 'flex-start', gap: 6},
-});
+const styles = StyleSheet.create({text: {gap: 4}});

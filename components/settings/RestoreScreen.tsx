@@ -58,12 +58,11 @@ export function RestoreScreen({navigation}: StackProps<'Restore'>) {
     ) : null;
   }
 
-  const primaryButton = 'backup' in state && renderPrimaryButton(state);
   const footer = (
     <>
-      {primaryButton}
+      {'backup' in state && renderPrimaryButton(state)}
       <Button
-        variant={primaryButton ? 'text' : 'primary'}
+        variant={'backup' in state ? 'text' : 'primary'}
         icon="folder-open-outline"
         label={
           state.status === 'initial'
@@ -76,9 +75,7 @@ export function RestoreScreen({navigation}: StackProps<'Restore'>) {
   );
 
   return (
-    <Screen
-      title={t('backup.restore.title')}
-      footer={footer}>
+    <Screen title={t('backup.restore.title')} footer={footer}>
       {state.status === 'initial' && (
         <EmptyState
           icon="backup-restore"
@@ -88,7 +85,13 @@ export function RestoreScreen({navigation}: StackProps<'Restore'>) {
       )}
       {state.status === 'rejected' && <RejectedFile error={state.error} />}
       {/* A new key scrolls back to the notice that states the outcome. */}
-      {'backup' in state && <BackupContents key={state.backup.workDirectory + state.status} state={state} onAddCopy={records => addCopy(state, records)} />}
+      {'backup' in state && (
+        <BackupContents
+          key={state.backup.workDirectory + state.status}
+          state={state}
+          onAddCopy={records => addCopy(state, records)}
+        />
+      )}
     </Screen>
   );
 }

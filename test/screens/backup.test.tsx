@@ -66,10 +66,11 @@ test('does not report a cancelled dialog as a backup', async () => {
 
 test('names the cause of a failed backup and saves it on Retry', async () => {
   const {services} = await createActiveCleanup();
-  services.files.getFreeSpace.mockResolvedValueOnce(0);
+  services.files.getFreeSpace.mockResolvedValue(0);
   await openSettings(services);
   await pressControl('Save backup');
   expect(screen.getByText(/not enough storage/)).toBeOnTheScreen();
+  services.files.getFreeSpace.mockResolvedValue(1e9);
 
   await pressControl('Retry');
 
@@ -100,7 +101,9 @@ test('shows a backup as current only until the next change', async () => {
   await openSettings(services);
 
   expect(screen.queryByText('Every cleanup is backed up')).toBeNull();
-  expect(screen.getByText('1 cleanup has changes that are not backed up')).toBeOnTheScreen();
+  expect(
+    screen.getByText('1 cleanup has changes that are not backed up'),
+  ).toBeOnTheScreen();
 });
 
 test('does not send a single cleanup that is too large to its menu', async () => {
@@ -111,7 +114,9 @@ test('does not send a single cleanup that is too large to its menu', async () =>
 
   await pressControl('Save backup');
 
-  expect(screen.getByText(/^This cleanup is more than one backup/)).toBeOnTheScreen();
+  expect(
+    screen.getByText(/^This cleanup is more than one backup/),
+  ).toBeOnTheScreen();
   expect(screen.queryByText(/its own menu|^Retry$/)).toBeNull();
 });
 

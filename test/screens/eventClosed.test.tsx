@@ -58,7 +58,7 @@ test('gives no all-clear while a section needs recleaning', async () => {
 
 test('saves a backup, and then says so', async () => {
   const services = await closeCleanup(await createFinishedCleanup());
-  expect(getControl('Save backup')).toHaveTextContent(/not backed up yet/);
+  expect(getControl('Save backup')).toHaveTextContent(/Not backed up/);
 
   await pressControl('Save backup');
 

@@ -51,7 +51,8 @@ describe('fails as', () => {
       const connection = await open();
       return {
         ...connection,
-        execute: sql => connection.execute(sql.replace('= ON', '= OFF')),
+        execute: (sql, parameters) =>
+          connection.execute(sql.replace('= ON', '= OFF'), parameters),
       };
     };
     await expectOpenFailure(services, 'unreadable');

@@ -36,14 +36,20 @@ function getShare(total: number, bagCount: number, bagIndex: number): number {
   return Math.floor(total / bagCount) + (bagIndex < total % bagCount ? 1 : 0);
 }
 
+export function getWeightShare(
+  {tenths, unit}: Weight,
+  bagCount: number,
+  bagIndex: number,
+): Weight {
+  return createWeight(getShare(tenths, bagCount, bagIndex), unit);
+}
+
 export function getBagShare(
   {bagCount, weight, pieceCount}: SharedTotals,
   bagIndex: number,
 ) {
   return {
-    weight:
-      weight &&
-      createWeight(getShare(weight.tenths, bagCount, bagIndex), weight.unit),
+    weight: weight && getWeightShare(weight, bagCount, bagIndex),
     pieceCount:
       pieceCount === null ? null : getShare(pieceCount, bagCount, bagIndex),
   };

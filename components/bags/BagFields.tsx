@@ -6,39 +6,16 @@ import {ChoiceField} from '../forms/ChoiceField';
 import {FieldRow} from '../forms/FieldRow';
 import {TextField} from '../forms/TextField';
 import {LabelFields, type LabelFieldsProps} from './LabelFields';
-import {SplitOffer} from './SplitOffer';
-import type {BagForm} from './useBagForm';
 import {WasteTypeField} from './WasteTypeField';
+import {WeightField, type WeightFieldProps} from './WeightField';
 
-interface MeasurementFieldsProps {
-  form: BagForm;
-  /** Focuses Weight natively, which also works during the screen transition. */
-  autoFocus?: boolean;
-  /** Called after a weight over the limit is saved as several bags. */
-  onSplit(): void;
-}
-
-export function MeasurementFields({
-  form,
-  autoFocus,
-  onSplit,
-}: MeasurementFieldsProps) {
+export function MeasurementFields(props: WeightFieldProps) {
+  const {form} = props;
   const {t} = useLocalization();
   const {errors} = useFormState({control: form.control});
   return (
     <FieldRow isStacked={'weight' in errors}>
-      <>
-        <TextField
-          control={form.control}
-          name="weight"
-          label={t('bags.weight')}
-          kind="decimal"
-          autoFocus={autoFocus}
-          unit={form.event.weightUnit}
-          onNext={() => form.methods.setFocus('pieceCount')}
-        />
-        <SplitOffer form={form} onSplit={onSplit} />
-      </>
+      <WeightField {...props} />
       <TextField
         control={form.control}
         name="pieceCount"
@@ -54,7 +31,7 @@ export function BagFields({
   sections,
   suggestion,
   ...measurementProps
-}: LabelFieldsProps & MeasurementFieldsProps) {
+}: LabelFieldsProps & WeightFieldProps) {
   const {t} = useLocalization();
   const {control} = form;
   return (

@@ -11,8 +11,8 @@ import {ScrollView, StyleSheet, View} from 'react-native';
 import {SCREEN_MARGIN} from '../../stylesheets/metrics';
 import {useHeaderCollapseOnScroll} from './useHeaderCollapse';
 
-/** Leaves room for a field's error message or a toast. */
-const REVEAL_MARGIN = 72;
+/** The space below a revealed field. More would push out the row above it. */
+const REVEAL_MARGIN = 24;
 
 type FieldRef = RefObject<View | null>;
 

@@ -50,7 +50,8 @@ export function GroupedList<Entry extends ListEntry>(
       {...props}
       onScroll={useHeaderCollapseOnScroll()}
       keyExtractor={entry => entry.key}
-      getItemType={entry => entry.type}
+      // One recycling pool for all rows, or each group would keep a screenful mounted.
+      getItemType={entry => (entry.type === 'heading' ? 'heading' : 'row')}
       maintainVisibleContentPosition={{disabled: true}}
       keyboardShouldPersistTaps="handled"
       contentContainerStyle={styles.content}

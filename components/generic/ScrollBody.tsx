@@ -71,7 +71,8 @@ export function ScrollBody({resetKey, children}: ScrollBodyProps) {
     <ScrollView
       ref={scrollView}
       keyboardShouldPersistTaps="handled"
-      scrollEventThrottle={32}
+      // Above 16, Android drops scroll events, and can drop the last one.
+      scrollEventThrottle={16}
       onLayout={event => handleHeightChange(event.nativeEvent.layout.height)}
       onScroll={event => {
         viewport.current.offset = event.nativeEvent.contentOffset.y;

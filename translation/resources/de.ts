@@ -1200,6 +1200,7 @@ export const de: typeof en = {
       plannedNotCounted: 'Geplante Aktionen zählen nicht mit.',
       previousPeriod: 'Vorheriger Zeitraum',
       sections: 'Gewicht und Verschmutzung nach Abschnitt',
+      asOf: 'Stand',
     },
   },
   closing: {

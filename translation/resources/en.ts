@@ -1185,6 +1185,7 @@ export const en = {
       plannedNotCounted: 'Planned cleanups are not counted.',
       previousPeriod: 'Previous period',
       sections: 'Weight and pollution by section',
+      asOf: 'as of',
     },
   },
   closing: {

@@ -1190,6 +1190,7 @@ export const es: typeof en = {
       plannedNotCounted: 'Las limpiezas previstas no cuentan.',
       previousPeriod: 'Periodo anterior',
       sections: 'Peso y suciedad por tramo',
+      asOf: 'a fecha de',
     },
   },
   closing: {

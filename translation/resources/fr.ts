@@ -1203,6 +1203,7 @@ export const fr: typeof en = {
       plannedNotCounted: 'Les nettoyages prévus ne comptent pas.',
       previousPeriod: 'Période précédente',
       sections: 'Poids et pollution par secteur',
+      asOf: 'au',
     },
   },
   closing: {

@@ -1197,6 +1197,7 @@ export const it: typeof en = {
       plannedNotCounted: 'Le pulizie in programma non contano.',
       previousPeriod: 'Periodo precedente',
       sections: 'Peso e livello di sporco per tratto',
+      asOf: 'al',
     },
   },
   closing: {

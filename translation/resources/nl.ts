@@ -1201,6 +1201,7 @@ export const nl: typeof en = {
       plannedNotCounted: 'Geplande acties tellen niet mee.',
       previousPeriod: 'Vorige periode',
       sections: 'Gewicht en vervuiling per vak',
+      asOf: 'stand',
     },
   },
   closing: {

@@ -32,6 +32,8 @@ import {SectionScreen} from './sections/SectionScreen';
 import {ReporterScreen} from './settings/ReporterScreen';
 import {RestoreScreen} from './settings/RestoreScreen';
 import {SettingsScreen} from './settings/SettingsScreen';
+import {PlaceScreen} from './statistics/PlaceScreen';
+import {StatisticsScreen} from './statistics/StatisticsScreen';
 import type {StackRoutes} from './routes';
 
 const Stack = createNativeStackNavigator<StackRoutes>();
@@ -104,6 +106,8 @@ export function AppNavigator({isRestoring}: {isRestoring: boolean}) {
           component={CompareScreen}
           options={HORIZONTAL_GESTURE_OPTIONS}
         />
+        <Stack.Screen name="Statistics" component={StatisticsScreen} />
+        <Stack.Screen name="Place" component={PlaceScreen} />
         <Stack.Screen name="Settings" component={SettingsScreen} />
         <Stack.Screen name="Reporter" component={ReporterScreen} />
         <Stack.Screen name="Restore" component={RestoreScreen} />

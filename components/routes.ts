@@ -6,6 +6,7 @@ import type {
 import type {NativeStackScreenProps} from '@react-navigation/native-stack';
 
 import type {IssueKey} from '../models/issue';
+import type {PlaceKey} from '../models/statistics';
 
 export type EventTabRoutes = {
   Sections: undefined;
@@ -41,6 +42,8 @@ export type StackRoutes = {
   Photo: {photoId: string};
   /** `earlierSectionId` is the same section in an earlier visit. */
   Compare: {eventId: string; sectionId?: string; earlierSectionId?: string};
+  Statistics: {year?: number};
+  Place: {placeKey: PlaceKey};
   Settings: undefined;
   Reporter: undefined;
   Restore: undefined;

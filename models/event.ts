@@ -1,5 +1,6 @@
 import * as z from 'zod';
 
+import type {BagAmount} from './bagAmount';
 import {
   calendarDateSchema,
   createOptionalTextSchema,
@@ -61,19 +62,32 @@ export const eventSchema = eventInputSchema.extend({
 /** Not named `Event`, which is a global type. */
 export type CleanupEvent = z.output<typeof eventSchema>;
 
-export interface EventRow extends CleanupEvent {
+/** The amount excludes bags left uncollected. */
+export interface EventRow extends CleanupEvent, BagAmount {
+  placeKey: string | null;
   sectionCount: number;
-  /** Excludes bags left uncollected. */
-  weight: Weight;
   openIssueCount: number;
 }
 
-export interface EventList {
-  rows: EventRow[];
-  /** Totals cover every match, including those beyond the limit. */
-  eventCount: number;
+export interface EventTotal {
+  /** Events that are no longer planned. */
+  startedCount: number;
+  plannedCount: number;
   /** In the unit of the latest event. */
   weight: Weight;
+  weightEstimateCount: number;
+}
+
+export interface YearTotal extends EventTotal {
+  year: number;
+}
+
+/** The totals cover every match, including those beyond the limit. */
+export interface EventList {
+  rows: EventRow[];
+  total: EventTotal;
+  /** Newest first. */
+  years: YearTotal[];
 }
 
 /** What blocks Close. */

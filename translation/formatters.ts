@@ -90,6 +90,12 @@ export function createFormatters({
       }),
     /** `Apr` */
     formatMonth: createDateFormatter({month: 'short'}),
+    /** `April` */
+    formatLongMonth: createDateFormatter({month: 'long'}),
+    /** `April 2027` */
+    formatMonthAndYear: createDateFormatter({month: 'long', year: 'numeric'}),
+    /** `17 Apr` */
+    formatDayAndMonth: createDateFormatter({day: 'numeric', month: 'short'}),
     /** `14:05` */
     formatTime,
     /** `17 Apr 2027, 14:05` */

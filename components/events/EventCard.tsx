@@ -4,6 +4,7 @@ import type {EventRow} from '../../models/event';
 import {useLocalization} from '../../state/contexts';
 import {CARD_RADIUS, TOUCH_TARGET_SIZE} from '../../stylesheets/metrics';
 import {createThemedStyles} from '../../stylesheets/theme';
+import {describeWeight} from '../../translation/statisticsText';
 import {AppText} from '../generic/AppText';
 import {IconButton} from '../generic/IconButton';
 import {Pill} from '../generic/Pill';
@@ -20,12 +21,13 @@ interface EventCardProps {
 
 export function EventCard({event, onOpen, onOpenMenu}: EventCardProps) {
   const styles = useStyles();
-  const {t, formatDate, formatWeight} = useLocalization();
+  const localization = useLocalization();
+  const {t, formatDate} = localization;
   const isNarrow = useIsNarrow();
   const isPlanned = event.status === 'planned';
   const figure = isPlanned
     ? t('count.sections', {count: event.sectionCount})
-    : formatWeight(event.weight);
+    : describeWeight(localization, event);
   const openIssues = t('count.openIssues', {count: event.openIssueCount});
 
   // The menu button is a sibling, since screen readers skip nested controls.

@@ -14,6 +14,7 @@ import {Button} from '../generic/Button';
 import {Notice} from '../generic/Notice';
 import {QueryScreen} from '../generic/QueryView';
 import type {StackProps} from '../routes';
+import {PlaceSuggestions} from './PlaceSuggestions';
 import {WeightUnitField} from './WeightUnitField';
 
 interface EventFormProps extends StackProps<'EventForm'> {
@@ -46,7 +47,7 @@ function EventForm({
       date: editedEvent?.date ?? getCalendarDate(clock.getTimestamp()),
       place: sourceEvent?.place ?? '',
       weightUnit,
-      notes: editedEvent?.notes ?? '',
+      notes: sourceEvent?.notes ?? '',
     }),
     getDiscardTitle: () =>
       editedEvent
@@ -121,6 +122,12 @@ function EventForm({
         label={t('events.place')}
         placeholder={t('events.placePlaceholder')}
         onNext={() => form.methods.setFocus('notes')}
+      />
+      <PlaceSuggestions
+        control={form.control}
+        onSelect={place =>
+          form.methods.setValue('place', place, {shouldValidate: true})
+        }
       />
       <WeightUnitField
         control={form.control}

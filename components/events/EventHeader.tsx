@@ -105,7 +105,10 @@ export function EventHeader({
       {sheet === 'menu' && (
         <MenuSheet
           title={event.name}
-          message={event.place ?? undefined}
+          message={joinDetails(
+            localization.formatDate(event.date),
+            event.place,
+          )}
           items={[
             createTransitionItem(nextTransition),
             createTransitionItem('resume'),

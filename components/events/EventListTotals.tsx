@@ -1,7 +1,9 @@
-import {StyleSheet} from 'react-native';
+import {StyleSheet, View} from 'react-native';
 
-import type {EventList} from '../../models/event';
+import type {EventTotal} from '../../models/event';
+import {isZeroWeight} from '../../models/weight';
 import {useLocalization} from '../../state/contexts';
+import {markEstimate} from '../../translation/totalsText';
 import {AppText} from '../generic/AppText';
 
 /** Emphasizes `figure` wherever the translation `text` has put it. */
@@ -20,23 +22,42 @@ function FigureText({text, figure}: {text: string; figure: string}) {
   );
 }
 
-export function EventListTotals({list}: {list: EventList}) {
+/** Counts planned events apart, since they have collected nothing. */
+export function EventListTotals({total}: {total: EventTotal}) {
   const {t, formatInteger, formatWeight} = useLocalization();
-  const weight = formatWeight(list.weight);
+  const {startedCount, plannedCount} = total;
+  const weight = markEstimate(
+    formatWeight(total.weight),
+    total.weightEstimateCount > 0,
+  );
   return (
-    <AppText
-      variant="detail"
-      color="secondaryText"
-      align="center"
-      style={styles.totals}>
-      <FigureText
-        text={t('count.cleanups', {count: list.eventCount})}
-        figure={formatInteger(list.eventCount)}
-      />
-      {' · '}
-      <FigureText text={t('events.collected', {weight})} figure={weight} />
-    </AppText>
+    <View style={styles.totals}>
+      {startedCount > 0 && (
+        <AppText variant="detail" color="secondaryText">
+          <FigureText
+            text={t('count.cleanups', {count: startedCount})}
+            figure={formatInteger(startedCount)}
+          />
+          {!isZeroWeight(total.weight) && (
+            <>
+              {' · '}
+              <FigureText
+                text={t('events.collected', {weight})}
+                figure={weight}
+              />
+            </>
+          )}
+        </AppText>
+      )}
+      {plannedCount > 0 && (
+        <AppText variant="detail" color="secondaryText">
+          {t('events.plannedCount', {count: plannedCount})}
+        </AppText>
+      )}
+    </View>
   );
 }
 
-const styles = StyleSheet.create({totals: {paddingTop: 6}});
+const styles = StyleSheet.create({
+  totals: {flexShrink: 1, paddingHorizontal: 2},
+});

@@ -6,6 +6,7 @@ import {useLocalization} from '../../state/contexts';
 import {useRepositoryQuery} from '../../state/queries';
 import {usePagedLimit} from '../../state/usePagedLimit';
 import {SCREEN_MARGIN} from '../../stylesheets/metrics';
+import {listMonthNames} from '../../translation/periodText';
 import {BeachIllustration} from '../records/BeachIllustration';
 import {Button} from '../generic/Button';
 import {EmptyState} from '../generic/EmptyState';
@@ -13,23 +14,33 @@ import {Header} from '../generic/Header';
 import {QueryView} from '../generic/QueryView';
 import {ScreenBody} from '../generic/ScreenBody';
 import {SearchField} from '../generic/SearchField';
+import {useIsNarrow} from '../generic/useIsNarrow';
 import type {StackProps} from '../routes';
 import {EventCardList} from './EventCardList';
+import {EventListTotals} from './EventListTotals';
+import {EventsFooter} from './EventsFooter';
 
 export function EventsScreen({navigation}: StackProps<'Events'>) {
-  const {t} = useLocalization();
+  const localization = useLocalization();
+  const {t, languageTag} = localization;
+  const isNarrow = useIsNarrow();
   const [search, setSearch] = useState('');
   const {limit, loadNextPage} = usePagedLimit(search);
   const query = useRepositoryQuery(
-    ['events', search, limit],
+    ['events', search, limit, languageTag],
     async repository => {
-      const list = await repository.listEvents(search, limit);
-      return {list, hasNoEvents: list.eventCount === 0 && search === ''};
+      const monthNames = search ? listMonthNames(localization) : [];
+      const list = await repository.listEvents(search, limit, monthNames);
+      return {
+        list,
+        search,
+        hasNoEvents: list.rows.length === 0 && search === '',
+      };
     },
   );
   const hasNoEvents = query.data?.hasNoEvents;
   const isSearchable = hasNoEvents === false || search !== '';
-  const hasCreateButton = hasNoEvents || Boolean(query.data?.list.eventCount);
+  const total = query.data?.list.rows.length ? query.data.list.total : null;
 
   function createEvent() {
     // The new event must be listed on return, whatever its name.
@@ -37,17 +48,7 @@ export function EventsScreen({navigation}: StackProps<'Events'>) {
     navigation.navigate('EventForm', {});
   }
 
-  const createButton = (
-    <Button
-      variant={hasNoEvents ? 'primary' : 'floating'}
-      icon="plus"
-      label={t('events.create')}
-      onPress={createEvent}
-      style={hasNoEvents && styles.wideButton}
-    />
-  );
-
-  function renderList(list: EventList) {
+  function renderList(list: EventList, listSearch: string) {
     if (hasNoEvents) {
       return (
         <EmptyState
@@ -57,7 +58,7 @@ export function EventsScreen({navigation}: StackProps<'Events'>) {
         />
       );
     }
-    if (list.eventCount === 0) {
+    if (list.rows.length === 0) {
       return (
         <EmptyState
           icon="magnify"
@@ -75,6 +76,8 @@ export function EventsScreen({navigation}: StackProps<'Events'>) {
     return (
       <EventCardList
         list={list}
+        search={listSearch}
+        footer={isNarrow ? <EventListTotals total={list.total} /> : null}
         onEndReached={() => loadNextPage(list.rows.length)}
       />
     );
@@ -85,6 +88,11 @@ export function EventsScreen({navigation}: StackProps<'Events'>) {
       <Header
         title={t('common.appName')}
         titleIcon="waves"
+        leftAction={{
+          icon: 'chart-bar',
+          label: t('statistics.title'),
+          onPress: () => navigation.navigate('Statistics', {}),
+        }}
         rightActions={[
           {
             icon: 'cog-outline',
@@ -95,7 +103,14 @@ export function EventsScreen({navigation}: StackProps<'Events'>) {
       />
       <ScreenBody
         hasBottomInset
-        floatingButton={hasCreateButton && createButton}>
+        footer={
+          (hasNoEvents || total) && (
+            <EventsFooter
+              total={isNarrow ? null : total}
+              onCreate={createEvent}
+            />
+          )
+        }>
         {isSearchable && (
           <View style={styles.search}>
             <SearchField
@@ -105,7 +120,9 @@ export function EventsScreen({navigation}: StackProps<'Events'>) {
             />
           </View>
         )}
-        <QueryView query={query}>{({list}) => renderList(list)}</QueryView>
+        <QueryView query={query}>
+          {data => renderList(data.list, data.search)}
+        </QueryView>
       </ScreenBody>
     </>
   );
@@ -113,5 +130,4 @@ export function EventsScreen({navigation}: StackProps<'Events'>) {
 
 const styles = StyleSheet.create({
   search: {padding: SCREEN_MARGIN, paddingBottom: 4},
-  wideButton: {alignSelf: 'stretch'},
 });

@@ -9,7 +9,7 @@ import {useRead} from '../../state/useRead';
 
 /** Returns a function that asks, deletes, and resolves with whether it did. */
 export function useDeleteEvent() {
-  const {t} = useLocalization();
+  const {t, formatDate} = useLocalization();
   const {showToast, showDialog} = useStores().feedback;
   const runRead = useRead();
   const runAction = useAction();
@@ -48,8 +48,12 @@ export function useDeleteEvent() {
     if (!counts) {
       return false;
     }
+    const message = [
+      t('events.deletion.date', {date: formatDate(event.date)}),
+      describeDeletion(t, counts),
+    ].join('\n');
     const isDeleted =
-      (await confirmDeletion(event, describeDeletion(t, counts), false)) &&
+      (await confirmDeletion(event, message, false)) &&
       (await runAction(repository => repository.deleteEvent(event.id)));
     if (isDeleted) {
       showToast({message: t('common.deleted', {name: event.name})});

@@ -13,7 +13,11 @@ export function useEventMenuItems(onDeleted?: () => void) {
   const {saveBackup} = useBackup();
   const deleteEvent = useDeleteEvent();
 
-  return function getMenuItems(event: CleanupEvent): (MenuItem | false)[] {
+  /** `placeItems` follow Repeat. */
+  return function getMenuItems(
+    event: CleanupEvent,
+    placeItems: (MenuItem | false)[] = [],
+  ): (MenuItem | false)[] {
     return [
       isEventEditable(event.status) && {
         label: t('common.edit'),
@@ -26,6 +30,7 @@ export function useEventMenuItems(onDeleted?: () => void) {
         onPress: () =>
           navigation.navigate('EventForm', {repeatedEventId: event.id}),
       },
+      ...placeItems,
       {
         label: t('events.backUp'),
         icon: 'content-save-outline',

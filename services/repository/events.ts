@@ -6,19 +6,14 @@ import {
   isCloseBlocked,
   type CloseBlockers,
   type EventInput,
-  type EventList,
   type EventRecordCounts,
-  type EventRow,
   type EventTransition,
 } from '../../models/event';
 import {RuleError} from '../../models/ruleError';
 import {toNameKey, toSearchKey} from '../../models/textKeys';
-import {sumWeights} from '../../models/weight';
-import {IS_COLLECTED} from './bagTotals';
 import type {Transaction} from './database';
 import {deleteFormDraft, deleteRecordWithDrafts} from './drafts';
 import {assertEventEditable, getEventStatus, parseInput} from './guards';
-import {OPEN_ISSUE_COUNT_COLUMN} from './issues';
 import {buildIsWaiting} from './itemStatus';
 import {copySections} from './sections';
 import {
@@ -27,22 +22,12 @@ import {
   listColumns,
   selectIds,
   selectRow,
-  selectRows,
   updateRows,
   type Queryable,
 } from './sql';
-import {
-  prepareWeightUnitChange,
-  getLatestWeightUnit,
-  mapWeightColumns,
-  NEWEST_EVENT_FIRST,
-  type WithWeightColumns,
-} from './weights';
+import {prepareWeightUnitChange} from './weights';
 
 export const EVENT_COLUMNS = listColumns('events', eventSchema);
-
-const COLLECTED_WEIGHT = `(SELECT COALESCE(SUM(weightTenths), 0) FROM bags
-  WHERE eventId = events.id AND ${IS_COLLECTED})`;
 
 export function getEventKeyColumns({name, place}: EventInput) {
   return {
@@ -50,46 +35,6 @@ export function getEventKeyColumns({name, place}: EventInput) {
     searchKey: `${toSearchKey(name)}\n${toSearchKey(place ?? '')}`,
     nameKey: toNameKey(name),
     placeKey: place && toNameKey(place),
-  };
-}
-
-export async function listEvents(
-  database: Queryable,
-  search: string,
-  limit: number,
-): Promise<EventList> {
-  const searchKey = toSearchKey(search);
-  // iOS may bind an empty string as NULL, which would match no event.
-  const condition = searchKey ? 'instr(searchKey, ?) > 0' : '1';
-  const parameters = searchKey ? [searchKey] : [];
-  const rows = await selectRows<WithWeightColumns<EventRow>>(
-    database,
-    `SELECT ${EVENT_COLUMNS}, ${OPEN_ISSUE_COUNT_COLUMN},
-       ${COLLECTED_WEIGHT} AS weightTenths,
-       (SELECT COUNT(*) FROM sections WHERE eventId = events.id) AS sectionCount
-     FROM events WHERE ${condition}
-     ORDER BY ${NEWEST_EVENT_FIRST} LIMIT CAST(? AS INTEGER)`,
-    [...parameters, limit],
-  );
-  const unitTotals = await selectRows<
-    WithWeightColumns<Omit<EventList, 'rows'>>
-  >(
-    database,
-    `SELECT weightUnit, COUNT(*) AS eventCount,
-       COALESCE(SUM(${COLLECTED_WEIGHT}), 0) AS weightTenths
-     FROM events WHERE ${condition} GROUP BY weightUnit`,
-    parameters,
-  );
-  return {
-    rows: rows.map(row => ({
-      ...mapWeightColumns(row),
-      weightUnit: row.weightUnit,
-    })),
-    eventCount: unitTotals.reduce((sum, row) => sum + row.eventCount, 0),
-    weight: sumWeights(
-      unitTotals.map(row => mapWeightColumns(row).weight),
-      await getLatestWeightUnit(database),
-    ),
   };
 }
 

@@ -63,11 +63,19 @@ export async function getHazard(database: Queryable, hazardId: string) {
 }
 
 export function listHazardCategoryTotals(database: Queryable, eventId: string) {
+  return selectHazardCategoryTotals(database, 'eventId = ?', [eventId]);
+}
+
+export function selectHazardCategoryTotals(
+  database: Queryable,
+  condition: string,
+  parameters: string[],
+) {
   return selectRows<EventSummary['hazardCategories'][number]>(
     database,
-    `SELECT category, SUM(hazards.count) AS count FROM hazards WHERE eventId = ?
+    `SELECT category, SUM(hazards.count) AS count FROM hazards WHERE ${condition}
      GROUP BY category ORDER BY SUM(hazards.count) DESC, category`,
-    [eventId],
+    parameters,
   );
 }
 

@@ -6,6 +6,7 @@ import * as bags from './bags';
 import type {Transaction} from './database';
 import * as drafts from './drafts';
 import * as earlierIssues from './earlierIssues';
+import * as eventList from './eventList';
 import * as eventRecords from './eventRecords';
 import * as events from './events';
 import * as handoverRows from './handoverRows';
@@ -18,9 +19,12 @@ import * as leftItems from './leftItems';
 import {openDatabase} from './openDatabase';
 import {createPhotoFileQueue} from './photoFileQueue';
 import * as photos from './photos';
+import * as places from './places';
 import * as sections from './sections';
 import * as settings from './settings';
 import type {Queryable} from './sql';
+import * as statistics from './statistics';
+import * as statisticsReports from './statisticsReports';
 import * as summaries from './summaries';
 import type {Repository} from './types';
 import * as undoneHandovers from './undoneHandovers';
@@ -73,7 +77,7 @@ export async function openRepository(
   }
 
   return {
-    listEvents: bindRead(events.listEvents),
+    listEvents: bindRead(eventList.listEvents),
     listEventIds: bindRead(events.listEventIds),
     getEvent: bindRead(events.getEvent),
     getCloseBlockers: bindRead(events.getCloseBlockers),
@@ -88,6 +92,14 @@ export async function openRepository(
     getEventOverview: bindRead(summaries.getEventOverview),
     getEventSummary: bindRead(summaries.getEventSummary),
     getEventReport: bindRead(summaries.getEventReport),
+
+    listCleanupYears: bindRead(statistics.listCleanupYears),
+    getPeriodStatistics: bindRead(statistics.getPeriodStatistics),
+    getPlaceHistory: bindRead(places.getPlaceHistory),
+    listSectionVisits: bindRead(places.listSectionVisits),
+    listPlaceSuggestions: bindRead(places.listPlaceSuggestions),
+    getStatisticsReport: bindRead(statisticsReports.getStatisticsReport),
+    getStatisticsRecords: bindRead(statisticsReports.getStatisticsRecords),
 
     listSections: bindRead(sections.listSections),
     listSectionRows: bindRead(sections.listSectionRows),

@@ -31,9 +31,19 @@ import type {HazardInput, HazardRow} from '../../models/hazard';
 import type {InspectionDetail, InspectionInput} from '../../models/inspection';
 import type {Issue, IssueKey} from '../../models/issue';
 import type {ItemSelection, ItemType} from '../../models/item';
+import type {Period} from '../../models/period';
 import type {NewPhoto, Photo, PhotoDetail, PhotoKind} from '../../models/photo';
 import type {Section, SectionInput, SectionRow} from '../../models/section';
 import type {Reporter, Settings} from '../../models/settings';
+import type {
+  PeriodStatistics,
+  PlaceHistory,
+  PlaceKey,
+  SectionVisit,
+  StatisticsRecords,
+  StatisticsReport,
+  StatisticsScope,
+} from '../../models/statistics';
 import type {
   EventOverview,
   EventReport,
@@ -44,8 +54,15 @@ import type {WeightUnit} from '../../models/weight';
 import type {ProgressListener} from '../types';
 
 interface EventMethods {
-  /** Newest first. `search` matches the name and the place. */
-  listEvents(search: string, limit: number): Promise<EventList>;
+  /**
+   * Newest first. Each word of `search` must match the name, the place or the
+   * date. `monthNames` are as for `parseEventSearch`.
+   */
+  listEvents(
+    search: string,
+    limit: number,
+    monthNames?: string[],
+  ): Promise<EventList>;
   getEvent(eventId: string): Promise<CleanupEvent>;
   getEventOverview(eventId: string): Promise<EventOverview>;
   getEventSummary(eventId: string): Promise<EventSummary>;
@@ -64,6 +81,20 @@ interface EventMethods {
     transition: EventTransition,
   ): Promise<void>;
   deleteEvent(eventId: string): Promise<void>;
+}
+
+/** Planned events count toward none of these figures. */
+interface StatisticsMethods {
+  /** Newest first. */
+  listCleanupYears(): Promise<number[]>;
+  getPeriodStatistics(period: Period): Promise<PeriodStatistics>;
+  getPlaceHistory(placeKey: PlaceKey): Promise<PlaceHistory>;
+  /** The section of the same name in each earlier visit, newest first. */
+  listSectionVisits(sectionId: string): Promise<SectionVisit[]>;
+  /** The places that contain each word of `text`, most recent first. */
+  listPlaceSuggestions(text: string, limit: number): Promise<string[]>;
+  getStatisticsReport(scope: StatisticsScope): Promise<StatisticsReport>;
+  getStatisticsRecords(scope: StatisticsScope): Promise<StatisticsRecords>;
 }
 
 interface SectionMethods {
@@ -254,6 +285,7 @@ interface BackupMethods {
 export interface Repository
   extends
     EventMethods,
+    StatisticsMethods,
     SectionMethods,
     ItemMethods,
     HandoverMethods,

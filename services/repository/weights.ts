@@ -11,7 +11,7 @@ import {appendUnitToDraftWeights} from './weightDrafts';
 
 /** `julianday` applies the UTC offset, which a text comparison would ignore. */
 export const NEWEST_EVENT_FIRST =
-  'date DESC, julianday(createdAt) DESC, rowid DESC';
+  'date DESC, julianday(events.createdAt) DESC, events.rowid DESC';
 
 /** `Model` as SQL returns it: with two columns in place of `weight`. */
 export type WithWeightColumns<Model extends {weight: Weight | null}> = Omit<

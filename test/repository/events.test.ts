@@ -107,8 +107,7 @@ describe('listEvents', () => {
     await addEvent({date: '2026-05-01'});
     expect(await repository.listEvents('', 1)).toMatchObject({
       rows: [{date: '2026-05-01', weight: buildKilograms(0), sectionCount: 0}],
-      eventCount: 2,
-      weight: buildKilograms(3.5),
+      total: {startedCount: 1, plannedCount: 1, weight: buildKilograms(3.5)},
     });
   });
 });

@@ -61,7 +61,6 @@ test('totals the events list in the unit of the latest event', async () => {
   await addBag(await addSection(latestEvent.id), {weight: buildKilograms(1)});
   expect(await repository.listEvents('', 10)).toMatchObject({
     rows: [{weight: buildKilograms(1)}, {weight: buildPounds(1000)}],
-    eventCount: 2,
-    weight: buildKilograms(454.6),
+    total: {startedCount: 2, weight: buildKilograms(454.6)},
   });
 });

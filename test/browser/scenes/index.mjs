@@ -7,6 +7,7 @@ import {HANDOVER_FLOWS} from './handover.mjs';
 import {ITEM_FLOWS} from './items.mjs';
 import {SECTION_FLOWS} from './sections.mjs';
 import {STARTUP_FLOWS} from './startup.mjs';
+import {STATISTICS_FLOWS} from './statistics.mjs';
 
 /**
  * A flow starts from a fresh install with the sample data, unless its `query`
@@ -21,6 +22,7 @@ export const FLOWS = [
   ...ITEM_FLOWS,
   ...FORM_FLOWS,
   ...HANDOVER_FLOWS,
+  ...STATISTICS_FLOWS,
 ];
 
 async function showScene(app, name, steps) {

@@ -1,0 +1,114 @@
+import {useRef} from 'react';
+import {ScrollView, StyleSheet, View} from 'react-native';
+
+import {getDateRange, type DateRange, type Period} from '../../models/period';
+import {useLocalization} from '../../state/contexts';
+import {SCREEN_MARGIN} from '../../stylesheets/metrics';
+import {formatPeriod} from '../../translation/periodText';
+import {FieldRow} from '../forms/FieldRow';
+import {SystemPickerBox} from '../forms/SystemPickerBox';
+import {Chip} from '../generic/Chip';
+
+/** Leaves the chip before the selected one in view. */
+const REVEAL_OFFSET = 128;
+
+interface PeriodChipsProps {
+  /** The years that have a cleanup, newest first. Not empty. */
+  years: number[];
+  period: Period;
+  onChange(period: Period): void;
+}
+
+/** One chip for all time, one for each year, and one for any range. */
+export function PeriodChips({years, period, onChange}: PeriodChipsProps) {
+  const localization = useLocalization();
+  const {t} = localization;
+  const scrollView = useRef<ScrollView>(null);
+  const year = period.type === 'year' ? period.year : years[0]!;
+  const options: Period[] = [
+    {type: 'all'},
+    ...years.map(option => ({type: 'year', year: option}) as const),
+    period.type === 'range'
+      ? period
+      : {type: 'range', ...getDateRange({type: 'year', year})},
+  ];
+
+  return (
+    <View>
+      <ScrollView
+        ref={scrollView}
+        horizontal
+        role="radiogroup"
+        aria-label={t('statistics.period')}
+        showsHorizontalScrollIndicator={false}
+        contentContainerStyle={styles.chips}>
+        {options.map((option, index) => {
+          const isSelected =
+            option.type === period.type &&
+            (option.type !== 'year' || option.year === year);
+          return (
+            <View
+              key={index}
+              // The check mark changes the layout of a chip that is selected.
+              onLayout={({nativeEvent: {layout}}) => {
+                if (isSelected) {
+                  scrollView.current?.scrollTo({
+                    x: Math.max(0, layout.x - REVEAL_OFFSET),
+                  });
+                }
+              }}>
+              <Chip
+                role="radio"
+                icon={isSelected ? 'check' : undefined}
+                label={
+                  option.type === 'range'
+                    ? t('statistics.otherDates')
+                    : formatPeriod(localization, option)
+                }
+                isSelected={isSelected}
+                onPress={() => onChange(option)}
+                style={styles.chip}
+              />
+            </View>
+          );
+        })}
+      </ScrollView>
+    </View>
+  );
+}
+
+interface DateRangeFieldsProps {
+  range: DateRange;
+  onChange(range: DateRange): void;
+}
+
+/** A date that passes the other one takes it along, so no range is invalid. */
+export function DateRangeFields({
+  range: {from, to},
+  onChange,
+}: DateRangeFieldsProps) {
+  const {t, formatDate} = useLocalization();
+  return (
+    <FieldRow>
+      <SystemPickerBox
+        mode="date"
+        label={t('statistics.from')}
+        displayValue={formatDate(from)}
+        getValue={() => from}
+        onChange={date => onChange({from: date, to: date > to ? date : to})}
+      />
+      <SystemPickerBox
+        mode="date"
+        label={t('statistics.to')}
+        displayValue={formatDate(to)}
+        getValue={() => to}
+        onChange={date => onChange({from: date < from ? date : from, to: date})}
+      />
+    </FieldRow>
+  );
+}
+
+const styles = StyleSheet.create({
+  chips: {gap: 8, paddingHorizontal: SCREEN_MARGIN, paddingTop: 12},
+  chip: {paddingHorizontal: 16},
+});

@@ -154,6 +154,26 @@ const FORMS = [
     save: 'Mark resolved',
     leave: 'Back',
   },
+  {
+    form: 'undone handover',
+    subject: 'the handover to',
+    tab: 'Bags',
+    steps: [
+      'B-002',
+      'View handover',
+      'Undo handover',
+      'Undo handover',
+      /1 bag · 3\.5 kg$/,
+      'Correct details',
+    ],
+    label: 'Recipient',
+  },
+  {
+    form: 'group name',
+    subject: 'Who reports',
+    steps: ['Back', 'Settings', 'Who reports'],
+    label: 'Group name',
+  },
 ];
 
 describe.each(FORMS)('$form form', formCase => {
@@ -173,7 +193,8 @@ describe.each(FORMS)('$form form', formCase => {
   async function countStoredValues({repository}) {
     const eventIds = await repository.listEventIds();
     const records = await Promise.all(eventIds.map(repository.getEventRecords));
-    return JSON.stringify(records).split(storedValue).length - 1;
+    const settings = await repository.getSettings();
+    return JSON.stringify([records, settings]).split(storedValue).length - 1;
   }
 
   test('returns with its values after a kill', async () => {

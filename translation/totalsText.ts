@@ -238,6 +238,22 @@ export function listAmountCaveats(
     }));
 }
 
+/** `4 bags · 40 pieces`, for a total whose separate caveats are listed with it. */
+export function formatCollectedCounts(
+  localization: Localization,
+  amount: BagAmount,
+): string {
+  return joinDetails(
+    localization.t('count.bags', {count: amount.bagCount}),
+    formatPieceCount(localization, amount),
+  );
+}
+
+/** False for the caveat that `formatCollectedCounts` already includes. */
+export function isSeparateCaveat({kind}: Caveat): boolean {
+  return kind !== 'uncounted';
+}
+
 /** The left bags, then the caveats of the collected ones. */
 export function listCaveats(
   localization: Localization,

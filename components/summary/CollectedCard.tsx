@@ -5,9 +5,10 @@ import {getWeightRatio} from '../../models/weight';
 import {joinDetails} from '../../translation/recordText';
 import {
   describeNoCollectedBags,
+  formatCollectedCounts,
   formatHandoverSplit,
   formatKilogramEquivalent,
-  formatPieceCount,
+  isSeparateCaveat,
   listCaveats,
 } from '../../translation/totalsText';
 import {useLocalization} from '../../state/contexts';
@@ -22,10 +23,7 @@ export function CollectedCard({totals}: {totals: BagTotals}) {
   const localization = useLocalization();
   const {t} = localization;
   const {collected, handedOver, waiting} = totals;
-  // The piece total carries its own caveat.
-  const caveats = listCaveats(localization, totals).filter(
-    ({kind}) => kind !== 'uncounted',
-  );
+  const caveats = listCaveats(localization, totals).filter(isSeparateCaveat);
   const segments = [
     {
       flex: getWeightRatio(handedOver.weight, collected.weight),
@@ -44,8 +42,7 @@ export function CollectedCard({totals}: {totals: BagTotals}) {
         amount={collected}
         detail={joinDetails(
           formatKilogramEquivalent(localization, collected),
-          t('count.bags', {count: collected.bagCount}),
-          formatPieceCount(localization, collected),
+          formatCollectedCounts(localization, collected),
         )}
       />
       {segments.length > 0 && (

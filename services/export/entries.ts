@@ -43,7 +43,7 @@ export function listReporterFields(
   ];
 }
 
-/** Why `item` was left, and how that was resolved. */
+/** Why `item` was left, and when and how that was resolved. */
 function listLeftFields(
   {t, formatDateTime}: Localization,
   item: Bag | HazardItem,
@@ -144,7 +144,10 @@ export function describeHandover(
     details: joinDetails(
       formatDateTime(handover.handedAt),
       handover.bagCount > 0 && formatAmount(context, handover),
-      t('report.receipt.number', {number: getReceiptNumber(handover)}),
+      t('report.labelled', {
+        label: t('report.column.receiptNumber'),
+        value: getReceiptNumber(handover),
+      }),
     ),
     fields: [
       {label: t('hazards.listTitle'), value: hazardTitles},

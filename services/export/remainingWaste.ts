@@ -73,7 +73,7 @@ function describeIssues(context: ReportContext, issues: Issue[]): Entry[] {
  * All dangerous items come first, so a section can appear a second time, for
  * its bags and spots.
  */
-function listOwnEntries(context: ReportContext): SectionEntries[] {
+export function listRemainingEntries(context: ReportContext): SectionEntries[] {
   const {remaining, hazardsById, summary, sectionsById} = context;
   const isHazard = (issue: Issue) => hazardsById.has(issue.recordId);
   const hazardGroups = groupBy(
@@ -128,17 +128,15 @@ function describeEarlierIssue(
   };
 }
 
-/** The list under "Still on the beach". Earlier visits come last. */
-export function listRemainingEntries(context: ReportContext): SectionEntries[] {
+/** Returns one group, or none when earlier visits have left nothing. */
+export function listEarlierEntries(context: ReportContext): SectionEntries[] {
   const {t, earlierIssues} = context;
-  const earlierEntries = {
-    name: t('issues.earlier.title'),
-    fields: [],
-    entries: earlierIssues.map(issue => describeEarlierIssue(context, issue)),
-  };
-  return [...listOwnEntries(context), earlierEntries].filter(
-    group => group.entries.length > 0,
+  const entries = earlierIssues.map(issue =>
+    describeEarlierIssue(context, issue),
   );
+  return entries.length > 0
+    ? [{name: t('issues.earlier.title'), fields: [], entries}]
+    : [];
 }
 
 export function getIncompleteSectionsField({

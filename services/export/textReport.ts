@@ -10,8 +10,11 @@ import {
   describeNoCollectedBags,
   describeSectionBags,
   formatAmount,
+  formatAmountWeight,
+  formatCollectedCounts,
   formatKilogramEquivalent,
   hasEstimates,
+  isSeparateCaveat,
   listAmountCaveats,
 } from '../../translation/totalsText';
 import {
@@ -25,7 +28,9 @@ import {
 } from './entries';
 import {
   getIncompleteSectionsField,
+  listEarlierEntries,
   listRemainingEntries,
+  type SectionEntries,
 } from './remainingWaste';
 import {createReportContext, type ReportContext} from './reportContext';
 import {
@@ -111,13 +116,21 @@ function createTotalsBlock(context: ReportContext): TextBlock {
   ].filter(part => part.amount.bagCount > 0);
   const texts = [
     ...formatFields(context, [
-      {label: t('report.collected'), value: formatAmount(context, collected)},
+      {
+        label: t('report.collected'),
+        value: joinDetails(
+          formatAmountWeight(context, collected),
+          formatCollectedCounts(context, collected),
+        ),
+      },
       {
         label: t('report.collectedInKilograms'),
         value: formatKilogramEquivalent(context, collected),
       },
     ]),
-    ...listAmountCaveats(context, collected).map(({label}) => INDENT + label),
+    ...listAmountCaveats(context, collected)
+      .filter(isSeparateCaveat)
+      .map(({label}) => INDENT + label),
     ...formatFields(
       context,
       parts.map(({label, amount}) => ({
@@ -138,13 +151,19 @@ function createTotalsBlock(context: ReportContext): TextBlock {
   );
 }
 
-function createRemainingBlock(context: ReportContext): TextBlock {
-  const entries = listRemainingEntries(context).flatMap(section => [
+function formatGroups(
+  context: ReportContext,
+  groups: SectionEntries[],
+): string[] {
+  return groups.flatMap(({name, fields, entries}) => [
     '',
-    isolateText(section.name),
-    ...formatFields(context, section.fields),
-    ...section.entries.flatMap(entry => formatEntry(context, entry)),
+    isolateText(name),
+    ...formatFields(context, fields),
+    ...entries.flatMap(entry => formatEntry(context, entry)),
   ]);
+}
+
+function createRemainingBlock(context: ReportContext): TextBlock {
   const sections = formatFields(context, [getIncompleteSectionsField(context)]);
   return createBlock(context, context.t('report.stillOnBeach'), [
     ...toLines(
@@ -152,9 +171,9 @@ function createRemainingBlock(context: ReportContext): TextBlock {
       listRemainingStatements(context, context.remaining),
     ),
     ...toLines(PRIORITY.stillOnBeach, [
-      ...entries,
-      entries.length > 0 && sections.length > 0 && '',
-      ...sections,
+      ...formatGroups(context, listRemainingEntries(context)),
+      ...sections.flatMap(text => ['', text]),
+      ...formatGroups(context, listEarlierEntries(context)),
     ]),
   ]);
 }

@@ -238,7 +238,9 @@ it('counts what is collected in the unit that each figure names', () =>
       bagCount: readCount(totals, 'bags?(?! unweighed| without)\\b'),
       pieceCount: readCount(totals, 'piece'),
       unweighedCount: readCount(totals, 'bags? unweighed'),
-      uncountedCount: readCount(totals, 'bags? without a piece count'),
+      uncountedCount: totals.includes('pieces not counted')
+        ? collected.length
+        : readCount(totals, 'bags? without a piece count'),
     }).toEqual({
       kilograms: sumField(collected, 'kilograms'),
       bagCount: collected.length,

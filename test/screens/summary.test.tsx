@@ -97,9 +97,7 @@ describe('when every bag is left', () => {
 
   it('the totals of the Bags tab say so', async () => {
     await launchWithLeftBag('Bags');
-    expect(
-      screen.getByText('All bags were left uncollected.'),
-    ).toBeOnTheScreen();
+    expect(screen.getByText('1 bag left uncollected')).toBeOnTheScreen();
   });
 });
 

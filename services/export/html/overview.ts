@@ -9,7 +9,9 @@ import {listAmountCaveats} from '../../../translation/totalsText';
 import {describeSectionStatus} from '../entries';
 import {
   getIncompleteSectionsField,
+  listEarlierEntries,
   listRemainingEntries,
+  type SectionEntries,
 } from '../remainingWaste';
 import type {ReportContext} from '../reportContext';
 import {renderBlocks, renderChapter, renderEntry, renderFields} from './blocks';
@@ -47,6 +49,18 @@ function renderTotals(context: ReportContext): Content {
   ];
 }
 
+function renderGroup(
+  context: ReportContext,
+  {name, fields, entries}: SectionEntries,
+): Content {
+  const heading = html`<div class="site">
+    <h3>${name}</h3>
+    ${renderFields(context, fields)}
+  </div>`;
+  const blocks = entries.map(entry => renderEntry(context, entry));
+  return html`<div class="site-entries">${renderBlocks(heading, blocks)}</div>`;
+}
+
 /** The counts come first, so page one has them when the list runs past it. */
 function renderRemainingWaste(context: ReportContext): Content {
   const {t, remaining} = context;
@@ -61,17 +75,9 @@ function renderRemainingWaste(context: ReportContext): Content {
         </p>
         ${uninspectedText && html`<p class="secondary">${uninspectedText}</p>`}`,
     ]),
-    listRemainingEntries(context).map(({name, fields, entries}) => {
-      const heading = html`<div class="site">
-        <h3>${name}</h3>
-        ${renderFields(context, fields)}
-      </div>`;
-      const blocks = entries.map(entry => renderEntry(context, entry));
-      return html`<div class="site-entries">
-        ${renderBlocks(heading, blocks)}
-      </div>`;
-    }),
+    listRemainingEntries(context).map(group => renderGroup(context, group)),
     renderFields(context, [getIncompleteSectionsField(context)]),
+    listEarlierEntries(context).map(group => renderGroup(context, group)),
   ];
 }
 

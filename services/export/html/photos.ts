@@ -58,7 +58,7 @@ export function renderPhotos(
   photos: ReportPhoto[],
 ): {lead: Content; others: Content} {
   const [firstGroup = [], ...otherGroups] = groupPhotos(photos);
-  // Without a pair, the next photo takes the free place.
+  // Without a pair, the next photo takes the second position.
   const leadPhotos =
     firstGroup.length === 1
       ? [...firstGroup, ...(otherGroups.shift() ?? [])]

@@ -88,6 +88,7 @@ h2 + .section-start { padding-top: 0; }
 .lead-photos { float: right; margin-left: 14px; font-size: 0; }
 .lead-photos .photo-group { padding: 2px 0 0; }
 .lead-photos img { max-width: 216px; max-height: 180px; }
+.lead-photos img + .caption { font-weight: 700; }
 .caption { width: 0; min-width: 100%; font-size: 8.5px; line-height: 1.25; }
 
 table { width: 100%; border-collapse: collapse; table-layout: fixed; font-size: 10px; line-height: 12px; }

@@ -1132,7 +1132,7 @@ export const en = {
     otherDates: 'Other dates',
     from: 'From',
     to: 'To',
-    collectedInAll: 'Collected in all',
+    collectedInAll: 'Collected in total',
     collectedInYear: 'Collected in {{year}}',
     collectedInRange: 'Collected from {{from}} to {{to}}',
     noCleanups: 'no cleanups',

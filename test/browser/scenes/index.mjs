@@ -5,6 +5,7 @@ import {EVENT_FLOWS} from './events.mjs';
 import {FORM_FLOWS} from './forms.mjs';
 import {HANDOVER_FLOWS} from './handover.mjs';
 import {ITEM_FLOWS} from './items.mjs';
+import {REPORT_FLOWS} from './reports.mjs';
 import {SECTION_FLOWS} from './sections.mjs';
 import {STARTUP_FLOWS} from './startup.mjs';
 import {STATISTICS_FLOWS} from './statistics.mjs';
@@ -22,6 +23,7 @@ export const FLOWS = [
   ...ITEM_FLOWS,
   ...FORM_FLOWS,
   ...HANDOVER_FLOWS,
+  ...REPORT_FLOWS,
   ...STATISTICS_FLOWS,
 ];
 

@@ -36,7 +36,7 @@ function Toast({tone, isCompact}: ToastOutletProps & {tone: ToastTone}) {
   const maxFontScale = isCompact ? MAX_COMPACT_FONT_SCALE : MAX_FONT_SCALE;
   return (
     <View
-      testID="toast"
+      role="status"
       style={[styles.toast, isCompact && styles.compactToast]}>
       {hasIcon && (
         <Icon

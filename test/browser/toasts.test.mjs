@@ -59,11 +59,9 @@ describe('toasts', {concurrency: 4}, () => {
         return runFlow(
           {preview: getPreview(), profile, flow, isSelected: () => true},
           async app => {
-            const toast = app.page.getByTestId('toast');
+            const toast = app.page.getByRole('status');
             // A guarded screen is hidden from hit testing.
             await toast.hover();
-            await app.page.screenshot({
-              path: `/tmp/team/shots/phone/toast-${subject.length}-${profileName.length}.png`,
 
             assert.deepEqual(await toast.evaluate(listCoveredFields), []);
           },

@@ -201,6 +201,7 @@ describe('a filter', () => {
     await pressControl(/^Confirm handover/);
 
     await pressControl('Close');
+    await pressControl('Done');
     await openTab('Bags');
 
     expect(getControl(/^B-001/)).toBeOnTheScreen();

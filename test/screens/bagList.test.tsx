@@ -47,7 +47,11 @@ describe('the list', () => {
     await openMixedList();
 
     expect(listVisibleLabels()).toEqual(['B-004', 'B-003', 'B-002', 'B-001']);
-    expect(screen.getByText('3 bags · 7.5 kg · 41 pieces')).toBeOnTheScreen();
+    expect(
+      screen.getByText(
+        '3 bags (1 unweighed) · 7.5 kg · 41 pieces (1 bag without a piece count)',
+      ),
+    ).toBeOnTheScreen();
     expect(
       screen.getByText('Not counting 1 bag left uncollected'),
     ).toBeOnTheScreen();

@@ -13,7 +13,6 @@ export const de: typeof en = {
     ok: 'OK',
     edit: 'Bearbeiten',
     delete: 'Löschen',
-    undo: 'Rückgängig',
     retry: 'Wiederholen',
     moreActions: 'Weitere Optionen',
     clearSearch: 'Suche leeren',

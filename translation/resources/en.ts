@@ -11,7 +11,6 @@ export const en = {
     ok: 'OK',
     edit: 'Edit',
     delete: 'Delete',
-    undo: 'Undo',
     retry: 'Retry',
     moreActions: 'More actions',
     clearSearch: 'Clear search',

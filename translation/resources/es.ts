@@ -13,7 +13,6 @@ export const es: typeof en = {
     ok: 'Aceptar',
     edit: 'Editar',
     delete: 'Eliminar',
-    undo: 'Deshacer',
     retry: 'Reintentar',
     moreActions: 'Más opciones',
     clearSearch: 'Borrar búsqueda',

@@ -13,7 +13,6 @@ export const fr: typeof en = {
     ok: 'OK',
     edit: 'Modifier',
     delete: 'Supprimer',
-    undo: 'Annuler',
     retry: 'Réessayer',
     moreActions: 'Plus d’options',
     clearSearch: 'Effacer la recherche',

@@ -13,7 +13,6 @@ export const it: typeof en = {
     ok: 'OK',
     edit: 'Modifica',
     delete: 'Elimina',
-    undo: 'Annulla',
     retry: 'Riprova',
     moreActions: 'Altre opzioni',
     clearSearch: 'Cancella ricerca',

@@ -13,7 +13,6 @@ export const nl: typeof en = {
     ok: 'OK',
     edit: 'Bewerken',
     delete: 'Verwijderen',
-    undo: 'Herstel',
     retry: 'Opnieuw',
     moreActions: 'Meer opties',
     clearSearch: 'Zoekterm wissen',

@@ -27,21 +27,24 @@ interface ChecklistRowProps {
   setItemSelected: SetItemSelected;
 }
 
-interface RowPillsProps extends Pick<ChecklistRowProps, 'formerRecipientName'> {
+interface RowStatusProps extends Pick<
+  ChecklistRowProps,
+  'formerRecipientName'
+> {
   status: BagStatus | HazardStatus;
-  /** What else needs attention. */
+  /** The weight, or what else needs attention. */
   children: ReactNode;
 }
 
 /** On the title's line, which leaves the row's whole width to the notes. */
-function RowPills({
+function RowStatus({
   status,
   formerRecipientName: name,
   children,
-}: RowPillsProps) {
+}: RowStatusProps) {
   const {t} = useLocalization();
   return (
-    <View style={styles.pills}>
+    <View style={styles.status}>
       {status === 'left_uncollected' && <ItemStatusPill status={status} />}
       {children}
       {name && <Pill tone="neutral" label={t('handover.wasWith', {name})} />}
@@ -83,19 +86,18 @@ function BagCheckbox({
         />
       }
       badge={
-        <RowPills status={bag.status} formerRecipientName={formerRecipientName}>
+        <RowStatus
+          status={bag.status}
+          formerRecipientName={formerRecipientName}>
           {bag.status === 'open' && (
             <Pill tone="warning" label={t(missingKey)} />
           )}
-        </RowPills>
-      }
-      trailing={
-        bag.status === 'filled' &&
-        !formerRecipientName && (
-          <AppText variant="bodyStrong">
-            {formatBagWeight(localization, bag)}
-          </AppText>
-        )
+          {bag.status === 'filled' && !formerRecipientName && (
+            <AppText variant="bodyStrong">
+              {formatBagWeight(localization, bag)}
+            </AppText>
+          )}
+        </RowStatus>
       }
       onPress={() => setItemSelected('bagIds', bag.id, !rowProps.isChecked)}
     />
@@ -124,11 +126,11 @@ function HazardCheckbox({
         />
       }
       badge={
-        <RowPills
+        <RowStatus
           status={hazard.status}
           formerRecipientName={formerRecipientName}>
           {!hazard.secured && <NotSecuredPill />}
-        </RowPills>
+        </RowStatus>
       }
       onPress={() =>
         setItemSelected('hazardIds', hazard.id, !rowProps.isChecked)
@@ -142,5 +144,5 @@ export const ChecklistBagRow = memo(BagCheckbox);
 export const ChecklistHazardRow = memo(HazardCheckbox);
 
 const styles = StyleSheet.create({
-  pills: {flexDirection: 'row', flexWrap: 'wrap', gap: 4, maxWidth: '100%'},
+  status: {flexDirection: 'row', flexWrap: 'wrap', gap: 4, maxWidth: '100%'},
 });

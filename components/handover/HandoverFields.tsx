@@ -1,6 +1,6 @@
 import {useState} from 'react';
 import {useWatch} from 'react-hook-form';
-import {ScrollView, StyleSheet, View} from 'react-native';
+import {ScrollView, StyleSheet, useWindowDimensions, View} from 'react-native';
 
 import type {Recipient} from '../../models/handover';
 import {useLocalization} from '../../state/contexts';
@@ -20,6 +20,9 @@ import type {
   HandoverFormOutput,
   HandoverFormValues,
 } from './useHandoverForm';
+
+/** A long label wraps, so that the next chip stays in view. */
+const MAX_CHIP_WIDTH_FRACTION = 0.7;
 
 const DETAIL_NAMES = ['recipientRole', 'handedAt', 'notes'] as const;
 
@@ -54,6 +57,9 @@ export function HandoverFields({form, ...shortcuts}: HandoverFieldsProps) {
   const {t, formatDate} = useLocalization();
   const {event} = useEventOverview();
   const [sheet, setSheet] = useState<'details' | 'recipients' | null>(null);
+  const chipStyle = {
+    maxWidth: useWindowDimensions().width * MAX_CHIP_WIDTH_FRACTION,
+  };
   const {control} = form;
   const isNameBlank = useWatch({control, name: 'recipientName'}) === '';
   const hasRecipients = shortcuts.recipients.length > 0;
@@ -114,9 +120,12 @@ export function HandoverFields({form, ...shortcuts}: HandoverFieldsProps) {
               icon="calendar-clock-outline"
               label={t('handover.useDate', {date: formatDate(event.date)})}
               onPress={pastDate.applyEventDate}
+              style={chipStyle}
             />
           )}
-          {hasRecipientChips && <RecipientChips form={form} {...shortcuts} />}
+          {hasRecipientChips && (
+            <RecipientChips form={form} chipStyle={chipStyle} {...shortcuts} />
+          )}
         </ScrollView>
       )}
       {sheet === 'details' && (

@@ -1,3 +1,4 @@
+import {Fragment} from 'react';
 import {StyleSheet, View} from 'react-native';
 
 import {canHandOver} from '../../models/event';
@@ -16,6 +17,7 @@ import {LabeledValue} from '../generic/LabeledValue';
 import {Notice} from '../generic/Notice';
 import {QueryScreen} from '../generic/QueryView';
 import {Screen} from '../generic/Screen';
+import {useIsNarrow} from '../generic/useIsNarrow';
 import {HazardListRow} from '../hazards/HazardListRow';
 import type {StackProps} from '../routes';
 import {ShareReceiptButton} from '../summary/ShareReceiptButton';
@@ -112,6 +114,8 @@ export function PastHandoverScreen({
       isEditable: canHandOver((await repository.getEvent(eventId)).status),
     }),
   );
+  // The footer stacks its children, which long labels need in a narrow window.
+  const Buttons = useIsNarrow() ? Fragment : ButtonRow;
   const correctAction = {
     icon: 'pencil-outline',
     label: t('handover.correct'),
@@ -125,12 +129,12 @@ export function PastHandoverScreen({
           title={t('handover.title')}
           rightActions={isEditable ? [correctAction] : []}
           footer={
-            <ButtonRow>
+            <Buttons>
               {isEditable && detail.handover.isLatest && (
                 <UndoHandoverButton handover={detail.handover} />
               )}
               <ShareReceiptButton handoverId={handoverId} />
-            </ButtonRow>
+            </Buttons>
           }>
           <HandoverItems
             detail={detail}

@@ -1,4 +1,4 @@
-import {useWindowDimensions} from 'react-native';
+import type {ViewStyle} from 'react-native';
 
 import type {Recipient} from '../../models/handover';
 import {useLocalization} from '../../state/contexts';
@@ -6,9 +6,6 @@ import {joinDetails} from '../../translation/recordText';
 import {Chip} from '../generic/Chip';
 import {MenuSheet} from '../generic/MenuSheet';
 import type {HandoverForm} from './useHandoverForm';
-
-/** A long name wraps, so that the next chip stays in view. */
-const MAX_CHIP_WIDTH_FRACTION = 0.7;
 
 interface RecentRecipientsProps {
   form: HandoverForm;
@@ -27,10 +24,9 @@ export function RecipientChips({
   form,
   recipients,
   onShowPastHandovers,
-}: RecentRecipientsProps) {
+  chipStyle,
+}: RecentRecipientsProps & {chipStyle: ViewStyle}) {
   const {t} = useLocalization();
-  const {width} = useWindowDimensions();
-  const chipStyle = {maxWidth: width * MAX_CHIP_WIDTH_FRACTION};
 
   function renderChip(recipient: Recipient, index: number) {
     const {recipientName, recipientRole} = recipient;

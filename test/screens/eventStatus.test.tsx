@@ -100,7 +100,7 @@ describe('Close', () => {
 
   it.each([
     ['1 bag not handed over', 'Bags'],
-    ['1 dangerous item not handed over', 'Dangerous items'],
+    ['2 dangerous items not handed over', 'Dangerous items'],
     ['1 section not inspected', 'Sections'],
   ])('leads from "%s" to the tab %s', async (line, name) => {
     const context = await createActiveCleanup();

@@ -62,6 +62,8 @@ describe('toasts', {concurrency: 4}, () => {
             const toast = app.page.getByRole('status');
             // A guarded screen is hidden from hit testing.
             await toast.hover();
+
+            assert.deepEqual(await toast.evaluate(listCoveredFields), []);
           },
         );
       });

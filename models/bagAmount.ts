@@ -1,4 +1,9 @@
-import {sumWeights, type Weight, type WeightUnit} from './weight';
+import {
+  convertWeight,
+  sumWeights,
+  type Weight,
+  type WeightUnit,
+} from './weight';
 
 /** The sums over a set of bags, with the counts that qualify them. */
 export interface BagAmount {
@@ -33,6 +38,13 @@ export function isPieceCountKnown({
   uncountedCount,
 }: BagAmount): boolean {
   return bagCount === 0 || uncountedCount < bagCount;
+}
+
+export function convertAmount<Amount extends BagAmount>(
+  amount: Amount,
+  unit: WeightUnit,
+): Amount {
+  return {...amount, weight: convertWeight(amount.weight, unit)};
 }
 
 /** `amounts` can differ in unit. Each unit's sum is converted to `unit` once. */

@@ -1,12 +1,8 @@
-import type {BagAmount} from '../models/bagAmount';
+import {convertAmount, type BagAmount} from '../models/bagAmount';
 import {getYear} from '../models/period';
 import type {PeriodStatistics} from '../models/statistics';
 import type {CalendarDate} from '../models/time';
-import {
-  convertWeight,
-  listRatiosToHeaviest,
-  type WeightUnit,
-} from '../models/weight';
+import {listRatiosToHeaviest, type WeightUnit} from '../models/weight';
 import type {Localization} from '.';
 import {describeWeight} from './statisticsText';
 import {formatWeightValue, markEstimate} from './totalsText';
@@ -102,9 +98,7 @@ export function listVisitColumns(
   visits: (BagAmount & {date: CalendarDate})[],
   unit: WeightUnit,
 ): ChartColumn[] {
-  const amounts = visits
-    .map(visit => ({...visit, weight: convertWeight(visit.weight, unit)}))
-    .reverse();
+  const amounts = visits.map(visit => convertAmount(visit, unit)).reverse();
   return listColumnFields(localization, amounts).map(
     ({date, ...fields}, index) => ({
       ...fields,

@@ -24,36 +24,26 @@ function FigureText({text, figure}: {text: string; figure: string}) {
 
 /** Counts planned events apart, since they have collected nothing. */
 export function EventListTotals({total}: {total: EventTotal}) {
-  const {t, formatInteger, formatWeight} = useLocalization();
+  const {t, formatWeight} = useLocalization();
   const {startedCount, plannedCount} = total;
   const weight = markEstimate(
     formatWeight(total.weight),
     total.weightEstimateCount > 0,
   );
+  const counts = [
+    startedCount > 0 && t('count.cleanups', {count: startedCount}),
+    plannedCount > 0 && t('events.plannedCount', {count: plannedCount}),
+  ];
   return (
     <View style={styles.totals}>
-      {startedCount > 0 && (
+      {!isZeroWeight(total.weight) && (
         <AppText variant="detail" color="secondaryText">
-          <FigureText
-            text={t('count.cleanups', {count: startedCount})}
-            figure={formatInteger(startedCount)}
-          />
-          {!isZeroWeight(total.weight) && (
-            <>
-              {' · '}
-              <FigureText
-                text={t('events.collected', {weight})}
-                figure={weight}
-              />
-            </>
-          )}
+          <FigureText text={t('events.collected', {weight})} figure={weight} />
         </AppText>
       )}
-      {plannedCount > 0 && (
-        <AppText variant="detail" color="secondaryText">
-          {t('events.plannedCount', {count: plannedCount})}
-        </AppText>
-      )}
+      <AppText variant="detail" color="secondaryText">
+        {counts.filter(Boolean).join(' + ')}
+      </AppText>
     </View>
   );
 }

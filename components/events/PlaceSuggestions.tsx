@@ -1,13 +1,16 @@
 import {useWatch, type Control} from 'react-hook-form';
-import {StyleSheet, View} from 'react-native';
+import {useWindowDimensions} from 'react-native';
 import type * as z from 'zod';
 
 import type {EventInput, eventInputSchema} from '../../models/event';
 import {useLocalization} from '../../state/contexts';
 import {useRepositoryQuery} from '../../state/queries';
 import {Chip} from '../generic/Chip';
+import {ChipScroller} from '../generic/ChipScroller';
 
-const MAX_SUGGESTION_COUNT = 4;
+const MAX_SUGGESTION_COUNT = 8;
+/** A long place wraps, so that the next chip stays in view. */
+const MAX_CHIP_WIDTH_FRACTION = 0.7;
 
 interface PlaceSuggestionsProps {
   control: Control<z.input<typeof eventInputSchema>, unknown, EventInput>;
@@ -17,6 +20,7 @@ interface PlaceSuggestionsProps {
 /** Earlier places that contain the typed words, so that a beach keeps one spelling. */
 export function PlaceSuggestions({control, onSelect}: PlaceSuggestionsProps) {
   const {t} = useLocalization();
+  const {width} = useWindowDimensions();
   const text = useWatch({control, name: 'place'}) ?? '';
   const query = useRepositoryQuery(['placeSuggestions', text], repository =>
     repository.listPlaceSuggestions(text, MAX_SUGGESTION_COUNT),
@@ -26,22 +30,16 @@ export function PlaceSuggestions({control, onSelect}: PlaceSuggestionsProps) {
     return null;
   }
   return (
-    <View
-      role="group"
-      aria-label={t('events.earlierPlaces')}
-      style={styles.chips}>
+    <ChipScroller role="group" label={t('events.earlierPlaces')}>
       {places.map(place => (
         <Chip
           key={place}
           icon="history"
           label={place}
           onPress={() => onSelect(place)}
+          style={{maxWidth: width * MAX_CHIP_WIDTH_FRACTION}}
         />
       ))}
-    </View>
+    </ChipScroller>
   );
 }
-
-const styles = StyleSheet.create({
-  chips: {flexDirection: 'row', flexWrap: 'wrap', gap: 8},
-});

@@ -1,16 +1,22 @@
 import {useRef} from 'react';
-import {ScrollView, StyleSheet, View} from 'react-native';
+import {
+  StyleSheet,
+  useWindowDimensions,
+  View,
+  type ScrollView,
+} from 'react-native';
 
 import {getDateRange, type DateRange, type Period} from '../../models/period';
 import {useLocalization} from '../../state/contexts';
-import {SCREEN_MARGIN} from '../../stylesheets/metrics';
+import {MAX_CONTENT_WIDTH} from '../../stylesheets/metrics';
 import {formatPeriod} from '../../translation/periodText';
 import {FieldRow} from '../forms/FieldRow';
 import {SystemPickerBox} from '../forms/SystemPickerBox';
 import {Chip} from '../generic/Chip';
+import {ChipScroller} from '../generic/ChipScroller';
 
-/** Leaves the chip before the selected one in view. */
-const REVEAL_OFFSET = 128;
+/** Leaves part of the chip after the selected one in view. */
+const REVEAL_MARGIN = 48;
 
 interface PeriodChipsProps {
   /** The years that have a cleanup, newest first. Not empty. */
@@ -23,6 +29,7 @@ interface PeriodChipsProps {
 export function PeriodChips({years, period, onChange}: PeriodChipsProps) {
   const localization = useLocalization();
   const {t} = localization;
+  const {width} = useWindowDimensions();
   const scrollView = useRef<ScrollView>(null);
   const year = period.type === 'year' ? period.year : years[0]!;
   const options: Period[] = [
@@ -34,46 +41,47 @@ export function PeriodChips({years, period, onChange}: PeriodChipsProps) {
   ];
 
   return (
-    <View>
-      <ScrollView
-        ref={scrollView}
-        horizontal
-        role="radiogroup"
-        aria-label={t('statistics.period')}
-        showsHorizontalScrollIndicator={false}
-        contentContainerStyle={styles.chips}>
-        {options.map((option, index) => {
-          const isSelected =
-            option.type === period.type &&
-            (option.type !== 'year' || option.year === year);
-          return (
-            <View
-              key={index}
-              // The check mark changes the layout of a chip that is selected.
-              onLayout={({nativeEvent: {layout}}) => {
-                if (isSelected) {
-                  scrollView.current?.scrollTo({
-                    x: Math.max(0, layout.x - REVEAL_OFFSET),
-                  });
-                }
-              }}>
-              <Chip
-                role="radio"
-                icon={isSelected ? 'check' : undefined}
-                label={
-                  option.type === 'range'
-                    ? t('statistics.otherDates')
-                    : formatPeriod(localization, option)
-                }
-                isSelected={isSelected}
-                onPress={() => onChange(option)}
-                style={styles.chip}
-              />
-            </View>
-          );
-        })}
-      </ScrollView>
-    </View>
+    <ChipScroller
+      ref={scrollView}
+      role="radiogroup"
+      label={t('statistics.period')}>
+      {options.map((option, index) => {
+        const isSelected =
+          option.type === period.type &&
+          (option.type !== 'year' || option.year === year);
+        return (
+          <View
+            key={index}
+            // The check mark changes the layout of a chip that is selected.
+            onLayout={({nativeEvent: {layout}}) => {
+              if (isSelected) {
+                scrollView.current?.scrollTo({
+                  x: Math.max(
+                    0,
+                    layout.x +
+                      layout.width +
+                      REVEAL_MARGIN -
+                      Math.min(width, MAX_CONTENT_WIDTH),
+                  ),
+                });
+              }
+            }}>
+            <Chip
+              role="radio"
+              icon={isSelected ? 'check' : undefined}
+              label={
+                option.type === 'range'
+                  ? t('statistics.otherDates')
+                  : formatPeriod(localization, option)
+              }
+              isSelected={isSelected}
+              onPress={() => onChange(option)}
+              style={styles.chip}
+            />
+          </View>
+        );
+      })}
+    </ChipScroller>
   );
 }
 
@@ -109,6 +117,5 @@ export function DateRangeFields({
 }
 
 const styles = StyleSheet.create({
-  chips: {gap: 8, paddingHorizontal: SCREEN_MARGIN, paddingTop: 12},
   chip: {paddingHorizontal: 16},
 });

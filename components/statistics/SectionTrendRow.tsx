@@ -1,10 +1,11 @@
 import {StyleSheet, View} from 'react-native';
 
-import {isWeightKnown} from '../../models/bagAmount';
+import {convertAmount, isWeightKnown} from '../../models/bagAmount';
 import type {SectionVisit} from '../../models/statistics';
-import {convertWeight, type WeightUnit} from '../../models/weight';
+import type {WeightUnit} from '../../models/weight';
 import {useLocalization} from '../../state/contexts';
 import {describeSectionWeight} from '../../translation/statisticsText';
+import {formatWeightValue} from '../../translation/totalsText';
 import {AppText} from '../generic/AppText';
 import {ListRow, type RowPosition} from '../generic/ListRow';
 import {SectionThumbnail} from '../photos/SectionThumbnail';
@@ -29,13 +30,11 @@ export function SectionTrendRow({
 }: SectionTrendRowProps) {
   const localization = useLocalization();
   const {t, formatDate} = localization;
-  const latest = visits[0]!;
-  const previous = visits[1];
-  const describeVisit = (visit: SectionVisit) =>
-    describeSectionWeight(localization, {
-      ...visit,
-      weight: convertWeight(visit.weight, unit),
-    });
+  const [latest, previous] = visits
+    .slice(0, 2)
+    .map(visit => convertAmount(visit, unit)) as [SectionVisit, SectionVisit?];
+  const hasPreviousWeight =
+    previous && previous.status !== 'not_started' && isWeightKnown(previous);
   const coverFileUri = visits.find(visit => visit.coverFileUri)?.coverFileUri;
 
   return (
@@ -43,21 +42,36 @@ export function SectionTrendRow({
       {...rowProps}
       title={latest.name}
       leading={<SectionThumbnail fileUri={coverFileUri ?? null} />}
+      badge={
+        <AppText variant="bodyStrong" style={styles.figure}>
+          {describeSectionWeight(localization, latest)}
+        </AppText>
+      }
       subtitle={
         <>
-          {latest.pollutionLevel && (
-            <View style={styles.levels}>
-              {previous?.pollutionLevel && (
-                <>
-                  <PollutionMeter level={previous.pollutionLevel} />
-                  <AppText variant="detail" color="secondaryText">
-                    →
-                  </AppText>
-                </>
-              )}
+          <View style={styles.comparison}>
+            {previous?.pollutionLevel && latest.pollutionLevel && (
+              <>
+                <PollutionMeter level={previous.pollutionLevel} />
+                <AppText variant="detail" color="secondaryText">
+                  →
+                </AppText>
+              </>
+            )}
+            {latest.pollutionLevel && (
               <PollutionMeter level={latest.pollutionLevel} />
-            </View>
-          )}
+            )}
+            {hasPreviousWeight && (
+              <AppText
+                variant="detail"
+                color="secondaryText"
+                style={styles.figure}>
+                {t('statistics.was', {
+                  value: formatWeightValue(localization, previous),
+                })}
+              </AppText>
+            )}
+          </View>
           {latest.eventId !== latestEventId && (
             <AppText variant="detail" color="secondaryText">
               {t('report.labelled', {
@@ -68,22 +82,11 @@ export function SectionTrendRow({
           )}
         </>
       }
-      trailing={
-        <>
-          <AppText variant="bodyStrong">{describeVisit(latest)}</AppText>
-          {previous &&
-            previous.status !== 'not_started' &&
-            isWeightKnown(previous) && (
-              <AppText variant="detail" color="secondaryText">
-                {t('statistics.was', {value: describeVisit(previous)})}
-              </AppText>
-            )}
-        </>
-      }
     />
   );
 }
 
 const styles = StyleSheet.create({
-  levels: {flexDirection: 'row', flexWrap: 'wrap', columnGap: 4},
+  comparison: {flexDirection: 'row', flexWrap: 'wrap', columnGap: 3},
+  figure: {marginLeft: 'auto'},
 });

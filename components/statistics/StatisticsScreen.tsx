@@ -1,11 +1,10 @@
 import {useState} from 'react';
-import {StyleSheet, View} from 'react-native';
+import {View} from 'react-native';
 
 import type {Period} from '../../models/period';
 import type {PeriodStatistics} from '../../models/statistics';
 import {useLocalization} from '../../state/contexts';
 import {useRepositoryQuery} from '../../state/queries';
-import {SCREEN_MARGIN} from '../../stylesheets/metrics';
 import {formatPeriod} from '../../translation/periodText';
 import {EmptyState} from '../generic/EmptyState';
 import {GroupHeading} from '../generic/GroupHeading';
@@ -36,7 +35,7 @@ function PeriodFigures({statistics}: {statistics: PeriodStatistics}) {
     );
   }
   return (
-    <ScrollBody>
+    <>
       <KeyFiguresCard statistics={statistics} />
       {visits.length === 1 ? (
         <View>
@@ -49,7 +48,7 @@ function PeriodFigures({statistics}: {statistics: PeriodStatistics}) {
       <PlaceChart places={places} />
       {wasteTypes.length > 0 && <WasteTypeChart wasteTypes={wasteTypes} />}
       <HazardsCard categories={hazardCategories} />
-    </ScrollBody>
+    </>
   );
 }
 
@@ -85,16 +84,20 @@ export function StatisticsScreen({route}: StackProps<'Statistics'>) {
             />
           )
         }>
-        <PeriodChips years={years} period={period} onChange={setChosenPeriod} />
-        {period.type === 'range' && (
-          <View style={styles.range}>
+        <ScrollBody>
+          <PeriodChips
+            years={years}
+            period={period}
+            onChange={setChosenPeriod}
+          />
+          {period.type === 'range' && (
             <DateRangeFields
               range={period}
               onChange={range => setChosenPeriod({type: 'range', ...range})}
             />
-          </View>
-        )}
-        <PeriodFigures statistics={statistics} />
+          )}
+          <PeriodFigures statistics={statistics} />
+        </ScrollBody>
       </Screen>
     );
   }
@@ -117,7 +120,3 @@ export function StatisticsScreen({route}: StackProps<'Statistics'>) {
     </QueryScreen>
   );
 }
-
-const styles = StyleSheet.create({
-  range: {paddingHorizontal: SCREEN_MARGIN, paddingTop: 12},
-});

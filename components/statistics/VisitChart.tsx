@@ -1,4 +1,4 @@
-import {useWindowDimensions, View} from 'react-native';
+import {StyleSheet, useWindowDimensions, View} from 'react-native';
 
 import type {BagAmount} from '../../models/bagAmount';
 import type {CalendarDate} from '../../models/time';
@@ -35,7 +35,7 @@ export function VisitChart({visits, unit}: VisitChartProps) {
       ? t('statistics.place.lastVisits', {total: maxColumnCount})
       : t('statistics.by.visit');
   return (
-    <View>
+    <View style={styles.chart}>
       <AppText variant="caption" color="secondaryText">
         {joinDetails(title, unit)}
       </AppText>
@@ -52,3 +52,5 @@ export function VisitChart({visits, unit}: VisitChartProps) {
     </View>
   );
 }
+
+const styles = StyleSheet.create({chart: {gap: 6}});

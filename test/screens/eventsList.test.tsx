@@ -47,7 +47,7 @@ describe('events list', () => {
     expect(getControl(/^Spring cleanup/)).toHaveTextContent(
       /Active.*1 open issue3\.5\skg/,
     );
-    expect(screen.getByText('1 cleanup · 3.5 kg collected')).toBeOnTheScreen();
+    expect(screen.getByText('3.5 kg collected')).toBeOnTheScreen();
   });
 
   it('loads the events beyond the first page', async () => {

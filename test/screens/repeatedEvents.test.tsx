@@ -31,8 +31,8 @@ describe('events list', () => {
   it('counts planned cleanups apart from the total', async () => {
     await launchWithVisit();
 
-    expect(screen.getByText('1 cleanup · 3.5 kg collected')).toBeOnTheScreen();
-    expect(screen.getByText('1 planned')).toBeOnTheScreen();
+    expect(screen.getByText('3.5 kg collected')).toBeOnTheScreen();
+    expect(screen.getByText('1 cleanup + 1 planned')).toBeOnTheScreen();
   });
 
   it('matches a search against the month and the place', async () => {

@@ -160,7 +160,7 @@ describe('place history', () => {
     await openPlace((await createTwoYears()).services);
 
     expect(getControl(/^North cove/)).toHaveTextContent(
-      /Heavy.*Light3\.5\skgwas 12\.0\skg/,
+      /3\.5\skgHeavy→Lightwas 12\.0$/,
     );
   });
 

@@ -1,4 +1,4 @@
-import type {BagAmount} from '../../../models/bagAmount';
+import {convertAmount} from '../../../models/bagAmount';
 import {
   countPlaces,
   type PeriodStatistics,
@@ -8,7 +8,6 @@ import {
   type Statistics,
   type Visit,
 } from '../../../models/statistics';
-import {convertWeight, type WeightUnit} from '../../../models/weight';
 import type {Localization} from '../../../translation';
 import {joinDetails} from '../../../translation/recordText';
 import {
@@ -30,13 +29,6 @@ const MAX_VISIT_COUNT = 30;
 
 function renderLine(text: string | null): Content {
   return html`<p class="single-line">${text}</p>`;
-}
-
-function convertAmount<Amount extends BagAmount>(
-  amount: Amount,
-  unit: WeightUnit,
-): Amount {
-  return {...amount, weight: convertWeight(amount.weight, unit)};
 }
 
 /** Says which of `total` rows are shown, when some are not. */

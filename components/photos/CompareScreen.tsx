@@ -1,6 +1,6 @@
 import {isEventEditable} from '../../models/event';
-import type {Photo} from '../../models/photo';
-import type {SectionRow} from '../../models/section';
+import {getNewPhotoKind, type SectionRow} from '../../models/section';
+import type {SectionVisit} from '../../models/statistics';
 import type {Repository} from '../../services/repository/types';
 import {useLocalization} from '../../state/contexts';
 import {useRepositoryQuery} from '../../state/queries';
@@ -15,39 +15,74 @@ import {Notice} from '../generic/Notice';
 import {QueryScreen} from '../generic/QueryView';
 import {Screen} from '../generic/Screen';
 import {ScrollBody} from '../generic/ScrollBody';
-import type {StackProps} from '../routes';
+import type {StackProps, StackRoutes} from '../routes';
 import {PollutionMeter} from '../records/PollutionMeter';
-import {compareBeforeAndAfter} from './comparisonSides';
+import {compareBeforeAndAfter, compareVisits} from './comparisonSides';
 import {PhotoComparison} from './PhotoComparison';
 import {PhotoImportStatus} from './PhotoImportStatus';
 import {useSectionPhotoCapture} from './useSectionPhotoCapture';
+import {VisitPicker} from './VisitPicker';
 
-interface Comparison {
-  sections: SectionRow[];
-  section: SectionRow;
-  photos: Photo[];
-  isEditable: boolean;
+/** After a change of section, `sectionId` still identifies the chosen visit. */
+async function findVisit(
+  repository: Repository,
+  visits: SectionVisit[],
+  sectionId: string,
+) {
+  const {eventId} = await repository.getSectionRow(sectionId);
+  return (
+    visits.find(visit => visit.id === sectionId) ??
+    visits.find(visit => visit.eventId === eventId)
+  );
 }
 
 /** `section` is undefined for an event without sections. */
 async function readComparison(
   repository: Repository,
-  eventId: string,
-  sectionId: string | undefined,
+  {eventId, sectionId, earlierSectionId}: StackRoutes['Compare'],
 ) {
   const event = await repository.getEvent(eventId);
   const sections = await repository.listSectionRows(eventId);
   const section = sections.find(({id}) => id === sectionId) ?? sections[0];
-  const photos = section ? await repository.listSectionPhotos(section.id) : [];
-  return {sections, section, photos, isEditable: isEventEditable(event.status)};
+  const visits = section ? await repository.listSectionVisits(section.id) : [];
+  const visit = earlierSectionId
+    ? await findVisit(repository, visits, earlierSectionId)
+    : undefined;
+  return {
+    sections,
+    section,
+    photos: section ? await repository.listSectionPhotos(section.id) : [],
+    visits,
+    earlierVisit: visit && {
+      ...visit,
+      photos: await repository.listSectionPhotos(visit.id),
+    },
+    isEditable: isEventEditable(event.status),
+  };
 }
 
-function ComparisonFacts({section}: {section: SectionRow}) {
+type SectionComparisonProps = Awaited<ReturnType<typeof readComparison>> & {
+  section: SectionRow;
+  onChange(params: Partial<StackRoutes['Compare']>): void;
+};
+
+function ComparisonFacts({
+  section,
+  title,
+}: {
+  section: SectionRow;
+  title?: string;
+}) {
   const localization = useLocalization();
   const {t} = localization;
   const {pollutionLevel, startCondition} = section;
   return (
     <Card>
+      {title ? (
+        <AppText role="heading" variant="rowTitle">
+          {title}
+        </AppText>
+      ) : null}
       {pollutionLevel || startCondition ? (
         <LabeledValue label={t('sections.startCondition')}>
           {pollutionLevel && <PollutionMeter level={pollutionLevel} />}
@@ -67,18 +102,24 @@ function SectionComparison({
   sections,
   section,
   photos,
+  visits,
+  earlierVisit,
   isEditable,
-  onChangeSection,
-}: Comparison & {onChangeSection(sectionId: string): void}) {
+  onChange,
+}: SectionComparisonProps) {
   const localization = useLocalization();
   const {t} = localization;
   const {startCapture, imports, isImporting, captureSheet} =
     useSectionPhotoCapture(section.id);
   const hasBeforePhoto = photos.some(photo => photo.kind === 'before');
+  const newPhotoKind = getNewPhotoKind(section.status);
+  const comparison = earlierVisit
+    ? compareVisits(localization, earlierVisit, {photos, newPhotoKind})
+    : compareBeforeAndAfter(localization, photos);
   const addPhotoAction = {
     icon: 'camera-plus-outline',
     label: t('photos.add'),
-    onPress: () => startCapture(hasBeforePhoto ? 'after' : 'before'),
+    onPress: () => startCapture(hasBeforePhoto ? 'after' : newPhotoKind),
   } as const;
   return (
     <Screen
@@ -88,17 +129,33 @@ function SectionComparison({
         <SectionPicker
           sections={sections}
           sectionId={section.id}
-          onChange={onChangeSection}
+          onChange={sectionId => onChange({sectionId})}
         />
+        {visits.length > 0 && (
+          <VisitPicker
+            visits={visits}
+            visit={earlierVisit}
+            onChange={visit => onChange({earlierSectionId: visit?.id})}
+          />
+        )}
         {isImporting && (
           <Notice tone="primary" icon="timer-sand" title={t('photos.saving')} />
         )}
         <PhotoImportStatus imports={imports} />
         <PhotoComparison
-          {...compareBeforeAndAfter(localization, photos)}
+          {...comparison}
           onCapture={isEditable ? startCapture : undefined}
         />
-        <ComparisonFacts section={section} />
+        {earlierVisit && (
+          <ComparisonFacts
+            section={earlierVisit}
+            title={comparison.sides[0].title}
+          />
+        )}
+        <ComparisonFacts
+          section={section}
+          title={earlierVisit && comparison.sides[1].title}
+        />
       </ScrollBody>
       {captureSheet}
     </Screen>
@@ -106,12 +163,11 @@ function SectionComparison({
 }
 
 export function CompareScreen({route, navigation}: StackProps<'Compare'>) {
-  const {eventId, sectionId} = route.params;
+  const {eventId} = route.params;
   const {t} = useLocalization();
   const title = t('photos.compare');
-  const query = useRepositoryQuery(
-    ['compare', eventId, sectionId],
-    repository => readComparison(repository, eventId, sectionId),
+  const query = useRepositoryQuery(['compare', route.params], repository =>
+    readComparison(repository, route.params),
   );
   return (
     <QueryScreen title={title} query={query}>
@@ -120,7 +176,7 @@ export function CompareScreen({route, navigation}: StackProps<'Compare'>) {
           <SectionComparison
             {...comparison}
             section={section}
-            onChangeSection={id => navigation.setParams({sectionId: id})}
+            onChange={navigation.setParams}
           />
         ) : (
           <Screen title={title}>

@@ -14,6 +14,7 @@ import {InspectionHistory} from '../inspections/InspectionHistory';
 import {EarlierIssues} from '../issues/EarlierIssues';
 import type {StackProps} from '../routes';
 import {DeleteSectionButton} from './DeleteSectionButton';
+import {EarlierVisits} from './EarlierVisits';
 import {SectionActions} from './SectionActions';
 import {SectionFacts} from './SectionFacts';
 import {SectionItems} from './SectionItems';
@@ -87,6 +88,7 @@ function SectionView({
           isEditable={isEditable}
         />
         <SectionItems {...detail} />
+        <EarlierVisits {...detail} />
         {isEditable && <DeleteSectionButton section={section} />}
       </ScrollBody>
     </Screen>

@@ -45,7 +45,9 @@ export function SectionsTab({navigation}: TabProps<'Sections'>) {
   // The section that the arrows move. Null unless the user is reordering.
   const [selectedId, setSelectedId] = useState<string | null>(null);
   const isEditable = isEventEditable(status);
-  const selectedSection = isEditable ? query.data?.find(({id}) => id === selectedId) : undefined;
+  const selectedSection = isEditable
+    ? query.data?.find(({id}) => id === selectedId)
+    : undefined;
   const isReordering = selectedSection !== undefined;
   const sectionCount = query.data?.length ?? 0;
 
@@ -59,7 +61,13 @@ export function SectionsTab({navigation}: TabProps<'Sections'>) {
     ({item, index}: {item: SectionRow; index: number}) => {
       const position = getRowPosition(index, sectionCount);
       return isReordering ? (
-<ListRow title={item.name} isChecked={item.id === selectedId} checkRole="radio" position={position} onPress={() => setSelectedId(item.id)} />
+        <ListRow
+          title={item.name}
+          isChecked={item.id === selectedId}
+          checkRole="radio"
+          position={position}
+          onPress={() => setSelectedId(item.id)}
+        />
       ) : (
         <SectionListRow
           section={item}
@@ -72,6 +80,11 @@ export function SectionsTab({navigation}: TabProps<'Sections'>) {
     },
     [eventId, isReordering, navigation, sectionCount, selectedId],
   );
+
+  function startReordering() {
+    setSelectedId(query.data?.[0]?.id ?? null);
+    list.current?.scrollToOffset({offset: 0});
+  }
 
   function renderSections(sections: SectionRow[]) {
     if (sections.length === 0) {
@@ -88,7 +101,7 @@ export function SectionsTab({navigation}: TabProps<'Sections'>) {
     }
     return (
       <FlashList
- ref={list}
+        ref={list}
         data={sections}
         onScroll={handleScroll}
         keyExtractor={section => section.id}
@@ -96,7 +109,11 @@ export function SectionsTab({navigation}: TabProps<'Sections'>) {
         ListHeaderComponent={
           <View style={styles.header}>
             {!isEditable && <ClosedEventNotice />}
-            {isReordering ? <GroupHeading title={t('sections.reorderHint')} /> : <SectionListHeading sections={sections} />}
+            {isReordering ? (
+              <GroupHeading title={t('sections.reorderHint')} />
+            ) : (
+              <SectionListHeading sections={sections} />
+            )}
           </View>
         }
         ListFooterComponent={
@@ -105,7 +122,7 @@ export function SectionsTab({navigation}: TabProps<'Sections'>) {
               variant="text"
               icon="swap-vertical"
               label={t('sections.reorder')}
-              onPress={() => setSelectedId(sections[0]?.id ?? null)}
+              onPress={startReordering}
               style={styles.reorderButton}
             />
           ) : null
@@ -119,9 +136,26 @@ export function SectionsTab({navigation}: TabProps<'Sections'>) {
   return (
     <ScreenBody
       hasBottomInset={false}
-footer={selectedSection && (
-<ReorderControls section={selectedSection} sectionCount={sectionCount} onMoved={sortOrder => list.current?.scrollToIndex({index: sortOrder - 1, viewPosition: 0.5})} onDone={() => setSelectedId(null)} />)}
-floatingButton={isEditable && !isReordering && sectionCount > 0 && (<Button variant="floating" {...addAction} />)}>
+      footer={
+        selectedSection && (
+          <ReorderControls
+            section={selectedSection}
+            sectionCount={sectionCount}
+            onMoved={sortOrder =>
+              list.current?.scrollToIndex({
+                index: sortOrder - 1,
+                viewPosition: 0.5,
+              })
+            }
+            onDone={() => setSelectedId(null)}
+          />
+        )
+      }
+      floatingButton={
+        isEditable &&
+        !isReordering &&
+        sectionCount > 0 && <Button variant="floating" {...addAction} />
+      }>
       <QueryView query={query}>{renderSections}</QueryView>
     </ScreenBody>
   );

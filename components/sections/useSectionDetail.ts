@@ -11,16 +11,25 @@ async function readSectionDetail(
   sectionId: string,
 ) {
   const bagFilter = {...EMPTY_BAG_FILTER, sectionId};
-  const [event, section, photos, inspections, bagList, hazards, earlierIssues] =
-    await Promise.all([
-      repository.getEvent(eventId),
-      repository.getSectionRow(sectionId),
-      repository.listSectionPhotos(sectionId),
-      repository.listInspections(sectionId),
-      repository.listBags(eventId, bagFilter, RECENT_ITEM_COUNT),
-      repository.listHazards(eventId, sectionId),
-      repository.listEarlierIssues(eventId, sectionId),
-    ]);
+  const [
+    event,
+    section,
+    photos,
+    inspections,
+    bagList,
+    hazards,
+    earlierIssues,
+    earlierVisits,
+  ] = await Promise.all([
+    repository.getEvent(eventId),
+    repository.getSectionRow(sectionId),
+    repository.listSectionPhotos(sectionId),
+    repository.listInspections(sectionId),
+    repository.listBags(eventId, bagFilter, RECENT_ITEM_COUNT),
+    repository.listHazards(eventId, sectionId),
+    repository.listEarlierIssues(eventId, sectionId),
+    repository.listSectionVisits(sectionId),
+  ]);
   return {
     event,
     section,
@@ -29,6 +38,7 @@ async function readSectionDetail(
     bagList,
     hazards,
     earlierIssues,
+    earlierVisits,
   };
 }
 

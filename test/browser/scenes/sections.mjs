@@ -78,6 +78,8 @@ export const SECTION_FLOWS = [
       'photo-delete-dialog': [dismissSheet, pressControl('photos.delete')],
       compare: [dismissSheet, goBack, pressControl('photos.compare')],
       'compare-swipe': [pressControl('photos.swipe')],
+      'compare-visit-sheet': [pressControl('photos.compareWith')],
+      'compare-visits': [pressControl('photos.visitOn', {date: '*'})],
       'inspection-delete-dialog': [goBack, pressControl('inspections.delete')],
       'inspection-form-repeat': [
         dismissSheet,

@@ -156,7 +156,7 @@ export const it: typeof en = {
     other: 'Altro',
   },
   inspectionResult: {
-    clean: 'Pulito',
+    clean: 'Tutto pulito',
     needs_recleaning: 'Da ripulire',
   },
   spotType: {

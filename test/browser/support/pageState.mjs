@@ -18,6 +18,10 @@ export function waitForStableLayout(page) {
         .getAnimations()
         .filter(animation => animation.transitionProperty)
         .forEach(transition => transition.finish());
+      // A lazy image far outside the window would never load.
+      document
+        .querySelectorAll('img[loading=lazy]')
+        .forEach(image => (image.loading = 'eager'));
       const isLoaded = [...document.images].every(image => image.complete);
       stableFrameCount = isLoaded ? stableFrameCount + 1 : 0;
     }

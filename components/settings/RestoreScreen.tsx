@@ -63,7 +63,7 @@ export function RestoreScreen({navigation}: StackProps<'Restore'>) {
       {'backup' in state && renderPrimaryButton(state)}
       <Button
         variant={'backup' in state ? 'text' : 'primary'}
-        icon="folder-open-outline"
+        icon={'backup' in state ? undefined : 'folder-open-outline'}
         label={
           state.status === 'initial'
             ? t('backup.restore.chooseFile')

@@ -562,7 +562,7 @@ export const it: typeof en = {
       handedOverHint:
         'I sacchi consegnati non si possono spostare né eliminare',
       deleteMessage:
-        'I sacchi selezionati, con misure e note, vengono rimossi da questa pulizia. Non si può annullare.',
+        'I sacchi selezionati, con misure e note, vengono rimossi da questa pulizia. L’operazione è definitiva.',
       deleted_one: '{{count, number}} sacco eliminato',
       deleted_other: '{{count, number}} sacchi eliminati',
     },

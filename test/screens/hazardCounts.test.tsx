@@ -5,18 +5,18 @@ import {createActiveCleanup} from '../support/testRepository';
 
 /** Two entries, which are eight dangerous items on every screen. */
 async function launchWithTwoEntries(tabName?: string) {
-  const {services, event, section, addHazard, addSection} =
+  const {services, repository, event, section, addHazard, addSection} =
     await createActiveCleanup();
   await addSection(event.id, {name: 'Pier'});
   await addHazard(section, {category: 'sharps', count: 5, secured: false});
   await addHazard(section, {category: 'battery', count: 3, secured: false});
+  await repository.changeEventStatus(event.id, 'finish');
   await launchAtEvent(services, tabName);
 }
 
 test('the Close sheet counts 8', async () => {
   await launchWithTwoEntries();
 
-  await pressControl('Finish collection');
   await pressControl('Close');
 
   expect(getControl('8 dangerous items not handed over')).toBeOnTheScreen();

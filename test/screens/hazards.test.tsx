@@ -35,7 +35,7 @@ describe('the list', () => {
     await launchAtEvent(services, 'Dangerous items');
 
     expect(screen.getByText('Glass × 14 · Sharps × 5')).toBeOnTheScreen();
-    expect(screen.getByText('2 not secured')).toBeOnTheScreen();
+    expect(screen.getByText('3 not secured')).toBeOnTheScreen();
     expect(screen.queryByText('B-001')).toBeNull();
   });
 

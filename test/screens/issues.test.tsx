@@ -120,7 +120,8 @@ describe('spot', () => {
 
     await pressControl('Mark resolved');
 
-    expect(screen.getByText('No open issues')).toBeOnTheScreen();
+    expect(getControl('Resolved (1)')).toBeOnTheScreen();
+    expect(screen.queryByText('Open issues')).toBeNull();
   });
 });
 

@@ -79,3 +79,62 @@ test.each([
     expected,
   );
 });
+
+/** Each language's stem of the verb on the Cancel button. */
+const CANCEL_STEMS = {
+  en: /cancel/i,
+  de: /abbrech|abgebroch/i,
+  es: /cancel/i,
+  fr: /annul/i,
+  it: /annull/i,
+  nl: /annule/i,
+};
+
+/** The names that lists and detail lines join. */
+const NAME_KEY =
+  /^(wasteType|hazardCategory|singleHazard|spotType|bagCondition|pollutionLevel|\w+Status)\./;
+
+describe.each(LANGUAGES)('the wording in %s', language => {
+  const texts = getTexts(language);
+
+  function listMatchingKeys(pattern, keys = ENGLISH_KEYS) {
+    return keys.filter(key => pattern.test(texts[key]));
+  }
+
+  test('uses the verb of Cancel only for cancelling, never for undo', () => {
+    const englishTexts = getTexts('en');
+
+    const keys = listMatchingKeys(CANCEL_STEMS[language]);
+
+    expect(keys).toContain('common.cancel');
+    expect(keys.filter(key => !/cancel/i.test(englishTexts[key]))).toEqual([]);
+  });
+
+  test('has no list separator in the name of a category or status', () => {
+    const nameKeys = ENGLISH_KEYS.filter(key => NAME_KEY.test(key));
+
+    expect(nameKeys).toContain('hazardCategory.sharps');
+    expect(listMatchingKeys(/[,;·]/, nameKeys)).toEqual([]);
+  });
+
+  test.each([
+    [
+      'cancel, undo and delete actions',
+      /^(common\.(cancel|back|delete)|form\.discard|handover\.undo)$/,
+    ],
+    [
+      'section statuses and results',
+      /^sectionStatus\.|^inspectionResult\.clean/,
+    ],
+    ['item statuses', /^itemStatus\./],
+    ['waste types', /^wasteType\./],
+    ['kinds of glass', /^(wasteType|hazardCategory)\.glass/],
+  ])('gives the %s different names', (_groupName, keyPattern) => {
+    const names = ENGLISH_KEYS.filter(key => keyPattern.test(key)).map(
+      key => texts[key],
+    );
+
+    expect(names.length).toBeGreaterThan(1);
+    expect(names).toEqual([...new Set(names)]);
+  });
+});

@@ -1,3 +1,4 @@
+/* eslint-disable @react-native/no-deep-imports -- The focus logic under test has no public export. */
 import {TextInput} from 'react-native';
 import {Commands} from 'react-native/Libraries/Components/TextInput/AndroidTextInputNativeComponent';
 import TextInputState from 'react-native/Libraries/Components/TextInput/TextInputState';

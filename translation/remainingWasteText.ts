@@ -2,13 +2,12 @@ import {sumHazardCounts} from '../models/hazard';
 import type {Issue} from '../models/issue';
 import type {RemainingWaste} from '../models/remainingWaste';
 import type {Localization} from '.';
-import {joinDetails} from './recordText';
 
-/** `2 dangerous items · 1 bag · 2 spots · 1 section not fully cleaned` */
-function formatRemainingCounts(
+/** `['2 dangerous items', '1 bag', '2 spots', '1 section not fully cleaned']` */
+function listRemainingCounts(
   {t}: Localization,
   remaining: RemainingWaste,
-): string {
+): string[] {
   const counts = [
     ['count.hazards', remaining.hazardCount],
     ['count.bags', remaining.bagCount],
@@ -16,9 +15,9 @@ function formatRemainingCounts(
     ['report.incompleteSections', remaining.incompleteSections.length],
     ['issues.earlier.count', remaining.earlierIssueCount],
   ] as const;
-  return joinDetails(
-    ...counts.map(([key, count]) => count > 0 && t(key, {count})),
-  );
+  return counts
+    .filter(([, count]) => count > 0)
+    .map(([key, count]) => t(key, {count}));
 }
 
 /** Returns null when every section is inspected. */
@@ -33,11 +32,12 @@ function describeUninspectedSections(
 export function listRemainingStatements(
   localization: Localization,
   remaining: RemainingWaste,
+  countSeparator = ' · ',
 ): string[] {
   return [
     remaining.isAllClear
       ? localization.t('report.nothingOnBeach')
-      : formatRemainingCounts(localization, remaining),
+      : listRemainingCounts(localization, remaining).join(countSeparator),
     describeUninspectedSections(localization, remaining),
   ].filter(text => text !== null);
 }

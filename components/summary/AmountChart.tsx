@@ -9,6 +9,9 @@ import {AppText} from '../generic/AppText';
 import {Card} from '../generic/Card';
 import {RatioBar} from './RatioBar';
 
+/** Keeps a word of 16 letters on one line at 320 dp. */
+const MAX_NAME_SCALE = 1.75;
+
 interface ChartRow extends BagAmount {
   name: string;
   /** Replaces the counts of bags and pieces. */
@@ -36,7 +39,11 @@ export function AmountChart({rows}: {rows: ChartRow[]}) {
             role="img"
             aria-label={`${row.name}, ${joinDetails(weight, details)}`}>
             <View style={styles.line}>
-              <AppText style={styles.name}>{row.name}</AppText>
+              <AppText
+                maxFontSizeMultiplier={MAX_NAME_SCALE}
+                style={styles.name}>
+                {row.name}
+              </AppText>
               {weight && <AppText variant="bodyStrong">{weight}</AppText>}
             </View>
             <RatioBar ratio={ratios[index] ?? 0} />

@@ -9,7 +9,9 @@ export function RemainingWasteNotice({summary}: {summary: EventSummary}) {
   const localization = useLocalization();
   const {t} = localization;
   const remaining = getRemainingWaste(summary);
-  const message = listRemainingStatements(localization, remaining).join('\n');
+  const message = listRemainingStatements(localization, remaining, '\n').join(
+    '\n',
+  );
   if (!remaining.isAllClear) {
     return (
       <Notice

@@ -46,7 +46,7 @@ it('counts what is still on the beach', async () => {
   await openRecordedSummary();
   expect(
     screen.getByText(
-      /^2 dangerous items · 1 bag · 1 spot · 1 section not fully cleaned/,
+      /^2 dangerous items 1 bag 1 spot 1 section not fully cleaned/,
     ),
   ).toBeOnTheScreen();
 });

@@ -841,8 +841,6 @@ export const nl: typeof en = {
       receipt: 'Bewijs delen',
       progressTitle: 'Export voorbereiden',
       failedTitle: 'Exporteren mislukt',
-      failedMessage:
-        'Je gegevens zijn niet gewijzigd. Is de opslag bijna vol, maak dan ruimte vrij en probeer het opnieuw.',
       workbook: 'Excel-werkmap',
       workbookDetail: 'Alle gegevens in één bestand',
       photos: 'Alle foto’s',
@@ -871,7 +869,6 @@ export const nl: typeof en = {
   report: {
     title: 'Verslag van de strandopruiming',
     labelled: '{{label}}: {{value}}',
-    headingWithCount: '{{heading}} ({{total, number}})',
     event: 'Opruimactie',
     total: 'Totaal',
     totals: 'Totalen',
@@ -885,15 +882,11 @@ export const nl: typeof en = {
     bySection: 'Per vak',
     bags: 'Zakken',
     noBags: 'Geen zakken vastgelegd.',
-    bagNotes: 'Notities bij zakken',
     noHazards: 'Geen gevaarlijke vondsten vastgelegd.',
     hazardsNotCounted:
       'Apart geteld van het gewicht en de stuks van de zakken.',
-    unsecuredHazards: 'Niet veiliggestelde gevaarlijke vondsten',
     withHandedOver_one: '{{text}} ({{count, number}} overgedragen)',
     withHandedOver_other: '{{text}} ({{count, number}} overgedragen)',
-    unsecuredCount_one: '{{count, number}} melding is niet veiliggesteld',
-    unsecuredCount_other: '{{count, number}} meldingen zijn niet veiliggesteld',
     stillOnBeach: 'Nog op het strand',
     nothingOnBeach: 'Er is niets vastgelegd dat nog op het strand ligt.',
     bagsLeft_one: '{{count, number}} zak achtergelaten',

@@ -1193,6 +1193,8 @@ export const de: typeof en = {
       previousPeriod: 'Vorheriger Zeitraum',
       sections: 'Gewicht und Verschmutzung nach Abschnitt',
       asOf: 'Stand',
+      converted:
+        'In einer anderen Einheit erfasste Gewichte sind in {{unit}} umgerechnet. Gerundete Zeilen ergeben daher nicht immer genau die Summe.',
     },
   },
   closing: {

@@ -1178,6 +1178,8 @@ export const en = {
       previousPeriod: 'Previous period',
       sections: 'Weight and pollution by section',
       asOf: 'as of',
+      converted:
+        'Weights recorded in another unit are converted to {{unit}}, so rounded rows may not add up exactly.',
     },
   },
   closing: {

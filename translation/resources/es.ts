@@ -1183,6 +1183,8 @@ export const es: typeof en = {
       previousPeriod: 'Periodo anterior',
       sections: 'Peso y suciedad por tramo',
       asOf: 'a fecha de',
+      converted:
+        'Los pesos registrados en otra unidad se convierten a {{unit}}, por lo que las filas redondeadas pueden no sumar exactamente el total.',
     },
   },
   closing: {

@@ -1196,6 +1196,8 @@ export const fr: typeof en = {
       previousPeriod: 'Période précédente',
       sections: 'Poids et pollution par secteur',
       asOf: 'au',
+      converted:
+        'Les poids notés dans une autre unité sont convertis en {{unit}}. La somme des lignes arrondies peut donc différer légèrement du total.',
     },
   },
   closing: {

@@ -1190,6 +1190,8 @@ export const it: typeof en = {
       previousPeriod: 'Periodo precedente',
       sections: 'Peso e livello di sporco per tratto',
       asOf: 'al',
+      converted:
+        'I pesi registrati in un’altra unità sono convertiti in {{unit}}, quindi le righe arrotondate possono non dare esattamente il totale.',
     },
   },
   closing: {

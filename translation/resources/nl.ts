@@ -1194,6 +1194,8 @@ export const nl: typeof en = {
       previousPeriod: 'Vorige periode',
       sections: 'Gewicht en vervuiling per vak',
       asOf: 'stand',
+      converted:
+        'Gewichten in een andere eenheid zijn omgerekend naar {{unit}}, dus afgeronde regels tellen niet altijd precies op tot het totaal.',
     },
   },
   closing: {

@@ -507,7 +507,7 @@ export const de: typeof en = {
     showAll_one: '{{count, number}} Foto zeigen',
     showAll_other: 'Alle {{count, number}} Fotos zeigen',
     compareWith: 'Vergleichen mit',
-    sameVisit: 'Vorher und Nachher dieses Besuchs',
+    sameVisit: 'Nur dieser Besuch',
     thisVisit: 'Dieser Besuch',
     visitOn: 'Besuch am {{date}}',
     noneInVisit: 'Kein Foto von diesem Besuch',

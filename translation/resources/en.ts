@@ -497,7 +497,7 @@ export const en = {
     showAll_one: 'Show {{count, number}} photo',
     showAll_other: 'Show all {{count, number}} photos',
     compareWith: 'Compare with',
-    sameVisit: 'Before and after of this visit',
+    sameVisit: 'This visit only',
     thisVisit: 'This visit',
     visitOn: 'Visit on {{date}}',
     noneInVisit: 'No photo from this visit',

@@ -498,7 +498,7 @@ export const es: typeof en = {
     showAll_one: 'Ver {{count, number}} foto',
     showAll_other: 'Ver las {{count, number}} fotos',
     compareWith: 'Comparar con',
-    sameVisit: 'Antes y después de esta visita',
+    sameVisit: 'Solo esta visita',
     thisVisit: 'Esta visita',
     visitOn: 'Visita del {{date}}',
     noneInVisit: 'No hay fotos de esta visita',

@@ -509,7 +509,7 @@ export const fr: typeof en = {
     showAll_one: 'Voir {{count, number}} photo',
     showAll_other: 'Voir les {{count, number}} photos',
     compareWith: 'Comparer avec',
-    sameVisit: 'Avant et après de cette visite',
+    sameVisit: 'Cette visite seulement',
     thisVisit: 'Cette visite',
     visitOn: 'Visite du {{date}}',
     noneInVisit: 'Pas de photo de cette visite',

@@ -502,7 +502,7 @@ export const it: typeof en = {
     showAll_one: 'Mostra {{count, number}} foto',
     showAll_other: 'Mostra tutte le {{count, number}} foto',
     compareWith: 'Confronta con',
-    sameVisit: 'Prima e dopo di questa visita',
+    sameVisit: 'Solo questa visita',
     thisVisit: 'Questa visita',
     visitOn: 'Visita del {{date}}',
     noneInVisit: 'Nessuna foto di questa visita',

@@ -507,7 +507,7 @@ export const nl: typeof en = {
     showAll_one: 'Toon {{count, number}} foto',
     showAll_other: 'Toon alle {{count, number}} foto’s',
     compareWith: 'Vergelijken met',
-    sameVisit: 'Voor en na van dit bezoek',
+    sameVisit: 'Alleen dit bezoek',
     thisVisit: 'Dit bezoek',
     visitOn: 'Bezoek op {{date}}',
     noneInVisit: 'Geen foto van dit bezoek',

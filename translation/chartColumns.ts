@@ -36,7 +36,7 @@ function formatColumnValue(
   amount: BagAmount,
 ): string {
   const {tenths} = amount.weight;
-  return tenths < MIN_ROUNDED_TENTHS
+  return amount.bagCount > 0 && tenths < MIN_ROUNDED_TENTHS
     ? formatWeightValue(localization, amount)
     : markEstimate(
         localization.formatInteger(Math.round(tenths / 10)),

@@ -23,15 +23,32 @@ async function openPdfReport(app) {
   return page;
 }
 
+async function countPages(page) {
+  const pdf = await page.pdf({preferCSSPageSize: true});
+  return pdf.toString('latin1').match(/\/Type \/Page\b/g).length;
+}
+
 test('the PDF report of the sample cleanup has four pages', () =>
   withApp({}, async app => {
     await openSampleSummary(app);
     const page = await openPdfReport(app);
 
-    const pdf = await page.pdf({preferCSSPageSize: true});
-
-    assert.equal(pdf.toString('latin1').match(/\/Type \/Page\b/g).length, 4);
+    assert.equal(await countPages(page), 4);
   }));
+
+for (const [subject, label] of [
+  ['all time', 'statistics.allTime'],
+  ['a place', {text: 'Gull Bay, north*'}],
+]) {
+  test(`the PDF report of ${subject} has at most two pages with long names`, () =>
+    withApp({sampleData: 'longNames'}, async app => {
+      await app.pressControl('statistics.title');
+      await app.pressControl(label);
+      const page = await openPdfReport(app);
+
+      assert.ok((await countPages(page)) <= 2);
+    }));
+}
 
 test('the PDF report shows every photo at its own proportions', () =>
   withApp({}, async app => {

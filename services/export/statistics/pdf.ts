@@ -163,6 +163,7 @@ export function exportStatisticsPdf(
   const {statistics, reporter} = report;
   const subject = describeSubject(services, localization, report);
   const title = t('statistics.export.title');
+  const {unit} = statistics.totals.collected.weight;
   const isPeriod = 'period' in statistics;
   const hasOwnDates = isPeriod && statistics.period.type !== 'all';
   const source = renderDocument(
@@ -183,6 +184,10 @@ export function exportStatisticsPdf(
         : renderPlace(localization, statistics),
       renderFootnote(
         `${t('report.leftNotCounted')} ${t('statistics.export.plannedNotCounted')}`,
+      ),
+      renderFootnote(
+        statistics.visits.some(visit => visit.weight.unit !== unit) &&
+          t('statistics.export.converted', {unit}),
       ),
       renderDisclaimer(localization),
     ],

@@ -23,9 +23,9 @@ import {
 } from '../html/table';
 
 /** With rows of one line each, these limits keep a document within two pages. */
-const MAX_PLACE_COUNT = 15;
-const MAX_SECTION_COUNT = 15;
-const MAX_VISIT_COUNT = 30;
+const MAX_PLACE_COUNT = 12;
+const MAX_SECTION_COUNT = 12;
+const MAX_VISIT_COUNT = 26;
 
 function renderLine(text: string | null): Content {
   return html`<p class="single-line">${text}</p>`;
@@ -52,7 +52,12 @@ export function renderPlaceTable(
     localization,
     totals.collected,
   );
-  const shownPlaces = places.slice(0, MAX_PLACE_COUNT);
+  const shownPlaces = [
+    ...places
+      .filter(({placeKey}) => placeKey !== null)
+      .slice(0, MAX_PLACE_COUNT),
+    ...places.filter(({placeKey}) => placeKey === null),
+  ];
   const columns: TableColumn<PlaceAmount>[] = [
     {
       header: t('events.place'),

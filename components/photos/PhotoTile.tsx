@@ -1,11 +1,12 @@
-import {StyleSheet} from 'react-native';
+import {StyleSheet, View} from 'react-native';
 
 import type {NewPhoto} from '../../models/photo';
 import {useLocalization} from '../../state/contexts';
 import {TILE_RADIUS} from '../../stylesheets/metrics';
+import {createThemedStyles} from '../../stylesheets/theme';
 import {formatPhotoName} from '../../translation/photoText';
+import {AppText} from '../generic/AppText';
 import {Touchable} from '../generic/Touchable';
-import {PhotoCaption} from './PhotoCaption';
 import {PhotoImage} from './PhotoImage';
 
 export const TILE_GAP = 8;
@@ -17,6 +18,7 @@ export function PhotoTile({
   photo: NewPhoto;
   onPress(): void;
 }) {
+  const styles = useStyles();
   const localization = useLocalization();
   return (
     <Touchable
@@ -28,11 +30,29 @@ export function PhotoTile({
         isThumbnail
         style={StyleSheet.absoluteFill}
       />
-      <PhotoCaption text={localization.t(`photoKind.${photo.kind}`)} />
+      <View style={styles.tag}>
+        <AppText
+          variant="captionStrong"
+          color="onOverlay"
+          maxFontSizeMultiplier={1.3}>
+          {localization.t(`photoKind.${photo.kind}`)}
+        </AppText>
+      </View>
     </Touchable>
   );
 }
 
-const styles = StyleSheet.create({
+const useStyles = createThemedStyles(colors => ({
   tile: {aspectRatio: 1, borderRadius: TILE_RADIUS},
-});
+  tag: {
+    position: 'absolute',
+    left: 6,
+    bottom: 6,
+    maxWidth: '92%',
+    paddingHorizontal: 8,
+    paddingVertical: 3,
+    borderRadius: 10,
+    backgroundColor: colors.overlay,
+    pointerEvents: 'none',
+  },
+}));

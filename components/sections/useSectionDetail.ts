@@ -11,34 +11,15 @@ async function readSectionDetail(
   sectionId: string,
 ) {
   const bagFilter = {...EMPTY_BAG_FILTER, sectionId};
-  const [
-    event,
-    section,
-    photos,
-    inspections,
-    bagList,
-    hazards,
-    earlierIssues,
-    earlierVisits,
-  ] = await Promise.all([
-    repository.getEvent(eventId),
-    repository.getSectionRow(sectionId),
-    repository.listSectionPhotos(sectionId),
-    repository.listInspections(sectionId),
-    repository.listBags(eventId, bagFilter, RECENT_ITEM_COUNT),
-    repository.listHazards(eventId, sectionId),
-    repository.listEarlierIssues(eventId, sectionId),
-    repository.listSectionVisits(sectionId),
-  ]);
   return {
-    event,
-    section,
-    photos,
-    inspections,
-    bagList,
-    hazards,
-    earlierIssues,
-    earlierVisits,
+    event: await repository.getEvent(eventId),
+    section: await repository.getSectionRow(sectionId),
+    photos: await repository.listSectionPhotos(sectionId),
+    inspections: await repository.listInspections(sectionId),
+    bagList: await repository.listBags(eventId, bagFilter, RECENT_ITEM_COUNT),
+    hazards: await repository.listHazards(eventId, sectionId),
+    earlierIssues: await repository.listEarlierIssues(eventId, sectionId),
+    earlierVisits: await repository.listSectionVisits(sectionId),
   };
 }
 

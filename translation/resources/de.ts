@@ -1175,6 +1175,7 @@ export const de: typeof en = {
       noPlaceTitle: 'Diese Aktionen haben keinen Ort',
       noPlaceMessage:
         'Trage einen ein, um jeden Strand und seine Abschnitte über die Zeit zu verfolgen.',
+      showAllIssues: 'Alle {{total, number}} offenen Probleme zeigen',
     },
     export: {
       pdfDetail: 'Ein bis zwei Seiten, etwa für Förderer',

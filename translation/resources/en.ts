@@ -1160,6 +1160,7 @@ export const en = {
       noPlaceTitle: 'These cleanups have no place',
       noPlaceMessage:
         'Give them one to follow each beach and its sections over time.',
+      showAllIssues: 'Show all {{total, number}} open issues',
     },
     export: {
       pdfDetail: 'One or two pages, for a funder',

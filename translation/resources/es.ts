@@ -1165,6 +1165,7 @@ export const es: typeof en = {
       noPlaceTitle: 'Estas limpiezas no tienen lugar',
       noPlaceMessage:
         'Indica uno para seguir la evolución de cada playa y de sus tramos.',
+      showAllIssues: 'Ver las {{total, number}} incidencias abiertas',
     },
     export: {
       pdfDetail: 'Una o dos páginas, para quien os financia',

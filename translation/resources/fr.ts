@@ -1178,6 +1178,7 @@ export const fr: typeof en = {
       noPlaceTitle: 'Ces nettoyages n’ont pas de lieu',
       noPlaceMessage:
         'Indiquez-en un pour suivre l’évolution de chaque plage et de ses secteurs.',
+      showAllIssues: 'Voir les {{total, number}} problèmes à régler',
     },
     export: {
       pdfDetail: 'Une ou deux pages, pour un financeur',

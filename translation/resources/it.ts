@@ -1173,6 +1173,7 @@ export const it: typeof en = {
       noPlaceTitle: 'Queste pulizie non hanno un luogo',
       noPlaceMessage:
         'Indicane uno per seguire nel tempo ogni spiaggia e i suoi tratti.',
+      showAllIssues: 'Mostra tutti i problemi aperti ({{total, number}})',
     },
     export: {
       pdfDetail: 'Una o due pagine, per chi vi finanzia',

@@ -1176,6 +1176,7 @@ export const nl: typeof en = {
       noPlaceTitle: 'Deze acties hebben geen plaats',
       noPlaceMessage:
         'Vul er een in om elk strand en zijn vakken door de tijd te volgen.',
+      showAllIssues: 'Toon alle {{total, number}} open punten',
     },
     export: {
       pdfDetail: 'Eén of twee pagina’s, voor een financier',

@@ -36,6 +36,7 @@ export function PlaceSuggestions({control, onSelect}: PlaceSuggestionsProps) {
           key={place}
           icon="history"
           label={place}
+          maxLineCount={2}
           onPress={() => onSelect(place)}
           style={{maxWidth: width * MAX_CHIP_WIDTH_FRACTION}}
         />

@@ -53,6 +53,7 @@ const styles = StyleSheet.create({
     maxWidth: '100%',
     minHeight: TOUCH_TARGET_SIZE,
     paddingLeft: 2,
+    paddingVertical: 6,
     borderRadius: TILE_RADIUS,
   },
   text: {flexShrink: 1},

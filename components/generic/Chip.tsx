@@ -16,6 +16,8 @@ interface ChipProps {
   trailingIcon?: IconName;
   /** `tile` puts the icon above the label. */
   layout?: 'inline' | 'tile';
+  /** Only for a record's own text, which may end in an ellipsis. */
+  maxLineCount?: number;
   isSelected?: boolean;
   disabled?: boolean;
   onPress(): void;
@@ -29,6 +31,7 @@ export function Chip({
   icon,
   trailingIcon,
   layout = 'inline',
+  maxLineCount,
   isSelected = false,
   disabled,
   onPress,
@@ -57,6 +60,7 @@ export function Chip({
           variant={isTile ? 'captionStrong' : 'bodyMedium'}
           color={color}
           align="center"
+          numberOfLines={maxLineCount}
           style={styles.label}>
           {label}
         </AppText>

@@ -1,6 +1,7 @@
 import {StyleSheet, View} from 'react-native';
 
 import {AppText} from '../generic/AppText';
+import {useIsNarrow} from '../generic/useIsNarrow';
 
 export interface Figure {
   value: string;
@@ -13,6 +14,7 @@ export interface Figure {
 
 /** Key figures side by side, which wrap where they do not fit. */
 export function FigureRow({figures}: {figures: Figure[]}) {
+  const isNarrow = useIsNarrow();
   return (
     <View style={styles.row}>
       {figures.map(({value, label, comparison, accessibilityLabel}, index) => (
@@ -21,7 +23,7 @@ export function FigureRow({figures}: {figures: Figure[]}) {
           accessible
           role="group"
           aria-label={accessibilityLabel ?? `${value} ${label}`}
-          style={styles.figure}>
+          style={[styles.figure, isNarrow && styles.halfWidth]}>
           <AppText variant="header">{value}</AppText>
           <AppText variant="detail" color="secondaryText">
             {label}
@@ -46,4 +48,5 @@ const styles = StyleSheet.create({
     rowGap: 8,
   },
   figure: {maxWidth: '100%'},
+  halfWidth: {minWidth: '45%'},
 });

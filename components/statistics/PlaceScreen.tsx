@@ -24,9 +24,19 @@ import {SectionTrendRow} from './SectionTrendRow';
 import {StatisticsExportButton} from './StatisticsExport';
 import {VisitRow} from './VisitRow';
 
-function createEntries(history: PlaceHistory) {
+/** More issues would push the sections and cleanups far down. */
+const COLLAPSED_ISSUE_COUNT = 3;
+
+const SHOW_ALL_ENTRY = {type: 'showAllIssues', key: 'showAllIssues'} as const;
+
+function createEntries(history: PlaceHistory, isExpanded: boolean) {
+  const {openIssues} = history;
+  const issues = isExpanded
+    ? openIssues
+    : openIssues.slice(0, COLLAPSED_ISSUE_COUNT);
   return [
-    ...createGroupEntries('issues', history.openIssues, getIssueId),
+    ...createGroupEntries('issues', issues, getIssueId),
+    ...(issues.length < openIssues.length ? [SHOW_ALL_ENTRY] : []),
     ...createGroupEntries('sections', history.sections, ([visit]) => visit!.id),
     ...createGroupEntries(
       'cleanups',
@@ -66,6 +76,7 @@ function PlaceHeader({history}: {history: PlaceHistory}) {
 
 function PlaceList({history}: {history: PlaceHistory}) {
   const {t} = useLocalization();
+  const [isExpanded, setIsExpanded] = useState(false);
   const [sheetVisits, setSheetVisits] = useState<SectionVisit[] | null>(null);
   const {visits, openIssues, totals} = history;
   const {unit} = totals.collected.weight;
@@ -94,6 +105,16 @@ function PlaceList({history}: {history: PlaceHistory}) {
         return (
           <IssueListRow issue={item.row} position={item.position} isEarlier />
         );
+      case 'showAllIssues':
+        return (
+          <Button
+            variant="text"
+            label={t('statistics.place.showAllIssues', {
+              total: openIssues.length,
+            })}
+            onPress={() => setIsExpanded(true)}
+          />
+        );
       case 'sections':
         return (
           <SectionTrendRow
@@ -112,7 +133,7 @@ function PlaceList({history}: {history: PlaceHistory}) {
   return (
     <>
       <GroupedList
-        data={createEntries(history)}
+        data={createEntries(history, isExpanded)}
         renderItem={renderEntry}
         ListHeaderComponent={<PlaceHeader history={history} />}
       />

@@ -183,6 +183,18 @@ describe('place history', () => {
     );
   });
 
+  it('shows the fourth open issue on request', async () => {
+    const {services, addVisit, markLeft} = await createVisitRepository();
+    const {event, bags} = await addVisit({place, weights: [1, 2, 3, 4]});
+    await markLeft(event.id, {bagIds: bags.map(bag => bag.id)});
+    await openPlace(services);
+    expect(screen.getAllByText(/^B-00\d left/)).toHaveLength(3);
+
+    await pressControl('Show all 4 open issues');
+
+    expect(screen.getAllByText(/^B-00\d left/)).toHaveLength(4);
+  });
+
   it('plans the next visit with the notes of the latest', async () => {
     await openPlace((await createTwoYears()).services);
 

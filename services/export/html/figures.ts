@@ -98,7 +98,7 @@ export function renderTotalsNotes(
 }
 
 /** One bar per row, in proportion to its weight. */
-export function renderWeightChart(
+function renderWeightChart(
   localization: Localization,
   rows: (BagAmount & {name: string})[],
 ): Markup[] {

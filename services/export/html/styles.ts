@@ -78,7 +78,7 @@ h2 + .entry, .site + .entry { border-top: 0; }
 h2 + .section-start { padding-top: 0; }
 .section-title { margin-bottom: 3px; padding-bottom: 3px; border-bottom: 2px solid ${colors.primary}; }
 .section-start::after { content: ''; display: block; clear: both; }
-.section-start .entry { margin-top: 4px; overflow: hidden; }
+.section-start .entry { border-top: 0; }
 .photos { margin-right: -8px; font-size: 0; }
 .photo-group { display: inline-block; padding: 4px 8px 0 0; vertical-align: top; white-space: nowrap; }
 .photo { display: inline-block; min-width: 90px; vertical-align: top; white-space: normal; }

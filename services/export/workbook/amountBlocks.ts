@@ -38,7 +38,7 @@ export function listAmountColumns(
 }
 
 /** One row per named amount, under `title`. */
-export function createAmountBlock(
+function createAmountBlock(
   localization: Localization,
   title: string,
   unit: WeightUnit,

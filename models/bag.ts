@@ -12,7 +12,9 @@ import {
 import {itemStateShape, type ItemRowNames} from './item';
 import {countTextSchema, createWeightTextSchema} from './typedNumbers';
 import {
+  compareWeights,
   createWeight,
+  getTenths,
   weightSchema,
   type Weight,
   type WeightUnit,
@@ -49,7 +51,9 @@ export const MAX_BAG_WEIGHTS: Record<WeightUnit, Weight> = {
 export const MAX_PIECE_COUNT = 10_000;
 
 const bagWeightSchema = weightSchema.refine(
-  ({tenths, unit}) => tenths >= 1 && tenths <= MAX_BAG_WEIGHTS[unit].tenths,
+  weight =>
+    getTenths(weight, weight.unit) >= 1 &&
+    compareWeights(weight, MAX_BAG_WEIGHTS[weight.unit]) <= 0,
 );
 const pieceCountSchema = createCountSchema(0, MAX_PIECE_COUNT).nullable();
 

@@ -11,6 +11,8 @@ import {createCountSchema} from './fields';
 import {countTextSchema, createWeightTextSchema} from './typedNumbers';
 import {
   createWeight,
+  getTenths,
+  getWeightRatio,
   weightSchema,
   type Weight,
   type WeightUnit,
@@ -37,10 +39,12 @@ function getShare(total: number, bagCount: number, bagIndex: number): number {
 }
 
 export function getWeightShare(
-  {tenths, unit}: Weight,
+  total: Weight,
   bagCount: number,
   bagIndex: number,
 ): Weight {
+  const {unit} = total;
+  const tenths = getTenths(total, unit);
   return createWeight(getShare(tenths, bagCount, bagIndex), unit);
 }
 
@@ -56,14 +60,14 @@ export function getBagShare(
 }
 
 /** The fewest bags that can share `weight` within the limit of one bag. */
-export function countBagsNeeded({tenths, unit}: Weight): number {
-  return Math.ceil(tenths / MAX_BAG_WEIGHTS[unit].tenths);
+export function countBagsNeeded(weight: Weight): number {
+  return Math.ceil(getWeightRatio(weight, MAX_BAG_WEIGHTS[weight.unit]));
 }
 
 function createTotalWeightTextSchema(unit: WeightUnit) {
   const maxWeight = MAX_BAG_WEIGHTS[unit];
   return createWeightTextSchema(
-    createWeight(MAX_BAG_COUNT * maxWeight.tenths, unit),
+    createWeight(MAX_BAG_COUNT * getTenths(maxWeight, unit), unit),
     {code: 'shareRange', maxWeight},
   );
 }
@@ -74,7 +78,8 @@ function addShareIssues(
 ) {
   if (
     weight &&
-    (weight.tenths < bagCount || countBagsNeeded(weight) > bagCount)
+    (getTenths(weight, weight.unit) < bagCount ||
+      countBagsNeeded(weight) > bagCount)
   ) {
     const maxWeight = MAX_BAG_WEIGHTS[weight.unit];
     const message = encodeFieldError({code: 'shareRange', maxWeight});

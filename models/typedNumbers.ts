@@ -2,7 +2,7 @@ import * as z from 'zod';
 
 import {encodeFieldError, type FieldError} from './fieldError';
 import {removeInvisibleCharacters} from './hiddenCharacters';
-import {createWeight, type Weight, type WeightUnit} from './weight';
+import {createWeight, getTenths, type Weight, type WeightUnit} from './weight';
 
 /** Code points of zero: Arabic-Indic, Persian, Devanagari and full-width. */
 const ZERO_CODE_POINTS = [0x0660, 0x06f0, 0x0966, 0xff10];
@@ -45,14 +45,15 @@ function parseTenths(
   const tenths = Number(
     `${integerDigits}${fractionDigits[0] ?? 0}.${fractionDigits.slice(1)}`,
   );
-  if (sign || tenths === 0 || tenths > maxWeight.tenths) {
+  const maxTenths = getTenths(maxWeight, maxWeight.unit);
+  if (sign || tenths === 0 || tenths > maxTenths) {
     return rangeError;
   }
   // Three fraction digits are ambiguous: `1,000` may be a grouped integer.
   if (
     fractionDigits.length === 3 &&
     tenths >= 10 &&
-    tenths * 1000 <= maxWeight.tenths
+    tenths * 1000 <= maxTenths
   ) {
     return {code: 'weightAmbiguous'};
   }

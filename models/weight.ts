@@ -10,15 +10,39 @@ const KILOGRAMS_PER_UNIT: Record<WeightUnit, number> = {kg: 1, lb: 0.45359237};
 
 export const weightUnitSchema = z.enum(WEIGHT_UNITS);
 
-export const weightSchema = z.object({
-  /** Integer tenths of `unit`, so that sums are exact. */
+export interface Weight {
+  /**
+   * Integer tenths of `unit`, so that sums are exact. The type is not `number`,
+   * so that the compiler refuses arithmetic on it: read it with `getTenths`.
+   */
+  readonly tenths: unknown;
+  readonly unit: WeightUnit;
+}
+
+export const weightSchema: z.ZodType<Weight, Weight> = z.object({
   tenths: z.int(),
   unit: weightUnitSchema,
 });
-export type Weight = z.output<typeof weightSchema>;
 
 export function createWeight(tenths: number, unit: WeightUnit): Weight {
   return {tenths, unit};
+}
+
+function getKilograms(weight: Weight): number {
+  return (
+    (getTenths(weight, weight.unit) / 10) * KILOGRAMS_PER_UNIT[weight.unit]
+  );
+}
+
+/** Exact in the weight's own unit, and rounded to a tenth in the other. */
+export function getTenths(weight: Weight, unit: WeightUnit): number {
+  const factor = KILOGRAMS_PER_UNIT[weight.unit] / KILOGRAMS_PER_UNIT[unit];
+  return Math.round((weight.tenths as number) * factor);
+}
+
+/** Sorts the lighter weight first. */
+export function compareWeights(first: Weight, second: Weight): number {
+  return getKilograms(first) - getKilograms(second);
 }
 
 export function isZeroWeight(weight: Weight): boolean {
@@ -27,8 +51,7 @@ export function isZeroWeight(weight: Weight): boolean {
 
 /** Rounds to the nearest tenth of `unit`. Convert totals only, and only once. */
 export function convertWeight(weight: Weight, unit: WeightUnit): Weight {
-  const factor = KILOGRAMS_PER_UNIT[weight.unit] / KILOGRAMS_PER_UNIT[unit];
-  return createWeight(Math.round(weight.tenths * factor), unit);
+  return createWeight(getTenths(weight, unit), unit);
 }
 
 /**
@@ -42,10 +65,11 @@ export function sumWeights(
   let totalTenths = 0;
   for (const sourceUnit of WEIGHT_UNITS) {
     const tenths = weights.reduce(
-      (sum, weight) => sum + (weight?.unit === sourceUnit ? weight.tenths : 0),
+      (sum, weight) =>
+        sum + (weight?.unit === sourceUnit ? getTenths(weight, sourceUnit) : 0),
       0,
     );
-    totalTenths += convertWeight(createWeight(tenths, sourceUnit), unit).tenths;
+    totalTenths += getTenths(createWeight(tenths, sourceUnit), unit);
   }
   return createWeight(totalTenths, unit);
 }
@@ -54,14 +78,12 @@ export function sumWeights(
 export function getWeightRatio(part: Weight, whole: Weight): number {
   return isZeroWeight(whole)
     ? 0
-    : convertWeight(part, whole.unit).tenths / whole.tenths;
+    : getTenths(part, whole.unit) / getTenths(whole, whole.unit);
 }
 
 /** Returns each weight's ratio to the heaviest one, for the bars of a chart. */
 export function listRatiosToHeaviest(weights: Weight[]): number[] {
-  const kilograms = weights.map(
-    ({tenths, unit}) => (tenths / 10) * KILOGRAMS_PER_UNIT[unit],
-  );
+  const kilograms = weights.map(getKilograms);
   const maxKilograms = Math.max(...kilograms);
   return kilograms.map(value => (value === 0 ? 0 : value / maxKilograms));
 }

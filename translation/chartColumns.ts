@@ -2,7 +2,11 @@ import {convertAmount, type BagAmount} from '../models/bagAmount';
 import {getYear} from '../models/period';
 import type {PeriodStatistics} from '../models/statistics';
 import type {CalendarDate} from '../models/time';
-import {listRatiosToHeaviest, type WeightUnit} from '../models/weight';
+import {
+  getTenths,
+  listRatiosToHeaviest,
+  type WeightUnit,
+} from '../models/weight';
 import type {Localization} from '.';
 import {describeWeight} from './statisticsText';
 import {formatWeightValue, markEstimate} from './totalsText';
@@ -35,7 +39,7 @@ function formatColumnValue(
   localization: Localization,
   amount: BagAmount,
 ): string {
-  const {tenths} = amount.weight;
+  const tenths = getTenths(amount.weight, amount.weight.unit);
   return amount.bagCount > 0 && tenths < MIN_ROUNDED_TENTHS
     ? formatWeightValue(localization, amount)
     : markEstimate(

@@ -2,7 +2,7 @@ import type {TFunction} from 'i18next';
 
 import {decodeFieldError} from '../models/fieldError';
 import {getViolation} from '../models/ruleError';
-import {createWeight} from '../models/weight';
+import {createWeight, getTenths} from '../models/weight';
 import type {Localization} from './index';
 
 const EXAMPLE_WEIGHT_TENTHS = 35;
@@ -31,7 +31,7 @@ export function describeFieldError(
       });
     case 'weightRange':
       return t('fieldError.weightRange', {
-        max: error.maxWeight.tenths / 10,
+        max: getTenths(error.maxWeight, error.maxWeight.unit) / 10,
         unit: error.maxWeight.unit,
       });
     case 'shareRange':

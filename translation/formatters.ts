@@ -4,7 +4,7 @@ import {
   type CalendarDate,
   type Timestamp,
 } from '../models/time';
-import type {Weight} from '../models/weight';
+import {getTenths, type Weight} from '../models/weight';
 import type {AppLocale} from './locale';
 
 export type Formatters = ReturnType<typeof createFormatters>;
@@ -61,8 +61,9 @@ export function createFormatters({
     );
   }
 
-  function formatWeightParts({tenths, unit}: Weight) {
-    return {value: weightFormat.format(tenths / 10), unit};
+  function formatWeightParts(weight: Weight) {
+    const {unit} = weight;
+    return {value: weightFormat.format(getTenths(weight, unit) / 10), unit};
   }
 
   function formatWeight(weight: Weight): string {

@@ -1,4 +1,5 @@
 import {bagSchema, type Bag, type BagRow} from '../../models/bag';
+import {getTenths} from '../../models/weight';
 import type {SqlValue} from '../types';
 import {getLabelColumns} from './bagLabels';
 import {listItemNameColumns} from './items';
@@ -28,7 +29,7 @@ export function toBagColumns<Fields extends Pick<Bag, 'label' | 'weight'>>({
   return {
     ...fields,
     ...getLabelColumns(fields.label),
-    weightTenths: weight?.tenths ?? null,
+    weightTenths: weight && getTenths(weight, weight.unit),
   };
 }
 

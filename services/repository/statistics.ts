@@ -15,7 +15,7 @@ import type {
   Statistics,
   Visit,
 } from '../../models/statistics';
-import type {WeightUnit} from '../../models/weight';
+import {compareWeights, type WeightUnit} from '../../models/weight';
 import {groupBy} from '../export/groupBy';
 import {
   BAG_AMOUNT_COLUMNS,
@@ -77,7 +77,7 @@ async function selectBagAmounts(
 
 function compareHeaviestFirst(first: BagAmount, second: BagAmount): number {
   return (
-    second.weight.tenths - first.weight.tenths ||
+    compareWeights(second.weight, first.weight) ||
     second.bagCount - first.bagCount
   );
 }

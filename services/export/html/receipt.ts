@@ -2,6 +2,7 @@ import type {WasteType} from '../../../models/bag';
 import {sumBags, type BagAmount} from '../../../models/bagAmount';
 import type {HandoverRow} from '../../../models/handover';
 import {sumHazardCounts} from '../../../models/hazard';
+import {compareWeights} from '../../../models/weight';
 import {joinDetails} from '../../../translation/recordText';
 import {hasEstimates} from '../../../translation/totalsText';
 import {describeHazard} from '../entries';
@@ -48,7 +49,7 @@ function renderSubtotals(
       wasteType,
       ...sumBags(group, handover.weight.unit),
     }))
-    .sort((a, b) => b.weight.tenths - a.weight.tenths);
+    .sort((a, b) => compareWeights(b.weight, a.weight));
   const {bags, weight, pieces} = createAmountColumns(context, handover);
   return renderTables<BagAmount & {wasteType: WasteType}>(
     [

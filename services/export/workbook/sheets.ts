@@ -6,6 +6,7 @@ import type {
 } from 'write-excel-file/universal-single-thread';
 
 import {getCalendarDate, getTimeOfDay} from '../../../models/time';
+import {getTenths} from '../../../models/weight';
 import {COLORS} from '../../../stylesheets/colors';
 import type {CellValue, Column} from '../columns';
 
@@ -36,7 +37,7 @@ function createValueCell(value: NonNullable<CellValue>): CellObject {
     return {value, format: '#,##0'};
   }
   if ('tenths' in value) {
-    return {value: value.tenths / 10, format: '#,##0.0'};
+    return {value: getTenths(value, value.unit) / 10, format: '#,##0.0'};
   }
   if ('date' in value) {
     return {value: new Date(`${value.date}T00:00:00Z`), format: DATE_FORMAT};

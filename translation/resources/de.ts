@@ -647,7 +647,9 @@ export const de: typeof en = {
     estimate: {
       title: 'Geschätzt: {{values}}',
       message:
-        'Das ist ein Anteil an einer Summe. Ein Wert, den du änderst, gilt als gemessen.',
+        'Das ist ein Anteil an einer Summe. Ein Wert, den du änderst oder bestätigst, gilt als gemessen.',
+      confirmWeight: 'Gewicht bestätigen',
+      confirmPieces: 'Stückzahl bestätigen',
     },
   },
   hazards: {
@@ -1176,6 +1178,9 @@ export const de: typeof en = {
       noPlaceMessage:
         'Trage einen ein, um jeden Strand und seine Abschnitte über die Zeit zu verfolgen.',
       showAllIssues: 'Alle {{total, number}} offenen Probleme zeigen',
+      emptyTitle: 'Hier gibt es keine Aktionen mehr',
+      emptyMessage:
+        'Sie haben einen anderen Ort erhalten oder wurden gelöscht.',
     },
     export: {
       pdfDetail: 'Ein bis zwei Seiten, etwa für Förderer',

@@ -636,7 +636,9 @@ export const en = {
     estimate: {
       title: 'Estimated: {{values}}',
       message:
-        'This is a share of a total. A value that you change counts as measured.',
+        'This is a share of a total. A value that you change or confirm counts as measured.',
+      confirmWeight: 'Confirm weight',
+      confirmPieces: 'Confirm pieces',
     },
   },
   hazards: {
@@ -1161,6 +1163,8 @@ export const en = {
       noPlaceMessage:
         'Give them one to follow each beach and its sections over time.',
       showAllIssues: 'Show all {{total, number}} open issues',
+      emptyTitle: 'No cleanups here any more',
+      emptyMessage: 'They were given another place, or deleted.',
     },
     export: {
       pdfDetail: 'One or two pages, for a funder',

@@ -636,7 +636,9 @@ export const es: typeof en = {
     estimate: {
       title: 'Estimado: {{values}}',
       message:
-        'Es una parte de un total. Un valor que cambies cuenta como medido.',
+        'Es una parte de un total. Un valor que cambies o confirmes cuenta como medido.',
+      confirmWeight: 'Confirmar peso',
+      confirmPieces: 'Confirmar piezas',
     },
   },
   hazards: {
@@ -1166,6 +1168,8 @@ export const es: typeof en = {
       noPlaceMessage:
         'Indica uno para seguir la evolución de cada playa y de sus tramos.',
       showAllIssues: 'Ver las {{total, number}} incidencias abiertas',
+      emptyTitle: 'Ya no hay limpiezas aquí',
+      emptyMessage: 'Se les asignó otro lugar o se eliminaron.',
     },
     export: {
       pdfDetail: 'Una o dos páginas, para quien os financia',

@@ -649,7 +649,9 @@ export const fr: typeof en = {
     estimate: {
       title: 'Estimation\u00a0: {{values}}',
       message:
-        'Il s’agit d’une part d’un total. Une valeur que vous modifiez compte comme mesurée.',
+        'Il s’agit d’une part d’un total. Une valeur que vous modifiez ou confirmez compte comme mesurée.',
+      confirmWeight: 'Confirmer le poids',
+      confirmPieces: 'Confirmer les pièces',
     },
   },
   hazards: {
@@ -1179,6 +1181,8 @@ export const fr: typeof en = {
       noPlaceMessage:
         'Indiquez-en un pour suivre l’évolution de chaque plage et de ses secteurs.',
       showAllIssues: 'Voir les {{total, number}} problèmes à régler',
+      emptyTitle: 'Plus aucun nettoyage ici',
+      emptyMessage: 'Ils ont reçu un autre lieu ou ont été supprimés.',
     },
     export: {
       pdfDetail: 'Une ou deux pages, pour un financeur',

@@ -644,7 +644,9 @@ export const it: typeof en = {
     estimate: {
       title: 'Stima: {{values}}',
       message:
-        'È una quota di un totale. Un valore che modifichi conta come misurato.',
+        'È una quota di un totale. Un valore che modifichi o confermi conta come misurato.',
+      confirmWeight: 'Conferma il peso',
+      confirmPieces: 'Conferma i pezzi',
     },
   },
   hazards: {
@@ -1174,6 +1176,8 @@ export const it: typeof en = {
       noPlaceMessage:
         'Indicane uno per seguire nel tempo ogni spiaggia e i suoi tratti.',
       showAllIssues: 'Mostra tutti i problemi aperti ({{total, number}})',
+      emptyTitle: 'Non ci sono più pulizie qui',
+      emptyMessage: 'Hanno ricevuto un altro luogo o sono state eliminate.',
     },
     export: {
       pdfDetail: 'Una o due pagine, per chi vi finanzia',

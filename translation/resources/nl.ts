@@ -646,7 +646,9 @@ export const nl: typeof en = {
     estimate: {
       title: 'Geschat: {{values}}',
       message:
-        'Dit is een deel van een totaal. Een waarde die je wijzigt, telt als gemeten.',
+        'Dit is een deel van een totaal. Een waarde die je wijzigt of bevestigt, telt als gemeten.',
+      confirmWeight: 'Gewicht bevestigen',
+      confirmPieces: 'Aantal stuks bevestigen',
     },
   },
   hazards: {
@@ -1177,6 +1179,8 @@ export const nl: typeof en = {
       noPlaceMessage:
         'Vul er een in om elk strand en zijn vakken door de tijd te volgen.',
       showAllIssues: 'Toon alle {{total, number}} open punten',
+      emptyTitle: 'Hier zijn geen acties meer',
+      emptyMessage: 'Ze hebben een andere plaats gekregen of zijn verwijderd.',
     },
     export: {
       pdfDetail: 'Eén of twee pagina’s, voor een financier',

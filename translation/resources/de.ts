@@ -649,7 +649,7 @@ export const de: typeof en = {
       message:
         'Das ist ein Anteil an einer Summe. Ein Wert, den du änderst oder bestätigst, gilt als gemessen.',
       confirmWeight: 'Gewicht bestätigen',
-      confirmPieces: 'Stückzahl bestätigen',
+      confirmPieces: 'Teile bestätigen',
     },
   },
   hazards: {

@@ -648,7 +648,7 @@ export const nl: typeof en = {
       message:
         'Dit is een deel van een totaal. Een waarde die je wijzigt of bevestigt, telt als gemeten.',
       confirmWeight: 'Gewicht bevestigen',
-      confirmPieces: 'Aantal stuks bevestigen',
+      confirmPieces: 'Stuks bevestigen',
     },
   },
   hazards: {

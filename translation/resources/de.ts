@@ -967,6 +967,7 @@ export const de: typeof en = {
     reportedBy: 'Gemeldet von',
     contact: 'Kontakt',
     collectedInKilograms: 'Gesammelt in kg',
+    shortenedNote: '[Hier gekürzt. Der ganze Text folgt weiter unten.]',
   },
   settings: {
     title: 'Einstellungen',

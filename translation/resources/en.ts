@@ -954,6 +954,7 @@ export const en = {
     reportedBy: 'Reported by',
     contact: 'Contact',
     collectedInKilograms: 'Collected in kg',
+    shortenedNote: '[Shortened here. The full text follows below.]',
   },
   settings: {
     title: 'Settings',

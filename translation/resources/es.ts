@@ -957,6 +957,7 @@ export const es: typeof en = {
     reportedBy: 'Informe de',
     contact: 'Contacto',
     collectedInKilograms: 'Recogido en kg',
+    shortenedNote: '[Acortado aquí. El texto completo figura más adelante.]',
   },
   settings: {
     title: 'Ajustes',

@@ -968,6 +968,7 @@ export const fr: typeof en = {
     reportedBy: 'Établi par',
     contact: 'Contact',
     collectedInKilograms: 'Collecté en kg',
+    shortenedNote: '[Abrégé ici. Le texte complet figure plus loin.]',
   },
   settings: {
     title: 'Réglages',

@@ -966,6 +966,8 @@ export const it: typeof en = {
     reportedBy: 'A cura di',
     contact: 'Contatto',
     collectedInKilograms: 'Raccolto in kg',
+    shortenedNote:
+      '[Abbreviato qui. Il testo completo è riportato più avanti.]',
   },
   settings: {
     title: 'Impostazioni',

@@ -968,6 +968,7 @@ export const nl: typeof en = {
     reportedBy: 'Opgesteld door',
     contact: 'Contact',
     collectedInKilograms: 'Opgeruimd in kg',
+    shortenedNote: '[Hier ingekort. De volledige tekst volgt verderop.]',
   },
   settings: {
     title: 'Instellingen',

@@ -118,7 +118,7 @@ describe('mounts at most 40 rows', () => {
     ['Sections', /^Shore \d+$/],
     ['Bags', /^B-\d+$/],
     ['Dangerous items', /seaweed/],
-    ['Handover', /^B-\d+$/],
+    ['Handover', /seaweed/],
     ['Issues', /Shore \d+/],
   ])('in the %s tab', async (tabName, rowText) => {
     await openEvent();
@@ -128,12 +128,33 @@ describe('mounts at most 40 rows', () => {
 
   test.each([
     ['Bags', /^Section$/],
-    ['Handover', 'By section'],
     ['Summary', 'Show all 50 sections'],
   ])('in the section sheet of the %s tab', async (tabName, buttonName) => {
     await openEvent();
     await openTab(tabName);
     await pressControl(buttonName);
+    expectFewRows(/^Shore \d+$/);
+  });
+});
+
+describe('without dangerous items above the bags, mounts at most 40 rows', () => {
+  beforeEach(async () => {
+    const {services, repository} = await createTestRepository();
+    const events = createSeedRecords({seed: 'test', scale: 5, issueShare: 0.2});
+    await repository.insertEventRecords(
+      events.map(records => ({...records, hazards: [], photos: []})),
+    );
+    await launchApp(services);
+    await openEvent();
+    await openTab('Handover');
+  });
+
+  test('in the Handover tab', () => {
+    expectFewRows(/^B-\d+$/);
+  });
+
+  test('in the section sheet of the Handover tab', async () => {
+    await pressControl('By section');
     expectFewRows(/^Shore \d+$/);
   });
 });

@@ -81,11 +81,11 @@ function generateId() {
 }
 
 /** A fresh install. Passing the same instance to a new `App` is a relaunch. */
-export function createFakeServices() {
+export function createFakeServices(databaseContents?: Uint8Array) {
   const files = createFakeFileSystem();
   return {
     files,
-    database: createFakeDatabase(files),
+    database: createFakeDatabase(files, databaseContents),
     camera: createFakeCamera(files),
     imageResizer: createFakeImageResizer(files),
     sharing: createFakeSharing(files),

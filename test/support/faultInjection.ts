@@ -1,4 +1,3 @@
-import {createFakeServices} from './fakeServices';
 import {createTestRepository, type TestRepository} from './testRepository';
 
 /** Creates the state before the write and returns the write. */
@@ -38,7 +37,7 @@ async function restartAndReadState({services}: TestRepository) {
 }
 
 async function runWrite(setUp: WriteSetup, fault?: Fault) {
-  const context = await createTestRepository(createFakeServices());
+  const context = await createTestRepository();
   const {database, files} = context.services;
   const write = await setUp(context);
   database.statements.length = 0;

@@ -5,6 +5,7 @@ jest.mock(
   () => require('react-native-safe-area-context/jest/mock').default,
 );
 
-// React's development build captures a stack trace for each element. At Jest's
-// limit of 100 frames, that takes a fifth of a screen test's time.
-Error.stackTraceLimit = 5;
+// React keeps this function, which fake timers do not replace. With a constant
+// time, its scheduling does not depend on the machine's speed, and it captures
+// a stack trace only for the first 10,000 elements, not for 10,000 a second.
+performance.now = () => 0;

@@ -18,15 +18,31 @@ import {
   buildSection,
   type SectionKey,
 } from './builders';
-import {createFakeServices} from './fakeServices';
+import {createFakeServices, type FakeServices} from './fakeServices';
 
 export type TestRepository = Awaited<ReturnType<typeof createTestRepository>>;
+
+let emptyDatabaseContents: Promise<Uint8Array> | undefined;
+
+async function createEmptyDatabase() {
+  const services = createFakeServices();
+  await (await openRepository(services)).close();
+  const [path] = await services.database.listFilePaths();
+  return services.files.readBytes(path);
+}
+
+/** Copies one migrated database, which is faster than migrating for each test. */
+async function createMigratedServices() {
+  emptyDatabaseContents ??= createEmptyDatabase();
+  return createFakeServices((await emptyDatabaseContents).slice());
+}
 
 /**
  * Opens the real repository on fake services; passing the same `services` again
  * is a restart. Each `add…` function saves a record and returns its input.
  */
-export async function createTestRepository(services = createFakeServices()) {
+export async function createTestRepository(existingServices?: FakeServices) {
+  const services = existingServices ?? (await createMigratedServices());
   const repository = await openRepository(services);
   const {files} = services;
 
@@ -155,7 +171,8 @@ export async function createTestRepository(services = createFakeServices()) {
 }
 
 /** `createTestRepository` with one active event that has one section. */
-export async function createActiveCleanup(services = createFakeServices()) {
+export async function createActiveCleanup(existingServices?: FakeServices) {
+  const services = existingServices ?? (await createMigratedServices());
   const context = await createTestRepository(services);
   const event = await context.addActiveEvent();
   const section = await context.addSection(event.id);

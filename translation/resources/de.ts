@@ -373,7 +373,12 @@ export const de: typeof en = {
     exportPlace: 'Alle Besuche hier exportieren',
     weightUnit: 'Gewichtseinheit',
     weightUnitFixed:
-      'Die Einheit steht fest, weil diese Aktion gewogene Säcke hat.',
+      'Die Einheit steht fest, weil diese Aktion gewogene Säcke hat. Sie lässt sich ändern, sobald deren Gewichte entfernt oder die Säcke gelöscht sind.',
+    otherPlace: {
+      title: 'Das zählt als anderer Ort',
+      message:
+        'Offene Probleme und Fotos der ursprünglichen Aktion erscheinen hier nicht. Sie erscheinen, sobald beide Aktionen denselben Ort haben.',
+    },
   },
   sections: {
     add: 'Neuer Abschnitt',

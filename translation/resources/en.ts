@@ -366,7 +366,12 @@ export const en = {
     exportPlace: 'Export all visits here',
     weightUnit: 'Weight unit',
     weightUnitFixed:
-      'The unit is fixed, because this cleanup has weighed bags.',
+      'The unit is fixed, because this cleanup has weighed bags. To change it, first clear their weights or delete them.',
+    otherPlace: {
+      title: 'This counts as another place',
+      message:
+        'The open issues and photos of the cleanup that you repeat will not show here. They do once both cleanups have the same place.',
+    },
   },
   sections: {
     add: 'Add section',

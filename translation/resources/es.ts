@@ -368,7 +368,12 @@ export const es: typeof en = {
     exportPlace: 'Exportar todas las visitas aquí',
     weightUnit: 'Unidad de peso',
     weightUnitFixed:
-      'La unidad es fija porque esta limpieza tiene bolsas pesadas.',
+      'La unidad es fija porque esta limpieza tiene bolsas pesadas. Para cambiarla, hay que borrar antes sus pesos o eliminar las bolsas.',
+    otherPlace: {
+      title: 'Esto cuenta como otro lugar',
+      message:
+        'Las incidencias abiertas y las fotos de la limpieza original no aparecerán aquí. Aparecerán cuando ambas limpiezas tengan el mismo lugar.',
+    },
   },
   sections: {
     add: 'Añadir tramo',

@@ -376,7 +376,12 @@ export const fr: typeof en = {
     exportPlace: 'Exporter toutes les visites ici',
     weightUnit: 'Unité de poids',
     weightUnitFixed:
-      'L’unité est fixée, car des sacs de ce nettoyage ont été pesés.',
+      'L’unité est fixée, car des sacs de ce nettoyage ont été pesés. Pour la changer, il faut d’abord effacer leur poids ou les supprimer.',
+    otherPlace: {
+      title: 'Cela compte comme un autre lieu',
+      message:
+        'Les problèmes à régler et les photos du nettoyage d’origine n’apparaîtront pas ici. Ils apparaîtront dès que les deux nettoyages auront le même lieu.',
+    },
   },
   sections: {
     add: 'Ajouter un secteur',

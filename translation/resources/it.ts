@@ -370,7 +370,12 @@ export const it: typeof en = {
     exportPlace: 'Esporta tutte le visite qui',
     weightUnit: 'Unità di peso',
     weightUnitFixed:
-      'L’unità è fissa perché in questa pulizia ci sono sacchi pesati.',
+      'L’unità è fissa perché in questa pulizia ci sono sacchi pesati. Per cambiarla, occorre prima cancellarne il peso o eliminarli.',
+    otherPlace: {
+      title: 'Questo conta come un altro luogo',
+      message:
+        'I problemi aperti e le foto della pulizia originale non compariranno qui. Compariranno quando le due pulizie avranno lo stesso luogo.',
+    },
   },
   sections: {
     add: 'Aggiungi tratto',

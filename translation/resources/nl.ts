@@ -374,7 +374,12 @@ export const nl: typeof en = {
     exportPlace: 'Alle bezoeken hier exporteren',
     weightUnit: 'Gewichtseenheid',
     weightUnitFixed:
-      'De eenheid ligt vast, omdat deze actie gewogen zakken heeft.',
+      'De eenheid ligt vast, omdat deze actie gewogen zakken heeft. Wis eerst hun gewicht of verwijder ze om de eenheid te wijzigen.',
+    otherPlace: {
+      title: 'Dit telt als een andere plaats',
+      message:
+        'De open punten en foto’s van de oorspronkelijke actie verschijnen hier niet. Dat gebeurt zodra beide acties dezelfde plaats hebben.',
+    },
   },
   sections: {
     add: 'Vak toevoegen',

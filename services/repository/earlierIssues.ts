@@ -1,7 +1,7 @@
 import type {IssueKey} from '../../models/issue';
 import type {Transaction} from './database';
 import {EARLIER_SECTION_IDS, EARLIER_VISIT_IDS} from './earlierVisits';
-import {changeEventStatus} from './events';
+import {changeEventStatus, setEventStatus} from './events';
 import {
   getIssue,
   OPEN_ISSUE_COUNT_COLUMN,
@@ -32,6 +32,10 @@ export function listEarlierIssues(
       );
 }
 
+/**
+ * Skips the Close rule: resolving changes nothing that it counts, and a restored
+ * event can be closed without meeting it.
+ */
 export async function resolveIssueOfClosedEvent(
   transaction: Transaction,
   key: IssueKey,
@@ -40,5 +44,5 @@ export async function resolveIssueOfClosedEvent(
   const {eventId} = await getIssue(transaction, key);
   await changeEventStatus(transaction, eventId, 'reopen');
   await resolveIssue(transaction, key, note);
-  await changeEventStatus(transaction, eventId, 'close');
+  await setEventStatus(transaction, eventId, 'closed');
 }

@@ -1,10 +1,16 @@
+/** A name that is used at two places does not tell which one `visit` is at. */
+const IS_NAME_AMBIGUOUS = `visit.nameKey IN (
+  SELECT nameKey FROM events GROUP BY nameKey
+  HAVING COUNT(DISTINCT placeKey) > 1)`;
+
 /**
  * The one definition of an earlier visit: `earlier` precedes `visit` in the
- * events list, and has the same place or, when both have none, the same name.
+ * events list, and has the same place or, if `visit` has none, the same name.
  */
 const IS_EARLIER_VISIT = `
-  earlier.placeKey IS visit.placeKey
-  AND (visit.placeKey IS NOT NULL OR earlier.nameKey = visit.nameKey)
+  (earlier.placeKey = visit.placeKey
+    OR (visit.placeKey IS NULL AND earlier.nameKey = visit.nameKey
+      AND (earlier.placeKey IS NULL OR NOT ${IS_NAME_AMBIGUOUS})))
   AND earlier.date <= visit.date
   AND (earlier.date < visit.date
     OR julianday(earlier.createdAt) < julianday(visit.createdAt)

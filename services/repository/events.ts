@@ -7,6 +7,7 @@ import {
   type CloseBlockers,
   type EventInput,
   type EventRecordCounts,
+  type EventStatus,
   type EventTransition,
 } from '../../models/event';
 import {RuleError} from '../../models/ruleError';
@@ -124,6 +125,17 @@ export async function repeatEvent(
   }
 }
 
+export function setEventStatus(
+  transaction: Transaction,
+  eventId: string,
+  status: EventStatus,
+) {
+  return updateRows(transaction, 'events', [eventId], {
+    status,
+    updatedAt: transaction.timestamp,
+  });
+}
+
 export async function changeEventStatus(
   transaction: Transaction,
   eventId: string,
@@ -139,10 +151,7 @@ export async function changeEventStatus(
       throw new RuleError({code: 'closeBlocked', ...blockers});
     }
   }
-  await updateRows(transaction, 'events', [eventId], {
-    status: to,
-    updatedAt: transaction.timestamp,
-  });
+  await setEventStatus(transaction, eventId, to);
 }
 
 export async function deleteEvent(transaction: Transaction, eventId: string) {

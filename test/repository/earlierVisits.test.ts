@@ -26,6 +26,7 @@ describe('an earlier visit', () => {
   test.each([
     ['the same folded place', {place: ' séal  cove', name: 'Other'}, {}],
     ['the same name and no place', {place: null}, {place: null}],
+    ['the same name, for an event without a place', {}, {place: null}],
     ['the same date and an earlier creation', {date: FEBRUARY.date}, {}],
   ])('is an event with %s', async (_name, first, second) => {
     expect(
@@ -40,7 +41,7 @@ describe('an earlier visit', () => {
     ['another place', {place: 'Gull Bay'}, {}],
     ['a later date', {date: '2026-03-01'}, {}],
     ['another name and no place', {place: null, name: 'Other'}, {place: null}],
-    ['a place, for an event without one', {}, {place: null}],
+    ['the same name and no place, for an event with one', {place: null}, {}],
   ])('is not an event with %s', async (_name, first, second) => {
     expect(
       await countEarlierIssues(
@@ -49,6 +50,44 @@ describe('an earlier visit', () => {
       ),
     ).toBe(0);
   });
+});
+
+test('a name that two places share links only the events without a place', async () => {
+  const context = await createTestRepository();
+  await addVisit(context, JANUARY);
+  await addVisit(context, {...JANUARY, place: 'Gull Bay'});
+  const {key} = await addVisit(context, {...JANUARY, place: null});
+  const {event} = await addVisit(context, {...FEBRUARY, place: null});
+
+  expect(
+    await context.repository.listEarlierIssues(event.id, null),
+  ).toMatchObject([key]);
+});
+
+test('a renamed place no longer links its event', async () => {
+  const context = await createTestRepository();
+  const january = await addVisit(context, JANUARY);
+  const {event} = await addVisit(context, FEBRUARY);
+
+  await context.repository.saveEvent({...january.event, place: 'Gull Bay'});
+
+  expect(await context.repository.listEarlierIssues(event.id, null)).toEqual(
+    [],
+  );
+});
+
+test('a renamed section takes the issues of its new name', async () => {
+  const context = await createTestRepository();
+  const {repository} = context;
+  await addVisit(context, JANUARY);
+  const {key} = await addVisit(context, JANUARY, 'Pier');
+  const {event, section} = await addVisit(context, FEBRUARY);
+
+  await repository.saveSection({...section, name: 'Pier', newPhotos: []});
+
+  expect(
+    await repository.listEarlierIssues(event.id, section.id),
+  ).toMatchObject([key]);
 });
 
 test('lists the open issues of every kind, with their date', async () => {
@@ -119,6 +158,21 @@ describe('resolveIssueOfClosedEvent', () => {
     );
 
     expect((await repository.getEvent(event.id)).status).toBe('closed');
+  });
+
+  test('resolves the issue of an event that was restored with a waiting bag', async () => {
+    const context = await createTestRepository();
+    const {repository, services} = context;
+    const {event, section, key} = await addVisit(context, JANUARY);
+    await context.addBag(section);
+    await services.database.executeSql("UPDATE events SET status = 'closed'");
+
+    await repository.resolveIssueOfClosedEvent(key, 'Dug out');
+
+    expect(await repository.getEventOverview(event.id)).toMatchObject({
+      event: {status: 'closed'},
+      openIssueCount: 0,
+    });
   });
 
   test('is atomic', () =>

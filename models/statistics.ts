@@ -53,8 +53,8 @@ export interface PeriodStatistics extends Statistics {
 }
 
 /**
- * The sections of one event that share a folded name: the first of them, with
- * the collected bags of all.
+ * The sections of one event that share a folded name: the first that was
+ * started, with the collected bags and the highest pollution level of all.
  */
 export interface SectionVisit extends SectionRow {
   date: CalendarDate;

@@ -23,6 +23,18 @@ import {NEWEST_EVENT_FIRST} from './weights';
 
 type DatedEvent = Pick<Visit, 'id' | 'date'>;
 
+/** `sections` belong to one event, and are not empty. */
+function mergeSections(sections: SectionRow[]): SectionRow {
+  const section =
+    sections.find(({status}) => status !== 'not_started') ?? sections[0]!;
+  const levels = sections.flatMap(({pollutionLevel}) => pollutionLevel ?? []);
+  return {
+    ...section,
+    ...sumAmounts(sections, section.weight.unit),
+    pollutionLevel: levels.sort((first, second) => second - first)[0] ?? null,
+  };
+}
+
 /** Follows the order of `events`, and skips the sections of any other event. */
 function toSectionHistories(
   events: DatedEvent[],
@@ -31,14 +43,7 @@ function toSectionHistories(
   const eventSections = groupBy(sections, section => section.eventId);
   const visits = events.flatMap(({id, date}) =>
     [...groupBy(eventSections.get(id) ?? [], ({name}) => toNameKey(name))].map(
-      ([nameKey, group]) => ({
-        nameKey,
-        visit: {
-          ...group[0]!,
-          ...sumAmounts(group, group[0]!.weight.unit),
-          date,
-        },
-      }),
+      ([nameKey, group]) => ({nameKey, visit: {...mergeSections(group), date}}),
     ),
   );
   return [...groupBy(visits, ({nameKey}) => nameKey).values()].map(group =>

@@ -49,6 +49,36 @@ describe('getPlaceHistory', () => {
     expect(sections).toMatchObject([[{weight: buildKilograms(5)}]]);
   });
 
+  test('takes the status of the started one among two sections of one name', async () => {
+    const {repository, addVisit, addSection, addBag} =
+      await createVisitRepository();
+    const {event} = await addVisit({place});
+    await addBag(await addSection(event.id));
+    const {sections} = await repository.getPlaceHistory(PLACE_KEY);
+    expect(sections).toMatchObject([[{status: 'cleaning', bagCount: 1}]]);
+  });
+
+  test('takes the higher pollution level of two sections of one name', async () => {
+    const {repository, addVisit, addSection} = await createVisitRepository();
+    const {event} = await addVisit({place, section: {pollutionLevel: 2}});
+    await addSection(event.id, {pollutionLevel: 5});
+    const {sections} = await repository.getPlaceHistory(PLACE_KEY);
+    expect(sections).toMatchObject([[{pollutionLevel: 5}]]);
+  });
+
+  test('keeps two visits of one day apart, the later one first', async () => {
+    const {repository, addVisit} = await createVisitRepository();
+    await addVisit({place, weights: [2]});
+    await addVisit({place, weights: [3]});
+    const expectedVisits = [3, 2].map(value => ({
+      weight: buildKilograms(value),
+    }));
+    expect(await repository.getPlaceHistory(PLACE_KEY)).toMatchObject({
+      visits: expectedVisits,
+      sections: [expectedVisits],
+    });
+  });
+
   test('lists the open issues of this place only', async () => {
     const {repository, addVisit, addHazard} = await createVisitRepository();
     const {section} = await addVisit({place});

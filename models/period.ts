@@ -24,6 +24,8 @@ export interface Timeline {
 export const BUCKET_KEY_LENGTHS = {month: 7, year: 4};
 
 const MAX_MONTH_BUCKET_COUNT = 18;
+/** A `CalendarDate` cannot have a negative year. */
+const MIN_TIME = Date.parse('0000-01-01');
 const MILLISECONDS_PER_DAY = 24 * 60 * 60 * 1000;
 
 export function getYear(date: CalendarDate): number {
@@ -45,9 +47,8 @@ function toMonthKey(monthIndex: number): BucketKey {
 }
 
 function addDays(date: CalendarDate, dayCount: number): CalendarDate {
-  return new Date(Date.parse(date) + dayCount * MILLISECONDS_PER_DAY)
-    .toISOString()
-    .slice(0, 10);
+  const time = Date.parse(date) + dayCount * MILLISECONDS_PER_DAY;
+  return new Date(Math.max(time, MIN_TIME)).toISOString().slice(0, 10);
 }
 
 function isFirstOfMonth(date: CalendarDate): boolean {
@@ -78,7 +79,7 @@ export function getPreviousPeriod(period: BoundedPeriod): BoundedPeriod {
   const end = addDays(to, 1);
   const previousFrom =
     isFirstOfMonth(from) && isFirstOfMonth(end)
-      ? `${toMonthKey(2 * toMonthIndex(from) - toMonthIndex(end))}-01`
+      ? `${toMonthKey(Math.max(0, 2 * toMonthIndex(from) - toMonthIndex(end)))}-01`
       : addDays(
           from,
           (Date.parse(from) - Date.parse(end)) / MILLISECONDS_PER_DAY,

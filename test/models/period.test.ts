@@ -8,6 +8,15 @@ describe('getPreviousPeriod', () => {
     });
   });
 
+  test.each(['0026-01-01', '0026-03-14'])(
+    'starts in year 0 at the earliest, before a range from %s',
+    from => {
+      expect(
+        getPreviousPeriod({type: 'range', from, to: '2026-12-31'}),
+      ).toMatchObject({from: '0000-01-01'});
+    },
+  );
+
   test.each([
     [
       'a financial year',

@@ -3,6 +3,7 @@ import {useState} from 'react';
 import {StyleSheet, View} from 'react-native';
 
 import {getIssueId} from '../../models/issue';
+import {getViolation} from '../../models/ruleError';
 import type {PlaceHistory, SectionVisit} from '../../models/statistics';
 import {useLocalization} from '../../state/contexts';
 import {useRepositoryQuery} from '../../state/queries';
@@ -10,6 +11,7 @@ import {SCREEN_MARGIN} from '../../stylesheets/metrics';
 import {getPlaceName} from '../../translation/statisticsText';
 import {Button} from '../generic/Button';
 import {ButtonRow} from '../generic/ButtonRow';
+import {EmptyState} from '../generic/EmptyState';
 import {createGroupEntries, GroupedList} from '../generic/GroupedList';
 import {GroupHeading} from '../generic/GroupHeading';
 import {Notice} from '../generic/Notice';
@@ -177,11 +179,24 @@ function PlaceActions({history}: {history: PlaceHistory}) {
 export function PlaceScreen({route}: StackProps<'Place'>) {
   const {placeKey} = route.params;
   const localization = useLocalization();
+  const {t} = localization;
   const query = useRepositoryQuery(['place', placeKey], repository =>
     repository.getPlaceHistory(placeKey),
   );
+  if (getViolation(query.error)?.code === 'notFound') {
+    return (
+      <Screen title={t('events.place')}>
+        <EmptyState
+          icon="map-marker-outline"
+          tone="neutral"
+          title={t('statistics.place.emptyTitle')}
+          message={t('statistics.place.emptyMessage')}
+        />
+      </Screen>
+    );
+  }
   return (
-    <QueryScreen title={localization.t('events.place')} query={query}>
+    <QueryScreen title={t('events.place')} query={query}>
       {history => (
         <Screen
           title={getPlaceName(localization, history)}

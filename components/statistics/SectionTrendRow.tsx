@@ -4,6 +4,7 @@ import {convertAmount, isWeightKnown} from '../../models/bagAmount';
 import type {SectionVisit} from '../../models/statistics';
 import type {WeightUnit} from '../../models/weight';
 import {useLocalization} from '../../state/contexts';
+import {joinDetails} from '../../translation/recordText';
 import {describeSectionWeight} from '../../translation/statisticsText';
 import {formatWeightValue} from '../../translation/totalsText';
 import {AppText} from '../generic/AppText';
@@ -30,12 +31,30 @@ export function SectionTrendRow({
 }: SectionTrendRowProps) {
   const localization = useLocalization();
   const {t, formatDate} = localization;
+  /** Qualifies a weight that covers only some of the bags. */
+  const describeUnweighed = (visit: SectionVisit) =>
+    visit.unweighedCount > 0 &&
+    isWeightKnown(visit) &&
+    t('count.unweighedBags', {count: visit.unweighedCount});
   const [latest, previous] = visits
     .slice(0, 2)
     .map(visit => convertAmount(visit, unit)) as [SectionVisit, SectionVisit?];
   const hasPreviousWeight =
     previous && previous.status !== 'not_started' && isWeightKnown(previous);
   const coverFileUri = visits.find(visit => visit.coverFileUri)?.coverFileUri;
+  const latestDetails = joinDetails(
+    latest.eventId !== latestEventId && formatDate(latest.date),
+    describeUnweighed(latest),
+  );
+  const notes = [
+    {label: t('statistics.export.latestVisit'), value: latestDetails},
+    {
+      label: t('statistics.export.previousVisit'),
+      value: previous && describeUnweighed(previous),
+    },
+  ].flatMap(({label, value}) =>
+    value ? t('report.labelled', {label, value}) : [],
+  );
 
   return (
     <ListRow
@@ -72,14 +91,11 @@ export function SectionTrendRow({
               </AppText>
             )}
           </View>
-          {latest.eventId !== latestEventId && (
-            <AppText variant="detail" color="secondaryText">
-              {t('report.labelled', {
-                label: t('statistics.export.latestVisit'),
-                value: formatDate(latest.date),
-              })}
+          {notes.map(note => (
+            <AppText key={note} variant="detail" color="secondaryText">
+              {note}
             </AppText>
-          )}
+          ))}
         </>
       }
     />

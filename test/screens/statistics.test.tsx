@@ -1,6 +1,7 @@
 import {fireEvent, screen} from '@testing-library/react-native';
 
 import {
+  enterText,
   flushUpdates,
   getControl,
   getInput,
@@ -162,6 +163,45 @@ describe('place history', () => {
     expect(getControl(/^North cove/)).toHaveTextContent(
       /3\.5\skgHeavy→Lightwas 12\.0$/,
     );
+  });
+
+  it('compares a visit in kg with one in lb in the latest unit', async () => {
+    const {services, addVisit} = await createVisitRepository();
+    await addVisit({place, weights: [10]});
+    await addVisit({place, weightUnit: 'lb', weights: [10]});
+
+    await openPlace(services);
+
+    expectText('32.0 lb');
+    expect(getControl(/^North cove/)).toHaveTextContent(
+      /10\.0\slb.*was 22\.0$/,
+    );
+  });
+
+  it('says that a compared weight lacks unweighed bags', async () => {
+    const {services, addVisit} = await createVisitRepository();
+    await addVisit({place, weights: [10, null]});
+    await addVisit({place, weights: [2, null, null]});
+
+    await openPlace(services);
+
+    expectText('Latest visit: 2 bags unweighed');
+    expectText('Visit before: 1 bag unweighed');
+  });
+
+  it('says so when its last cleanup has got another place', async () => {
+    const {services, addVisit} = await createVisitRepository();
+    await addVisit({place, weights: [2]});
+    await openPlace(services);
+    await pressControl(/^Spring cleanup/);
+    await pressControl(/^More actions/);
+    await pressControl('Edit');
+    await enterText('Place', 'Seal Cove');
+    await pressControl('Save');
+
+    await pressControl('Back');
+
+    expectText('No cleanups here any more');
   });
 
   it('lists every visit to a section', async () => {

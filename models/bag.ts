@@ -68,6 +68,10 @@ export const bagInputSchema = z.object({
   pieceCount: pieceCountSchema,
   condition: z.enum(BAG_CONDITIONS),
   notes: notesSchema,
+  /** False confirms an estimated weight. No input makes a weight an estimate. */
+  isWeightEstimated: z.boolean().optional(),
+  /** False confirms an estimated piece count. */
+  isPieceCountEstimated: z.boolean().optional(),
 });
 export type BagInput = z.output<typeof bagInputSchema>;
 
@@ -81,9 +85,9 @@ export function createBagFormSchema(weightUnit: WeightUnit) {
 export type BagFormValues = z.input<ReturnType<typeof createBagFormSchema>>;
 
 export const bagSchema = bagInputSchema.extend({
-  /** True for a share of a total, until the weight is changed. */
+  /** True for a share of a total, until the weight is changed or confirmed. */
   isWeightEstimated: z.boolean(),
-  /** True for a share of a total, until the piece count is changed. */
+  /** True for a share of a total, until the piece count is changed or confirmed. */
   isPieceCountEstimated: z.boolean(),
   status: z.enum(BAG_STATUSES),
   ...itemStateShape,

@@ -66,7 +66,7 @@ function BagEditForm({bag, event, sections}: BagEditFormProps) {
       form={form}
       buttons={<Button label={t('common.save')} onPress={saveBag} />}>
       <LeftItemNotice itemType="bag" item={bag} name={bag.label} />
-      <EstimateNotice bag={bag} />
+      <EstimateNotice bag={bag} form={form} />
       <BagFields form={form} sections={sections} onSplit={closeScreen} />
     </FormScreen>
   );

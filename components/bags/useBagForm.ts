@@ -56,6 +56,8 @@ export function toBagFormValues(
     pieceCount: bag.pieceCount === null ? '' : String(bag.pieceCount),
     condition: bag.condition,
     notes: bag.notes ?? '',
+    isWeightEstimated: bag.isWeightEstimated,
+    isPieceCountEstimated: bag.isPieceCountEstimated,
   };
 }
 

@@ -151,14 +151,16 @@ export async function getNewBagDefaults(
   return {...defaults, label: await getNextLabel(database, eventId)};
 }
 
-/** A changed measurement is no longer an estimate. */
-function getRemainingEstimates(storedBag: Bag, input: BagInput) {
+/** A changed or confirmed measurement is no longer an estimate. */
+function getRemainingEstimates(storedBag: Bag | undefined, input: BagInput) {
   return {
     isWeightEstimated:
-      storedBag.isWeightEstimated &&
+      storedBag?.isWeightEstimated === true &&
+      input.isWeightEstimated !== false &&
       storedBag.weight?.tenths === input.weight?.tenths,
     isPieceCountEstimated:
-      storedBag.isPieceCountEstimated &&
+      storedBag?.isPieceCountEstimated === true &&
+      input.isPieceCountEstimated !== false &&
       storedBag.pieceCount === input.pieceCount,
   };
 }
@@ -172,13 +174,11 @@ export async function saveBag(transaction: Transaction, input: BagInput) {
   const isLeft = storedBag?.status === 'left_uncollected';
   const columns = {
     ...toBagColumns(fields),
+    ...getRemainingEstimates(storedBag && (await getBag(transaction, id)), bag),
     status: isLeft ? 'left_uncollected' : getWaitingStatus(bag),
   };
   if (storedBag) {
-    await updateRows(transaction, 'bags', [id], {
-      ...columns,
-      ...getRemainingEstimates(await getBag(transaction, id), bag),
-    });
+    await updateRows(transaction, 'bags', [id], columns);
   } else {
     await insertRows(transaction, 'bags', [
       {id, eventId, ...columns, createdAt: transaction.timestamp},

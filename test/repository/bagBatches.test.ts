@@ -138,6 +138,13 @@ describe('an estimate', () => {
     });
   });
 
+  test('ends for the measurement that is confirmed', async () => {
+    expect(await editFirstShare({isPieceCountEstimated: false})).toMatchObject({
+      isWeightEstimated: true,
+      isPieceCountEstimated: false,
+    });
+  });
+
   test('outlasts a change of another field', async () => {
     expect(await editFirstShare({notes: 'Wet'})).toMatchObject({
       isWeightEstimated: true,

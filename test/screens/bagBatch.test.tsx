@@ -106,6 +106,19 @@ describe('Add several', () => {
     expect(getControl(/^B-002/)).toHaveTextContent(/≈\s5.0\skg/);
   });
 
+  it('unmarks a share whose weight is confirmed', async () => {
+    await openBatchForm('2');
+    await enterText('Total weight', '10');
+    await pressControl('Save');
+
+    await pressControl(/^B-001/);
+    await pressControl('Confirm weight');
+    await pressControl('Save');
+
+    expect(getControl(/^B-001/)).toHaveTextContent(/5.0\skg/);
+    expect(getControl(/^B-001/)).not.toHaveTextContent(/≈/);
+  });
+
   it('can be taken back by deleting the selected bags', async () => {
     const context = await openBatchForm('30');
     await pressControl('Save');

@@ -1077,6 +1077,7 @@ export const de: typeof en = {
       damagedInSections: 'Fehlend oder beschädigt: {{photos}}',
       reporter: 'Berichte nennen künftig: {{reporter}}',
       restRestorable: 'Der Rest des Backups ist nicht betroffen.',
+      numberedCopyName: '{{name}} (Kopie {{number}})',
     },
     failure: {
       unreadableFile:

@@ -1063,6 +1063,7 @@ export const en = {
       damagedInSections: 'Missing or damaged: {{photos}}',
       reporter: 'Reports will name: {{reporter}}',
       restRestorable: 'Nothing else in the backup is affected.',
+      numberedCopyName: '{{name}} (copy {{number}})',
     },
     failure: {
       unreadableFile:

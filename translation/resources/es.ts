@@ -1067,6 +1067,7 @@ export const es: typeof en = {
       damagedInSections: 'Faltan o están dañadas: {{photos}}',
       reporter: 'Los informes indicarán: {{reporter}}',
       restRestorable: 'El resto de la copia no se ve afectado.',
+      numberedCopyName: '{{name}} (duplicado {{number}})',
     },
     failure: {
       unreadableFile:

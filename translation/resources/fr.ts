@@ -1078,6 +1078,7 @@ export const fr: typeof en = {
       damagedInSections: 'Absentes ou endommagées\u00a0: {{photos}}',
       reporter: 'Les rapports indiqueront\u00a0: {{reporter}}',
       restRestorable: 'Le reste de la sauvegarde n’est pas touché.',
+      numberedCopyName: '{{name}} (copie {{number}})',
     },
     failure: {
       unreadableFile:

@@ -1077,6 +1077,7 @@ export const it: typeof en = {
       damagedInSections: 'Mancanti o danneggiate: {{photos}}',
       reporter: 'I rapporti indicheranno: {{reporter}}',
       restRestorable: 'Il resto del backup non è interessato.',
+      numberedCopyName: '{{name}} (copia {{number}})',
     },
     failure: {
       unreadableFile:

@@ -1078,6 +1078,7 @@ export const nl: typeof en = {
       damagedInSections: 'Ontbrekend of beschadigd: {{photos}}',
       reporter: 'Rapporten vermelden voortaan: {{reporter}}',
       restRestorable: 'De rest van de back-up is niet getroffen.',
+      numberedCopyName: '{{name}} (kopie {{number}})',
     },
     failure: {
       unreadableFile:

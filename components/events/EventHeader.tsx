@@ -53,7 +53,7 @@ export function EventHeader({
   const [sheet, setSheet] = useState<'menu' | 'details' | 'blockers' | null>(
     null,
   );
-  const {nextTransition, isChanging, changeStatus} = useStatusChange({
+  const {nextTransition, changeStatus} = useStatusChange({
     overview,
     closeBlockers,
     onCloseBlocked: () => setSheet('blockers'),
@@ -97,7 +97,6 @@ export function EventHeader({
           <HeaderStatus
             overview={overview}
             actionLabel={t(`eventTransition.${nextTransition}`)}
-            isActionDisabled={isChanging}
             onAction={() => changeStatus(nextTransition)}
           />
         )}

@@ -1,3 +1,4 @@
+import {useContext} from 'react';
 import {useWindowDimensions, View} from 'react-native';
 
 import type {EventStatus} from '../../models/event';
@@ -10,6 +11,7 @@ import type {Localization} from '../../translation';
 import {joinDetails} from '../../translation/recordText';
 import {formatAmountWeight} from '../../translation/totalsText';
 import {AppText} from '../generic/AppText';
+import {StartGuardContext} from '../generic/DoubleTapGuard';
 import {Icon, type IconName} from '../generic/Icon';
 import {Touchable} from '../generic/Touchable';
 import {useIsNarrow} from '../generic/useIsNarrow';
@@ -40,7 +42,6 @@ export function describeCollected(
 interface HeaderStatusProps {
   overview: EventOverview;
   actionLabel: string;
-  isActionDisabled: boolean;
   onAction(): void;
 }
 
@@ -48,7 +49,6 @@ interface HeaderStatusProps {
 export function HeaderStatus({
   overview,
   actionLabel,
-  isActionDisabled,
   onAction,
 }: HeaderStatusProps) {
   const styles = useStyles();
@@ -56,6 +56,7 @@ export function HeaderStatus({
   const {t, formatDate} = localization;
   const {height, fontScale} = useWindowDimensions();
   const isNarrow = useIsNarrow();
+  const startGuard = useContext(StartGuardContext);
   const isCompact = isNarrow || height / fontScale < MIN_EXPANDED_HEIGHT;
   const {status, date} = overview.event;
 
@@ -90,8 +91,10 @@ export function HeaderStatus({
         </View>
         <Touchable
           aria-label={actionLabel}
-          disabled={isActionDisabled}
-          onPress={onAction}
+          onPress={() => {
+            startGuard();
+            onAction();
+          }}
           style={styles.action}>
           <View style={styles.actionOutline}>
             <AppText

@@ -1,5 +1,4 @@
 import {useNavigation} from '@react-navigation/native';
-import {useEffect, useState} from 'react';
 
 import {
   isCloseBlocked,
@@ -20,9 +19,6 @@ const NEXT_TRANSITIONS: Record<EventStatus, EventTransition> = {
   closed: 'reopen',
 };
 
-/** The next action appears under the finger, so a double tap would run it. */
-const COOLDOWN_MS = 500;
-
 interface StatusChangeOptions {
   overview: EventOverview;
   closeBlockers: CloseBlockers | null;
@@ -40,15 +36,6 @@ export function useStatusChange({
   const navigation = useNavigation();
   const runAction = useAction();
   const {confirmAction} = useDialogs();
-  const [phase, setPhase] = useState<'idle' | 'writing' | 'cooldown'>('idle');
-
-  useEffect(() => {
-    if (phase !== 'cooldown') {
-      return undefined;
-    }
-    const timer = setTimeout(() => setPhase('idle'), COOLDOWN_MS);
-    return () => clearTimeout(timer);
-  }, [phase]);
 
   async function confirmClose(): Promise<boolean> {
     if (closeBlockers && isCloseBlocked(closeBlockers)) {
@@ -69,11 +56,9 @@ export function useStatusChange({
     if (transition === 'close' && !(await confirmClose())) {
       return;
     }
-    setPhase('writing');
     const isChanged = await runAction(repository =>
       repository.changeEventStatus(event.id, transition),
     );
-    setPhase(isChanged ? 'cooldown' : 'idle');
     if (isChanged && transition === 'close') {
       // The Close sheet filters for waiting bags, of which there are now none.
       setBagFilter(event.id, {});
@@ -83,9 +68,5 @@ export function useStatusChange({
     }
   }
 
-  return {
-    nextTransition: NEXT_TRANSITIONS[event.status],
-    isChanging: phase !== 'idle',
-    changeStatus,
-  };
+  return {nextTransition: NEXT_TRANSITIONS[event.status], changeStatus};
 }

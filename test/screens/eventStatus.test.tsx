@@ -2,6 +2,7 @@ import {fireEvent, screen} from '@testing-library/react-native';
 
 import {
   advanceTime,
+  doubleTapControl,
   flushUpdates,
   getControl,
   launchAtEvent,
@@ -61,8 +62,7 @@ describe('status action', () => {
   it('ignores a second tap that lands on the next action', async () => {
     await launchAtPlannedEvent();
 
-    await pressControl('Start cleaning');
-    await pressControl('Finish collection');
+    await doubleTapControl('Start cleaning', 'Finish collection');
 
     expect(screen.getByText('Active')).toBeOnTheScreen();
   });

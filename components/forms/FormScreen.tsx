@@ -5,7 +5,10 @@ import {Screen, type ScreenProps} from '../generic/Screen';
 import {ScrollBody} from '../generic/ScrollBody';
 import {SaveError} from './SaveError';
 
-interface FormScreenProps extends Pick<ScreenProps, 'title' | 'rightActions'> {
+interface FormScreenProps extends Pick<
+  ScreenProps,
+  'title' | 'backIcon' | 'rightActions'
+> {
   form: {isLoading: boolean; saveError: string | null};
   /** A change of this value scrolls to the top. */
   scrollResetKey?: string;
@@ -15,6 +18,7 @@ interface FormScreenProps extends Pick<ScreenProps, 'title' | 'rightActions'> {
 
 export function FormScreen({
   form,
+  backIcon = 'close',
   scrollResetKey,
   buttons,
   children,
@@ -23,7 +27,7 @@ export function FormScreen({
   // Anything typed before the draft has loaded would compete with it.
   if (form.isLoading) {
     return (
-      <Screen title={screenProps.title} backIcon="close">
+      <Screen title={screenProps.title} backIcon={backIcon}>
         <LoadingState />
       </Screen>
     );
@@ -31,7 +35,7 @@ export function FormScreen({
   return (
     <Screen
       {...screenProps}
-      backIcon="close"
+      backIcon={backIcon}
       hasFields
       footer={
         <>

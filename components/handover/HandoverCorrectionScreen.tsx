@@ -19,6 +19,7 @@ interface CorrectionFormProps {
   isUndone?: boolean;
 }
 
+/** Leaving saves the details of an undone handover, like its selected items. */
 function CorrectionForm({handover, isUndone}: CorrectionFormProps) {
   const {clock} = useServices();
   const {t} = useLocalization();
@@ -46,26 +47,36 @@ function CorrectionForm({handover, isUndone}: CorrectionFormProps) {
       eventId: handover.eventId,
       sectionId: null,
     },
+    saveOnLeave: isUndone ? saveCorrection : undefined,
   });
 
-  function saveCorrection() {
-    form.submitForm({
+  function saveCorrection(): Promise<boolean> {
+    return form.submitForm({
       save: (repository, correction) =>
         isUndone
           ? repository.correctUndoneHandover(correction)
           : repository.correctHandover(correction),
-      onSaved: () => {
-        showToast({message: t('handover.corrected')});
-        closeScreen();
-      },
+      onSaved: () => showToast({message: t('handover.corrected')}),
     });
+  }
+
+  async function saveAndClose() {
+    if (await saveCorrection()) {
+      closeScreen();
+    }
   }
 
   return (
     <FormScreen
       title={t('handover.correct')}
+      backIcon={isUndone ? 'back' : 'close'}
       form={form}
-      buttons={<Button label={t('common.save')} onPress={saveCorrection} />}>
+      buttons={
+        <Button
+          label={t(isUndone ? 'common.done' : 'common.save')}
+          onPress={saveAndClose}
+        />
+      }>
       <TextField
         control={form.control}
         name="recipientName"

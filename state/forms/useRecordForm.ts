@@ -32,6 +32,8 @@ interface RecordFormOptions<Values, Output> {
   draft: DraftTarget;
   /** Lists the photos in `values`, whose files the draft must retain. */
   getPhotos?(values: Values): NewPhoto[];
+  /** Replaces the question on leaving, unless it resolves with false. */
+  saveOnLeave?(): Promise<boolean>;
 }
 
 interface SubmitOptions<Values, Output, Result> {
@@ -61,6 +63,7 @@ export function useRecordForm<Values extends FormValues, Output>({
   getDiscardTitle,
   draft: target,
   getPhotos = () => [],
+  saveOnLeave,
 }: RecordFormOptions<Values, Output>) {
   const {t} = useLocalization();
   const {logError} = useServices();
@@ -163,6 +166,7 @@ export function useRecordForm<Values extends FormValues, Output>({
     }
   }
 
+  /** `onSaved` runs once the save has ended, so that it can close the screen. */
   async function submitForm<Result>(
     options: SubmitOptions<Values, Output, Result>,
   ) {
@@ -170,6 +174,7 @@ export function useRecordForm<Values extends FormValues, Output>({
     if (saved) {
       options.onSaved(saved.input, saved.result);
     }
+    return saved !== undefined;
   }
 
   usePreventRemove(
@@ -179,7 +184,11 @@ export function useRecordForm<Values extends FormValues, Output>({
       if (isInFlight()) {
         return;
       }
-      if (!hasUnsavedInput() || (await confirmDiscard())) {
+      const canLeave =
+        !hasUnsavedInput() ||
+        (await saveOnLeave?.()) ||
+        (await confirmDiscard());
+      if (canLeave) {
         navigation.dispatch(data.action);
       } else {
         showScreen();

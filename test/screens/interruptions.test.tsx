@@ -32,7 +32,7 @@ async function createCleanup() {
 
 /**
  * `steps` opens the form from `tab`, `text` goes into the input `label`, and the
- * discard question names `subject`.
+ * discard question names `subject`. A form without one saves when it is left.
  */
 const FORMS = [
   {
@@ -156,7 +156,6 @@ const FORMS = [
   },
   {
     form: 'undone handover',
-    subject: 'the handover to',
     tab: 'Bags',
     steps: [
       'B-002',
@@ -167,6 +166,7 @@ const FORMS = [
       'Correct details',
     ],
     label: 'Recipient',
+    save: 'Done',
   },
   {
     form: 'group name',
@@ -215,18 +215,19 @@ describe.each(FORMS)('$form form', formCase => {
     expect(getInput(label)).toHaveDisplayValue(text);
   });
 
-  test('asks before discarding, and names what', async () => {
-    await fillForm();
+  if (subject) {
+    test('asks before discarding, and names what', async () => {
+      await fillForm();
 
-    await pressControl(leave);
-    expect(screen.getByRole('heading', {name: /^Discard /})).toHaveTextContent(
-      subject,
-      {exact: false},
-    );
-    await pressControl('Keep editing');
+      await pressControl(leave);
+      expect(
+        screen.getByRole('heading', {name: /^Discard /}),
+      ).toHaveTextContent(subject, {exact: false});
+      await pressControl('Keep editing');
 
-    expect(getInput(label)).toHaveDisplayValue(text);
-  });
+      expect(getInput(label)).toHaveDisplayValue(text);
+    });
+  }
 
   test('saves once on a double tap and leaves no draft', async () => {
     const context = await fillForm();

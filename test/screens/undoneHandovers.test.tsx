@@ -216,13 +216,38 @@ describe('an opened one', () => {
     expect(getControl('B-003')).toBeChecked();
   });
 
+  test('stores changed details on Back, and asks nothing', async () => {
+    await launchWithUndone();
+    await pressControl(FIRST_ROW);
+    await pressControl('Correct details');
+    await enterText('Recipient', 'County crew');
+
+    await pressControl('Back');
+    await pressControl('Back');
+
+    expect(listUndoneRecipients()).toEqual(['County crew', 'Harbour office']);
+  });
+
+  test('asks before it drops details that cannot be stored', async () => {
+    await launchWithUndone();
+    await pressControl(FIRST_ROW);
+    await pressControl('Correct details');
+    await enterText('Notes', 'Gate code 4471');
+    await enterText('Recipient', '');
+
+    await pressControl('Back');
+    await pressControl('Keep editing');
+
+    expect(getInput('Notes')).toHaveDisplayValue('Gate code 4471');
+  });
+
   test('is confirmed with corrected details', async () => {
     const {repository, event, first} = await launchWithUndone();
     await pressControl(FIRST_ROW);
 
     await pressControl('Correct details');
     await enterText('Recipient', 'County crew');
-    await pressControl('Save');
+    await pressControl('Done');
     await pressControl(/^Confirm again/);
 
     expect(listUndoneRecipients()).toEqual(['Harbour office']);

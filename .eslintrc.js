@@ -8,6 +8,27 @@ const APP_SOURCES = [
   './translation',
 ];
 
+/** Each directory of components/ may import only those before it. */
+const COMPONENT_DIRECTORIES = [
+  'generic',
+  'forms',
+  'records',
+  'items',
+  'photos',
+  'bags',
+  'hazards',
+  'inspections',
+  'issues',
+  'summary',
+  'handover',
+  'sections',
+  'settings',
+  'statistics',
+  'closing',
+  'startup',
+  'events',
+].map(name => `./components/${name}`);
+
 const NATIVE_IO_LIBRARIES = [
   '@bam.tech/react-native-image-resizer',
   '@react-native-async-storage/async-storage',
@@ -52,6 +73,10 @@ module.exports = {
             target: APP_SOURCES.filter(source => source !== './App.tsx'),
             from: './App.tsx',
           },
+          ...COMPONENT_DIRECTORIES.slice(1).map((directory, index) => ({
+            target: COMPONENT_DIRECTORIES.slice(0, index + 1),
+            from: directory,
+          })),
           {target: './state', from: './components'},
           {target: './services', from: ['./components', './state']},
           {
@@ -86,6 +111,17 @@ module.exports = {
       rules: {
         'no-restricted-globals': ['error', 'crypto', 'fetch', 'XMLHttpRequest'],
         'no-restricted-properties': ['error', ...UNSUPPORTED_ON_HERMES],
+        'no-restricted-syntax': [
+          'error',
+          {
+            selector: [
+              'CatchClause[param=null]',
+              'CallExpression[callee.property.name="catch"] > :function[params.length=0]',
+              'MemberExpression[property.name="allSettled"]',
+            ].join(', '),
+            message: 'Rethrow the error, or pass it to services.logError.',
+          },
+        ],
       },
     },
     {

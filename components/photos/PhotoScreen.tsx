@@ -53,12 +53,13 @@ function StoredPhotoViewer({openedPhoto, photos}: SectionPhotos) {
     icon: 'export-variant',
     label: t('photos.share'),
     onPress: () =>
-      sharePhoto(services, localization, photo).catch(() =>
+      sharePhoto(services, localization, photo).catch(error => {
+        services.logError('share a photo', error);
         showMessage(
           t('photos.shareFailedTitle'),
           t('photos.shareFailedMessage'),
-        ),
-      ),
+        );
+      }),
   };
 
   function retagPhoto(kind: PhotoKind) {

@@ -56,11 +56,11 @@ export function useDraft<Values extends FormValues, Output>(
     timer.current = undefined;
   }
 
-  /** Without changes, deletes the draft, unless it must lead back to the form. */
-  async function syncDraft(mustReopenForm = false) {
+  /** Without changes, deletes the draft, unless `isKeptUntouched`. */
+  async function syncDraft({isKeptUntouched = false} = {}) {
     cancelSync();
     try {
-      if (hasChanges() || mustReopenForm) {
+      if (hasChanges() || isKeptUntouched) {
         await writeDraft();
       } else if (isStored.current) {
         isStored.current = false;
@@ -101,6 +101,7 @@ export function useDraft<Values extends FormValues, Output>(
   }
 
   const handleChange = useEffectEvent(scheduleSync);
+  // A stored draft is not written again: a second form may have saved its record.
   const handleUnmount = useEffectEvent(() => {
     if (timer.current !== undefined || !hasChanges()) {
       syncDraft();
@@ -114,11 +115,12 @@ export function useDraft<Values extends FormValues, Output>(
     };
   }, [methods]);
 
+  // After a kill in the background, even an untouched form reopens; a tab does not.
   useAppStateListener(status => {
     if (status !== 'active' && !isLoading && navigation.isFocused()) {
-      syncDraft(navigation.getState()?.type === 'stack');
+      syncDraft({isKeptUntouched: navigation.getState()?.type === 'stack'});
     }
   });
 
-  return {restoreDraft, syncDraft: () => syncDraft(), runSave};
+  return {restoreDraft, syncDraft, runSave};
 }

@@ -111,17 +111,19 @@ export function showLabelViolation(
  * the form moves to another bag or section. It is an effect, because a reset
  * drops the field refs until the next render.
  */
-export function useMeasurementFocus({methods, control, isLoading}: BagForm) {
+export function useMeasurementFocus(form: BagForm) {
+  const {methods, control} = form;
+  const canFocus = !form.isLoading && !form.saveError;
   const [bagId, sectionId] = useWatch({control, name: ['id', 'sectionId']});
   useFocusEffect(
     useCallback(() => {
       const emptyField = MEASUREMENT_FIELDS.find(
         name => methods.getValues(name) === '',
       );
-      const isReady = !isLoading && !methods.getFieldState('label').invalid;
+      const isReady = canFocus && !methods.getFieldState('label').invalid;
       if (emptyField && bagId && sectionId && isReady) {
         methods.setFocus(emptyField);
       }
-    }, [methods, bagId, sectionId, isLoading]),
+    }, [methods, bagId, sectionId, canFocus]),
   );
 }

@@ -1,4 +1,5 @@
-import {View} from 'react-native';
+import {useEffect} from 'react';
+import {Keyboard, View} from 'react-native';
 
 import {useLocalization} from '../../state/contexts';
 import {Notice} from '../generic/Notice';
@@ -9,6 +10,12 @@ export function SaveError({message}: {message: string | null}) {
   const {t} = useLocalization();
   const title = t('form.notSaved');
   useAnnouncement(message && `${title}. ${message}`);
+  // Keys meant for the next record must not extend the values that came back.
+  useEffect(() => {
+    if (message) {
+      Keyboard.dismiss();
+    }
+  }, [message]);
   if (!message) {
     return null;
   }

@@ -79,10 +79,10 @@ function SectionForm(props: SectionFormProps) {
   // An effect, because the reset drops the field's ref until the next render.
   const formId = useWatch({control: form.control, name: 'id'});
   useEffect(() => {
-    if (isContinuing) {
+    if (isContinuing && !form.saveError) {
       form.methods.setFocus('name');
     }
-  }, [formId, isContinuing, form.methods]);
+  }, [formId, isContinuing, form.saveError, form.methods]);
 
   const typedName = useWatch({control: form.control, name: 'name'});
   const otherSections = sections.filter(({id}) => id !== formId);

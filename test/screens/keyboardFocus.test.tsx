@@ -62,3 +62,22 @@ it('leaves an open keyboard alone for the next bag', async () => {
 
   expect(nativeCommands).toEqual([]);
 });
+
+describe('a failed write takes the keyboard from the restored values', () => {
+  it.each([
+    ['bag', 'Bags', 'Add bag', 'Weight'],
+    ['section', undefined, 'Add section', 'Name'],
+  ])('of a %s', async (_form, tab, opener, label) => {
+    const {services} = await createActiveCleanup();
+    await launchAtEvent(services, tab);
+    await pressControl(opener);
+    getInput(label).parent.instance.focus();
+    await showKeyboard();
+    await enterText(label, '3');
+    services.database.failStatement(/^COMMIT/, {isPersistent: true});
+
+    await pressControl('Save and new');
+
+    expect(nativeCommands.at(-1)).toBe(`blur ${label}`);
+  });
+});

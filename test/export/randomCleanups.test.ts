@@ -126,9 +126,13 @@ async function recordCleanup(plan) {
       await addInspection(section, inspection);
     }
   }
-  const {exportText, exportPdf} = await loadExporters({...context, event});
+  const {exportText, exportPdf, exportWorkbook} = await loadExporters({
+    ...context,
+    event,
+  });
   return {
     ...records,
+    exportWorkbook,
     documents: [exportText(), extractText(await exportPdf())],
   };
 }
@@ -165,20 +169,26 @@ function readCount(text, unit) {
 /** Every property has the same seed, so each plan is stored and exported once. */
 const cleanupsByPlan = new Map();
 
-function assertForRandomCleanups(assertDocument) {
+function assertForRandomCleanups(assertCleanup, numRuns = 80) {
   return fc.assert(
     fc.asyncProperty(cleanupPlan, async plan => {
       const key = JSON.stringify(plan);
       const cleanup = cleanupsByPlan.get(key) ?? (await recordCleanup(plan));
       cleanupsByPlan.set(key, cleanup);
-      cleanup.documents.forEach(document => assertDocument(document, cleanup));
+      await assertCleanup(cleanup);
     }),
-    {seed: 11, numRuns: 80},
+    {seed: 11, numRuns},
+  );
+}
+
+function assertForRandomDocuments(assertDocument) {
+  return assertForRandomCleanups(cleanup =>
+    cleanup.documents.forEach(document => assertDocument(document, cleanup)),
   );
 }
 
 it('lists exactly the records that remain as still on the beach', () =>
-  assertForRandomCleanups((document, cleanup) => {
+  assertForRandomDocuments((document, cleanup) => {
     const {hazards, bags, spots} = listRemaining(cleanup);
     const part = getRemainingPart(document);
     const listedRecords = [
@@ -190,7 +200,7 @@ it('lists exactly the records that remain as still on the beach', () =>
   }));
 
 it('warns of every unsecured item, handed over or not', () =>
-  assertForRandomCleanups((document, {hazards}) => {
+  assertForRandomDocuments((document, {hazards}) => {
     const unsecured = hazards.filter(hazard => hazard.security === 'unsecured');
     for (const {count, marker} of unsecured) {
       expect(document).toMatch(
@@ -203,13 +213,13 @@ it('warns of every unsecured item, handed over or not', () =>
   }));
 
 it('gives an all-clear exactly when nothing remains', () =>
-  assertForRandomCleanups((document, cleanup) => {
+  assertForRandomDocuments((document, cleanup) => {
     const remainingCount = Object.values(listRemaining(cleanup)).flat().length;
     expect(document.includes(ALL_CLEAR)).toBe(remainingCount === 0);
   }));
 
 it('counts what remains in the unit that each figure names', () =>
-  assertForRandomCleanups((document, cleanup) => {
+  assertForRandomDocuments((document, cleanup) => {
     const {hazards, bags, spots, sections} = listRemaining(cleanup);
     const [counts] = getRemainingPart(document).split('marker');
     expect({
@@ -226,7 +236,7 @@ it('counts what remains in the unit that each figure names', () =>
   }));
 
 it('counts what is collected in the unit that each figure names', () =>
-  assertForRandomCleanups((document, {bags}) => {
+  assertForRandomDocuments((document, {bags}) => {
     const collected = bags.filter(bag => !bag.state.startsWith('left'));
     const countMissing = field =>
       collected.filter(bag => bag[field] === null).length;
@@ -249,3 +259,10 @@ it('counts what is collected in the unit that each figure names', () =>
       uncountedCount: countMissing('pieceCount'),
     });
   }));
+
+it('writes a workbook with a row for every bag and dangerous item', () =>
+  assertForRandomCleanups(async ({exportWorkbook, bags, hazards}) => {
+    const sheets = await exportWorkbook();
+    expect(sheets.Bags).toHaveLength(1 + bags.length);
+    expect(sheets['Dangerous items']).toHaveLength(1 + hazards.length);
+  }, 20));

@@ -128,6 +128,15 @@ it.each([
   ]);
 });
 
+it('lists a handover without bags', async () => {
+  const cleanup = await createActiveCleanup();
+  const {id} = await cleanup.addHazard(cleanup.section);
+  await cleanup.addHandover(cleanup.event.id, {hazardIds: [id]});
+  expect(toRecords((await readSheets(cleanup)).Handovers)).toMatchObject([
+    {'Dangerous items': 2, Bags: 0, Label: null},
+  ]);
+});
+
 it('uses lb, and gives the total in kg too', async () => {
   const sheets = await readSheets(
     await createLargeCleanup(100, () => ({weight: buildPounds(10)}), {

@@ -51,8 +51,9 @@ function createValueCell(value: NonNullable<CellValue>): CellObject {
   };
 }
 
+/** The library rejects an empty string that has a format. */
 function createCell(value: CellValue): Cell {
-  return value === null
+  return value === null || value === ''
     ? null
     : {...createValueCell(value), alignVertical: 'top'};
 }

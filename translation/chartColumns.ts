@@ -16,7 +16,7 @@ export interface ChartColumn {
   /** The height, from 0 to 1. */
   ratio: number;
   /** Above the column: the rounded weight without its unit. */
-  value: string;
+  value: string | null;
   /** Below the column. */
   label: string;
   /** Below `label`: the year, where a chart of several years enters one. */
@@ -68,7 +68,7 @@ function listColumnFields(
   }));
 }
 
-/** Highlights the heaviest month or year. */
+/** Highlights the heaviest month or year. One without a cleanup has no value. */
 export function listBucketColumns(
   localization: Localization,
   {bucketSize, buckets}: PeriodStatistics,
@@ -85,6 +85,10 @@ export function listBucketColumns(
     const year = String(getYear(date));
     return {
       ...fields,
+      ...(buckets[index]?.eventCount === 0 && {
+        value: null,
+        weight: localization.t('statistics.noCleanups'),
+      }),
       isHighlighted: index === heaviestIndex,
       ...(bucketSize === 'year'
         ? {label: year, name: year, detail: null}

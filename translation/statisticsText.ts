@@ -91,12 +91,16 @@ export function describePreviousWeight(
   });
 }
 
-/** A section that was not started has no weight, rather than one of zero. */
+/** Says why a section has no weight, rather than giving it one of zero. */
 export function describeSectionWeight(
   localization: Localization,
   section: SectionRow,
 ): string {
-  return section.status === 'not_started'
-    ? localization.t('sectionStatus.not_started')
+  const {t} = localization;
+  if (section.status === 'not_started') {
+    return t('sectionStatus.not_started');
+  }
+  return section.bagCount === 0 && section.leftBagCount > 0
+    ? t('itemStatus.left_uncollected')
     : describeWeight(localization, section);
 }

@@ -1,5 +1,6 @@
 import {View} from 'react-native';
 
+import {isWeightKnown} from '../../models/bagAmount';
 import type {EventRow} from '../../models/event';
 import {useLocalization} from '../../state/contexts';
 import {CARD_RADIUS, TOUCH_TARGET_SIZE} from '../../stylesheets/metrics';
@@ -54,6 +55,12 @@ export function EventCard({event, onOpen, onOpenMenu}: EventCardProps) {
           <EventStatusPill status={event.status} />
           {event.openIssueCount > 0 && (
             <Pill label={openIssues} tone="warning" icon="flag" />
+          )}
+          {event.unweighedCount > 0 && isWeightKnown(event) && (
+            <Pill
+              label={t('count.unweighedBags', {count: event.unweighedCount})}
+              tone="neutral"
+            />
           )}
           <AppText
             variant={isPlanned ? 'detail' : 'detailStrong'}

@@ -85,6 +85,21 @@ describe('PDF', () => {
     );
   });
 
+  test('says that all bags of a section were left', async () => {
+    const context = await createVisitRepository();
+    const {event, bags} = await context.addVisit({place, weights: [8]});
+    await context.markLeft(event.id, {bagIds: [bags[0].id]});
+    expect(await printText(context, {placeKey: 'gull bay'})).toContain(
+      'North cove 18 Apr 2026 · Left uncollected',
+    );
+  });
+
+  test('charts no weight for a month without a cleanup', async () => {
+    const context = await createVisitRepository();
+    await context.addVisit({weights: [8]});
+    expect(await printText(context, YEAR_2026)).toContain('Mar 8.0 Apr May');
+  });
+
   test('says that it converts the weights of another unit', async () => {
     const context = await createVisitRepository();
     await context.addVisit({

@@ -50,6 +50,18 @@ describe('events list', () => {
     expect(screen.getByText('3.5 kg collected')).toBeOnTheScreen();
   });
 
+  it('says on a card that its weight lacks a bag', async () => {
+    const {services, section, addBag} = await createActiveCleanup();
+    await addBag(section);
+    await addBag(section, {weight: null});
+
+    await launchApp(services);
+
+    expect(getControl(/^Spring cleanup/)).toHaveTextContent(
+      /1 bag unweighed3\.5\skg/,
+    );
+  });
+
   it('loads the events beyond the first page', async () => {
     const {services, addEvent} = await createTestRepository();
     for (let index = 0; index < 45; index += 1) {

@@ -36,6 +36,8 @@ export interface EventSummary extends EventOverview {
   /** Sums of `count` for the categories present, largest first. */
   hazardCategories: {category: HazardCategory; count: number}[];
   openIssues: Issue[];
+  /** The open issues of earlier visits, which `openIssueCount` leaves out. */
+  earlierIssues: Issue[];
 }
 
 /** The summary and the records that it was computed from. */
@@ -44,8 +46,6 @@ export interface EventReport {
   /** Oldest first. */
   handovers: HandoverRow[];
   resolvedIssues: Issue[];
-  /** The open issues of earlier visits. */
-  earlierIssues: Issue[];
   records: EventRecords;
   reporter: Reporter;
 }

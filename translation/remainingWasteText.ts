@@ -1,44 +1,70 @@
 import {sumHazardCounts} from '../models/hazard';
 import type {Issue} from '../models/issue';
-import type {RemainingWaste} from '../models/remainingWaste';
+import type {RemainingItems, RemainingWaste} from '../models/remainingWaste';
 import type {Localization} from '.';
+import {joinDetails} from './recordText';
 
 /** `['2 dangerous items', '1 bag', '2 spots', '1 section not fully cleaned']` */
-function listRemainingCounts(
+function listCounts(
   {t}: Localization,
-  remaining: RemainingWaste,
+  items: RemainingItems,
+  incompleteSectionCount = 0,
 ): string[] {
   const counts = [
-    ['count.hazards', remaining.hazardCount],
-    ['count.bags', remaining.bagCount],
-    ['inspections.spotCount', remaining.spotCount],
-    ['report.incompleteSections', remaining.incompleteSections.length],
-    ['issues.earlier.count', remaining.earlierIssueCount],
+    ['count.hazards', items.hazardCount],
+    ['count.bags', items.bagCount],
+    ['inspections.spotCount', items.spotCount],
+    ['report.incompleteSections', incompleteSectionCount],
   ] as const;
   return counts
     .filter(([, count]) => count > 0)
     .map(([key, count]) => t(key, {count}));
 }
 
-/** Returns null when every section is inspected. */
-function describeUninspectedSections(
-  {t}: Localization,
-  {uninspectedSectionCount: count}: RemainingWaste,
-): string | null {
-  return count > 0 ? t('events.closeBlocked.sectionCount', {count}) : null;
-}
-
-/** The counts or the all-clear, followed by the sections that nobody inspected. */
-export function listRemainingStatements(
+/** The cleanup's own counts, then those of earlier visits; or the all-clear. */
+export function listRemainingCounts(
   localization: Localization,
   remaining: RemainingWaste,
   countSeparator = ' · ',
 ): string[] {
+  const {t} = localization;
+  const {earlier, incompleteSections} = remaining;
+  if (remaining.isAllClear) {
+    return [t('report.nothingOnBeach')];
+  }
   return [
-    remaining.isAllClear
-      ? localization.t('report.nothingOnBeach')
-      : listRemainingCounts(localization, remaining).join(countSeparator),
-    describeUninspectedSections(localization, remaining),
+    listCounts(localization, remaining, incompleteSections.length).join(
+      countSeparator,
+    ),
+    earlier.issues.length > 0
+      ? t('report.labelled', {
+          label: t('issues.earlier.title'),
+          value: joinDetails(...listCounts(localization, earlier)),
+        })
+      : '',
+  ].filter(Boolean);
+}
+
+/** Returns null when every section is inspected. */
+export function describeUninspectedSections(
+  {t}: Localization,
+  count: number,
+): string | null {
+  return count > 0 ? t('events.closeBlocked.sectionCount', {count}) : null;
+}
+
+/** `listRemainingCounts`, followed by the sections that nobody inspected. */
+export function listRemainingStatements(
+  localization: Localization,
+  remaining: RemainingWaste,
+  countSeparator?: string,
+): string[] {
+  return [
+    ...listRemainingCounts(localization, remaining, countSeparator),
+    describeUninspectedSections(
+      localization,
+      remaining.uninspectedSectionCount,
+    ),
   ].filter(text => text !== null);
 }
 

@@ -7,9 +7,10 @@ import {Notice} from '../generic/Notice';
 /** What stays open after closing, or the all-clear when nothing does. */
 export function RemainingNotices({summary}: {summary: EventSummary}) {
   const {t} = useLocalization();
-  const {openIssueCount, earlierIssueCount} = summary;
+  const {openIssueCount} = summary;
+  const earlierIssueCount = summary.earlierIssues.length;
   const {incompleteSections: sections, isAllClear} = getRemainingWaste(summary);
-  if (isAllClear && openIssueCount === 0) {
+  if (isAllClear && openIssueCount + earlierIssueCount === 0) {
     return (
       <Notice
         tone="success"

@@ -2,6 +2,7 @@ import {memo, useState} from 'react';
 import {StyleSheet, View} from 'react-native';
 
 import {getIssueId, type Issue} from '../../models/issue';
+import {countUninspectedSections} from '../../models/remainingWaste';
 import {isIncompletelyCleaned, type SectionRow} from '../../models/section';
 import {useLocalization} from '../../state/contexts';
 import {useEventOverview} from '../../state/currentEvent';
@@ -11,6 +12,8 @@ import {
   TILE_RADIUS,
   TOUCH_TARGET_SIZE,
 } from '../../stylesheets/metrics';
+import type {Localization} from '../../translation';
+import {describeUninspectedSections} from '../../translation/remainingWasteText';
 import {AppText} from '../generic/AppText';
 import {EmptyState} from '../generic/EmptyState';
 import {
@@ -28,6 +31,20 @@ import {EarlierIssuesHeading} from './EarlierIssues';
 import {IncompleteSectionRow} from './IncompleteSectionRow';
 import {IssueListRow} from './IssueListRow';
 
+/** The all-clear, which is green only when every section is inspected. */
+function describeAllClear(localization: Localization, sections: SectionRow[]) {
+  const {t} = localization;
+  const caveat = describeUninspectedSections(
+    localization,
+    countUninspectedSections(sections),
+  );
+  return {
+    tone: caveat ? 'neutral' : 'success',
+    title: t('issues.allClearTitle'),
+    message: [caveat, t('issues.allClearMessage')].filter(Boolean).join('\n'),
+  } as const;
+}
+
 interface IssueListProps {
   sections: SectionRow[];
   issues: Issue[];
@@ -35,14 +52,20 @@ interface IssueListProps {
 }
 
 function IssueList({sections, issues, earlierIssues}: IssueListProps) {
-  const {t} = useLocalization();
+  const localization = useLocalization();
+  const {t} = localization;
   const [isExpanded, setIsExpanded] = useState(false);
+  const incompleteSections = sections.filter(isIncompletelyCleaned);
   const openIssues = issues.filter(issue => issue.resolvedAt === null);
   const resolvedIssues = issues.filter(issue => issue.resolvedAt !== null);
   const isAllClear =
-    sections.length + openIssues.length + earlierIssues.length === 0;
+    incompleteSections.length + openIssues.length + earlierIssues.length === 0;
   const entries = [
-    ...createGroupEntries('notFullyCleaned', sections, section => section.id),
+    ...createGroupEntries(
+      'notFullyCleaned',
+      incompleteSections,
+      section => section.id,
+    ),
     ...createGroupEntries('openIssues', openIssues, getIssueId),
     ...(isAllClear ? [createHeadingEntry('allClear')] : []),
     ...createGroupEntries('earlier', earlierIssues, getIssueId),
@@ -58,10 +81,8 @@ function IssueList({sections, issues, earlierIssues}: IssueListProps) {
         return (
           <View style={styles.notice}>
             <Notice
-              tone="success"
               icon="check-circle"
-              title={t('issues.allClearTitle')}
-              message={t('issues.allClearMessage')}
+              {...describeAllClear(localization, sections)}
             />
           </View>
         );
@@ -127,14 +148,12 @@ function IssueList({sections, issues, earlierIssues}: IssueListProps) {
 const MemoizedIssueList = memo(IssueList);
 
 export function IssuesTab() {
-  const {t} = useLocalization();
+  const localization = useLocalization();
   const {event} = useEventOverview();
   const query = useRepositoryQuery(
     ['issuesTab', event.id],
     async repository => ({
-      sections: (await repository.listSectionRows(event.id)).filter(
-        isIncompletelyCleaned,
-      ),
+      sections: await repository.listSectionRows(event.id),
       issues: await repository.listIssues(event.id),
       earlierIssues: await repository.listEarlierIssues(event.id, null),
     }),
@@ -143,14 +162,13 @@ export function IssuesTab() {
     <ScreenBody hasBottomInset={false}>
       <QueryView query={query}>
         {lists =>
-          Object.values(lists).some(list => list.length > 0) ? (
+          lists.issues.length + lists.earlierIssues.length > 0 ||
+          lists.sections.some(isIncompletelyCleaned) ? (
             <MemoizedIssueList {...lists} />
           ) : (
             <EmptyState
               icon="flag-checkered"
-              tone="success"
-              title={t('issues.allClearTitle')}
-              message={t('issues.allClearMessage')}
+              {...describeAllClear(localization, lists.sections)}
             />
           )
         }

@@ -1,4 +1,4 @@
-import {isIncompletelyCleaned} from '../../models/section';
+import {getRemainingWaste} from '../../models/remainingWaste';
 import type {EventSummary} from '../../models/summary';
 import {useLocalization} from '../../state/contexts';
 import {useEventOverview} from '../../state/currentEvent';
@@ -17,11 +17,11 @@ import {SectionChart} from './SectionChart';
 import {WasteTypeChart} from './WasteTypeChart';
 
 function isSummaryEmpty(summary: EventSummary): boolean {
-  const {totals, hazardCategories, sections} = summary;
+  const {totals, hazardCategories} = summary;
   return (
     totals.collected.bagCount + totals.left.bagCount === 0 &&
     hazardCategories.length === 0 &&
-    !sections.some(isIncompletelyCleaned)
+    getRemainingWaste(summary).isAllClear
   );
 }
 

@@ -68,7 +68,8 @@ export function describeHazard(
   const handover = context.getHandover(hazard);
   return {
     title: getHazardTitle(t, hazard),
-    warning: secured ? undefined : t('common.notSecured'),
+    warning:
+      secured || unsecuredResolvedAt ? undefined : t('common.notSecured'),
     details: joinDetails(
       secured && t('common.secured'),
       context.getSectionName(hazard),
@@ -99,7 +100,7 @@ export function describeHazard(
 /** `Rubber · 18.0 kg` */
 export function describeBagContents(
   localization: Localization,
-  bag: Bag,
+  bag: Pick<Bag, 'wasteType' | 'weight' | 'isWeightEstimated'>,
 ): string {
   const {t} = localization;
   return joinDetails(

@@ -1,5 +1,6 @@
 import type {Bag} from '../../models/bag';
 import type {Issue} from '../../models/issue';
+import type {Localization} from '../../translation';
 import {isolateText} from '../../translation/bidirectionalText';
 import {
   getIssueReason,
@@ -24,6 +25,8 @@ export interface SectionEntries {
   entries: Entry[];
 }
 
+type FieldMapper = (fields: Field[]) => Field[];
+
 function describeLeftBags(context: ReportContext, bags: Bag[]): Entry {
   const {t} = context;
   return {
@@ -47,7 +50,11 @@ function describeLeftBags(context: ReportContext, bags: Bag[]): Entry {
 }
 
 /** Bags that were left for one reason share one entry. */
-function describeIssues(context: ReportContext, issues: Issue[]): Entry[] {
+function describeIssues(
+  context: ReportContext,
+  issues: Issue[],
+  mapFields: FieldMapper,
+): Entry[] {
   const {t, hazardsById, bagsById} = context;
   const hazards = issues.flatMap(
     issue => hazardsById.get(issue.recordId) ?? [],
@@ -55,7 +62,9 @@ function describeIssues(context: ReportContext, issues: Issue[]): Entry[] {
   const bags = issues.flatMap(issue => bagsById.get(issue.recordId) ?? []);
   const spots = issues.filter(issue => issue.kind === 'spot');
   return [
-    ...hazards.map(hazard => describeHazard(context, hazard)),
+    ...hazards
+      .map(hazard => describeHazard(context, hazard))
+      .map(entry => ({...entry, fields: mapFields(entry.fields)})),
     ...[...groupBy(bags, bag => bag.leftReason).values()].flatMap(group =>
       group.length > 1
         ? describeLeftBags(context, group)
@@ -71,9 +80,13 @@ function describeIssues(context: ReportContext, issues: Issue[]): Entry[] {
 
 /**
  * All dangerous items come first, so a section can appear a second time, for
- * its bags and spots.
+ * its bags and spots. `mapFields` receives the fields of each section and of
+ * each dangerous item.
  */
-export function listRemainingEntries(context: ReportContext): SectionEntries[] {
+export function listRemainingEntries(
+  context: ReportContext,
+  mapFields: FieldMapper = fields => fields,
+): SectionEntries[] {
   const {remaining, hazardsById, summary, sectionsById} = context;
   const isHazard = (issue: Issue) => hazardsById.has(issue.recordId);
   const hazardGroups = groupBy(
@@ -100,43 +113,55 @@ export function listRemainingEntries(context: ReportContext): SectionEntries[] {
     return section
       ? {
           name: section.name,
-          fields: listAccessFields(context, section),
-          entries: describeIssues(context, issues),
+          fields: mapFields(listAccessFields(context, section)),
+          entries: describeIssues(context, issues, mapFields),
         }
       : [];
   });
 }
 
 function describeEarlierIssue(
-  {t, formatDate}: ReportContext,
+  localization: Localization,
   issue: Issue,
+  isUnsecured: boolean,
 ): Entry {
-  const isUnsecured = issue.kind === 'unsecured_hazard';
+  const {t, formatDate} = localization;
+  const isBag = issue.kind === 'left_bag';
   return {
     title: getIssueTitle(t, issue),
     warning: isUnsecured ? t('common.notSecured') : undefined,
     details: joinDetails(
-      issue.sectionName,
       formatDate(issue.eventDate),
-      issue.kind === 'left_bag' ? issue.notes : issue.description,
-      'leftReason' in issue && issue.leftReason,
-      isUnsecured &&
-        issue.recipientName &&
-        t('handover.handedOverTo', {name: issue.recipientName}),
+      isBag ? describeBagContents(localization, issue) : issue.description,
     ),
-    fields: [],
+    fields: [
+      {
+        label: t('report.column.leftReason'),
+        value: 'leftReason' in issue ? issue.leftReason : null,
+      },
+      {label: t('common.notes'), value: isBag ? issue.notes : null},
+    ],
   };
 }
 
-/** Returns one group, or none when earlier visits have left nothing. */
+/** Visits to one section share a group while their access notes are equal. */
 export function listEarlierEntries(context: ReportContext): SectionEntries[] {
-  const {t, earlierIssues} = context;
-  const entries = earlierIssues.map(issue =>
-    describeEarlierIssue(context, issue),
+  const {t, remaining, summary} = context;
+  const unsecuredIds = new Set(
+    summary.earlierIssues
+      .filter(issue => issue.kind === 'unsecured_hazard')
+      .map(issue => issue.recordId),
   );
-  return entries.length > 0
-    ? [{name: t('issues.earlier.title'), fields: [], entries}]
-    : [];
+  const groups = groupBy(remaining.earlier.issues, issue =>
+    JSON.stringify([issue.sectionName, issue.accessNotes]),
+  );
+  return [...groups.values()].map(issues => ({
+    name: joinDetails(t('issues.earlier.title'), issues[0]!.sectionName),
+    fields: [{label: t('report.access'), value: issues[0]!.accessNotes}],
+    entries: issues.map(issue =>
+      describeEarlierIssue(context, issue, unsecuredIds.has(issue.recordId)),
+    ),
+  }));
 }
 
 export function getIncompleteSectionsField({

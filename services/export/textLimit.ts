@@ -1,3 +1,6 @@
+import type {Localization} from '../../translation';
+import type {Field} from './entries';
+
 export interface TextLine {
   text: string;
   /** A line is shortened only after all lines with a higher number are gone. */
@@ -12,6 +15,28 @@ export interface TextBlock {
 
 const ELLIPSIS = '…';
 const TRAILING_HIGH_SURROGATE = /[\ud800-\udbff]$/;
+const MAX_FIELD_LENGTH = 400;
+const MAX_FIELD_LINE_COUNT = 5;
+
+/** Cuts `text` to `maxLength` code units, but not inside a surrogate pair. */
+function truncateText(text: string, maxLength: number): string {
+  return text.slice(0, maxLength).replace(TRAILING_HIGH_SURROGATE, '');
+}
+
+/** Limits each text to a few lines, and marks those that it shortens. */
+export function shortenFields({t}: Localization, fields: Field[]): Field[] {
+  return fields.map(field => {
+    if (typeof field.value !== 'string') {
+      return field;
+    }
+    const prefix = truncateText(field.value, MAX_FIELD_LENGTH)
+      .split('\n', MAX_FIELD_LINE_COUNT)
+      .join('\n');
+    return prefix === field.value
+      ? field
+      : {...field, value: `${prefix}${ELLIPSIS} ${t('report.shortenedNote')}`};
+  });
+}
 
 export function joinBlocks(blocks: TextBlock[]): string {
   return blocks
@@ -28,9 +53,10 @@ function selectLines(lines: TextLine[], budget: number): Map<TextLine, string> {
   for (const line of [...lines].sort((a, b) => a.priority - b.priority)) {
     const availableLength = remainingLength - '\n'.length;
     if (line.text.length > availableLength) {
-      const prefix = line.text
-        .slice(0, Math.max(0, availableLength - ELLIPSIS.length))
-        .replace(TRAILING_HIGH_SURROGATE, '');
+      const prefix = truncateText(
+        line.text,
+        Math.max(0, availableLength - ELLIPSIS.length),
+      );
       return prefix ? selection.set(line, prefix + ELLIPSIS) : selection;
     }
     selection.set(line, line.text);

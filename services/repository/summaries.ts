@@ -48,6 +48,7 @@ export async function getEventSummary(
     sections: await listSectionRows(database, eventId),
     hazardCategories: await listHazardCategoryTotals(database, eventId),
     openIssues: await selectOpenIssues(database, 'eventId = ?', [eventId]),
+    earlierIssues: await listEarlierIssues(database, eventId, null),
   };
 }
 
@@ -60,7 +61,6 @@ export async function getEventReport(
     summary: await getEventSummary(database, eventId),
     handovers: (await listHandovers(database, eventId)).reverse(),
     resolvedIssues: issues.filter(issue => issue.resolvedAt !== null),
-    earlierIssues: await listEarlierIssues(database, eventId, null),
     records: await getEventRecords(database, eventId),
     reporter: await getSettings(database),
   };

@@ -1,5 +1,8 @@
 import {buildSpot} from '../support/builders';
-import {createTestRepository} from '../support/testRepository';
+import {
+  createActiveCleanup,
+  createTestRepository,
+} from '../support/testRepository';
 import {
   createLargeCleanup,
   createRecordedCleanup,
@@ -113,3 +116,29 @@ it('keeps the line breaks of user text', async () => {
   const {exportPdf} = await loadExporters({...context, event});
   expect(await exportPdf()).toContain('Low tide<br>High wind');
 });
+
+it.each([
+  ['many lines', 'Go left\n'.repeat(100)],
+  ['many words', 'Go left '.repeat(500)],
+])(
+  'shortens notes of %s above the tables, and prints them whole later',
+  async (_name, text) => {
+    const cleanup = await createActiveCleanup();
+    const section = await cleanup.addSection(cleanup.event.id, {
+      accessNotes: `${text}to the gate`,
+    });
+    await cleanup.addHazard(section, {
+      secured: false,
+      description: `${text}to the needles`,
+    });
+    const {exportPdf} = await loadExporters(cleanup);
+    const [overview, chapters] = extractText(await exportPdf()).split(
+      'By section',
+    );
+
+    expect(overview).toMatch(
+      /Access: .{1,400}… \[Shortened here.*Description: .{1,400}… \[Shortened here/,
+    );
+    expect(chapters).toMatch(/to the needles.*to the gate/);
+  },
+);

@@ -88,6 +88,13 @@ it('warns of unsecured items above the figures and above the signatures', async 
   ).toHaveLength(2);
 });
 
+it('states no weight for a handover without bags', async () => {
+  const cleanup = await createActiveCleanup();
+  const {id} = await cleanup.addHazard(cleanup.section);
+  const html = await readReceipt(cleanup, {hazardIds: [id]});
+  expect(extractText(html)).not.toMatch(/kg|0 pieces/);
+});
+
 it('gives two receipts for one recipient on one day different file names', async () => {
   const {services, repository, event, section, addBag, addHandover} =
     await createActiveCleanup();

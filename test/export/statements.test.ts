@@ -75,19 +75,49 @@ describe.each([
   });
 
   it('lists what an earlier visit left in place of an all-clear', async () => {
-    const context = await createTestRepository();
-    const earlierEvent = await context.addActiveEvent({date: '2026-01-17'});
-    const section = await context.addSection(earlierEvent.id);
-    await context.addHazard(section, {secured: false, description: 'Needles'});
-    const report = await readReport({
-      ...context,
-      event: await context.addActiveEvent(),
-    });
+    const report = await readReport(await createSecondVisit());
 
     expect(report).toMatch(
-      /Left from earlier visits.*Sharps × 2.*17 Jan 2026.*Needles/s,
+      /Left from earlier visits · North cove\sAccess: Ramp by the kiosk\W+Sharps × 2\W+Not secured · 17 Jan 2026 · Needles/,
     );
     expect(report).not.toContain(ALL_CLEAR);
+  });
+
+  it('counts what an earlier visit left apart from its own', async () => {
+    const cleanup = await createSecondVisit();
+    const section = await cleanup.addSection(cleanup.event.id);
+    await cleanup.addHazard(section, {count: 5, secured: false});
+
+    expect(await readReport(cleanup)).toMatch(
+      /Still on the beach\s5 dangerous items\sLeft from earlier visits: 2 dangerous items\s/i,
+    );
+  });
+
+  it('lists an earlier item that is both unsecured and left once', async () => {
+    const cleanup = await createSecondVisit();
+    const {eventId, id} = cleanup.earlierHazard;
+    await cleanup.markLeft(eventId, {hazardIds: [id]});
+
+    expect(
+      (await readReport(cleanup)).match(/Sharps × 2[^×]*?Needles/g),
+    ).toEqual([expect.stringMatching(/left uncollected\W+Not secured/)]);
+  });
+
+  it('gives an all-clear when an earlier unsecured item was handed over', async () => {
+    const cleanup = await createSecondVisit();
+    const {eventId, id} = cleanup.earlierHazard;
+    await cleanup.addHandover(eventId, {hazardIds: [id]});
+    const report = await readReport(cleanup);
+
+    expect(report).toContain(ALL_CLEAR);
+    expect(report).not.toContain('Needles');
+  });
+
+  it('drops the warning of an item that was resolved after its handover', async () => {
+    const report = await readReport(await createResolvedAfterHandover());
+
+    expect(report).toContain('Was not secured: Resolved 18 Apr 2026');
+    expect(report).not.toContain('Not secured');
   });
 
   it('says beside an all-clear how many sections are not inspected', async () => {
@@ -224,6 +254,31 @@ describe.each([
   });
 });
 
+/** `event` follows a visit that left `earlierHazard` unsecured. */
+async function createSecondVisit() {
+  const context = await createTestRepository();
+  const earlierEvent = await context.addActiveEvent({date: '2026-01-17'});
+  const section = await context.addSection(earlierEvent.id, {
+    accessNotes: 'Ramp by the kiosk',
+  });
+  const earlierHazard = await context.addHazard(section, {
+    secured: false,
+    description: 'Needles',
+  });
+  return {...context, earlierHazard, event: await context.addActiveEvent()};
+}
+
+async function createResolvedAfterHandover() {
+  const cleanup = await createActiveCleanup();
+  const {id} = await cleanup.addHazard(cleanup.section, {secured: false});
+  await cleanup.addHandover(cleanup.event.id, {hazardIds: [id]});
+  await cleanup.repository.resolveIssue(
+    {kind: 'unsecured_hazard', recordId: id},
+    null,
+  );
+  return cleanup;
+}
+
 function createPoundsCleanup() {
   return createLargeCleanup(100, () => ({weight: buildPounds(10)}), {
     weightUnit: 'lb',
@@ -244,6 +299,26 @@ async function loadHandedOver(cleanup) {
   });
   return loadExporters(cleanup);
 }
+
+it('keeps the warning on the receipt of an item that was resolved later', async () => {
+  const {exportReceipt} = await loadExporters(
+    await createResolvedAfterHandover(),
+  );
+  expect(extractText(await exportReceipt())).toContain(
+    'Sharps × 2 Not secured',
+  );
+});
+
+it('gives the issues of earlier visits their own sheet', async () => {
+  const {exportWorkbook} = await loadExporters(await createSecondVisit());
+  expect(await exportWorkbook()).toMatchObject({
+    Issues: [expect.arrayContaining(['Issue'])],
+    'Left from earlier visits': [
+      expect.arrayContaining(['Date']),
+      expect.arrayContaining([new Date('2026-01-17'), 'Needles']),
+    ],
+  });
+});
 
 it('uses lb in the receipt, and gives its total in kg too', async () => {
   const {exportReceipt} = await loadHandedOver(await createPoundsCleanup());

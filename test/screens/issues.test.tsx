@@ -35,6 +35,14 @@ describe('list', () => {
     expect(screen.getByText('No open issues')).toBeOnTheScreen();
   });
 
+  test('says beside the all-clear that a section is not inspected', async () => {
+    const {services} = await createActiveCleanup();
+
+    await launchAtEvent(services, 'Issues');
+
+    expect(screen.getByText(/^1 section not inspected/)).toBeOnTheScreen();
+  });
+
   test('shows a section with a spot as not fully cleaned', async () => {
     const {services, section, addInspection} = await createActiveCleanup();
     await addInspection(section.id, {spots: [buildSpot()]});

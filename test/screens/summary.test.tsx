@@ -4,6 +4,7 @@ import {createRecordedCleanup} from '../export/exportFixtures';
 import {getControl, launchAtEvent, pressControl} from '../support/app';
 import {buildSpot} from '../support/builders';
 import {createActiveCleanup} from '../support/testRepository';
+import {createVisitRepository} from '../support/visits';
 
 async function openRecordedSummary() {
   await launchAtEvent((await createRecordedCleanup()).services, 'Summary');
@@ -57,6 +58,18 @@ it('gives no all-clear for a section that needs recleaning without spots', async
   await launchAtEvent(services, 'Summary');
   expect(screen.getByText('Still on the beach')).toBeOnTheScreen();
   expect(screen.queryByText('No open issues')).toBeNull();
+});
+
+it('counts what an earlier visit left before anything is logged', async () => {
+  const {services, addVisit, addHazard} = await createVisitRepository();
+  const place = 'Gull Bay';
+  const {section} = await addVisit({place, name: 'Winter', date: '2026-01-17'});
+  await addHazard(section, {secured: false});
+  await addVisit({place});
+  await launchAtEvent(services, 'Summary');
+  expect(
+    screen.getByText(/^Left from earlier visits: 2 dangerous items/),
+  ).toBeOnTheScreen();
 });
 
 it('says beside the all-clear how many sections are not inspected', async () => {

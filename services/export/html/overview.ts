@@ -2,8 +2,9 @@ import {sumHazardCounts} from '../../../models/hazard';
 import type {SectionRow} from '../../../models/section';
 import {joinDetails} from '../../../translation/recordText';
 import {
+  describeUninspectedSections,
   describeUnsecuredHazards,
-  listRemainingStatements,
+  listRemainingCounts,
 } from '../../../translation/remainingWasteText';
 import {listAmountCaveats} from '../../../translation/totalsText';
 import {describeSectionStatus} from '../entries';
@@ -14,6 +15,7 @@ import {
   type SectionEntries,
 } from '../remainingWaste';
 import type {ReportContext} from '../reportContext';
+import {shortenFields} from '../textLimit';
 import {renderBlocks, renderChapter, renderEntry, renderFields} from './blocks';
 import {
   createHazardFigure,
@@ -64,18 +66,28 @@ function renderGroup(
 /** The counts come first, so page one has them when the list runs past it. */
 function renderRemainingWaste(context: ReportContext): Content {
   const {t, remaining} = context;
-  const [statement, uninspectedText] = listRemainingStatements(
+  const counts = listRemainingCounts(context, remaining).map(
+    text =>
+      html`<p class="${!remaining.isAllClear && 'remaining-counts'}">
+        ${text}
+      </p>`,
+  );
+  const uninspectedText = describeUninspectedSections(
     context,
-    remaining,
+    remaining.uninspectedSectionCount,
+  );
+  // Later chapters print the same fields in full.
+  const groups = listRemainingEntries(context, fields =>
+    shortenFields(context, fields),
   );
   return [
     renderChapter(t('report.stillOnBeach'), [
-      html`<p class="${!remaining.isAllClear && 'remaining-counts'}">
-          ${statement}
-        </p>
-        ${uninspectedText && html`<p class="secondary">${uninspectedText}</p>`}`,
+      [
+        counts,
+        uninspectedText && html`<p class="secondary">${uninspectedText}</p>`,
+      ],
     ]),
-    listRemainingEntries(context).map(group => renderGroup(context, group)),
+    groups.map(group => renderGroup(context, group)),
     renderFields(context, [getIncompleteSectionsField(context)]),
     listEarlierEntries(context).map(group => renderGroup(context, group)),
   ];

@@ -1,7 +1,7 @@
 import type {WasteType} from '../../../models/bag';
 import {sumBags, type BagAmount} from '../../../models/bagAmount';
 import type {HandoverRow} from '../../../models/handover';
-import {sumHazardCounts} from '../../../models/hazard';
+import {sumHazardCounts, type HazardItem} from '../../../models/hazard';
 import {compareWeights} from '../../../models/weight';
 import {joinDetails} from '../../../translation/recordText';
 import {hasEstimates} from '../../../translation/totalsText';
@@ -37,6 +37,14 @@ function renderUnsecuredWarning(
     count > 0 &&
     html`<p class="alert">${t('report.unsecuredHazardCount', {count})}</p>`
   );
+}
+
+/** The warning states how `hazard` was received, so a later resolution keeps it. */
+function renderHazard(context: ReportContext, hazard: HazardItem): Markup {
+  return renderEntry(context, {
+    ...describeHazard(context, hazard),
+    warning: hazard.secured ? undefined : context.t('common.notSecured'),
+  });
 }
 
 function renderSubtotals(
@@ -123,7 +131,7 @@ export function renderReceipt(
     ]),
     renderUnsecuredWarning(context, handover),
     renderKeyFigures([
-      ...listAmountFigures(context, handover),
+      ...(bags.length > 0 ? listAmountFigures(context, handover) : []),
       createHazardFigure(context, handover.hazardPieceCount),
     ]),
     renderFootnote(hasEstimates(handover) && t('report.estimateLegend')),
@@ -140,7 +148,7 @@ export function renderReceipt(
       t('hazards.listTitle'),
       context
         .listHazards(handover.id)
-        .map(hazard => renderEntry(context, describeHazard(context, hazard))),
+        .map(hazard => renderHazard(context, hazard)),
     ),
     renderChapter(
       t('report.bags'),

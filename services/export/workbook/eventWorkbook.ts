@@ -143,6 +143,24 @@ function listIssueColumns(localization: Localization): Column<Issue>[] {
   ];
 }
 
+/** Returns no sheet when earlier visits have no open issue. */
+function createEarlierIssuesSheets(context: ReportContext): Sheet[] {
+  const {t, summary} = context;
+  const columns: Column<Issue>[] = [
+    [t('common.date'), issue => ({date: issue.eventDate})],
+    ...listIssueColumns(context),
+  ];
+  return summary.earlierIssues.length > 0
+    ? [
+        createTableSheet(
+          t('issues.earlier.title'),
+          columns,
+          summary.earlierIssues,
+        ),
+      ]
+    : [];
+}
+
 export function exportWorkbook(
   {files}: Pick<Services, 'files'>,
   localization: Localization,
@@ -179,6 +197,7 @@ export function exportWorkbook(
         ...summary.openIssues,
         ...resolvedIssues,
       ]),
+      ...createEarlierIssuesSheets(context),
     ],
   );
 }

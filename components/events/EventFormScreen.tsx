@@ -14,6 +14,7 @@ import {Button} from '../generic/Button';
 import {Notice} from '../generic/Notice';
 import {QueryScreen} from '../generic/QueryView';
 import type {StackProps} from '../routes';
+import {OtherPlaceNotice} from './OtherPlaceNotice';
 import {PlaceSuggestions} from './PlaceSuggestions';
 import {WeightUnitField} from './WeightUnitField';
 
@@ -129,6 +130,9 @@ function EventForm({
           form.methods.setValue('place', place, {shouldValidate: true})
         }
       />
+      {repeatedEventId && sourceEvent ? (
+        <OtherPlaceNotice control={form.control} repeatedEvent={sourceEvent} />
+      ) : null}
       <WeightUnitField
         control={form.control}
         name="weightUnit"

@@ -16,6 +16,7 @@ import {ClosedEventNotice} from '../records/ClosedEventNotice';
 import {EmptyState} from '../generic/EmptyState';
 import {GroupHeading} from '../generic/GroupHeading';
 import {getRowPosition, ListRow} from '../generic/ListRow';
+import {Notice} from '../generic/Notice';
 import {QueryView} from '../generic/QueryView';
 import {ScreenBody} from '../generic/ScreenBody';
 import {useHeaderCollapseOnScroll} from '../generic/useHeaderCollapse';
@@ -36,7 +37,8 @@ function SectionListHeading({sections}: {sections: SectionRow[]}) {
 
 export function SectionsTab({navigation}: TabProps<'Sections'>) {
   const {t} = useLocalization();
-  const {id: eventId, status} = useEventOverview().event;
+  const {event, earlierIssueCount} = useEventOverview();
+  const {id: eventId, status} = event;
   const handleScroll = useHeaderCollapseOnScroll();
   const query = useRepositoryQuery(['sectionRows', eventId], repository =>
     repository.listSectionRows(eventId),
@@ -109,6 +111,17 @@ export function SectionsTab({navigation}: TabProps<'Sections'>) {
         ListHeaderComponent={
           <View style={styles.header}>
             {!isEditable && <ClosedEventNotice />}
+            {isEditable && earlierIssueCount > 0 && (
+              <Notice
+                tone="warning"
+                icon="history"
+                title={t('issues.earlier.count', {count: earlierIssueCount})}
+                action={{
+                  label: t('handover.view'),
+                  onPress: () => navigation.navigate('Issues'),
+                }}
+              />
+            )}
             {isReordering ? (
               <GroupHeading title={t('sections.reorderHint')} />
             ) : (

@@ -60,6 +60,17 @@ test.each(['Issues', 'Summary'])('%s shows no all-clear', async tabName => {
   expect(screen.getByText(/from earlier visits/)).toBeOnTheScreen();
 });
 
+test('the Sections tab counts them and leads to them', async () => {
+  await launchAfterEarlierVisit();
+  expect(
+    screen.getByText('1 issue left from earlier visits'),
+  ).toBeOnTheScreen();
+
+  await pressControl('View');
+
+  expect(getControl(LEFT_NET)).toBeOnTheScreen();
+});
+
 test('the section of the same name lists them', async () => {
   await launchAfterEarlierVisit();
 

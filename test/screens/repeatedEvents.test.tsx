@@ -82,6 +82,17 @@ describe('event form', () => {
     expect(getInput('Notes')).toHaveDisplayValue('Park at the kiosk');
   });
 
+  it('warns when a changed place detaches a repeat from its source', async () => {
+    await launchWithVisit();
+    await pressControl(MENU_BUTTON);
+    await pressControl('Repeat this cleanup');
+    expect(screen.queryByText('This counts as another place')).toBeNull();
+
+    await enterText('Place', 'Gull Bay north');
+
+    expect(screen.getByText('This counts as another place')).toBeOnTheScreen();
+  });
+
   it('completes an earlier place', async () => {
     await launchWithVisit();
     await pressControl('Create');

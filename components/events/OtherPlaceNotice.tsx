@@ -1,0 +1,36 @@
+import {useWatch, type Control} from 'react-hook-form';
+import type * as z from 'zod';
+
+import type {
+  CleanupEvent,
+  EventInput,
+  eventInputSchema,
+} from '../../models/event';
+import {isSamePlace} from '../../models/samePlace';
+import {useLocalization} from '../../state/contexts';
+import {Notice} from '../generic/Notice';
+
+interface OtherPlaceNoticeProps {
+  control: Control<z.input<typeof eventInputSchema>, unknown, EventInput>;
+  repeatedEvent: CleanupEvent;
+}
+
+/** Warns that `repeatedEvent` will not be an earlier visit of the new event. */
+export function OtherPlaceNotice({
+  control,
+  repeatedEvent,
+}: OtherPlaceNoticeProps) {
+  const {t} = useLocalization();
+  const [name, place] = useWatch({control, name: ['name', 'place']});
+  if (isSamePlace({name, place: place?.trim() || null}, repeatedEvent)) {
+    return null;
+  }
+  return (
+    <Notice
+      tone="warning"
+      icon="alert"
+      title={t('events.otherPlace.title')}
+      message={t('events.otherPlace.message')}
+    />
+  );
+}

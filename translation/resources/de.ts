@@ -973,6 +973,8 @@ export const de: typeof en = {
     contact: 'Kontakt',
     collectedInKilograms: 'Gesammelt in kg',
     shortenedNote: '[Hier gekürzt. Der ganze Text folgt weiter unten.]',
+    hazardsLeft_one: '{{count, number}} Gefahrenfund zurückgelassen',
+    hazardsLeft_other: '{{count, number}} Gefahrenfunde zurückgelassen',
   },
   settings: {
     title: 'Einstellungen',

@@ -960,6 +960,8 @@ export const en = {
     contact: 'Contact',
     collectedInKilograms: 'Collected in kg',
     shortenedNote: '[Shortened here. The full text follows below.]',
+    hazardsLeft_one: '{{count, number}} dangerous item left uncollected',
+    hazardsLeft_other: '{{count, number}} dangerous items left uncollected',
   },
   settings: {
     title: 'Settings',

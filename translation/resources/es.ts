@@ -963,6 +963,8 @@ export const es: typeof en = {
     contact: 'Contacto',
     collectedInKilograms: 'Recogido en kg',
     shortenedNote: '[Acortado aquí. El texto completo figura más adelante.]',
+    hazardsLeft_one: '{{count, number}} objeto peligroso sin recoger',
+    hazardsLeft_other: '{{count, number}} objetos peligrosos sin recoger',
   },
   settings: {
     title: 'Ajustes',

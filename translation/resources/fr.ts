@@ -974,6 +974,8 @@ export const fr: typeof en = {
     contact: 'Contact',
     collectedInKilograms: 'Collecté en kg',
     shortenedNote: '[Abrégé ici. Le texte complet figure plus loin.]',
+    hazardsLeft_one: '{{count, number}} objet dangereux laissé sur place',
+    hazardsLeft_other: '{{count, number}} objets dangereux laissés sur place',
   },
   settings: {
     title: 'Réglages',

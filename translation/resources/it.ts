@@ -973,6 +973,9 @@ export const it: typeof en = {
     collectedInKilograms: 'Raccolto in kg',
     shortenedNote:
       '[Abbreviato qui. Il testo completo è riportato più avanti.]',
+    hazardsLeft_one: '{{count, number}} oggetto pericoloso lasciato sul posto',
+    hazardsLeft_other:
+      '{{count, number}} oggetti pericolosi lasciati sul posto',
   },
   settings: {
     title: 'Impostazioni',

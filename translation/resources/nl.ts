@@ -974,6 +974,8 @@ export const nl: typeof en = {
     contact: 'Contact',
     collectedInKilograms: 'Opgeruimd in kg',
     shortenedNote: '[Hier ingekort. De volledige tekst volgt verderop.]',
+    hazardsLeft_one: '{{count, number}} gevaarlijke vondst achtergelaten',
+    hazardsLeft_other: '{{count, number}} gevaarlijke vondsten achtergelaten',
   },
   settings: {
     title: 'Instellingen',

@@ -1,11 +1,13 @@
 import {useFormState} from 'react-hook-form';
 
 import {BAG_CONDITIONS} from '../../models/bag';
+import type {Section} from '../../models/section';
 import {useLocalization} from '../../state/contexts';
 import {ChoiceField} from '../forms/ChoiceField';
 import {FieldRow} from '../forms/FieldRow';
 import {TextField} from '../forms/TextField';
-import {LabelFields, type LabelFieldsProps} from './LabelFields';
+import {LabelFields} from './LabelFields';
+import {LabelSuggestion} from './LabelSuggestion';
 import {WasteTypeField} from './WasteTypeField';
 import {WeightField, type WeightFieldProps} from './WeightField';
 
@@ -26,18 +28,25 @@ export function MeasurementFields(props: WeightFieldProps) {
   );
 }
 
+interface BagFieldsProps extends WeightFieldProps {
+  sections: Section[];
+  suggestion?: {label: string; defaultLabel: string};
+}
+
 export function BagFields({
   form,
   sections,
   suggestion,
   ...measurementProps
-}: LabelFieldsProps & WeightFieldProps) {
+}: BagFieldsProps) {
   const {t} = useLocalization();
   const {control} = form;
   return (
     <>
-      <LabelFields form={form} sections={sections} suggestion={suggestion} />
+      <LabelFields form={form} sections={sections} />
       <MeasurementFields form={form} {...measurementProps} />
+      {/* Above Weight, it would push the label out of view on a small phone. */}
+      {suggestion && <LabelSuggestion form={form} {...suggestion} />}
       <WasteTypeField control={control} name="wasteType" />
       <ChoiceField
         control={control}

@@ -1,14 +1,13 @@
 import {useFormState, useWatch} from 'react-hook-form';
 import {StyleSheet, useWindowDimensions} from 'react-native';
 
-import {MAX_LABEL_LENGTH} from '../../models/bagLabel';
 import type {Section} from '../../models/section';
 import {useLocalization} from '../../state/contexts';
 import {MAX_CONTENT_WIDTH, SCREEN_MARGIN} from '../../stylesheets/metrics';
 import {FieldRow} from '../forms/FieldRow';
 import {SectionField} from '../forms/SectionPicker';
 import {LINE_FONT_SIZE, TextField} from '../forms/TextField';
-import {Chip} from '../generic/Chip';
+import {AppText} from '../generic/AppText';
 import type {BagForm} from './useBagForm';
 
 const LABEL_WEIGHT = 5;
@@ -26,7 +25,7 @@ function estimateTextWidth(text: string): number {
   );
 }
 
-/** A long label takes the whole row, and then a smaller font, so that all of it shows. */
+/** A long label takes the whole row. One that overflows it is repeated as wrapping text. */
 function useLabelLayout(label: string) {
   const {width, fontScale} = useWindowDimensions();
   const rowWidth = Math.min(width, MAX_CONTENT_WIDTH) - 2 * SCREEN_MARGIN;
@@ -34,62 +33,51 @@ function useLabelLayout(label: string) {
   const textWidth = estimateTextWidth(label) * LINE_FONT_SIZE * fontScale;
   return {
     isFullWidth: textWidth > cellWidth - FIELD_INSET,
-    fontSize:
-      LINE_FONT_SIZE * Math.min(1, (rowWidth - FIELD_INSET) / textWidth),
+    isOverflowing: textWidth > rowWidth - FIELD_INSET,
   };
 }
 
-export interface LabelFieldsProps {
+interface LabelFieldsProps {
   form: BagForm;
   sections: Section[];
-  /** A label that one tap puts in place of `defaultLabel`, and a second takes back. */
-  suggestion?: {label: string; defaultLabel: string};
 }
 
 /** The label and the section of a bag. */
-export function LabelFields({form, sections, suggestion}: LabelFieldsProps) {
+export function LabelFields({form, sections}: LabelFieldsProps) {
   const {t} = useLocalization();
   const {control, methods} = form;
   const {errors} = useFormState({control});
   const label = useWatch({control, name: 'label'});
-  const {isFullWidth, fontSize} = useLabelLayout(
-    [...label].slice(0, MAX_LABEL_LENGTH).join(''),
-  );
-  const isSuggestionUsed = label === suggestion?.label;
+  const {isFullWidth, isOverflowing} = useLabelLayout(label);
   return (
-    <>
-      <FieldRow
-        weights={[LABEL_WEIGHT, SECTION_WEIGHT]}
-        isStacked={isFullWidth || 'label' in errors}>
-        <TextField
-          control={control}
-          name="label"
-          label={t('bags.label')}
-          fontSize={fontSize}
-          autoCapitalize="characters"
-          autoCorrect={false}
-          onNext={() => methods.setFocus('weight')}
-        />
-        <SectionField control={control} name="sectionId" sections={sections} />
-      </FieldRow>
-      {suggestion && (
-        <Chip
-          role="checkbox"
-          label={t('bags.continueLabel', {label: suggestion.label})}
-          icon={isSuggestionUsed ? 'check' : 'tag-outline'}
-          isSelected={isSuggestionUsed}
-          onPress={() =>
-            methods.setValue(
-              'label',
-              isSuggestionUsed ? suggestion.defaultLabel : suggestion.label,
-              {shouldValidate: true},
-            )
-          }
-          style={styles.suggestion}
-        />
-      )}
-    </>
+    <FieldRow
+      weights={[LABEL_WEIGHT, SECTION_WEIGHT]}
+      isStacked={isFullWidth || 'label' in errors}>
+      <TextField
+        control={control}
+        name="label"
+        label={t('bags.label')}
+        footer={
+          isOverflowing && (
+            <AppText
+              aria-hidden
+              variant="detail"
+              color="secondaryText"
+              numberOfLines={3}
+              style={styles.wrappedLabel}>
+              {label}
+            </AppText>
+          )
+        }
+        autoCapitalize="characters"
+        autoCorrect={false}
+        onNext={() => methods.setFocus('weight')}
+      />
+      <SectionField control={control} name="sectionId" sections={sections} />
+    </FieldRow>
   );
 }
 
-const styles = StyleSheet.create({suggestion: {alignSelf: 'flex-start'}});
+const styles = StyleSheet.create({
+  wrappedLabel: {paddingHorizontal: 14, paddingBottom: 10},
+});

@@ -39,8 +39,6 @@ interface TextFieldProps<Values extends FieldValues, Output>
     > {
   kind?: keyof typeof INPUT_PROPS;
   unit?: string;
-  /** Replaces the size that `kind` has. */
-  fontSize?: number;
   /** An icon button after the input. */
   trailing?: ReactNode;
   /** A row below the input, inside the box. */
@@ -52,7 +50,7 @@ interface TextFieldProps<Values extends FieldValues, Output>
 export function TextField<Values extends FieldValues, Output>(
   props: TextFieldProps<Values, Output>,
 ) {
-  const {label, kind = 'line', unit, fontSize, onNext} = props;
+  const {label, kind = 'line', unit, onNext} = props;
   const styles = useStyles();
   const fieldStyles = useFieldStyles();
   const colors = useColors();
@@ -106,7 +104,6 @@ export function TextField<Values extends FieldValues, Output>(
               styles.input,
               styles[kind],
               isLongNumber && styles.longNumber,
-              fontSize !== undefined && {fontSize},
               Boolean(props.placeholder) && !field.value && styles.empty,
               {paddingTop: LABEL_TOP + LABEL_HEIGHT * fontScale + 1},
             ]}

@@ -14,25 +14,48 @@ const LONGEST_TEXTS = [
   ['bags.pieces', '10000'],
 ];
 
+async function isShownAsText(app, text) {
+  const element = app.page.getByText(text, {exact: true});
+  return (
+    (await element.count()) === 1 &&
+    element.evaluate(node => node.scrollHeight <= node.clientHeight + 1)
+  );
+}
+
 async function findClippedValues(app) {
   const problems = [];
   for (const [key, text] of LONGEST_TEXTS) {
     await app.enterText(key, text);
     const field = await app.findField(key);
-    if (await field.evaluate(input => input.scrollWidth > input.clientWidth)) {
+    const isOverflowing = await field.evaluate(
+      input => input.scrollWidth > input.clientWidth,
+    );
+    if (isOverflowing && !(await isShownAsText(app, text))) {
       problems.push(`${key} clips ${text}`);
     }
   }
   return problems;
 }
 
+async function findShrunkLabel(app) {
+  const field = await app.findField('bags.label');
+  const getFontSize = () =>
+    field.evaluate(input => window.getComputedStyle(input).fontSize);
+  const expectedFontSize = await getFontSize();
+  await app.enterText('bags.label', 'W'.repeat(20));
+  const fontSize = await getFontSize();
+  return fontSize === expectedFontSize ? [] : [`label shrinks to ${fontSize}`];
+}
+
 /** The keyboard is emulated by removing its height from the window. */
 async function findFieldsHiddenAfterSave(app) {
   const {width, height} = app.page.viewportSize();
   await app.page.setViewportSize({width, height: height - KEYBOARD_HEIGHT});
+  await app.enterText('bags.label', 'N-014');
   await app.enterText('common.notes', 'Pallet boards');
   await app.pressControl('bags.saveAndNew');
   await app.waitForText('common.edit');
+  await app.waitForText('bags.continueLabel', {label: 'N-015'});
   await waitForStableLayout(app.page);
 
   const elements = {
@@ -61,6 +84,13 @@ describe('bag form', () => {
       );
     });
   }
+
+  describe('keeps the font size of a long label', () => {
+    assertScenes(
+      {getPreview, sceneNames, profile: PROFILES['large-text']},
+      findShrunkLabel,
+    );
+  });
 
   describe('shows the new label and section after Save and new', () => {
     assertScenes(

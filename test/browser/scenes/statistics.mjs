@@ -64,6 +64,14 @@ export const STATISTICS_FLOWS = [
         openStatistics,
       ],
       'place-no-place': [pressControl('statistics.noPlace')],
+      'statistics-empty-period': [
+        goBack,
+        pressControl('statistics.otherDates'),
+        pressControl('statistics.from'),
+        enterText('statistics.from', '2099-01-01'),
+        pressControl('common.done'),
+        waitForText('statistics.emptyPeriodTitle'),
+      ],
     },
   },
 ];

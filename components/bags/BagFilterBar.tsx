@@ -9,6 +9,7 @@ import type {Choice} from '../forms/ChoiceGroup';
 import {Chip} from '../generic/Chip';
 import {MenuSheet} from '../generic/MenuSheet';
 import {SearchField} from '../generic/SearchField';
+import {useIsNarrow} from '../generic/useIsNarrow';
 
 interface FilterChipProps<Value> {
   label: string;
@@ -27,13 +28,15 @@ function FilterChip<Value>({
   onChange,
 }: FilterChipProps<Value>) {
   const [isOpen, setIsOpen] = useState(false);
+  const isNarrow = useIsNarrow();
   const selectedLabel = choices.find(choice => choice.value === value)?.label;
   return (
     <>
       <Chip
         label={selectedLabel ?? label}
         accessibilityLabel={selectedLabel && `${selectedLabel}, ${label}`}
-        trailingIcon="chevron-down"
+        // Without the chevrons, all chips fit one narrow line.
+        trailingIcon={isNarrow ? undefined : 'chevron-down'}
         isSelected={value !== null}
         onPress={() => setIsOpen(true)}
         style={styles.filterChip}

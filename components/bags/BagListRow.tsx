@@ -65,6 +65,7 @@ export function BagListRow({
           details={joinDetails(
             t(`wasteType.${bag.wasteType}`),
             bag.sectionName,
+            bag.status === 'left_uncollected' && bag.notes,
           )}
           recipientName={bag.recipientName}
         />

@@ -12,7 +12,11 @@ import {SCREEN_MARGIN} from '../../stylesheets/metrics';
 import {createThemedStyles} from '../../stylesheets/theme';
 import {BagsTab} from '../bags/BagsTab';
 import {AppText} from '../generic/AppText';
-import {HeaderCollapseContext} from '../generic/useHeaderCollapse';
+import {
+  HeaderCollapseContext,
+  useHeaderCollapse,
+} from '../generic/useHeaderCollapse';
+import {useIsKeyboardVisible} from '../generic/useIsKeyboardVisible';
 import {HandoverTab} from '../handover/HandoverTab';
 import {HazardsTab} from '../hazards/HazardsTab';
 import {IssuesTab} from '../issues/IssuesTab';
@@ -21,9 +25,12 @@ import {SectionsTab} from '../sections/SectionsTab';
 import {SummaryTab} from '../summary/SummaryTab';
 import {EventTabBar} from './EventTabBar';
 import {getTabTitle, useHasTabLabels, type TabName} from './tabLabels';
-import {useIsKeyboardVisible} from '../generic/useIsKeyboardVisible';
+import {useIsHeaderCompact} from './useIsHeaderCompact';
 
 const Tabs = createBottomTabNavigator<EventTabRoutes>();
+
+/** A compact header shows the status action where a cleanup begins and ends. */
+const STATUS_ACTION_TABS: TabName[] = ['Sections', 'Summary'];
 
 /** Names the tab while the tab bar shows only icons. */
 function TabTitle({name}: {name: TabName}) {
@@ -57,6 +64,10 @@ function TabLayout({route, children}: TabLayoutProps) {
   const requestCollapse = useContext(HeaderCollapseContext);
   const isShown = useNavigationState(
     state => state.routes[state.index]?.key === route.key,
+  );
+  const isCompact = useIsHeaderCompact();
+  useHeaderCollapse(
+    isShown && isCompact && !STATUS_ACTION_TABS.includes(route.name),
   );
   return (
     <HeaderCollapseContext value={isShown ? requestCollapse : null}>

@@ -1,5 +1,5 @@
 import {useContext} from 'react';
-import {useWindowDimensions, View} from 'react-native';
+import {View} from 'react-native';
 
 import type {EventStatus} from '../../models/event';
 import type {EventOverview} from '../../models/summary';
@@ -16,9 +16,8 @@ import {Icon, type IconName} from '../generic/Icon';
 import {Touchable} from '../generic/Touchable';
 import {useIsNarrow} from '../generic/useIsNarrow';
 import {HeaderTotals} from './HeaderTotals';
+import {useIsHeaderCompact} from './useIsHeaderCompact';
 
-/** The window height, divided by the font scale, that the full header needs. */
-const MIN_EXPANDED_HEIGHT = 700;
 const MAX_FONT_SCALE = 1.3;
 
 const STATUS_ICONS: Record<EventStatus, {name: IconName; color: ColorName}> = {
@@ -54,10 +53,9 @@ export function HeaderStatus({
   const styles = useStyles();
   const localization = useLocalization();
   const {t, formatDate} = localization;
-  const {height, fontScale} = useWindowDimensions();
   const isNarrow = useIsNarrow();
   const startGuard = useContext(StartGuardContext);
-  const isCompact = isNarrow || height / fontScale < MIN_EXPANDED_HEIGHT;
+  const isCompact = useIsHeaderCompact();
   const {status, date} = overview.event;
 
   return (

@@ -33,7 +33,7 @@ export function useEventMenuItems(onDeleted?: () => void) {
       ...placeItems,
       {
         label: t('events.backUp'),
-        icon: 'content-save-outline',
+        icon: 'tray-arrow-down',
         onPress: () => saveBackup(event.id),
       },
       {

@@ -49,7 +49,7 @@ export function TimestampField<Values extends FieldValues, Output>(
 
   return (
     <View ref={containerRef} collapsable={false}>
-      <FieldRow>
+      <FieldRow weights={[4, 3]}>
         <SystemPickerBox
           mode="date"
           label={t('common.date')}

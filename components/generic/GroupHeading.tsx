@@ -26,7 +26,10 @@ export function GroupHeading({
         {title}
       </AppText>
       {typeof trailing === 'string' ? (
-        <AppText variant="detail" color="secondaryText" style={styles.text}>
+        <AppText
+          variant="detail"
+          color="secondaryText"
+          style={[styles.text, styles.count]}>
           {trailing}
         </AppText>
       ) : (
@@ -45,4 +48,6 @@ const styles = StyleSheet.create({
     columnGap: 12,
   },
   text: {flexShrink: 1, paddingHorizontal: 2, paddingVertical: 8},
+  // Stays close to the title when it wraps below it.
+  count: {alignSelf: 'flex-end', paddingTop: 0},
 });

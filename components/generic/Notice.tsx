@@ -1,4 +1,4 @@
-import {StyleSheet, View} from 'react-native';
+import {StyleSheet, useWindowDimensions, View} from 'react-native';
 
 import {TONES, type Tone} from '../../stylesheets/colors';
 import {CARD_RADIUS, TOUCH_TARGET_SIZE} from '../../stylesheets/metrics';
@@ -6,6 +6,12 @@ import {useColors} from '../../stylesheets/theme';
 import {AppText} from './AppText';
 import {Button} from './Button';
 import {Icon, type IconName} from './Icon';
+
+/** An action that wraps below the text moves up into the text's padding. */
+const ACTION_OVERLAP = 12;
+
+/** A title without a message wraps beside the action, down to this width. */
+const MIN_TITLE_WIDTH = 170;
 
 interface NoticeProps {
   tone: Tone;
@@ -17,9 +23,11 @@ interface NoticeProps {
 
 export function Notice({tone, icon, title, message, action}: NoticeProps) {
   const {foreground, background} = TONES[tone];
+  const {fontScale} = useWindowDimensions();
+  const flexBasis = message ? 'auto' : MIN_TITLE_WIDTH * fontScale;
   return (
     <View style={[styles.notice, {backgroundColor: useColors()[background]}]}>
-      <View style={styles.content}>
+      <View style={[styles.content, {flexBasis}]}>
         <Icon name={icon} size={22} color={foreground} />
         <View style={styles.text}>
           <AppText variant="bodyStrong" color={foreground}>
@@ -28,7 +36,7 @@ export function Notice({tone, icon, title, message, action}: NoticeProps) {
           {message ? <AppText variant="detail">{message}</AppText> : null}
         </View>
       </View>
-      {action && <Button variant="text" {...action} />}
+      {action && <Button variant="text" {...action} style={styles.action} />}
     </View>
   );
 }
@@ -40,6 +48,7 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     justifyContent: 'flex-end',
     minHeight: TOUCH_TARGET_SIZE,
+    paddingTop: ACTION_OVERLAP,
     paddingHorizontal: 4,
     borderRadius: CARD_RADIUS,
   },
@@ -49,7 +58,8 @@ const styles = StyleSheet.create({
     flexShrink: 1,
     gap: 10,
     paddingHorizontal: 10,
-    paddingVertical: 12,
+    paddingBottom: ACTION_OVERLAP,
   },
+  action: {marginTop: -ACTION_OVERLAP},
   text: {flexShrink: 1, gap: 2},
 });

@@ -11,6 +11,7 @@ import {formatBagWeight} from '../../translation/totalsText';
 import {AppText} from '../generic/AppText';
 import {ListRow, type RowPosition} from '../generic/ListRow';
 import {Pill} from '../generic/Pill';
+import {useIsNarrow} from '../generic/useIsNarrow';
 import {ItemStatusPill, NotSecuredPill} from '../records/StatusPills';
 
 export type SetItemSelected = (
@@ -19,123 +20,111 @@ export type SetItemSelected = (
   isSelected: boolean,
 ) => void;
 
-interface ChecklistRowProps {
+interface ItemRowProps {
   position: RowPosition;
   isChecked: boolean;
   /** The recipient of the undone handover that the item belongs to. */
   formerRecipientName?: string;
+}
+
+interface SelectableRowProps extends ItemRowProps {
   setItemSelected: SetItemSelected;
 }
 
-interface RowStatusProps extends Pick<
-  ChecklistRowProps,
-  'formerRecipientName'
-> {
+interface ChecklistRowProps extends ItemRowProps {
+  title: string;
+  details: string;
+  hasNotes: boolean;
   status: BagStatus | HazardStatus;
+  onPress(): void;
   /** The weight, or what else needs attention. */
   children: ReactNode;
 }
 
-/** On the title's line, which leaves the row's whole width to the notes. */
-function RowStatus({
+function ChecklistRow({
+  details,
+  hasNotes,
   status,
   formerRecipientName: name,
   children,
-}: RowStatusProps) {
+  ...rowProps
+}: ChecklistRowProps) {
   const {t} = useLocalization();
-  return (
-    <View style={styles.status}>
+  // A status on the title's line leaves the row's whole width to the details.
+  const isStatusOnTitleLine = useIsNarrow() || hasNotes;
+  const statusView = (
+    <View style={[styles.status, !isStatusOnTitleLine && styles.trailing]}>
       {status === 'left_uncollected' && <ItemStatusPill status={status} />}
       {children}
       {name && <Pill tone="neutral" label={t('handover.wasWith', {name})} />}
     </View>
   );
-}
-
-function RowDetails({text}: {text: string}) {
   return (
-    <AppText variant="detail" color="secondaryText" numberOfLines={2}>
-      {text}
-    </AppText>
+    <ListRow
+      {...rowProps}
+      isDense
+      subtitle={
+        <AppText variant="detail" color="secondaryText" numberOfLines={2}>
+          {details}
+        </AppText>
+      }
+      badge={isStatusOnTitleLine && statusView}
+      trailing={!isStatusOnTitleLine && statusView}
+    />
   );
 }
 
 function BagCheckbox({
   bag,
   sectionName,
-  formerRecipientName,
   setItemSelected,
   ...rowProps
-}: ChecklistRowProps & {bag: ChecklistBag; sectionName?: string}) {
+}: SelectableRowProps & {bag: ChecklistBag; sectionName?: string}) {
   const localization = useLocalization();
   const {t} = localization;
   const missingKey =
     bag.weight === null ? 'handover.needsWeighing' : 'handover.needsCounting';
   return (
-    <ListRow
+    <ChecklistRow
       {...rowProps}
-      isDense
       title={bag.label}
-      subtitle={
-        <RowDetails
-          text={joinDetails(
-            t(`wasteType.${bag.wasteType}`),
-            sectionName,
-            bag.notes,
-          )}
-        />
-      }
-      badge={
-        <RowStatus
-          status={bag.status}
-          formerRecipientName={formerRecipientName}>
-          {bag.status === 'open' && (
-            <Pill tone="warning" label={t(missingKey)} />
-          )}
-          {bag.status === 'filled' && !formerRecipientName && (
-            <AppText variant="bodyStrong">
-              {formatBagWeight(localization, bag)}
-            </AppText>
-          )}
-        </RowStatus>
-      }
-      onPress={() => setItemSelected('bagIds', bag.id, !rowProps.isChecked)}
-    />
+      details={joinDetails(
+        t(`wasteType.${bag.wasteType}`),
+        sectionName,
+        bag.notes,
+      )}
+      hasNotes={Boolean(bag.notes)}
+      status={bag.status}
+      onPress={() => setItemSelected('bagIds', bag.id, !rowProps.isChecked)}>
+      {bag.status === 'open' && <Pill tone="warning" label={t(missingKey)} />}
+      {bag.status === 'filled' && !rowProps.formerRecipientName && (
+        <AppText variant="bodyStrong">
+          {formatBagWeight(localization, bag)}
+        </AppText>
+      )}
+    </ChecklistRow>
   );
 }
 
 function HazardCheckbox({
   hazard,
-  formerRecipientName,
   setItemSelected,
   ...rowProps
-}: ChecklistRowProps & {hazard: HazardRow}) {
+}: SelectableRowProps & {hazard: HazardRow}) {
   const {t} = useLocalization();
+  const notes = joinDetails(hazard.description, hazard.notes);
   return (
-    <ListRow
+    <ChecklistRow
       {...rowProps}
-      isDense
       title={getHazardTitle(t, hazard)}
-      subtitle={
-        <RowDetails
-          text={joinDetails(
-            hazard.sectionName,
-            hazard.description,
-            hazard.notes,
-          )}
-        />
-      }
-      badge={
-        <RowStatus
-          status={hazard.status}
-          formerRecipientName={formerRecipientName}>
-          {!hazard.secured && <NotSecuredPill />}
-        </RowStatus>
-      }
+      details={joinDetails(hazard.sectionName, notes)}
+      hasNotes={notes !== ''}
+      status={hazard.status}
       onPress={() =>
         setItemSelected('hazardIds', hazard.id, !rowProps.isChecked)
-      }
-    />
+      }>
+      {!hazard.secured && <NotSecuredPill />}
+    </ChecklistRow>
   );
 }
 
@@ -145,4 +134,5 @@ export const ChecklistHazardRow = memo(HazardCheckbox);
 
 const styles = StyleSheet.create({
   status: {flexDirection: 'row', flexWrap: 'wrap', gap: 4, maxWidth: '100%'},
+  trailing: {justifyContent: 'flex-end'},
 });

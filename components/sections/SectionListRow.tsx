@@ -34,6 +34,8 @@ export function SectionListRow({
       : t('bags.list.emptyTitle');
   // Two wrapping lines, not a `trailing` column, which would squeeze the name.
   const endStyle = !useIsNarrow() && styles.end;
+  const hasCaveat = leftBagCount > 0 || section.unweighedCount > 0;
+  const bagsStyle = hasCaveat ? styles.fullLine : pollutionLevel && endStyle;
   return (
     <ListRow
       title={section.name}
@@ -45,7 +47,7 @@ export function SectionListRow({
       subtitle={
         <View style={styles.details}>
           {pollutionLevel && <PollutionMeter level={pollutionLevel} />}
-          <AppText variant="detail" color="secondaryText" style={endStyle}>
+          <AppText variant="detail" color="secondaryText" style={bagsStyle}>
             {bagsText}
           </AppText>
           {unresolvedSpotCount > 0 && (
@@ -66,5 +68,6 @@ const styles = StyleSheet.create({
   pill: {maxWidth: '100%'},
   details: {flexDirection: 'row', flexWrap: 'wrap', columnGap: 8},
   spots: {width: '100%', flexDirection: 'row', marginTop: 4},
+  fullLine: {width: '100%'},
   end: {marginLeft: 'auto'},
 });

@@ -57,6 +57,17 @@ describe('the list', () => {
     ).toBeOnTheScreen();
   });
 
+  it('shows the notes of a bag that is left uncollected', async () => {
+    const {services, event, section, addBag, markLeft} =
+      await createActiveCleanup();
+    const bag = await addBag(section, {notes: 'Ghost net'});
+    await markLeft(event.id, {bagIds: [bag.id]});
+
+    await launchAtEvent(services, 'Bags');
+
+    expect(screen.getByText(/North cove · Ghost net$/)).toBeOnTheScreen();
+  });
+
   it.each([
     ['Section', 'North cove', ['B-002', 'B-001']],
     ['Type', 'Metal', ['B-003']],
@@ -108,6 +119,7 @@ describe('the list', () => {
     await chooseFilter('Section', 'Pier');
 
     await repository.deleteSection(pier.id);
+    await pressControl('More actions');
     await pressControl('Finish collection');
 
     expect(listVisibleLabels()).toEqual(['B-001']);

@@ -84,6 +84,18 @@ describe('event header', () => {
     expect(getControl('Finish collection')).toBeOnTheScreen();
   });
 
+  it.each([
+    ['on a short screen', 640, 1],
+    ['at a large font size', 844, 1.3],
+  ])('has two lines above a list %s', async (_, height, fontScale) => {
+    setWindow(460, height, fontScale);
+
+    await launchWithRecords('Bags');
+
+    expect(screen.getByText(COLLAPSED_LINE)).toBeOnTheScreen();
+    expect(screen.queryByText('Finish collection')).toBeNull();
+  });
+
   it.each(['Sections', 'Bags', 'Dangerous items', 'Issues', 'Summary'])(
     'collapses to status and total when %s scrolls',
     async tabName => {

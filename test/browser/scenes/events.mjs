@@ -121,6 +121,7 @@ export const EVENT_FLOWS = [
         pressControl('issues.reopen'),
         waitForText('issues.resolve'),
         goBack,
+        openTab('Summary'),
         pressControl('eventTransition.close'),
         waitForText('events.closeWithIssues.confirm'),
       ],

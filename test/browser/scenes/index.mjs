@@ -5,6 +5,7 @@ import {EVENT_FLOWS} from './events.mjs';
 import {FORM_FLOWS} from './forms.mjs';
 import {HANDOVER_FLOWS} from './handover.mjs';
 import {ITEM_FLOWS} from './items.mjs';
+import {POUND_FLOWS} from './pounds.mjs';
 import {REPORT_FLOWS} from './reports.mjs';
 import {SECTION_FLOWS} from './sections.mjs';
 import {STARTUP_FLOWS} from './startup.mjs';
@@ -25,6 +26,7 @@ export const FLOWS = [
   ...HANDOVER_FLOWS,
   ...REPORT_FLOWS,
   ...STATISTICS_FLOWS,
+  ...POUND_FLOWS,
 ];
 
 async function showScene(app, name, steps) {

@@ -19,6 +19,21 @@ const choosePhotos = count => async app => {
   );
 };
 
+/** Uses the top of the current screen as a landscape photo. */
+const addLandscapePhoto = kind => async app => {
+  const {width} = app.page.viewportSize();
+  const buffer = await app.page.screenshot({
+    type: 'jpeg',
+    clip: {x: 0, y: 0, width, height: width * 0.75},
+  });
+  await app.pressControl(`photos.capture.${kind}`);
+  await app.chooseFile('photos.chooseFromGallery', {
+    name: 'photo.jpg',
+    mimeType: 'image/jpeg',
+    buffer,
+  });
+};
+
 const saveInspectionSteps = [
   pressControl('inspectionResult.needs_recleaning'),
   pressControl('common.save'),
@@ -41,6 +56,10 @@ export const SECTION_FLOWS = [
       'section-delete-blocked-sheet': [
         pressControl('sections.delete'),
         waitForText('sections.deleteBlocked.title'),
+      ],
+      'section-visits-sheet': [
+        dismissSheet,
+        pressControl('sections.showAllVisits_other', {count: 8}),
       ],
       'compare-photo-missing': [dismissSheet, pressControl('photos.compare')],
       'section-form-edit': [goBack, pressControl('common.edit')],
@@ -80,6 +99,7 @@ export const SECTION_FLOWS = [
       'compare-swipe': [pressControl('photos.swipe')],
       'compare-visit-sheet': [pressControl('photos.compareWith')],
       'compare-visits': [pressControl('photos.visitOn', {date: '*'})],
+      'compare-visits-side-by-side': [pressControl('photos.sideBySide')],
       'inspection-delete-dialog': [goBack, pressControl('inspections.delete')],
       'inspection-form-repeat': [
         dismissSheet,
@@ -102,7 +122,8 @@ export const SECTION_FLOWS = [
         choosePhoto('photos.take'),
         pressControl('photos.name.spot', {time: '*'}),
       ],
-      'section-cleaned': [goBack, discardForm],
+      'photo-unsaved-delete-dialog': [pressControl('photos.delete')],
+      'section-cleaned': [dismissSheet, goBack, discardForm],
     },
   },
   {
@@ -132,6 +153,21 @@ export const SECTION_FLOWS = [
         ...saveInspectionSteps,
         pressControl('inspections.showAll_other', {count: 3}),
       ],
+    },
+  },
+  {
+    scenes: {
+      'compare-no-photos': [
+        openActiveEvent,
+        pressRecord('Slipway'),
+        pressControl('photos.compare'),
+      ],
+      'compare-landscape': [
+        addLandscapePhoto('before'),
+        addLandscapePhoto('after'),
+        waitForText('photos.sideBySide'),
+      ],
+      'compare-landscape-swipe': [pressControl('photos.swipe')],
     },
   },
 ];

@@ -25,7 +25,7 @@ export function countUninspectedSections(sections: SectionRow[]): number {
   return sections.filter(section => !isInspected(section.status)).length;
 }
 
-function getRemainingItems(openIssues: Issue[]): RemainingItems {
+export function getRemainingItems(openIssues: Issue[]): RemainingItems {
   // A dangerous item that is both unsecured and left has two issues.
   const issuesByRecordId = new Map(
     openIssues.filter(isStillOnBeach).map(issue => [issue.recordId, issue]),

@@ -23,8 +23,6 @@ export interface EventOverview {
   event: CleanupEvent;
   totals: BagTotals;
   openIssueCount: number;
-  /** The open issues of earlier visits, which `openIssueCount` leaves out. */
-  earlierIssueCount: number;
 }
 
 /** The model that the Summary screen and every report render. */

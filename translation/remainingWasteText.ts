@@ -5,7 +5,7 @@ import type {Localization} from '.';
 import {joinDetails} from './recordText';
 
 /** `['2 dangerous items', '1 bag', '2 spots', '1 section not fully cleaned']` */
-function listCounts(
+export function listItemCounts(
   {t}: Localization,
   items: RemainingItems,
   incompleteSectionCount = 0,
@@ -33,13 +33,13 @@ export function listRemainingCounts(
     return [t('report.nothingOnBeach')];
   }
   return [
-    listCounts(localization, remaining, incompleteSections.length).join(
+    listItemCounts(localization, remaining, incompleteSections.length).join(
       countSeparator,
     ),
     earlier.issues.length > 0
       ? t('report.labelled', {
           label: t('issues.earlier.title'),
-          value: joinDetails(...listCounts(localization, earlier)),
+          value: joinDetails(...listItemCounts(localization, earlier)),
         })
       : '',
   ].filter(Boolean);

@@ -1,4 +1,4 @@
-import type {BagAmount} from '../models/bagAmount';
+import {isWeightKnown, type BagAmount} from '../models/bagAmount';
 import {sumHazardCounts} from '../models/hazard';
 import type {SectionRow} from '../models/section';
 import type {
@@ -91,16 +91,26 @@ export function describePreviousWeight(
   });
 }
 
-/** Says why a section has no weight, rather than giving it one of zero. */
+/** Says why `section` has no weight, or returns null when it has one. */
+export function describeMissingWeight(
+  {t}: Localization,
+  section: SectionRow,
+): string | null {
+  if (section.status === 'not_started') {
+    return t('sectionStatus.not_started');
+  }
+  if (section.bagCount === 0 && section.leftBagCount > 0) {
+    return t('itemStatus.left_uncollected');
+  }
+  return isWeightKnown(section) ? null : t('bags.notWeighed');
+}
+
 export function describeSectionWeight(
   localization: Localization,
   section: SectionRow,
 ): string {
-  const {t} = localization;
-  if (section.status === 'not_started') {
-    return t('sectionStatus.not_started');
-  }
-  return section.bagCount === 0 && section.leftBagCount > 0
-    ? t('itemStatus.left_uncollected')
-    : describeWeight(localization, section);
+  return (
+    describeMissingWeight(localization, section) ??
+    describeWeight(localization, section)
+  );
 }

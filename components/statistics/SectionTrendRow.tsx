@@ -5,7 +5,10 @@ import type {SectionVisit} from '../../models/statistics';
 import type {WeightUnit} from '../../models/weight';
 import {useLocalization} from '../../state/contexts';
 import {joinDetails} from '../../translation/recordText';
-import {describeSectionWeight} from '../../translation/statisticsText';
+import {
+  describeMissingWeight,
+  describeSectionWeight,
+} from '../../translation/statisticsText';
 import {formatWeightValue} from '../../translation/totalsText';
 import {AppText} from '../generic/AppText';
 import {ListRow, type RowPosition} from '../generic/ListRow';
@@ -40,7 +43,7 @@ export function SectionTrendRow({
     .slice(0, 2)
     .map(visit => convertAmount(visit, unit)) as [SectionVisit, SectionVisit?];
   const hasPreviousWeight =
-    previous && previous.status !== 'not_started' && isWeightKnown(previous);
+    previous && describeMissingWeight(localization, previous) === null;
   const coverFileUri = visits.find(visit => visit.coverFileUri)?.coverFileUri;
   const latestDetails = joinDetails(
     latest.eventId !== latestEventId && formatDate(latest.date),

@@ -1,5 +1,6 @@
 import type {Bag} from '../../models/bag';
 import type {Issue} from '../../models/issue';
+import {getRemainingItems} from '../../models/remainingWaste';
 import type {Localization} from '../../translation';
 import {isolateText} from '../../translation/bidirectionalText';
 import {
@@ -7,6 +8,7 @@ import {
   getIssueTitle,
   joinDetails,
 } from '../../translation/recordText';
+import {listItemCounts} from '../../translation/remainingWasteText';
 import {
   describeBagContents,
   describeHazard,
@@ -162,6 +164,29 @@ export function listEarlierEntries(context: ReportContext): SectionEntries[] {
       describeEarlierIssue(context, issue, unsecuredIds.has(issue.recordId)),
     ),
   }));
+}
+
+/** A shorter list fits on the first page. */
+const MIN_ITEM_COUNT_FOR_SECTION_COUNTS = 9;
+const MAX_SECTION_COUNT = 20;
+
+/** `Pier (2 dangerous items · 1 bag)` for each section, ahead of a long list. */
+export function getSectionCountsField(context: ReportContext): Field {
+  const {t, remaining} = context;
+  const groups = [
+    ...groupBy(remaining.issues, issue => issue.sectionId).values(),
+  ];
+  const texts = groups.slice(0, MAX_SECTION_COUNT).map(issues => {
+    const counts = listItemCounts(context, getRemainingItems(issues));
+    return `${isolateText(issues[0]!.sectionName)} (${joinDetails(...counts)})`;
+  });
+  return {
+    label: t('report.bySection'),
+    value:
+      remaining.issues.length < MIN_ITEM_COUNT_FOR_SECTION_COUNTS
+        ? null
+        : [...texts, ...(groups.length > texts.length ? ['…'] : [])],
+  };
 }
 
 export function getIncompleteSectionsField({

@@ -2,20 +2,8 @@ import type {IssueKey} from '../../models/issue';
 import type {Transaction} from './database';
 import {EARLIER_SECTION_IDS, EARLIER_VISIT_IDS} from './earlierVisits';
 import {changeEventStatus, setEventStatus} from './events';
-import {
-  getIssue,
-  OPEN_ISSUE_COUNT_COLUMN,
-  resolveIssue,
-  selectOpenIssues,
-} from './issues';
+import {getIssue, resolveIssue, selectOpenIssues} from './issues';
 import type {Queryable} from './sql';
-
-/** A result column whose one parameter is the ID of an event. */
-export const EARLIER_ISSUE_COUNT_COLUMN = `(
-  SELECT COALESCE(SUM(openIssueCount), 0) FROM (
-    SELECT ${OPEN_ISSUE_COUNT_COLUMN} FROM events
-    WHERE id IN ${EARLIER_VISIT_IDS})
-  ) AS earlierIssueCount`;
 
 export function listEarlierIssues(
   database: Queryable,

@@ -5,7 +5,7 @@ import type {
   EventSummary,
 } from '../../models/summary';
 import {listWasteTypeTotals, selectBagTotals} from './bagTotals';
-import {EARLIER_ISSUE_COUNT_COLUMN, listEarlierIssues} from './earlierIssues';
+import {listEarlierIssues} from './earlierIssues';
 import {getEventRecords} from './eventRecords';
 import {EVENT_COLUMNS} from './events';
 import {listHandovers} from './handoverRows';
@@ -19,14 +19,13 @@ export async function getEventOverview(
   database: Queryable,
   eventId: string,
 ): Promise<EventOverview> {
-  const {openIssueCount, earlierIssueCount, ...event} = await selectRow<
-    CleanupEvent & Pick<EventOverview, 'openIssueCount' | 'earlierIssueCount'>
+  const {openIssueCount, ...event} = await selectRow<
+    CleanupEvent & Pick<EventOverview, 'openIssueCount'>
   >(
     database,
-    `SELECT ${EVENT_COLUMNS}, ${OPEN_ISSUE_COUNT_COLUMN},
-       ${EARLIER_ISSUE_COUNT_COLUMN}
+    `SELECT ${EVENT_COLUMNS}, ${OPEN_ISSUE_COUNT_COLUMN}
      FROM events WHERE id = ?`,
-    [eventId, eventId],
+    [eventId],
   );
   const totals = await selectBagTotals(
     database,
@@ -34,7 +33,7 @@ export async function getEventOverview(
     'eventId = ?',
     [eventId],
   );
-  return {event, totals, openIssueCount, earlierIssueCount};
+  return {event, totals, openIssueCount};
 }
 
 export async function getEventSummary(

@@ -142,3 +142,16 @@ it.each([
     expect(chapters).toMatch(/to the needles.*to the gate/);
   },
 );
+
+it('counts by section ahead of a long list of what is still on the beach', async () => {
+  const cleanup = await createLargeCleanup(9);
+  const {event, bags} = cleanup;
+  await cleanup.markLeft(event.id, {bagIds: bags.map(bag => bag.id)});
+  const pier = await cleanup.addSection(event.id, {name: 'Pier'});
+  await cleanup.addHazard(pier, {secured: false});
+  const {exportPdf} = await loadExporters(cleanup);
+
+  expect(extractText(await exportPdf())).toContain(
+    '9 bags By section: Pier (2 dangerous items), North cove (9 bags)',
+  );
+});

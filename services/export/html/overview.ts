@@ -10,6 +10,7 @@ import {listAmountCaveats} from '../../../translation/totalsText';
 import {describeSectionStatus} from '../entries';
 import {
   getIncompleteSectionsField,
+  getSectionCountsField,
   listEarlierEntries,
   listRemainingEntries,
   type SectionEntries,
@@ -84,6 +85,7 @@ function renderRemainingWaste(context: ReportContext): Content {
     renderChapter(t('report.stillOnBeach'), [
       [
         counts,
+        renderFields(context, [getSectionCountsField(context)]),
         uninspectedText && html`<p class="secondary">${uninspectedText}</p>`,
       ],
     ]),

@@ -6,6 +6,7 @@ import type {
 import type {NativeStackScreenProps} from '@react-navigation/native-stack';
 
 import type {IssueKey} from '../models/issue';
+import type {Period} from '../models/period';
 import type {PlaceKey} from '../models/statistics';
 
 export type EventTabRoutes = {
@@ -36,13 +37,13 @@ export type StackRoutes = {
   UndoneHandover: {eventId: string; handoverId: string};
   HandoverCorrection: {eventId: string; handoverId: string; isUndone?: boolean};
   Inspection: {eventId: string; sectionId: string};
-  /** `isEarlier` allows resolving the issue although its event is closed. */
   Inspections: {eventId: string; sectionId: string};
+  /** `isEarlier` allows resolving the issue although its event is closed. */
   Issue: {eventId: string; isEarlier?: boolean} & IssueKey;
   Photo: {photoId: string};
   /** `earlierSectionId` is the same section in an earlier visit. */
   Compare: {eventId: string; sectionId?: string; earlierSectionId?: string};
-  Statistics: {year?: number};
+  Statistics: {period?: Period};
   Place: {placeKey: PlaceKey};
   Settings: undefined;
   Reporter: undefined;

@@ -34,7 +34,9 @@ export function YearHeading({total, isSearchResult}: YearHeadingProps) {
   const link = (
     <Touchable
       aria-label={`${text}, ${t('statistics.collectedInYear', {year})}`}
-      onPress={() => navigation.navigate('Statistics', {year})}
+      onPress={() =>
+        navigation.navigate('Statistics', {period: {type: 'year', year}})
+      }
       style={styles.link}>
       <AppText variant="detail" color="secondaryText" style={styles.text}>
         {text}

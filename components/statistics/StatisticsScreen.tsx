@@ -1,4 +1,3 @@
-import {useState} from 'react';
 import {View} from 'react-native';
 
 import type {Period} from '../../models/period';
@@ -52,17 +51,20 @@ function PeriodFigures({statistics}: {statistics: PeriodStatistics}) {
   );
 }
 
-/** Opens at the year of its route, or else at the year of the latest cleanup. */
-export function StatisticsScreen({route}: StackProps<'Statistics'>) {
+/** Shows the period of its route, or else the year of the latest cleanup. */
+export function StatisticsScreen({
+  route,
+  navigation,
+}: StackProps<'Statistics'>) {
   const localization = useLocalization();
   const {t} = localization;
-  const [chosenPeriod, setChosenPeriod] = useState<Period | null>(null);
+  const chosenPeriod = route.params.period;
   const query = useRepositoryQuery(
-    ['statistics', chosenPeriod, route.params.year],
+    ['statistics', chosenPeriod],
     async repository => {
       const years = await repository.listCleanupYears();
-      const year = route.params.year ?? years[0];
-      if (years.length === 0 || year === undefined) {
+      const year = years[0];
+      if (year === undefined) {
         return null;
       }
       const period = chosenPeriod ?? {type: 'year', year};
@@ -70,6 +72,10 @@ export function StatisticsScreen({route}: StackProps<'Statistics'>) {
     },
   );
   const title = t('statistics.title');
+
+  function setChosenPeriod(period: Period) {
+    navigation.setParams({period});
+  }
 
   function renderContent(years: number[], statistics: PeriodStatistics) {
     const period = chosenPeriod ?? statistics.period;

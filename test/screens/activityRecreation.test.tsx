@@ -48,3 +48,13 @@ test('withdraws an open question without acting on it', async () => {
 
   expect(getControl('Delete section')).toBeOnTheScreen();
 });
+
+test('keeps the date range of the statistics', async () => {
+  await launchApp((await createActiveCleanup()).services);
+  await pressControl('Statistics');
+  await pressControl('Other dates');
+
+  await recreateActivity();
+
+  expect(getControl('Other dates')).toBeChecked();
+});

@@ -1,4 +1,3 @@
-import {useNavigation} from '@react-navigation/native';
 import type {ViewProps} from 'react-native';
 
 import type {HandoverRow} from '../../models/handover';
@@ -7,7 +6,7 @@ import {useStores} from '../../state/stores';
 import {useAction} from '../../state/useAction';
 import {useDialogs} from '../../state/useDialogs';
 import {Button} from '../generic/Button';
-import type {StackProps} from '../routes';
+import {useOpenEventTab} from '../records/useOpenEventTab';
 import {describeAmount} from './itemAmounts';
 
 interface UndoHandoverButtonProps extends Pick<ViewProps, 'style'> {
@@ -18,7 +17,7 @@ export function UndoHandoverButton({handover, style}: UndoHandoverButtonProps) {
   const localization = useLocalization();
   const {showToast} = useStores().feedback;
   const {t} = localization;
-  const navigation = useNavigation<StackProps<'PastHandover'>['navigation']>();
+  const openEventTab = useOpenEventTab(handover.eventId);
   const {confirmAction} = useDialogs();
   const runAction = useAction();
 
@@ -36,10 +35,7 @@ export function UndoHandoverButton({handover, style}: UndoHandoverButtonProps) {
       (await runAction(repository => repository.undoHandover(handover.id)))
     ) {
       showToast({message: t('handover.undone')});
-      navigation.popTo('Event', {
-        eventId: handover.eventId,
-        screen: 'Handover',
-      });
+      openEventTab({screen: 'Handover'});
     }
   }
 

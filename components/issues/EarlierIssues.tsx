@@ -1,4 +1,3 @@
-import {useNavigation} from '@react-navigation/native';
 import {View} from 'react-native';
 
 import {getIssueId, type Issue} from '../../models/issue';
@@ -6,7 +5,7 @@ import {useLocalization} from '../../state/contexts';
 import {Button} from '../generic/Button';
 import {GroupHeading} from '../generic/GroupHeading';
 import {getRowPosition} from '../generic/ListRow';
-import type {StackProps} from '../routes';
+import {useOpenEventTab} from '../records/useOpenEventTab';
 import {IssueListRow} from './IssueListRow';
 
 const MAX_ROW_COUNT = 5;
@@ -31,7 +30,7 @@ interface EarlierIssuesProps {
 /** The first open issues of earlier visits. Renders nothing without any. */
 export function EarlierIssues({eventId, issues}: EarlierIssuesProps) {
   const {t} = useLocalization();
-  const navigation = useNavigation<StackProps<'Section'>['navigation']>();
+  const openEventTab = useOpenEventTab(eventId);
   if (issues.length === 0) {
     return null;
   }
@@ -50,7 +49,7 @@ export function EarlierIssues({eventId, issues}: EarlierIssuesProps) {
         <Button
           variant="text"
           label={t('summary.showAllIssues')}
-          onPress={() => navigation.popTo('Event', {eventId, screen: 'Issues'})}
+          onPress={() => openEventTab({screen: 'Issues'})}
         />
       )}
     </View>

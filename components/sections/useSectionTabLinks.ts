@@ -1,21 +1,19 @@
-import {useNavigation} from '@react-navigation/native';
-
 import type {Section} from '../../models/section';
 import {useStores} from '../../state/stores';
-import type {StackProps} from '../routes';
+import {useOpenEventTab} from '../records/useOpenEventTab';
 
 /** Leaves the section screen for a tab of its event. */
 export function useSectionTabLinks({id: sectionId, eventId}: Section) {
   const {setBagFilter} = useStores().bagFilter;
-  const navigation = useNavigation<StackProps<'Section'>['navigation']>();
+  const openEventTab = useOpenEventTab(eventId);
 
   function openBags(params?: {isSelecting: boolean}) {
     setBagFilter(eventId, {sectionId});
-    navigation.popTo('Event', {eventId, screen: 'Bags', params});
+    openEventTab({screen: 'Bags', params});
   }
 
   function openTab(screen: 'Hazards' | 'Handover') {
-    navigation.popTo('Event', {eventId, screen});
+    openEventTab({screen});
   }
 
   return {openBags, openTab};

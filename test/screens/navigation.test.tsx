@@ -87,3 +87,33 @@ describe('an event repeated from its overview', () => {
     expect(getControl('Start cleaning')).toBeOnTheScreen();
   });
 });
+
+test("a link to an earlier visit's tab keeps the open cleanup beneath", async () => {
+  const cleanup = await createActiveCleanup();
+  await cleanup.repository.saveEvent({...cleanup.event, place: 'Gull Bay'});
+  const {id: eventId} = await cleanup.addActiveEvent({
+    name: 'Winter cleanup',
+    place: 'Gull Bay',
+    date: '2026-01-17',
+  });
+  const section = await cleanup.addSection(eventId);
+  const leftBag = await cleanup.addBag(section);
+  await cleanup.markLeft(eventId, {bagIds: [leftBag.id]});
+  for (let count = 0; count < 4; count += 1) {
+    await cleanup.addBag(section);
+  }
+  await launchAtEvent(cleanup.services, 'Issues');
+  await pressControl('B-001 left uncollected');
+  await pressControl('View section');
+
+  await pressControl('Show all 5 bags');
+  expect(
+    screen.getByRole('heading', {name: 'Winter cleanup'}),
+  ).toBeOnTheScreen();
+  await pressControl('Back');
+  await pressControl('Back');
+
+  expect(
+    screen.getByRole('heading', {name: 'Spring cleanup'}),
+  ).toBeOnTheScreen();
+});

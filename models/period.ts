@@ -87,9 +87,16 @@ export function getPreviousPeriod(period: BoundedPeriod): BoundedPeriod {
   return {type: 'range', from: previousFrom, to: addDays(from, -1)};
 }
 
+function createMonthTimeline(firstMonth: number, lastMonth: number): Timeline {
+  return {
+    bucketSize: 'month',
+    bucketKeys: listIntegers(firstMonth, lastMonth).map(toMonthKey),
+  };
+}
+
 /**
- * Divides `period` into months or, if it is long, into years. `eventRange`
- * spans the period's events, and bounds all time and the years.
+ * Divides `period` into months or, if it is long and has events in several
+ * years, into years. `eventRange` spans those events, and bounds a long period.
  */
 export function createTimeline(
   period: Period,
@@ -102,13 +109,17 @@ export function createTimeline(
   }
   const {from, to} = period.type === 'all' ? eventRange : getDateRange(period);
   const [firstMonth, lastMonth] = [toMonthIndex(from), toMonthIndex(to)];
-  return lastMonth - firstMonth < MAX_MONTH_BUCKET_COUNT
-    ? {
-        bucketSize: 'month',
-        bucketKeys: listIntegers(firstMonth, lastMonth).map(toMonthKey),
-      }
-    : {
-        bucketSize: 'year',
-        bucketKeys: listIntegers(firstYear, lastYear).map(toYearKey),
-      };
+  if (lastMonth - firstMonth < MAX_MONTH_BUCKET_COUNT) {
+    return createMonthTimeline(firstMonth, lastMonth);
+  }
+  if (firstYear === lastYear) {
+    return createMonthTimeline(
+      Math.max(firstMonth, firstYear * 12),
+      Math.min(lastMonth, firstYear * 12 + 11),
+    );
+  }
+  return {
+    bucketSize: 'year',
+    bucketKeys: listIntegers(firstYear, lastYear).map(toYearKey),
+  };
 }

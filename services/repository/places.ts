@@ -31,6 +31,7 @@ function mergeSections(sections: SectionRow[]): SectionRow {
   return {
     ...section,
     ...sumAmounts(sections, section.weight.unit),
+    leftBagCount: sections.reduce((sum, row) => sum + row.leftBagCount, 0),
     pollutionLevel: levels.sort((first, second) => second - first)[0] ?? null,
   };
 }

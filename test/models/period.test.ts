@@ -54,6 +54,15 @@ describe('createTimeline', () => {
     });
   });
 
+  test('has the months within a long range of the only year with events', () => {
+    expect(
+      createTimeline(
+        {type: 'range', from: '2025-10-01', to: '2027-12-31'},
+        {from: '2025-10-04', to: '2025-11-08'},
+      ).bucketKeys,
+    ).toEqual(['2025-10', '2025-11', '2025-12']);
+  });
+
   test('has the years from the first event to the last for a long range', () => {
     expect(
       createTimeline(

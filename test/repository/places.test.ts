@@ -66,6 +66,16 @@ describe('getPlaceHistory', () => {
     expect(sections).toMatchObject([[{pollutionLevel: 5}]]);
   });
 
+  test('counts the left bags of two sections of one name', async () => {
+    const {repository, addVisit, addSection, addBag, markLeft} =
+      await createVisitRepository();
+    const {event, bags} = await addVisit({place, weights: [2]});
+    const bag = await addBag(await addSection(event.id));
+    await markLeft(event.id, {bagIds: [bags[0].id, bag.id]});
+    const {sections} = await repository.getPlaceHistory(PLACE_KEY);
+    expect(sections).toMatchObject([[{bagCount: 0, leftBagCount: 2}]]);
+  });
+
   test('keeps two visits of one day apart, the later one first', async () => {
     const {repository, addVisit} = await createVisitRepository();
     await addVisit({place, weights: [2]});

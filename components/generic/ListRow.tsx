@@ -39,7 +39,7 @@ interface ListRowProps {
   isDense?: boolean;
   /** Makes the row a checkbox or a radio button, in place of `leading`. */
   isChecked?: boolean;
-  checkRole?: keyof typeof CHECK_ICONS;
+  selectionRole?: keyof typeof CHECK_ICONS;
   position?: RowPosition;
   onPress?(): void;
   onLongPress?(): void;
@@ -54,7 +54,7 @@ export function ListRow({
   hasChevron,
   isDense,
   isChecked,
-  checkRole = 'checkbox',
+  selectionRole = 'checkbox',
   position = {isFirst: true, isLast: true},
   onPress,
   onLongPress,
@@ -74,7 +74,7 @@ export function ListRow({
     <>
       {isCheckable ? (
         <Icon
-          name={CHECK_ICONS[checkRole][isChecked ? 'checked' : 'unchecked']}
+          name={CHECK_ICONS[selectionRole][isChecked ? 'checked' : 'unchecked']}
           size={28}
           color={isChecked ? 'primary' : 'secondaryText'}
         />
@@ -113,7 +113,7 @@ export function ListRow({
   }
   return (
     <Touchable
-      role={isCheckable ? checkRole : 'button'}
+      role={isCheckable ? selectionRole : 'button'}
       aria-checked={isChecked}
       onPress={onPress}
       onLongPress={onLongPress}

@@ -56,7 +56,7 @@ export function MenuSheet({
               )
             }
             isChecked={item.isSelected}
-            checkRole="radio"
+            selectionRole="radio"
             position={position}
             onPress={() => {
               onDismiss();

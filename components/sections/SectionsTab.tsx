@@ -66,7 +66,7 @@ export function SectionsTab({navigation}: TabProps<'Sections'>) {
         <ListRow
           title={item.name}
           isChecked={item.id === selectedId}
-          checkRole="radio"
+          selectionRole="radio"
           position={position}
           onPress={() => setSelectedId(item.id)}
         />

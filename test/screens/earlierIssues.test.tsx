@@ -1,11 +1,16 @@
 import {fireEvent, screen} from '@testing-library/react-native';
 
 import {
+  advanceTime,
+  DRAFT_DEADLINE_MS,
   enterText,
   getControl,
+  killApp,
+  launchApp,
   launchAtEvent,
   openTab,
   pressControl,
+  recreateActivity,
 } from '../support/app';
 import {createActiveCleanup} from '../support/testRepository';
 
@@ -114,4 +119,22 @@ test('asks nothing when the earlier cleanup is not closed', async () => {
   await pressControl('Mark resolved');
 
   expect(screen.getByText('No open issues')).toBeOnTheScreen();
+});
+
+test.each([
+  ['a kill', services => killApp(services).then(() => launchApp(services))],
+  ['an activity recreation', () => recreateActivity()],
+])('resolves one with the note typed before %s', async (_name, interrupt) => {
+  const {services, repository, january} = await launchAfterEarlierVisit();
+  await openEarlierIssue();
+  await enterText('Resolution note', 'Dug out');
+  await advanceTime(DRAFT_DEADLINE_MS);
+
+  await interrupt(services);
+  await pressControl('Mark resolved');
+  await pressControl('Resolve and close again');
+
+  expect(await repository.listIssues(january.id)).toMatchObject([
+    {resolutionNote: 'Dug out'},
+  ]);
 });

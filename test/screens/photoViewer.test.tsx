@@ -95,6 +95,18 @@ describe('stored photos', () => {
     expect(screen.getByText('Before · 18 Apr 2026, 07:15')).toBeOnTheScreen();
   });
 
+  test('keeps the picked time for a retry after a failed write', async () => {
+    const {services} = await openViewer(ADDED_PHOTO);
+    services.database.failStatement(/^COMMIT/, {isPersistent: true});
+    await correctTime('07:15');
+    await pressControl('OK');
+
+    services.database.clearFaults();
+    await pressControl('Save');
+
+    expect(screen.getByText('Before · 18 Apr 2026, 07:15')).toBeOnTheScreen();
+  });
+
   test('refuses a time ahead with the cause', async () => {
     await openViewer(ADDED_PHOTO);
 

@@ -1,6 +1,5 @@
 import {SectionList, StyleSheet, View} from 'react-native';
 
-import type {EventRecords} from '../../models/eventRecords';
 import type {
   BackupEvent,
   DifferentEvent,
@@ -22,7 +21,7 @@ interface EventGroup {
 
 interface BackupContentsProps {
   state: OpenBackupState;
-  onAddCopy(records: EventRecords): void;
+  onAddCopy(differentEvent: DifferentEvent): void;
 }
 
 /** Lists the events of a backup by how they compare with the database. */
@@ -63,7 +62,7 @@ export function BackupContents({state, onAddCopy}: BackupContentsProps) {
           <DifferentEventCard
             differentEvent={item as DifferentEvent}
             copyName={copyNames[item.records.event.id]}
-            onAddCopy={() => onAddCopy(item.records)}
+            onAddCopy={() => onAddCopy(item as DifferentEvent)}
           />
         ) : (
           <BackupEventRow

@@ -89,7 +89,7 @@ export function RestoreScreen({navigation}: StackProps<'Restore'>) {
         <BackupContents
           key={state.backup.workDirectory + state.status}
           state={state}
-          onAddCopy={records => addCopy(state, records)}
+          onAddCopy={differentEvent => addCopy(state, differentEvent)}
         />
       )}
     </Screen>

@@ -1,8 +1,7 @@
 import {useEffect, useState} from 'react';
 
-import {MAX_EVENT_NAME_LENGTH} from '../../models/event';
-import type {EventRecords} from '../../models/eventRecords';
 import {BackupError} from '../../services/backup/backupError';
+import type {DifferentEvent} from '../../services/backup/classifyEvents';
 import {
   inspectBackup,
   type InspectedBackup,
@@ -19,6 +18,7 @@ import {useRepositoryWrite} from '../../state/queries';
 import {useStores} from '../../state/stores';
 import {useDialogs} from '../../state/useDialogs';
 import {describeRestoreError} from './backupErrorText';
+import {createCopyName} from './copyName';
 
 export interface OpenBackupState {
   /** The state of the backup's new events. A `failed` restore can be repeated. */
@@ -66,13 +66,21 @@ export function useRestore() {
   function chooseFile() {
     // The progress sheet also covers the picker's copy of a large file.
     progress
-      .runWithProgress(t('backup.restore.checking'), async (onProgress, signal) => {
-        const path = await rejectOnAbort(pickFile(), signal);
-        if (path) {
-          const backup = await inspectBackup(services, repository, path, onProgress);
-          setState({status: 'inspected', backup, copyNames: {}});
-        }
-      })
+      .runWithProgress(
+        t('backup.restore.checking'),
+        async (onProgress, signal) => {
+          const path = await rejectOnAbort(pickFile(), signal);
+          if (path) {
+            const backup = await inspectBackup(
+              services,
+              repository,
+              path,
+              onProgress,
+            );
+            setState({status: 'inspected', backup, copyNames: {}});
+          }
+        },
+      )
       .catch(error => setState({status: 'rejected', error}));
   }
 
@@ -89,21 +97,25 @@ export function useRestore() {
       .catch(error => setState({status: 'failed', backup, copyNames, error}));
   }
 
-  function createCopyName(name: string) {
-    const suffixLength = t('backup.restore.copyName', {name: ''}).length;
-    const characters = [...name].slice(0, MAX_EVENT_NAME_LENGTH - suffixLength);
-    return t('backup.restore.copyName', {name: characters.join('')});
-  }
-
-  function addCopy(openState: OpenBackupState, records: EventRecords) {
+  function addCopy(
+    openState: OpenBackupState,
+    {records, usedNames}: DifferentEvent,
+  ) {
     const {backup, copyNames} = openState;
-    const name = createCopyName(records.event.name);
+    const name = createCopyName(t, records.event.name, usedNames);
     progress
       .runWithProgress(t('backup.restore.restoring'), async onProgress => {
         await runWrite(() =>
-          restoreCopy({services, repository, backup, onProgress}, records, name),
+          restoreCopy(
+            {services, repository, backup, onProgress},
+            records,
+            name,
+          ),
         );
-        setState({...openState, copyNames: {...copyNames, [records.event.id]: name}});
+        setState({
+          ...openState,
+          copyNames: {...copyNames, [records.event.id]: name},
+        });
       })
       .catch(error =>
         showMessage(

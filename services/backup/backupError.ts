@@ -1,12 +1,17 @@
 /** Identifies one value in the manifest. */
 export interface FieldLocation {
-  /** For example `events[0].bags[2].weightTenths`. */
+  /** For example `events[0].bags[2].pieceCount`. */
   jsonPath: string;
   /** The names of the enclosing event and record, where they have one. */
   recordNames: string[];
 }
 
-export const LIMIT_CODES = ['tooManyEntries', 'archiveTooLarge', 'manifestTooLarge', 'tooManyValues'] as const;
+export const LIMIT_CODES = [
+  'tooManyEntries',
+  'archiveTooLarge',
+  'manifestTooLarge',
+  'tooManyValues',
+] as const;
 
 /** Why a backup cannot be written or restored, with its message's values. */
 export type BackupFailure =

@@ -1,5 +1,6 @@
 import type {EventRecords} from '../../models/eventRecords';
 import type {Photo} from '../../models/photo';
+import {groupBy} from '../export/groupBy';
 import {readPhotoSizes, type PhotoSizes} from '../photoFiles';
 import type {Repository} from '../repository/types';
 import type {FileSystem, ProgressListener} from '../types';
@@ -16,6 +17,8 @@ export interface BackupEvent {
 export interface DifferentEvent extends BackupEvent {
   deviceRecords: EventRecords;
   differences: EventDifferences;
+  /** Of the stored events with the same date, which a copy must differ from. */
+  usedNames: string[];
 }
 
 export interface EventGroups {
@@ -44,12 +47,11 @@ export async function classifyEvents(
     differentEvents: [],
     identicalEvents: [],
   };
-  const deviceEvents = new Map(
-    (await repository.listAllEventRecords()).map(records => [
-      records.event.id,
-      records,
-    ]),
+  const storedEvents = await repository.listAllEventRecords();
+  const storedEventsById = new Map(
+    storedEvents.map(records => [records.event.id, records]),
   );
+  const storedEventsByDate = groupBy(storedEvents, ({event}) => event.date);
   for (const [index, allRecords] of events.entries()) {
     onProgress(index / events.length);
     const {event, photos} = allRecords;
@@ -57,7 +59,7 @@ export async function classifyEvents(
     const damagedPhotos = photos.filter(
       ({fileUri}) => !photoSizes.has(fileUri),
     );
-    const storedRecords = deviceEvents.get(event.id);
+    const storedRecords = storedEventsById.get(event.id);
     if (!storedRecords) {
       groups.newEvents.push({records, damagedPhotos});
       continue;
@@ -75,6 +77,7 @@ export async function classifyEvents(
         damagedPhotos,
         deviceRecords,
         differences,
+        usedNames: (storedEventsByDate.get(event.date) ?? []).map(stored => stored.event.name),
       });
     } else {
       groups.identicalEvents.push({records, damagedPhotos});

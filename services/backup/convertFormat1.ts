@@ -1,6 +1,6 @@
-import {getValueAtPath} from './fieldLocation';
+import type {EventRecords} from '../../models/eventRecords';
 
-type JsonObject = Record<string, unknown>;
+// A format 1 event gets the values that migration 2 gives a version 1 database.
 
 /** The top-level fields that a format 1 manifest lacks. */
 export const FORMAT_1_DEFAULTS = {
@@ -8,88 +8,62 @@ export const FORMAT_1_DEFAULTS = {
   photoFiles: [],
 };
 
-function isJsonObject(value: unknown): value is JsonObject {
-  return typeof value === 'object' && value !== null && !Array.isArray(value);
+const ADDED_FIELDS: Partial<Record<keyof EventRecords, object>> = {
+  event: {weightUnit: 'kg'},
+  bags: {
+    isWeightEstimated: false,
+    isPieceCountEstimated: false,
+    undoneHandoverId: null,
+  },
+  hazards: {undoneHandoverId: null, undoneResolvedAt: null},
+  spots: {resolvedByInspectionId: null},
+  photos: {timeSource: 'added'},
+};
+
+/** Gives one unvalidated format 1 record the fields of format 2. */
+export function addFormat2Fields(name: keyof EventRecords, record: unknown) {
+  if (typeof record !== 'object' || record === null) {
+    return record;
+  }
+  const converted = {...record, ...ADDED_FIELDS[name]};
+  if (!('weightTenths' in record)) {
+    return converted;
+  }
+  const tenths = record.weightTenths;
+  return {...converted, weight: tenths === null ? null : {tenths, unit: 'kg'}};
 }
 
-/** Leaves an invalid value as it is, for validation to report. */
-function addFields(record: unknown, fields: JsonObject): unknown {
-  return isJsonObject(record) ? {...record, ...fields} : record;
-}
-
-function mapRecords(records: unknown, convert: (record: unknown) => unknown) {
-  return Array.isArray(records) ? records.map(convert) : records;
-}
-
-function convertWeightTenths(tenths: unknown) {
-  return tenths === null ? null : {tenths, unit: 'kg'};
-}
-
-function getTimeKey(record: unknown, timeField: string): string {
-  return JSON.stringify([
-    getValueAtPath(record, ['sectionId']),
-    getValueAtPath(record, [timeField]),
-  ]);
-}
-
-/** Infers `resolvedByInspectionId` as migration 2 does. */
-function convertSpots({spots, inspections}: JsonObject) {
-  const inspectionIds = new Map<string, unknown>();
-  mapRecords(inspections, inspection =>
-    inspectionIds.set(
-      getTimeKey(inspection, 'inspectedAt'),
-      getValueAtPath(inspection, ['id']),
-    ),
+/** Links a spot to the other inspection whose time is its `resolvedAt`. */
+function linkResolvedSpots({spots, inspections}: EventRecords) {
+  const inspectionIds = new Map(
+    inspections.map(({id, sectionId, inspectedAt}) => [
+      `${sectionId} ${inspectedAt}`,
+      id,
+    ]),
   );
-  return mapRecords(spots, spot => {
-    const id = inspectionIds.get(getTimeKey(spot, 'resolvedAt')) ?? null;
-    const isOwnInspection = id === getValueAtPath(spot, ['inspectionId']);
-    return addFields(spot, {
-      resolvedByInspectionId: isOwnInspection ? null : id,
-    });
+  return spots.map(spot => {
+    const id = inspectionIds.get(`${spot.sectionId} ${spot.resolvedAt}`);
+    return id && id !== spot.inspectionId
+      ? {...spot, resolvedByInspectionId: id}
+      : spot;
   });
 }
 
 /** Returns a `cleaning` section without items to `not_started`. */
-function convertSections({sections, bags, hazards}: JsonObject) {
-  const startedIds = new Set(
-    [bags, hazards].flat().map(item => getValueAtPath(item, ['sectionId'])),
-  );
-  return mapRecords(sections, section =>
-    getValueAtPath(section, ['status']) === 'cleaning' &&
-    !startedIds.has(getValueAtPath(section, ['id']))
-      ? addFields(section, {status: 'not_started'})
+function resetEmptySections({sections, bags, hazards}: EventRecords) {
+  const startedIds = new Set([...bags, ...hazards].map(item => item.sectionId));
+  return sections.map(section =>
+    section.status === 'cleaning' && !startedIds.has(section.id)
+      ? {...section, status: 'not_started' as const}
       : section,
   );
 }
 
-/**
- * Gives one unvalidated element of a format 1 manifest's `events` the fields of
- * format 2, with the values that migration 2 gives a version 1 database.
- */
-export function convertFormat1Event(records: unknown): unknown {
-  if (!isJsonObject(records)) {
-    return records;
-  }
+/** Sets the values of a validated format 1 event that depend on other records. */
+export function inferFormat2Values(records: EventRecords): EventRecords {
   return {
     ...records,
-    event: addFields(records.event, {weightUnit: 'kg'}),
-    sections: convertSections(records),
-    bags: mapRecords(records.bags, bag =>
-      addFields(bag, {
-        weight: convertWeightTenths(getValueAtPath(bag, ['weightTenths'])),
-        isWeightEstimated: false,
-        isPieceCountEstimated: false,
-        undoneHandoverId: null,
-      }),
-    ),
-    hazards: mapRecords(records.hazards, hazard =>
-      addFields(hazard, {undoneHandoverId: null, undoneResolvedAt: null}),
-    ),
-    undoneHandovers: [],
-    spots: convertSpots(records),
-    photos: mapRecords(records.photos, photo =>
-      addFields(photo, {timeSource: 'added'}),
-    ),
+    sections: resetEmptySections(records),
+    spots: linkResolvedSpots(records),
   };
 }

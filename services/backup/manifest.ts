@@ -7,15 +7,19 @@ import {reporterSchema, type Reporter} from '../../models/settings';
 import type {Timestamp} from '../../models/time';
 import {isOutsideArchive} from './archiveLayout';
 import {BackupError} from './backupError';
-import {COLLECTION_NAMES} from './collections';
-import {convertFormat1Event, FORMAT_1_DEFAULTS} from './convertFormat1';
+import {COLLECTION_NAMES, type CollectionName} from './collections';
+import {findContradiction} from './contradictions';
+import {
+  addFormat2Fields,
+  FORMAT_1_DEFAULTS,
+  inferFormat2Values,
+} from './convertFormat1';
 import {
   getFieldLocation,
   getValueAtPath,
   type ManifestPath,
 } from './fieldLocation';
 import {findBrokenReference, findDuplicateValue} from './references';
-import {findContradiction} from './contradictions';
 
 const FORMAT_NAME = 'strandline-backup';
 const FORMAT_VERSION = 2;
@@ -82,21 +86,49 @@ function parseValue<Output>(
   return data;
 }
 
-function parseEvent(json: unknown, eventIndex: number, value: unknown) {
+function parseEvent(
+  json: unknown,
+  eventIndex: number,
+  value: unknown,
+  isFormat1: boolean,
+) {
   const {shape} = eventRecordsSchema;
-  function parseMember<Output>(path: ManifestPath, schema: z.ZodType<Output>) {
-    const fullPath = ['events', eventIndex, ...path];
-    return parseValue(json, fullPath, schema, getValueAtPath(value, path));
+
+  function parseRecord(
+    path: [keyof EventRecords, ...number[]],
+    schema: z.ZodType,
+    record: unknown,
+  ) {
+    const converted = isFormat1 ? addFormat2Fields(path[0], record) : record;
+    return parseValue(json, ['events', eventIndex, ...path], schema, converted);
   }
 
-  const event = parseMember(['event'], shape.event);
-  const collections = COLLECTION_NAMES.map(name => [
-    name,
-    parseMember([name], arraySchema).map((_record, index) =>
-      parseMember<unknown>([name, index], shape[name].element),
+  function parseCollection(name: CollectionName) {
+    if (isFormat1 && name === 'undoneHandovers') {
+      return [];
+    }
+    const path = ['events', eventIndex, name];
+    return parseValue(
+      json,
+      path,
+      arraySchema,
+      getValueAtPath(value, [name]),
+    ).map((record, index) =>
+      parseRecord([name, index], shape[name].element, record),
+    );
+  }
+
+  const records = {
+    event: parseRecord(
+      ['event'],
+      shape.event,
+      getValueAtPath(value, ['event']),
     ),
-  ]);
-  return {event, ...Object.fromEntries(collections)} as EventRecords;
+    ...Object.fromEntries(
+      COLLECTION_NAMES.map(name => [name, parseCollection(name)]),
+    ),
+  } as EventRecords;
+  return isFormat1 ? inferFormat2Values(records) : records;
 }
 
 /** Validates the format, every field and every reference. Throws `BackupError`. */
@@ -117,11 +149,7 @@ export function parseManifest(json: unknown): Manifest {
     createdAt: header.createdAt,
     reporter: header.reporter,
     events: header.events.map((value, index) =>
-      parseEvent(
-        json,
-        index,
-        version === 1 ? convertFormat1Event(value) : value,
-      ),
+      parseEvent(json, index, value, version === 1),
     ),
     photoFiles: header.photoFiles.map((value, index) =>
       parseValue(json, ['photoFiles', index], photoFileSchema, value),

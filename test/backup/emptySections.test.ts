@@ -1,4 +1,4 @@
-import {convertFormat1Event} from '../../services/backup/convertFormat1';
+import {inferFormat2Values} from '../../services/backup/convertFormat1';
 import {createFixtureServices} from '../fixtures/fixtureSupport';
 import expected from '../fixtures/version1/expected.json';
 import {createId} from '../support/builders';
@@ -31,7 +31,7 @@ test('migration 2 resets only a cleaning section without items', async () => {
 });
 
 test('format 1 conversion resets only a cleaning section without items', () => {
-  const {sections} = convertFormat1Event({
+  const {sections} = inferFormat2Values({
     ...records,
     sections: [...records.sections, emptySection],
   });

@@ -123,17 +123,21 @@ describe('the limits', () => {
     ));
 
   test.each([
-    ['events', 'events[0].event'],
-    ['bags', 'events[0].bags[0].id'],
-  ])('stops at the first of many invalid %s', async (name, jsonPath) => {
-    const manifest = readManifest(archive);
-    const parent = name === 'events' ? manifest : manifest.events[0];
-    const readSecondElement = jest.fn();
-    parent[name] = Object.defineProperty([{}], 1, {get: readSecondElement});
+    ['events', 2, 'events[0].event'],
+    ['bags', 2, 'events[0].bags[0].id'],
+    ['bags', 1, 'events[0].bags[0].id'],
+  ])(
+    'stops at the first of many invalid %s of format %d',
+    async (name, formatVersion, jsonPath) => {
+      const manifest = {...readManifest(archive), formatVersion};
+      const parent = name === 'events' ? manifest : manifest.events[0];
+      const readSecondElement = jest.fn();
+      parent[name] = Object.defineProperty([{}], 1, {get: readSecondElement});
 
-    expect(() => parseManifest(manifest)).toThrow(jsonPath);
-    expect(readSecondElement).not.toHaveBeenCalled();
-  });
+      expect(() => parseManifest(manifest)).toThrow(jsonPath);
+      expect(readSecondElement).not.toHaveBeenCalled();
+    },
+  );
 
   test('rejects when the unpacked files do not fit', () => {
     device.services.files.getFreeSpace.mockResolvedValue(100);
@@ -188,7 +192,10 @@ describe('the manifest', () => {
       editManifest(archive, ({events}) => {
         events[0].bags[1].weight.unit = 'lb';
       }),
-      {code: 'invalidField', location: {jsonPath: 'events[0].bags[1].weight.unit'}},
+      {
+        code: 'invalidField',
+        location: {jsonPath: 'events[0].bags[1].weight.unit'},
+      },
     ));
 
   test('rejects a photo path outside the archive', () =>

@@ -1,3 +1,4 @@
+import {inspectBackup} from '../../services/backup/inspectBackup';
 import {restoreBackup} from '../../services/backup/restoreBackup';
 import {expectAtomicWrite} from '../support/faultInjection';
 import {createTestRepository} from '../support/testRepository';
@@ -46,4 +47,37 @@ test('succeeds when a failed restore is repeated', async () => {
 
   await files.deletePath(backup.workDirectory);
   expect(await readDeviceState(target)).toEqual(await readDeviceState(source));
+});
+
+test('leaves no row and no file after a cancel at any progress report', async () => {
+  const archive = await saveBackupArchive(await createSampleDevice());
+  const device = await createTestRepository();
+  const {services, repository} = device;
+  const initialState = await readDeviceState(device);
+
+  async function restoreWithProgress(onProgress) {
+    const path = services.files.writeTemporaryFile('picked.zip', archive);
+    const backup = await inspectBackup(services, repository, path, onProgress);
+    await restoreBackup({services, repository, backup, onProgress}).finally(
+      () => services.files.deletePath(backup.workDirectory),
+    );
+  }
+  const countReports = jest.fn();
+  await restoreWithProgress(countReports);
+  for (const eventId of await repository.listEventIds()) {
+    await repository.deleteEvent(eventId);
+  }
+
+  for (const cancelIndex of countReports.mock.calls.keys()) {
+    let reportCount = 0;
+    await expect(
+      restoreWithProgress(() => {
+        reportCount += 1;
+        if (reportCount > cancelIndex) {
+          throw new Error('Cancelled');
+        }
+      }),
+    ).rejects.toThrow('Cancelled');
+    expect(await readDeviceState(device)).toEqual(initialState);
+  }
 });

@@ -1,6 +1,10 @@
 import {screen} from '@testing-library/react-native';
 
-import {editManifest, readManifest, rezipArchive} from '../backup/archiveSupport';
+import {
+  editManifest,
+  readManifest,
+  rezipArchive,
+} from '../backup/archiveSupport';
 import {createSampleDevice, saveBackupArchive} from '../backup/backupSupport';
 import {getControl, launchApp, pressControl} from '../support/app';
 import {createFakeServices, type FakeServices} from '../support/fakeServices';
@@ -106,7 +110,31 @@ describe('a cleanup that differs', () => {
 
     await pressControl(/^Add as a copy/);
 
-    expect(screen.getByText(`Added as “${'🐚'.repeat(73)} (copy)”`)).toBeOnTheScreen();
+    expect(
+      screen.getByText(`Added as “${'🐚'.repeat(73)} (copy)”`),
+    ).toBeOnTheScreen();
+  });
+
+  test('numbers a second copy', async () => {
+    await chooseBackupWithDeletedBag();
+    await pressControl(/^Add as a copy/);
+    await pressControl('Choose another file');
+
+    await pressControl(/^Add as a copy/);
+
+    expect(
+      screen.getByText('Added as “Spring cleanup (copy 2)”'),
+    ).toBeOnTheScreen();
+  });
+
+  test('does not give the copy of a copy with the longest name that name', async () => {
+    await chooseBackupWithDeletedBag(`${'a'.repeat(73)} (copy)`);
+
+    await pressControl(/^Add as a copy/);
+
+    expect(
+      screen.getByText(`Added as “${'a'.repeat(71)} (copy 2)”`),
+    ).toBeOnTheScreen();
   });
 
   test('can be added again after a failed write', async () => {
@@ -144,7 +172,9 @@ test('names the cleanup and section of a missing photo, and restores the rest', 
 test('replaces a valid file with another one', async () => {
   const services = createFakeServices();
   await chooseArchive(services, await createArchive());
-  services.fileDialogs.pickedBytes = await saveBackupArchive(await createActiveCleanup());
+  services.fileDialogs.pickedBytes = await saveBackupArchive(
+    await createActiveCleanup(),
+  );
 
   await pressControl('Choose another file');
 

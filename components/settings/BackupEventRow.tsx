@@ -37,7 +37,11 @@ interface BackupEventRowProps {
   position: RowPosition;
 }
 
-export function BackupEventRow({backupEvent, group, position}: BackupEventRowProps) {
+export function BackupEventRow({
+  backupEvent,
+  group,
+  position,
+}: BackupEventRowProps) {
   const localization = useLocalization();
   const {records} = backupEvent;
   const counts = COUNTED_COLLECTIONS.map(name =>

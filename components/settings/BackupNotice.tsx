@@ -45,7 +45,12 @@ export function BackupNotice() {
 
 const styles = StyleSheet.create({
   card: {gap: 0, marginTop: 8, padding: 0, paddingHorizontal: 4},
-  message: {flexDirection: 'row', gap: 10, paddingHorizontal: 12, paddingTop: 12},
+  message: {
+    flexDirection: 'row',
+    gap: 10,
+    paddingHorizontal: 12,
+    paddingTop: 12,
+  },
   text: {flexShrink: 1},
   actions: {flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'flex-end'},
 });

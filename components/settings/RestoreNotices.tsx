@@ -32,7 +32,10 @@ function OutcomeNotice({state}: {state: OpenBackupState}) {
       t('backup.restore.nothingOverwritten'),
       isReporterRestored &&
         t('backup.restore.reporter', {
-          reporter: joinDetails(reporter.reporterName, reporter.reporterContact),
+          reporter: joinDetails(
+            reporter.reporterName,
+            reporter.reporterContact,
+          ),
         }),
     ]
       .filter(Boolean)
@@ -81,7 +84,10 @@ function DamagedPhotosNotice({backup}: {backup: InspectedBackup}) {
       tone="warning"
       icon="image-broken-variant"
       title={t('backup.restore.damagedPhotos', {count: lines.length})}
-      message={[...truncateList(lines), t('backup.restore.restRestorable')].join('\n')}
+      message={[
+        ...truncateList(lines),
+        t('backup.restore.restRestorable'),
+      ].join('\n')}
     />
   ) : null;
 }

@@ -31,11 +31,13 @@ export function useBackup() {
       progressTitle: t('backup.saving'),
       failureTitle: t('backup.notSavedTitle'),
       save: onProgress =>
-        runWrite(repository => writeBackup(services, repository, {
-          eventId: eventId ?? null,
-          documentName: t('backup.documentName'),
-          onProgress,
-        })),
+        runWrite(repository =>
+          writeBackup(services, repository, {
+            eventId: eventId ?? null,
+            documentName: t('backup.documentName'),
+            onProgress,
+          }),
+        ),
     });
     if (!backup) {
       return false;

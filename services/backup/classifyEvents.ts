@@ -77,7 +77,9 @@ export async function classifyEvents(
         damagedPhotos,
         deviceRecords,
         differences,
-        usedNames: (storedEventsByDate.get(event.date) ?? []).map(stored => stored.event.name),
+        usedNames: (storedEventsByDate.get(event.date) ?? []).map(
+          stored => stored.event.name,
+        ),
       });
     } else {
       groups.identicalEvents.push({records, damagedPhotos});

@@ -20,7 +20,10 @@ export interface RecordDifference {
 }
 
 /** `updatedAt` also changes when an event is saved as it was. */
-export type EventField = Exclude<keyof EventRecords['event'], 'id' | 'updatedAt'>;
+export type EventField = Exclude<
+  keyof EventRecords['event'],
+  'id' | 'updatedAt'
+>;
 
 export interface EventDifferences {
   eventFields: EventField[];

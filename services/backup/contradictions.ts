@@ -25,9 +25,7 @@ function findInspectionIndex({inspections, spots}: EventRecords): number {
  * Finds a section status that contradicts the latest inspection, a clean
  * inspection with spots, or a weight in another unit than its event's.
  */
-export function findContradiction(
-  events: EventRecords[],
-): ManifestPath | null {
+export function findContradiction(events: EventRecords[]): ManifestPath | null {
   for (const [eventIndex, records] of events.entries()) {
     const sectionIndex = findSectionIndex(records);
     if (sectionIndex >= 0) {

@@ -37,7 +37,8 @@ async function insertWithPhotos<Result>(
   try {
     await repository.storePhotoFiles(
       fileUris.map((fileUri, index) => ({
-        sourcePath: backup.rootDirectory + getPhotoEntryPath(sourceUris[index]!),
+        sourcePath:
+          backup.rootDirectory + getPhotoEntryPath(sourceUris[index]!),
         fileUri,
       })),
       fraction => onProgress(fraction * PHOTO_PROGRESS_SHARE),

@@ -10,7 +10,9 @@ export async function deleteTemporaryPath(
   {files, logError}: Services,
   path: string,
 ): Promise<void> {
-  await files.deletePath(path).catch(error => logError('deleteTemporaryPath', error));
+  await files
+    .deletePath(path)
+    .catch(error => logError('deleteTemporaryPath', error));
 }
 
 export async function assertFreeSpace(

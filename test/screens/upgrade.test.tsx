@@ -1,7 +1,13 @@
 import {screen} from '@testing-library/react-native';
 
 import {createFixtureServices} from '../fixtures/fixtureSupport';
-import {getControl, getInput, launchApp, pressControl} from '../support/app';
+import {
+  getControl,
+  getInput,
+  launchApp,
+  launchAtEvent,
+  pressControl,
+} from '../support/app';
 import {buildKilograms} from '../support/builders';
 import {createTestRepository} from '../support/testRepository';
 
@@ -196,6 +202,20 @@ describe('the version 1 draft of each form', () => {
       expect(listPhotoFiles()).toHaveLength(6);
     },
   );
+});
+
+test('deleting a version 1 inspection announces only the spots linked to it', async () => {
+  const services = createFixtureServices('version1Queues');
+  await services.database.executeSql('DELETE FROM drafts');
+  await launchAtEvent(services);
+  await pressControl(/^Jetée/);
+
+  await pressControl('Delete inspection');
+
+  // The section has two resolved spots.
+  expect(
+    screen.getByText(/ 1 earlier spot that it resolved/),
+  ).toBeOnTheScreen();
 });
 
 test('the version 2 draft reopens its form', async () => {

@@ -71,6 +71,13 @@ export const hazardSchema = hazardFieldsSchema.extend({
 });
 export type HazardItem = z.output<typeof hazardSchema>;
 
+export interface HazardCategoryTotal {
+  category: HazardCategory;
+  count: number;
+  /** The part of `count` that is left uncollected. */
+  leftCount: number;
+}
+
 /** The number of dangerous items, as opposed to the number of entries. */
 export function sumHazardCounts(hazards: Pick<HazardItem, 'count'>[]): number {
   return hazards.reduce((sum, hazard) => sum + hazard.count, 0);

@@ -70,6 +70,8 @@ export type Section = z.output<typeof sectionSchema>;
 /** The amount excludes bags left uncollected. */
 export interface SectionRow extends Section, BagAmount {
   leftBagCount: number;
+  /** The sum of `count` over the dangerous items left uncollected. */
+  leftHazardCount: number;
   /** The first before photo, or else the first photo of the section itself. */
   coverFileUri: string | null;
   unresolvedSpotCount: number;

@@ -4,8 +4,9 @@ import {
   type BagAmount,
   type BagMeasurements,
 } from '../models/bagAmount';
+import type {HazardCategoryTotal} from '../models/hazard';
 import type {SectionRow} from '../models/section';
-import type {BagTotals} from '../models/summary';
+import type {BagTotals, EventSummary} from '../models/summary';
 import {convertWeight} from '../models/weight';
 import type {Localization} from '.';
 import {joinDetails} from './recordText';
@@ -13,7 +14,12 @@ import {joinDetails} from './recordText';
 /** A statement that qualifies the collected totals. */
 export interface Caveat {
   kind:
-    'left' | 'unweighed' | 'uncounted' | 'weightEstimates' | 'pieceEstimates';
+    | 'left'
+    | 'leftHazards'
+    | 'unweighed'
+    | 'uncounted'
+    | 'weightEstimates'
+    | 'pieceEstimates';
   tone: 'warning' | 'neutral';
   label: string;
 }
@@ -154,17 +160,18 @@ export function formatBagTotals(
   );
 }
 
-/** What was collected in `section`, and how many bags were left there. */
+/** What was collected in `section`, and how many items were left there. */
 export function describeSectionBags(
   localization: Localization,
   section: SectionRow,
   formatCollected = formatAmount,
 ): string {
   const {t} = localization;
-  const {bagCount, leftBagCount} = section;
+  const {bagCount, leftBagCount, leftHazardCount} = section;
   const text = joinDetails(
     bagCount > 0 && formatCollected(localization, section),
     leftBagCount > 0 && t('report.bagsLeft', {count: leftBagCount}),
+    leftHazardCount > 0 && t('report.hazardsLeft', {count: leftHazardCount}),
   );
   return text || t('count.bags', {count: 0});
 }
@@ -263,5 +270,26 @@ export function listCaveats(
   const label = describeLeftAmount(localization, left);
   return left.bagCount > 0
     ? [{kind: 'left', tone: 'warning', label}, ...caveats]
+    : caveats;
+}
+
+/** Qualifies a count of dangerous items. Null when none is left uncollected. */
+export function describeLeftHazards(
+  {t}: Localization,
+  categories: HazardCategoryTotal[],
+): string | null {
+  const count = categories.reduce((sum, {leftCount}) => sum + leftCount, 0);
+  return count > 0 ? t('report.hazardsLeft', {count}) : null;
+}
+
+/** `listCaveats`, for key figures that also count the dangerous items. */
+export function listKeyFigureCaveats(
+  localization: Localization,
+  {totals, hazardCategories}: Pick<EventSummary, 'totals' | 'hazardCategories'>,
+): Caveat[] {
+  const caveats = listCaveats(localization, totals);
+  const label = describeLeftHazards(localization, hazardCategories);
+  return label
+    ? [{kind: 'leftHazards', tone: 'warning', label}, ...caveats]
     : caveats;
 }

@@ -9,7 +9,7 @@ import {textStyles} from '../../stylesheets/typography';
 import {joinDetails} from '../../translation/recordText';
 import {
   formatCounts,
-  listCaveats,
+  listKeyFigureCaveats,
   formatWeightValue,
 } from '../../translation/totalsText';
 import {AppText} from '../generic/AppText';
@@ -33,9 +33,9 @@ export function ResultCard({summary, fileUri}: ResultCardProps) {
   const {collected} = totals;
   const hazardCount = sumHazardCounts(hazardCategories);
   // The counts already name the bags without a weight or a piece count.
-  const caveats = listCaveats(localization, totals)
-    .filter(({kind}) => kind !== 'unweighed' && kind !== 'uncounted')
-    .map(({label}) => label);
+  const caveats = listKeyFigureCaveats(localization, summary).filter(
+    ({kind}) => kind !== 'unweighed' && kind !== 'uncounted',
+  );
   return (
     <View style={styles.card}>
       {fileUri ? (
@@ -73,11 +73,11 @@ export function ResultCard({summary, fileUri}: ResultCardProps) {
             hazardCount > 0 && t('count.hazards', {count: hazardCount}),
           )}
         </AppText>
-        {caveats.length > 0 && (
-          <AppText variant="detail" color="onBarSecondary">
-            {joinDetails(...caveats)}
+        {caveats.map(({kind, label}) => (
+          <AppText key={kind} variant="detail" color="onBarSecondary">
+            {label}
           </AppText>
-        )}
+        ))}
       </View>
     </View>
   );

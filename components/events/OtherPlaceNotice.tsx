@@ -1,12 +1,12 @@
 import {useWatch, type Control} from 'react-hook-form';
 import type * as z from 'zod';
 
+import {matchesEarlierVisit} from '../../models/earlierVisit';
 import type {
   CleanupEvent,
   EventInput,
   eventInputSchema,
 } from '../../models/event';
-import {isSamePlace} from '../../models/samePlace';
 import {useLocalization} from '../../state/contexts';
 import {Notice} from '../generic/Notice';
 
@@ -22,7 +22,9 @@ export function OtherPlaceNotice({
 }: OtherPlaceNoticeProps) {
   const {t} = useLocalization();
   const [name, place] = useWatch({control, name: ['name', 'place']});
-  if (isSamePlace({name, place: place?.trim() || null}, repeatedEvent)) {
+  if (
+    matchesEarlierVisit({name, place: place?.trim() || null}, repeatedEvent)
+  ) {
     return null;
   }
   return (

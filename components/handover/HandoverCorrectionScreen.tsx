@@ -1,5 +1,6 @@
 import {getEditDraftKey} from '../../models/draft';
 import {handoverCorrectionSchema, type Handover} from '../../models/handover';
+import type {CalendarDate} from '../../models/time';
 import {createTypedTimeSchema} from '../../models/typedTime';
 import {useLocalization, useServices} from '../../state/contexts';
 import {useStores} from '../../state/stores';
@@ -8,6 +9,7 @@ import {useCloseScreen} from '../../state/useCloseScreen';
 import {useRecordForm} from '../../state/forms/useRecordForm';
 import {TimestampField} from '../forms/DateFields';
 import {FormScreen} from '../forms/FormScreen';
+import {PastCleanupNotice} from '../forms/PastCleanupNotice';
 import {TextField} from '../forms/TextField';
 import {AppText} from '../generic/AppText';
 import {Button} from '../generic/Button';
@@ -16,11 +18,12 @@ import type {StackProps} from '../routes';
 
 interface CorrectionFormProps {
   handover: Handover;
+  eventDate: CalendarDate;
   isUndone?: boolean;
 }
 
 /** Leaving saves the details of an undone handover, like its selected items. */
-function CorrectionForm({handover, isUndone}: CorrectionFormProps) {
+function CorrectionForm({handover, eventDate, isUndone}: CorrectionFormProps) {
   const {clock} = useServices();
   const {t} = useLocalization();
   const {showToast} = useStores().feedback;
@@ -90,6 +93,11 @@ function CorrectionForm({handover, isUndone}: CorrectionFormProps) {
         name="recipientRole"
         label={t('handover.role')}
       />
+      <PastCleanupNotice
+        control={form.control}
+        name="handedAt"
+        eventDate={eventDate}
+      />
       <TimestampField control={form.control} name="handedAt" />
       <TextField
         control={form.control}
@@ -113,14 +121,17 @@ export function HandoverCorrectionScreen({
   const {t} = useLocalization();
   const query = useRepositoryQuery(
     ['handoverCorrection', handoverId, isUndone],
-    repository =>
-      isUndone
-        ? repository.getUndoneHandover(handoverId)
-        : repository.getHandover(handoverId),
+    async repository => {
+      const handover = isUndone
+        ? await repository.getUndoneHandover(handoverId)
+        : await repository.getHandover(handoverId);
+      const event = await repository.getEvent(handover.eventId);
+      return {handover, eventDate: event.date};
+    },
   );
   return (
     <QueryScreen title={t('handover.correct')} query={query} hasForm>
-      {handover => <CorrectionForm handover={handover} isUndone={isUndone} />}
+      {data => <CorrectionForm {...data} isUndone={isUndone} />}
     </QueryScreen>
   );
 }

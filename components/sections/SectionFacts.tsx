@@ -3,6 +3,7 @@ import {StyleSheet, View} from 'react-native';
 
 import type {SectionRow} from '../../models/section';
 import {useLocalization} from '../../state/contexts';
+import {joinDetails} from '../../translation/recordText';
 import {formatBagTotals} from '../../translation/totalsText';
 import {AppText} from '../generic/AppText';
 import {Card} from '../generic/Card';
@@ -28,7 +29,13 @@ export function SectionFacts({
 }: SectionFactsProps) {
   const localization = useLocalization();
   const {t} = localization;
-  const {pollutionLevel, unresolvedSpotCount, bagCount, leftBagCount} = section;
+  const {
+    pollutionLevel,
+    unresolvedSpotCount,
+    bagCount,
+    leftBagCount,
+    leftHazardCount,
+  } = section;
   const isDescribed = Boolean(
     pollutionLevel ||
     section.startCondition ||
@@ -51,9 +58,12 @@ export function SectionFacts({
           </AppText>
         </LabeledValue>
       )}
-      {leftBagCount > 0 && (
+      {leftBagCount + leftHazardCount > 0 && (
         <LabeledValue label={t('itemStatus.left_uncollected')}>
-          {t('count.bags', {count: leftBagCount})}
+          {joinDetails(
+            leftBagCount > 0 && t('count.bags', {count: leftBagCount}),
+            leftHazardCount > 0 && t('count.hazards', {count: leftHazardCount}),
+          )}
         </LabeledValue>
       )}
       <LabeledValue label={t('sections.pollutionLevel')}>

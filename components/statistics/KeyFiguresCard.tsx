@@ -9,7 +9,7 @@ import {
   describePreviousWeight,
   listCountFigures,
 } from '../../translation/statisticsText';
-import {listCaveats} from '../../translation/totalsText';
+import {listKeyFigureCaveats} from '../../translation/totalsText';
 import {Card} from '../generic/Card';
 import {CaveatPills} from '../summary/CaveatPills';
 import {WeightFigure} from '../summary/WeightFigure';
@@ -55,7 +55,7 @@ export function KeyFiguresCard({statistics}: {statistics: PeriodStatistics}) {
         detail={previous && describePreviousWeight(localization, previous)}
       />
       <FigureRow figures={FIGURE_NAMES.map(createFigure)} />
-      <CaveatPills caveats={listCaveats(localization, totals)} />
+      <CaveatPills caveats={listKeyFigureCaveats(localization, statistics)} />
     </Card>
   );
 }

@@ -1,10 +1,10 @@
 import {
   hazardInputSchema,
   hazardSchema,
+  type HazardCategoryTotal,
   type HazardInput,
   type HazardRow,
 } from '../../models/hazard';
-import type {EventSummary} from '../../models/summary';
 import {getNewBagDefaults} from './bags';
 import type {Transaction} from './database';
 import {deleteFormDraft} from './drafts';
@@ -71,9 +71,11 @@ export function selectHazardCategoryTotals(
   condition: string,
   parameters: string[],
 ) {
-  return selectRows<EventSummary['hazardCategories'][number]>(
+  return selectRows<HazardCategoryTotal>(
     database,
-    `SELECT category, SUM(hazards.count) AS count FROM hazards WHERE ${condition}
+    `SELECT category, SUM(hazards.count) AS count,
+       SUM(hazards.count * (hazards.status = 'left_uncollected')) AS leftCount
+     FROM hazards WHERE ${condition}
      GROUP BY category ORDER BY SUM(hazards.count) DESC, category`,
     parameters,
   );

@@ -70,6 +70,8 @@ export async function selectSectionRows(
        ${buildWeightUnitColumn('sections')},
        (SELECT COUNT(*) FROM bags WHERE ${IN_SECTION}
           AND bags.status = 'left_uncollected') AS leftBagCount,
+       (SELECT COALESCE(SUM(hazards.count), 0) FROM hazards WHERE ${IN_SECTION}
+          AND hazards.status = 'left_uncollected') AS leftHazardCount,
        ${buildOpenIssueCount('spot', IN_SECTION)} AS unresolvedSpotCount,
        (SELECT fileUri FROM photos WHERE ${IN_SECTION}
           AND (kind = 'before' OR ownerType = 'section')

@@ -52,6 +52,20 @@ describe('PDF', () => {
     );
   });
 
+  test.each([
+    ['a period', YEAR_2026],
+    ['a place', {placeKey: 'gull bay'}],
+  ])('states the left dangerous items of %s', async (_name, scope) => {
+    const context = await createVisitRepository();
+    const {event, section} = await context.addVisit({place, weights: [2]});
+    await context.addHazard(section, {count: 1});
+    const hazard = await context.addHazard(section, {count: 5});
+    await context.markLeft(event.id, {hazardIds: [hazard.id]});
+    expect(await printText(context, scope)).toMatch(
+      /6 dangerous items.*5 dangerous items left uncollected/,
+    );
+  });
+
   test('states the left and the unweighed bags', async () => {
     const context = await createVisitRepository();
     const {event, bags} = await context.addVisit({weights: [2, 18, null]});

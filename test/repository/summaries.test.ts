@@ -75,8 +75,8 @@ test('totals collected bags for every section, in order', async () => {
 test('sums dangerous items by category, largest first', async () => {
   const {summary} = await createReport();
   expect(summary.hazardCategories).toEqual([
-    {category: 'sharps', count: 5},
-    {category: 'battery', count: 4},
+    {category: 'sharps', count: 5, leftCount: 0},
+    {category: 'battery', count: 4, leftCount: 0},
   ]);
 });
 

@@ -49,6 +49,26 @@ test('counts the issues that stay open', async () => {
   expect(screen.getByText('3.5 kg left uncollected')).toBeOnTheScreen();
 });
 
+test('states each kind of left item on its own line', async () => {
+  const cleanup = await createFinishedCleanup();
+  const bag = await cleanup.addBag(cleanup.section, {weight: null});
+  const hazard = await cleanup.addHazard(cleanup.section, {count: 5});
+  await cleanup.markLeft(cleanup.event.id, {
+    bagIds: [bag.id],
+    hazardIds: [hazard.id],
+  });
+  await closeCleanup(cleanup);
+
+  await pressControl('Close anyway');
+
+  expect(
+    screen.getByText('5 dangerous items left uncollected'),
+  ).toBeOnTheScreen();
+  expect(
+    screen.getByText('Left uncollected: 1 bag, unweighed'),
+  ).toBeOnTheScreen();
+});
+
 test('gives no all-clear while a section needs recleaning', async () => {
   await closeCleanup(await createFinishedCleanup('needs_recleaning'));
 

@@ -96,6 +96,19 @@ describe('correction', () => {
     expect(screen.getByText('County crew')).toBeOnTheScreen();
   });
 
+  test('offers the date of a past cleanup', async () => {
+    const {services, repository, event} = await createTwoHandovers();
+    await repository.saveEvent({...event, date: '2025-10-07'});
+    await launchAtEvent(services, 'Handover');
+    await pressControl(FIRST_HANDOVER);
+    await pressControl('Correct details');
+
+    await pressControl('Use the cleanup’s date, 7 Oct 2025');
+    await pressControl('Save');
+
+    expect(screen.getByText(/^7 Oct 2025, /)).toBeOnTheScreen();
+  });
+
   test('refuses a time ahead, beside the time', async () => {
     await openHandover(FIRST_HANDOVER);
 

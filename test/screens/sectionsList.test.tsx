@@ -39,21 +39,34 @@ describe('sections tab', () => {
     );
   });
 
-  it.each([['Pier', 'up'], ['North cove', 'down']])(
-    'swaps two sections by moving %s %s',
-    async (name, direction) => {
-      const context = await createActiveCleanup();
-      await context.addSection(context.event.id, {name: 'Pier'});
-      await launchAtEvent(context.services);
-      await pressControl('Reorder');
+  it('shows the dangerous items left in a section without bags', async () => {
+    const {services, event, section, addHazard, markLeft} =
+      await createActiveCleanup();
+    const hazard = await addHazard(section, {count: 5});
+    await markLeft(event.id, {hazardIds: [hazard.id]});
 
-      await pressControl(name);
-      await pressControl(`Move ${name} ${direction}`);
+    await launchAtEvent(services);
 
-      expect(getControl(`Move ${name} ${direction}`)).toBeDisabled();
-      expect(await listSectionNames(context)).toEqual(['Pier', 'North cove']);
-    },
-  );
+    expect(getControl('North cove')).toHaveTextContent(
+      /5 dangerous items left uncollected/,
+    );
+  });
+
+  it.each([
+    ['Pier', 'up'],
+    ['North cove', 'down'],
+  ])('swaps two sections by moving %s %s', async (name, direction) => {
+    const context = await createActiveCleanup();
+    await context.addSection(context.event.id, {name: 'Pier'});
+    await launchAtEvent(context.services);
+    await pressControl('Reorder');
+
+    await pressControl(name);
+    await pressControl(`Move ${name} ${direction}`);
+
+    expect(getControl(`Move ${name} ${direction}`)).toBeDisabled();
+    expect(await listSectionNames(context)).toEqual(['Pier', 'North cove']);
+  });
 
   it('moves a section two positions with two taps on one arrow', async () => {
     const context = await createActiveCleanup();
@@ -66,7 +79,11 @@ describe('sections tab', () => {
     await pressElement(arrow);
     await pressElement(arrow);
 
-    expect(await listSectionNames(context)).toEqual(['Pier', 'Dunes', 'North cove']);
+    expect(await listSectionNames(context)).toEqual([
+      'Pier',
+      'Dunes',
+      'North cove',
+    ]);
   });
 
   it('shows no add-photo icon for a section without photos', async () => {

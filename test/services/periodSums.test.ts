@@ -193,7 +193,10 @@ async function expectSumsOfSummaries(events, period) {
     statistics.hazardCategories,
     'category',
     summaries.flatMap(summary => summary.hazardCategories),
-    group => ({count: sumValues(group.map(({count}) => count))}),
+    group => ({
+      count: sumValues(group.map(({count}) => count)),
+      leftCount: sumValues(group.map(({leftCount}) => leftCount)),
+    }),
   );
   await repository.close();
 }

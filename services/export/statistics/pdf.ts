@@ -17,7 +17,10 @@ import {
   describePreviousWeight,
   listCountFigures,
 } from '../../../translation/statisticsText';
-import {formatPieceCount} from '../../../translation/totalsText';
+import {
+  describeLeftHazards,
+  formatPieceCount,
+} from '../../../translation/totalsText';
 import type {Services} from '../../types';
 import {createExportFile, type ExportFile} from '../exportFile';
 import {renderChapter, renderFootnote} from '../html/blocks';
@@ -102,7 +105,11 @@ function renderPeriod(
       totals.collected.weight.unit,
       listBucketColumns(localization, statistics),
     ),
-    renderBreakdowns(localization, statistics, null),
+    renderBreakdowns(
+      localization,
+      statistics,
+      describeLeftHazards(localization, statistics.hazardCategories),
+    ),
     renderPlaceTable(localization, statistics),
     renderVisitTable(localization, statistics, {hasPlaceColumn: true}),
   ];
@@ -134,7 +141,11 @@ function renderPlace(
         unit,
       ),
     ),
-    renderBreakdowns(localization, history, null),
+    renderBreakdowns(
+      localization,
+      history,
+      describeLeftHazards(localization, history.hazardCategories),
+    ),
     renderSectionTable(localization, history),
     renderVisitTable(localization, history, {hasPlaceColumn: false}),
   ];

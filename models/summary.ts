@@ -3,7 +3,7 @@ import type {BagAmount} from './bagAmount';
 import type {CleanupEvent} from './event';
 import type {EventRecords} from './eventRecords';
 import type {HandoverRow} from './handover';
-import type {HazardCategory} from './hazard';
+import type {HazardCategoryTotal} from './hazard';
 import type {Issue} from './issue';
 import type {SectionRow} from './section';
 import type {Reporter} from './settings';
@@ -32,7 +32,7 @@ export interface EventSummary extends EventOverview {
   /** Every section, in order. */
   sections: SectionRow[];
   /** Sums of `count` for the categories present, largest first. */
-  hazardCategories: {category: HazardCategory; count: number}[];
+  hazardCategories: HazardCategoryTotal[];
   openIssues: Issue[];
   /** The open issues of earlier visits, which `openIssueCount` leaves out. */
   earlierIssues: Issue[];

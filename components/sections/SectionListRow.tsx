@@ -27,14 +27,15 @@ export function SectionListRow({
 }: SectionListRowProps) {
   const localization = useLocalization();
   const {t} = localization;
-  const {pollutionLevel, bagCount, leftBagCount, unresolvedSpotCount} = section;
+  const {pollutionLevel, bagCount, unresolvedSpotCount} = section;
+  const leftItemCount = section.leftBagCount + section.leftHazardCount;
   const bagsText =
-    bagCount + leftBagCount > 0
+    bagCount + leftItemCount > 0
       ? describeSectionBags(localization, section, formatBagsAndWeight)
       : t('bags.list.emptyTitle');
   // Two wrapping lines, not a `trailing` column, which would squeeze the name.
   const endStyle = !useIsNarrow() && styles.end;
-  const hasCaveat = leftBagCount > 0 || section.unweighedCount > 0;
+  const hasCaveat = leftItemCount > 0 || section.unweighedCount > 0;
   const bagsStyle = hasCaveat ? styles.fullLine : pollutionLevel && endStyle;
   return (
     <ListRow

@@ -37,21 +37,25 @@ function SectionListHeading({sections}: {sections: SectionRow[]}) {
 
 export function SectionsTab({navigation}: TabProps<'Sections'>) {
   const {t} = useLocalization();
-  const {event, earlierIssueCount} = useEventOverview();
-  const {id: eventId, status} = event;
+  const {id: eventId, status} = useEventOverview().event;
   const handleScroll = useHeaderCollapseOnScroll();
-  const query = useRepositoryQuery(['sectionRows', eventId], repository =>
-    repository.listSectionRows(eventId),
+  const query = useRepositoryQuery(
+    ['sectionsTab', eventId],
+    async repository => ({
+      sections: await repository.listSectionRows(eventId),
+      earlierIssues: await repository.listEarlierIssues(eventId, null),
+    }),
   );
   const list = useRef<FlashListRef<SectionRow>>(null);
   // The section that the arrows move. Null unless the user is reordering.
   const [selectedId, setSelectedId] = useState<string | null>(null);
   const isEditable = isEventEditable(status);
   const selectedSection = isEditable
-    ? query.data?.find(({id}) => id === selectedId)
+    ? query.data?.sections.find(({id}) => id === selectedId)
     : undefined;
   const isReordering = selectedSection !== undefined;
-  const sectionCount = query.data?.length ?? 0;
+  const sectionCount = query.data?.sections.length ?? 0;
+  const earlierIssueCount = query.data?.earlierIssues.length ?? 0;
 
   const addAction = {
     icon: 'plus',
@@ -84,7 +88,7 @@ export function SectionsTab({navigation}: TabProps<'Sections'>) {
   );
 
   function startReordering() {
-    setSelectedId(query.data?.[0]?.id ?? null);
+    setSelectedId(query.data?.sections[0]?.id ?? null);
     list.current?.scrollToOffset({offset: 0});
   }
 
@@ -169,7 +173,9 @@ export function SectionsTab({navigation}: TabProps<'Sections'>) {
         !isReordering &&
         sectionCount > 0 && <Button variant="floating" {...addAction} />
       }>
-      <QueryView query={query}>{renderSections}</QueryView>
+      <QueryView query={query}>
+        {({sections}) => renderSections(sections)}
+      </QueryView>
     </ScreenBody>
   );
 }

@@ -1,6 +1,6 @@
 import type {ChecklistBag} from '../../models/handover';
 import type {Section} from '../../models/section';
-import {groupBy} from '../../services/export/groupBy';
+import {groupBy} from '../../services/groupBy';
 import {useLocalization} from '../../state/contexts';
 import {Button} from '../generic/Button';
 import {ListRow} from '../generic/ListRow';

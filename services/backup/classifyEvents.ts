@@ -1,6 +1,6 @@
 import type {EventRecords} from '../../models/eventRecords';
 import type {Photo} from '../../models/photo';
-import {groupBy} from '../export/groupBy';
+import {groupBy} from '../groupBy';
 import {readPhotoSizes, type PhotoSizes} from '../photoFiles';
 import type {Repository} from '../repository/types';
 import type {FileSystem, ProgressListener} from '../types';

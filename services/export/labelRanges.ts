@@ -1,4 +1,4 @@
-import {groupBy} from './groupBy';
+import {groupBy} from '../groupBy';
 
 const NUMBERED_LABEL_PATTERN = /^(.*?)(\d{1,9})$/;
 const MIN_RANGE_LENGTH = 3;

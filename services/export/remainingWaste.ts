@@ -17,7 +17,7 @@ import {
   type Entry,
   type Field,
 } from './entries';
-import {groupBy} from './groupBy';
+import {groupBy} from '../groupBy';
 import type {ReportContext} from './reportContext';
 
 /** Entries of one section, with the notes on how to reach them. */

@@ -4,7 +4,7 @@ import {getRemainingWaste} from '../../models/remainingWaste';
 import type {EventReport} from '../../models/summary';
 import type {Localization} from '../../translation';
 import type {DocumentName} from './fileNames';
-import {groupBy} from './groupBy';
+import {groupBy} from '../groupBy';
 
 export type ReportContext = ReturnType<typeof createReportContext>;
 

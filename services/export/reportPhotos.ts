@@ -1,7 +1,7 @@
 import type {Photo, PhotoKind} from '../../models/photo';
 import {getPhotoPath} from '../photoFiles';
 import type {ProgressListener, Services} from '../types';
-import {groupBy} from './groupBy';
+import {groupBy} from '../groupBy';
 
 type PhotoServices = Pick<Services, 'files' | 'imageResizer' | 'logError'>;
 

@@ -6,7 +6,7 @@ import type {
 } from '../../models/event';
 import {parseEventSearch, type SearchTerm} from '../../models/eventSearch';
 import {sumWeights, type WeightUnit} from '../../models/weight';
-import {groupBy} from '../export/groupBy';
+import {groupBy} from '../groupBy';
 import {BAG_AMOUNT_COLUMNS} from './bagTotals';
 import {
   EVENTS_WITH_COLLECTED_BAGS,

@@ -9,7 +9,7 @@ import {photoSchema} from '../../models/photo';
 import {RuleError} from '../../models/ruleError';
 import {sectionSchema} from '../../models/section';
 import {toNameKey} from '../../models/textKeys';
-import {groupBy} from '../export/groupBy';
+import {groupBy} from '../groupBy';
 import {listBagRecords, toBagColumns} from './bagRows';
 import type {Transaction} from './database';
 import {EVENT_COLUMNS, getEvent, getEventKeyColumns} from './events';

@@ -8,7 +8,7 @@ import type {
   Visit,
 } from '../../models/statistics';
 import {toNameKey} from '../../models/textKeys';
-import {groupBy} from '../export/groupBy';
+import {groupBy} from '../groupBy';
 import {EARLIER_SECTION_IDS} from './earlierVisits';
 import {
   buildEventIdCondition,

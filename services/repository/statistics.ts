@@ -16,7 +16,7 @@ import type {
   Visit,
 } from '../../models/statistics';
 import {compareWeights, type WeightUnit} from '../../models/weight';
-import {groupBy} from '../export/groupBy';
+import {groupBy} from '../groupBy';
 import {
   BAG_AMOUNT_COLUMNS,
   buildBagTotals,

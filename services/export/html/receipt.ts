@@ -6,7 +6,7 @@ import {compareWeights} from '../../../models/weight';
 import {joinDetails} from '../../../translation/recordText';
 import {hasEstimates} from '../../../translation/totalsText';
 import {describeHazard} from '../entries';
-import {groupBy} from '../groupBy';
+import {groupBy} from '../../groupBy';
 import {listLabelRanges} from '../labelRanges';
 import {getReceiptNumber} from '../receiptNumber';
 import type {ReportContext} from '../reportContext';

@@ -8,7 +8,7 @@ import {
   listAccessFields,
   listStartFields,
 } from '../entries';
-import {groupBy} from '../groupBy';
+import {groupBy} from '../../groupBy';
 import type {ReportContext} from '../reportContext';
 import type {ReportPhoto} from '../reportPhotos';
 import {

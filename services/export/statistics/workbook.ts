@@ -7,7 +7,7 @@ import type {Localization} from '../../../translation';
 import type {Services} from '../../types';
 import type {Column} from '../columns';
 import type {ExportFile} from '../exportFile';
-import {groupBy} from '../groupBy';
+import {groupBy} from '../../groupBy';
 import {listBagColumns, listHazardColumns} from '../itemColumns';
 import {listAmountColumns, listSummaryBlocks} from '../workbook/amountBlocks';
 import {

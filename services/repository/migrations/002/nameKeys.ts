@@ -1,5 +1,5 @@
 import {toNameKey} from '../../../../models/textKeys';
-import {groupBy} from '../../../export/groupBy';
+import {groupBy} from '../../../groupBy';
 import {selectRows, updateRows, type Queryable} from '../../sql';
 import {executeStatements} from '../rebuildTable';
 

@@ -25,7 +25,7 @@ function UndoneHandoverCard({handover}: {handover: HandoverWithAmount}) {
   const navigation = useNavigation();
   const {confirmAgain, deleteHandover} = useUndoneHandoverActions(handover);
   const {id: handoverId, eventId, recipientName, handedAt} = handover;
-  const amountText = describeAmount(localization, handover, ' · ');
+  const amountText = describeAmount(localization, handover);
   const rowProps = {
     title: recipientName,
     subtitle: joinDetails(

@@ -14,6 +14,7 @@ import {GroupHeading} from '../generic/GroupHeading';
 import {Notice} from '../generic/Notice';
 import {QueryScreen} from '../generic/QueryView';
 import {PhotoField} from '../photos/PhotoField';
+import {HazardNotesNotice} from '../records/HazardNotesNotice';
 import type {StackProps} from '../routes';
 import {EarlierSpotsField} from './EarlierSpotsField';
 import {InspectedSectionRow} from './InspectedSectionRow';
@@ -86,14 +87,7 @@ function InspectionFields({
         name="inspectedAt"
         eventDate={eventDate}
       />
-      {section.hazardNotes ? (
-        <Notice
-          tone="warning"
-          icon="alert"
-          title={t('sections.hazardNotes')}
-          message={section.hazardNotes}
-        />
-      ) : null}
+      <HazardNotesNotice notes={section.hazardNotes} />
       {unresolvedSpots.length > 0 && (
         <EarlierSpotsField form={form} spots={unresolvedSpots} />
       )}

@@ -4,14 +4,14 @@ import {useLocalization} from '../../state/contexts';
 import {useStores} from '../../state/stores';
 import {useAction} from '../../state/useAction';
 import {Button} from '../generic/Button';
-import {ClosedEventNotice} from '../records/ClosedEventNotice';
 import type {HeaderAction} from '../generic/Header';
-import {Notice} from '../generic/Notice';
 import {QueryScreen} from '../generic/QueryView';
 import {Screen} from '../generic/Screen';
 import {ScrollBody} from '../generic/ScrollBody';
 import {InspectionHistory} from '../inspections/InspectionHistory';
 import {EarlierIssues} from '../issues/EarlierIssues';
+import {ClosedEventNotice} from '../records/ClosedEventNotice';
+import {HazardNotesNotice} from '../records/HazardNotesNotice';
 import type {StackProps} from '../routes';
 import {DeleteSectionButton} from './DeleteSectionButton';
 import {EarlierVisits} from './EarlierVisits';
@@ -56,14 +56,7 @@ function SectionView({
       }>
       <ScrollBody>
         {!isEditable && <ClosedEventNotice />}
-        {section.hazardNotes ? (
-          <Notice
-            tone="warning"
-            icon="alert"
-            title={t('sections.hazardNotes')}
-            message={section.hazardNotes}
-          />
-        ) : null}
+        <HazardNotesNotice notes={section.hazardNotes} />
         <SectionFacts
           section={section}
           onDescribe={isEditable ? editAction.onPress : undefined}

@@ -1,0 +1,15 @@
+import {useLocalization} from '../../state/contexts';
+import {Notice} from '../generic/Notice';
+
+/** A section's hazard notes. Renders nothing without any. */
+export function HazardNotesNotice({notes}: {notes: string}) {
+  const {t} = useLocalization();
+  return notes ? (
+    <Notice
+      tone="warning"
+      icon="alert"
+      title={t('sections.hazardNotes')}
+      message={notes}
+    />
+  ) : null;
+}

@@ -149,6 +149,7 @@ export function BagListView({
           </View>
           {matchCount > 0 && (
             <GroupHeading
+              canWrapTitle
               title={joinDetails(
                 t('count.bags', {count: matchCount}),
                 leftCount > 0 &&
@@ -192,5 +193,10 @@ export function BagListView({
 const styles = StyleSheet.create({
   content: {padding: SCREEN_MARGIN, paddingBottom: FLOATING_BUTTON_CLEARANCE},
   controls: {gap: 12},
-  actions: {flexDirection: 'row', flexWrap: 'wrap', flexShrink: 1},
+  actions: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    flexShrink: 1,
+    marginLeft: 'auto',
+  },
 });

@@ -1,12 +1,16 @@
 import type {ReactNode} from 'react';
-import {StyleSheet, View} from 'react-native';
+import {StyleSheet, useWindowDimensions, View} from 'react-native';
 
 import type {ColorName} from '../../stylesheets/colors';
 import {AppText} from './AppText';
 
+const MIN_TITLE_WIDTH = 110;
+
 interface GroupHeadingProps {
   title: string;
   color?: ColorName;
+  /** Wraps a long title beside `trailing`, which otherwise moves below it. */
+  canWrapTitle?: boolean;
   /** A count as text, or a text button. */
   trailing?: ReactNode;
 }
@@ -14,15 +18,17 @@ interface GroupHeadingProps {
 export function GroupHeading({
   title,
   color = 'primary',
+  canWrapTitle,
   trailing,
 }: GroupHeadingProps) {
+  const flexBasis = MIN_TITLE_WIDTH * useWindowDimensions().fontScale;
   return (
     <View style={styles.row}>
       <AppText
         role="heading"
         variant="detailStrong"
         color={color}
-        style={styles.text}>
+        style={[styles.text, canWrapTitle && {flexGrow: 1, flexBasis}]}>
         {title}
       </AppText>
       {typeof trailing === 'string' ? (

@@ -40,6 +40,7 @@ export function RecipientChips({
         icon="history"
         label={isNameAmbiguous ? description : recipientName}
         accessibilityLabel={description}
+        maxLineCount={2}
         onPress={() => fillRecipient(form, recipient)}
         style={chipStyle}
       />

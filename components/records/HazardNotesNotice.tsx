@@ -2,7 +2,7 @@ import {useLocalization} from '../../state/contexts';
 import {Notice} from '../generic/Notice';
 
 /** A section's hazard notes. Renders nothing without any. */
-export function HazardNotesNotice({notes}: {notes: string}) {
+export function HazardNotesNotice({notes}: {notes: string | null}) {
   const {t} = useLocalization();
   return notes ? (
     <Notice

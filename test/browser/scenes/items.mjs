@@ -117,7 +117,7 @@ export const ITEM_FLOWS = [
       ],
       'bags-estimated': [
         pressControl('common.save'),
-        waitForText({text: 'B-057'}),
+        waitForText({text: '*≈*6*'}),
       ],
       'bag-form-estimated': [pressControl({text: '*≈*6*'})],
       'weighing-form-second': [

@@ -14,6 +14,9 @@ import {Pill} from '../generic/Pill';
 import {useIsNarrow} from '../generic/useIsNarrow';
 import {ItemStatusPill, NotSecuredPill} from '../records/StatusPills';
 
+/** A longer title would wrap beside a pill. */
+const MAX_SHORT_TITLE_LENGTH = 14;
+
 export type SetItemSelected = (
   name: keyof ItemSelection,
   itemId: string,
@@ -50,8 +53,12 @@ function ChecklistRow({
   ...rowProps
 }: ChecklistRowProps) {
   const {t} = useLocalization();
-  // A status on the title's line leaves the row's whole width to the details.
-  const isStatusOnTitleLine = useIsNarrow() || hasNotes;
+  // A status on the title's line leaves the row's whole width to long texts.
+  const isStatusOnTitleLine =
+    useIsNarrow() ||
+    hasNotes ||
+    Boolean(name) ||
+    rowProps.title.length > MAX_SHORT_TITLE_LENGTH;
   const statusView = (
     <View style={[styles.status, !isStatusOnTitleLine && styles.trailing]}>
       {status === 'left_uncollected' && <ItemStatusPill status={status} />}
@@ -64,7 +71,7 @@ function ChecklistRow({
       {...rowProps}
       isDense
       subtitle={
-        <AppText variant="detail" color="secondaryText" numberOfLines={2}>
+        <AppText variant="detail" color="secondaryText" numberOfLines={3}>
           {details}
         </AppText>
       }

@@ -199,6 +199,7 @@ describe('a filter', () => {
     await pressControl(/^B-001/);
     await enterText('Recipient', 'Council truck');
     await pressControl(/^Confirm handover/);
+    await openTab('Summary');
 
     await pressControl('Close');
     await pressControl('Done');

@@ -56,18 +56,18 @@ export function EventCard({event, onOpen, onOpenMenu}: EventCardProps) {
           {event.openIssueCount > 0 && (
             <Pill label={openIssues} tone="warning" icon="flag" />
           )}
-          {event.unweighedCount > 0 && isWeightKnown(event) && (
-            <Pill
-              label={t('count.unweighedBags', {count: event.unweighedCount})}
-              tone="neutral"
-            />
-          )}
-          <AppText
-            variant={isPlanned ? 'detail' : 'detailStrong'}
-            color={isPlanned ? 'secondaryText' : 'text'}
-            style={styles.figure}>
-            {figure}
-          </AppText>
+          <View style={styles.figure}>
+            {event.unweighedCount > 0 && isWeightKnown(event) && (
+              <AppText variant="detail" color="secondaryText">
+                {t('count.unweighedBags', {count: event.unweighedCount})}
+              </AppText>
+            )}
+            <AppText
+              variant={isPlanned ? 'detail' : 'detailStrong'}
+              color={isPlanned ? 'secondaryText' : 'text'}>
+              {figure}
+            </AppText>
+          </View>
         </View>
       </Touchable>
       <View style={styles.menuButton}>
@@ -102,6 +102,13 @@ const useStyles = createThemedStyles(colors => ({
     borderTopWidth: 1,
     borderTopColor: colors.divider,
   },
-  figure: {marginLeft: 'auto'},
+  figure: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    flexShrink: 1,
+    justifyContent: 'flex-end',
+    columnGap: 8,
+    marginLeft: 'auto',
+  },
   menuButton: {position: 'absolute', top: 20, right: 0},
 }));

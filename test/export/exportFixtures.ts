@@ -92,6 +92,21 @@ export async function loadExporters(
   );
 }
 
+export const ALL_CLEAR = 'Nothing is recorded as still on the beach.';
+
+/** Rows for `describe.each`: a report's name, and a function that returns its text. */
+export const REPORT_READERS: [
+  string,
+  (cleanup: Parameters<typeof loadExporters>[0]) => Promise<string>,
+][] = [
+  ['text report', async cleanup => (await loadExporters(cleanup)).exportText()],
+  [
+    'PDF report',
+    async cleanup =>
+      extractText(await (await loadExporters(cleanup)).exportPdf()),
+  ],
+];
+
 /**
  * Collected: 12.3 kg in 4 bags with 1,265 pieces, of which 7.5 kg is handed
  * over and one bag is unweighed. Left: 18.0 kg. Open issues: 3.

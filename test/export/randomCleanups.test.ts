@@ -2,9 +2,7 @@ import fc from 'fast-check';
 
 import {buildKilograms, buildSpot} from '../support/builders';
 import {createTestRepository} from '../support/testRepository';
-import {extractText, loadExporters} from './exportFixtures';
-
-const ALL_CLEAR = 'Nothing is recorded as still on the beach.';
+import {ALL_CLEAR, extractText, loadExporters} from './exportFixtures';
 
 const itemState = fc.constantFrom(
   'waiting',

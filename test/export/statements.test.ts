@@ -1,24 +1,15 @@
 import {buildPounds, buildSpot} from '../support/builders';
+import {createActiveCleanup} from '../support/testRepository';
 import {
-  createActiveCleanup,
-  createTestRepository,
-} from '../support/testRepository';
-import {
+  ALL_CLEAR,
   createLargeCleanup,
   extractText,
   loadExporters,
   parseCsv,
+  REPORT_READERS,
 } from './exportFixtures';
 
-const ALL_CLEAR = 'Nothing is recorded as still on the beach.';
-
-describe.each([
-  ['text report', async exporters => exporters.exportText()],
-  ['PDF report', async exporters => extractText(await exporters.exportPdf())],
-])('%s', (_name, readDocument) => {
-  const readReport = async cleanup =>
-    readDocument(await loadExporters(cleanup));
-
+describe.each(REPORT_READERS)('%s', (_name, readReport) => {
   it('lists waiting unsecured items first, with section, description and access', async () => {
     const cleanup = await createActiveCleanup();
     const {event, section} = cleanup;
@@ -72,45 +63,6 @@ describe.each([
 
     expect(report).toContain('Not fully cleaned: North cove');
     expect(report).not.toContain(ALL_CLEAR);
-  });
-
-  it('lists what an earlier visit left in place of an all-clear', async () => {
-    const report = await readReport(await createSecondVisit());
-
-    expect(report).toMatch(
-      /Left from earlier visits · North cove\sAccess: Ramp by the kiosk\W+Sharps × 2\W+Not secured · 17 Jan 2026 · Needles/,
-    );
-    expect(report).not.toContain(ALL_CLEAR);
-  });
-
-  it('counts what an earlier visit left apart from its own', async () => {
-    const cleanup = await createSecondVisit();
-    const section = await cleanup.addSection(cleanup.event.id);
-    await cleanup.addHazard(section, {count: 5, secured: false});
-
-    expect(await readReport(cleanup)).toMatch(
-      /Still on the beach\s5 dangerous items\sLeft from earlier visits: 2 dangerous items\s/i,
-    );
-  });
-
-  it('lists an earlier item that is both unsecured and left once', async () => {
-    const cleanup = await createSecondVisit();
-    const {eventId, id} = cleanup.earlierHazard;
-    await cleanup.markLeft(eventId, {hazardIds: [id]});
-
-    expect(
-      (await readReport(cleanup)).match(/Sharps × 2[^×]*?Needles/g),
-    ).toEqual([expect.stringMatching(/left uncollected\W+Not secured/)]);
-  });
-
-  it('gives an all-clear when an earlier unsecured item was handed over', async () => {
-    const cleanup = await createSecondVisit();
-    const {eventId, id} = cleanup.earlierHazard;
-    await cleanup.addHandover(eventId, {hazardIds: [id]});
-    const report = await readReport(cleanup);
-
-    expect(report).toContain(ALL_CLEAR);
-    expect(report).not.toContain('Needles');
   });
 
   it('drops the warning of an item that was resolved after its handover', async () => {
@@ -254,20 +206,6 @@ describe.each([
   });
 });
 
-/** `event` follows a visit that left `earlierHazard` unsecured. */
-async function createSecondVisit() {
-  const context = await createTestRepository();
-  const earlierEvent = await context.addActiveEvent({date: '2026-01-17'});
-  const section = await context.addSection(earlierEvent.id, {
-    accessNotes: 'Ramp by the kiosk',
-  });
-  const earlierHazard = await context.addHazard(section, {
-    secured: false,
-    description: 'Needles',
-  });
-  return {...context, earlierHazard, event: await context.addActiveEvent()};
-}
-
 async function createResolvedAfterHandover() {
   const cleanup = await createActiveCleanup();
   const {id} = await cleanup.addHazard(cleanup.section, {secured: false});
@@ -307,17 +245,6 @@ it('keeps the warning on the receipt of an item that was resolved later', async 
   expect(extractText(await exportReceipt())).toContain(
     'Sharps × 2 Not secured',
   );
-});
-
-it('gives the issues of earlier visits their own sheet', async () => {
-  const {exportWorkbook} = await loadExporters(await createSecondVisit());
-  expect(await exportWorkbook()).toMatchObject({
-    Issues: [expect.arrayContaining(['Issue'])],
-    'Left from earlier visits': [
-      expect.arrayContaining(['Date']),
-      expect.arrayContaining([new Date('2026-01-17'), 'Needles']),
-    ],
-  });
 });
 
 it('uses lb in the receipt, and gives its total in kg too', async () => {

@@ -32,7 +32,7 @@ async function getPhotoTime(
     return {takenAt: now, timeSource: 'taken'};
   }
   try {
-    const takenAt = await readOriginalTime(await files.readBase64(path));
+    const takenAt = readOriginalTime(await files.readBase64(path));
     // A time ahead comes from a camera with a wrong clock.
     if (takenAt && !isTimeAhead(takenAt, now)) {
       return {takenAt, timeSource: 'taken'};

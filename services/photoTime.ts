@@ -1,3 +1,4 @@
+import {toByteArray} from 'base64-js';
 import ExifReader from 'exifreader/src/exif-reader.js';
 
 import {timestampSchema} from '../models/fields';
@@ -30,16 +31,14 @@ function parseExifTime(time = '', utcOffset = ''): Timestamp | null {
 
 /**
  * Returns the EXIF original time of an image, or null when it has none.
- * Rejects when `imageBase64` is not an image format that ExifReader knows.
+ * Throws when `imageBase64` is not an image format that ExifReader knows.
  */
-export async function readOriginalTime(
-  imageBase64: string,
-): Promise<Timestamp | null> {
+export function readOriginalTime(imageBase64: string): Timestamp | null {
   // Decoding a whole photo would block Hermes's only thread.
   const base64 = imageBase64.startsWith(JPEG_BASE64_PREFIX)
     ? imageBase64.slice(0, JPEG_HEAD_BASE64_LENGTH)
     : imageBase64;
-  const tags = await ExifReader.load(`data:;base64,${base64}`, {
+  const tags = ExifReader.load(toByteArray(base64).buffer, {
     includeTags: {exif: ['DateTimeOriginal', 'OffsetTimeOriginal']},
   });
   return parseExifTime(

@@ -282,3 +282,15 @@ describe('export in three taps from the events list', () => {
     ]);
   });
 });
+
+test('statistics say how many dangerous items were left uncollected', async () => {
+  const {services, april, addHazard, markLeft} = await createTwoYears();
+  const hazard = await addHazard(april.section, {count: 5});
+  await markLeft(april.event.id, {hazardIds: [hazard.id]});
+
+  await openStatistics(services);
+
+  expect(
+    screen.getByText('5 dangerous items left uncollected'),
+  ).toBeOnTheScreen();
+});

@@ -66,7 +66,11 @@ export function Button({
           {label}
         </AppText>
         {detail ? (
-          <AppText variant="captionStrong" color={color} align="center">
+          <AppText
+            variant="captionStrong"
+            color={color}
+            align="center"
+            maxFontSizeMultiplier={1.3}>
             {detail}
           </AppText>
         ) : null}

@@ -135,7 +135,7 @@ const useStyles = createThemedStyles(colors => ({
   },
   dense: {minHeight: 51, paddingVertical: 4},
   denseText: {gap: 0},
-  denseTitleLine: {justifyContent: 'space-between'},
+  denseTitleLine: {justifyContent: 'space-between', columnGap: 16},
   first: {borderTopLeftRadius: CARD_RADIUS, borderTopRightRadius: CARD_RADIUS},
   last: {
     borderBottomLeftRadius: CARD_RADIUS,

@@ -1,4 +1,5 @@
-import {StyleSheet} from 'react-native';
+import {useContext, useRef} from 'react';
+import {StyleSheet, View} from 'react-native';
 
 import {useLocalization} from '../../state/contexts';
 import {
@@ -7,10 +8,13 @@ import {
 } from '../../state/stores/photoImportStore';
 import {FieldError} from '../forms/FieldError';
 import {AppText} from '../generic/AppText';
+import {RevealFieldContext} from '../generic/ScrollBody';
 
 /** The progress of a selection of photos, and each failure with its cause. */
 export function PhotoImportStatus({imports}: {imports: PhotoImport[]}) {
   const {t} = useLocalization();
+  const revealField = useContext(RevealFieldContext);
+  const failuresRef = useRef<View>(null);
   const current = imports.find(isImporting);
 
   function describeFailure({name, position, total, state}: PhotoImport) {
@@ -37,12 +41,19 @@ export function PhotoImportStatus({imports}: {imports: PhotoImport[]}) {
           })}
         </AppText>
       )}
-      {imports.map(photoImport => (
-        <FieldError
-          key={photoImport.id}
-          message={describeFailure(photoImport)}
-        />
-      ))}
+      {imports.some(({state}) => state.status === 'failed') && (
+        <View
+          ref={failuresRef}
+          collapsable={false}
+          onLayout={() => revealField(failuresRef)}>
+          {imports.map(photoImport => (
+            <FieldError
+              key={photoImport.id}
+              message={describeFailure(photoImport)}
+            />
+          ))}
+        </View>
+      )}
     </>
   );
 }

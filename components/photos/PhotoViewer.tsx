@@ -19,6 +19,8 @@ import {useAspectRatios} from './useAspectRatios';
 import {usePhotoZoom} from './usePhotoZoom';
 
 const DARK_THEME = createPaperTheme('dark');
+/** Larger captions would take the photo's height. */
+const MAX_FONT_SCALE = 1.3;
 
 interface PhotoViewerProps {
   title: string;
@@ -70,7 +72,7 @@ export function PhotoViewer({
           <AppText
             variant="bodyStrong"
             align="center"
-            maxFontSizeMultiplier={1.3}
+            maxFontSizeMultiplier={MAX_FONT_SCALE}
             aria-live="polite"
             style={styles.fill}>
             {t('photos.position', {position: index + 1, total: photos.length})}
@@ -97,6 +99,7 @@ export function PhotoViewer({
           variant="detail"
           color="secondaryText"
           align="center"
+          maxFontSizeMultiplier={MAX_FONT_SCALE}
           style={styles.fill}>
           {formatPhotoCaption(localization, photo)}
         </AppText>

@@ -71,6 +71,14 @@ async function findKeyboardProblems(app, sceneName) {
   return problems;
 }
 
+async function findHiddenAlert({page}) {
+  return (await isFullyVisible(
+    page.getByRole('alert').filter({hasText: 'IMG_0042'}),
+  ))
+    ? []
+    : ['the photo failure is not fully visible'];
+}
+
 // layout.test.mjs checks that the buttons' labels are whole.
 describe('forms', () => {
   const getPreview = setUpServer({bundleMode: 'production'});
@@ -86,6 +94,17 @@ describe('forms', () => {
       );
     },
   );
+
+  describe('a photo failure scrolls into view at 200% text', () => {
+    assertScenes(
+      {
+        getPreview,
+        sceneNames: ['form-photo-unreadable'],
+        profile: PROFILES['large-text'],
+      },
+      findHiddenAlert,
+    );
+  });
 
   describe('field and buttons stay above the keyboard', SUITE_OPTIONS, () => {
     assertScenes(

@@ -24,6 +24,7 @@ function ConfirmationChip({form, name, label}: ConfirmationChipProps) {
       icon={isConfirmed ? 'check' : undefined}
       isSelected={isConfirmed}
       onPress={() => field.onChange(!field.value)}
+      style={styles.chip}
     />
   );
 }
@@ -74,4 +75,5 @@ export function EstimateNotice({bag, form}: {bag: Bag; form: BagForm}) {
 
 const styles = StyleSheet.create({
   chips: {flexDirection: 'row', flexWrap: 'wrap', gap: 8},
+  chip: {flexGrow: 1},
 });

@@ -58,12 +58,14 @@ export function RestoreScreen({navigation}: StackProps<'Restore'>) {
     ) : null;
   }
 
+  const primaryButton = 'backup' in state && renderPrimaryButton(state);
+  const soleVariant = 'backup' in state ? 'secondary' : 'primary';
   const footer = (
     <>
-      {'backup' in state && renderPrimaryButton(state)}
+      {primaryButton}
       <Button
-        variant={'backup' in state ? 'text' : 'primary'}
-        icon={'backup' in state ? undefined : 'folder-open-outline'}
+        variant={primaryButton ? 'text' : soleVariant}
+        icon={primaryButton ? undefined : 'folder-open-outline'}
         label={
           state.status === 'initial'
             ? t('backup.restore.chooseFile')

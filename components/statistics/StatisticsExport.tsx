@@ -61,7 +61,7 @@ export function StatisticsExportSheet({
         {
           label: t('summary.export.workbook'),
           detail: t('statistics.export.workbookDetail'),
-          icon: 'table',
+          icon: 'file-excel-outline',
           onPress: () =>
             exportDocument(repository.getStatisticsRecords, records =>
               exportStatisticsWorkbook(services, localization, records),

@@ -1,3 +1,26 @@
+/**
+ * A global is slow to look up in Jest's sandbox. These become module-level
+ * variables, so the list must hold none that fake timers replace.
+ */
+const sandboxInjectedGlobals = [
+  'Array',
+  'Error',
+  'JSON',
+  'Map',
+  'Math',
+  'Object',
+  'Promise',
+  'Reflect',
+  'Set',
+  'String',
+];
+
+/** The release build's engine, whose syntax needs fewer and faster transforms. */
+function createBabelTransform(platform) {
+  const caller = {name: 'metro', bundler: 'jest', engine: 'hermes', platform};
+  return {'\\.[jt]sx?$': ['babel-jest', {caller}]};
+}
+
 function matchTests(directories) {
   return directories.map(name => `<rootDir>/test/${name}/**/*.test.{ts,tsx}`);
 }
@@ -8,6 +31,8 @@ function createNodeProject(displayName, directories, setupFiles = []) {
     testEnvironment: 'node',
     testMatch: matchTests(directories),
     setupFiles,
+    sandboxInjectedGlobals,
+    transform: createBabelTransform('android'),
     // The plural rules polyfill and ExifReader's source are ES modules.
     transformIgnorePatterns: ['/node_modules/(?!@formatjs/|exifreader/)'],
   };
@@ -20,6 +45,8 @@ function createPlatformProject(platform, directories) {
   return {
     ...preset,
     displayName: platform,
+    sandboxInjectedGlobals,
+    transform: {...preset.transform, ...createBabelTransform(platform)},
     testMatch: matchTests(directories),
     setupFiles: [
       ...preset.setupFiles,
@@ -33,6 +60,7 @@ function createPlatformProject(platform, directories) {
 
 module.exports = {
   testTimeout: 120_000,
+  maxWorkers: '100%',
   projects: [
     createNodeProject('node', [
       'models',

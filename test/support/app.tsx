@@ -22,6 +22,7 @@ beforeAll(async () => {
 });
 
 beforeEach(() => {
+  jest.clearAllMocks();
   jest.useFakeTimers({doNotFake: ['nextTick', 'queueMicrotask']});
 });
 

@@ -2,10 +2,6 @@ import {TextInput} from 'react-native';
 
 import {enterText, getInput, pressControl} from './app';
 
-beforeEach(() => {
-  jest.mocked(TextInput.prototype.focus).mockClear();
-});
-
 /** The label of the input that most recently received `focus()`. */
 export function getFocusedLabel(): string | undefined {
   const input = jest.mocked(TextInput.prototype.focus).mock.contexts.at(-1);

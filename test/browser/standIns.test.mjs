@@ -64,7 +64,7 @@ describe('preview stand-ins', () => {
         ...backup,
         mimeType: 'application/zip',
       });
-      await app.pressControl('backup.restore.confirm', {count: 4});
+      await app.pressControl('backup.restore.confirm', {count: 21});
       await app.pressControl('backup.restore.showEvents');
 
       await app.pressControl({text: '199.2*kg'});

@@ -28,7 +28,10 @@ export function GroupHeading({
         role="heading"
         variant="detailStrong"
         color={color}
-        style={[styles.text, canWrapTitle && {flexGrow: 1, flexBasis}]}>
+        style={[
+          styles.text,
+          canWrapTitle && [styles.wrappingTitle, {flexBasis}],
+        ]}>
         {title}
       </AppText>
       {typeof trailing === 'string' ? (
@@ -54,6 +57,7 @@ const styles = StyleSheet.create({
     columnGap: 12,
   },
   text: {flexShrink: 1, paddingHorizontal: 2, paddingVertical: 8},
+  wrappingTitle: {flexGrow: 1},
   // Stays close to the title when it wraps below it.
   count: {alignSelf: 'flex-end', paddingTop: 0},
 });

@@ -24,6 +24,21 @@ async function readSheets(cleanup, languageTag?) {
   return (await loadExporters(cleanup, languageTag)).exportWorkbook();
 }
 
+it('says how many dangerous items of a category are left uncollected', async () => {
+  const cleanup = await createActiveCleanup();
+  const {event, section} = cleanup;
+  await cleanup.addHazard(section, {category: 'sharps', count: 3});
+  const leftHazard = await cleanup.addHazard(section, {
+    category: 'sharps',
+    count: 2,
+  });
+  await cleanup.markLeft(event.id, {hazardIds: [leftHazard.id]});
+
+  const {Summary} = await readSheets(cleanup);
+
+  expect(findRow(Summary, 'Sharps').slice(0, 2)).toEqual([5, 2]);
+});
+
 describe('a recorded cleanup', () => {
   let sheets;
   let sheetXmls;

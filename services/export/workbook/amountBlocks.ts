@@ -101,6 +101,7 @@ export function listSummaryBlocks(
       [
         [t('hazards.listTitle'), row => t(`hazardCategory.${row.category}`)],
         [t('hazards.count'), row => row.count],
+        [t('itemStatus.left_uncollected'), row => row.leftCount],
       ],
       hazardCategories,
     ),

@@ -11,10 +11,8 @@ import {
   pressControl,
 } from '../support/app';
 import {buildPhoto} from '../support/builders';
-import {
-  createActiveCleanup,
-  createTestRepository,
-} from '../support/testRepository';
+import {createDatabaseTemplate} from '../support/databaseTemplate';
+import {createActiveCleanup} from '../support/testRepository';
 
 // Without a layout, every row measures 0 px and FlashList mounts all of them.
 jest.mock('@shopify/flash-list/dist/recyclerview/utils/measureLayout', () => {
@@ -33,10 +31,20 @@ const MAX_MOUNTED_ROWS = 40;
 const OTHER_TABS = ['Bags', 'Dangerous items', 'Handover', 'Issues', 'Summary'];
 
 /** At scale 1 the event has 10 sections, 200 bags and 20 dangerous items. */
-async function launchWithSeedData(scale) {
-  const {services, repository} = await createTestRepository();
-  const events = createSeedRecords({seed: 'test', scale, issueShare: 0.2});
-  await repository.insertEventRecords(events);
+function createEvents(scale) {
+  return createSeedRecords({seed: 'test', scale, issueShare: 0.2});
+}
+
+const SERVICE_FACTORIES = {
+  usual: createDatabaseTemplate(createEvents(1)),
+  large: createDatabaseTemplate(createEvents(5)),
+  largeWithoutHazards: createDatabaseTemplate(
+    createEvents(5).map(records => ({...records, hazards: [], photos: []})),
+  ),
+};
+
+async function launchWithSeedData(size) {
+  const services = await SERVICE_FACTORIES[size]();
   await launchApp(services);
 
   async function countStatements(action) {
@@ -59,8 +67,8 @@ function expectFewRows(rowText) {
 }
 
 test('opens each tab with as many statements at 1,000 bags as at 200', async () => {
-  async function countTabStatements(scale) {
-    const {countStatements} = await launchWithSeedData(scale);
+  async function countTabStatements(size) {
+    const {countStatements} = await launchWithSeedData(size);
     const statementCounts = [await countStatements(openEvent)];
     for (const tabName of OTHER_TABS) {
       statementCounts.push(await countStatements(() => openTab(tabName)));
@@ -68,12 +76,14 @@ test('opens each tab with as many statements at 1,000 bags as at 200', async () 
     screen.unmount();
     return statementCounts;
   }
-  expect(await countTabStatements(5)).toEqual(await countTabStatements(1));
+  expect(await countTabStatements('large')).toEqual(
+    await countTabStatements('usual'),
+  );
 });
 
 test('does not refetch hidden tabs after a write', async () => {
   async function countWriteStatements(visitedTabs) {
-    const {countStatements} = await launchWithSeedData(1);
+    const {countStatements} = await launchWithSeedData('usual');
     await openEvent();
     for (const tabName of [...visitedTabs, 'Sections']) {
       await openTab(tabName);
@@ -90,7 +100,7 @@ test('does not refetch hidden tabs after a write', async () => {
 });
 
 test('loads the bags of a past handover one page at a time', async () => {
-  await launchWithSeedData(1);
+  await launchWithSeedData('usual');
   await openEvent();
   await openTab('Handover');
   await pressControl('Select all ready');
@@ -108,7 +118,7 @@ test('loads the bags of a past handover one page at a time', async () => {
 });
 
 describe('mounts at most 40 rows', () => {
-  beforeEach(() => launchWithSeedData(5));
+  beforeEach(() => launchWithSeedData('large'));
 
   test('in the events list', () => {
     expectFewRows(/^Past cleanup/);
@@ -139,12 +149,7 @@ describe('mounts at most 40 rows', () => {
 
 describe('without dangerous items above the bags, mounts at most 40 rows', () => {
   beforeEach(async () => {
-    const {services, repository} = await createTestRepository();
-    const events = createSeedRecords({seed: 'test', scale: 5, issueShare: 0.2});
-    await repository.insertEventRecords(
-      events.map(records => ({...records, hazards: [], photos: []})),
-    );
-    await launchApp(services);
+    await launchWithSeedData('largeWithoutHazards');
     await openEvent();
     await openTab('Handover');
   });

@@ -16,6 +16,12 @@ const PRESSABLE_ROLES = /^(button|tab|radio|checkbox)$/;
 /** Each round lets one level of nested queries load and render. */
 const FLUSH_ROUND_COUNT = 6;
 
+// Each export is a getter that calls `require`, which is slow in Jest.
+const reactNative = require('react-native');
+for (const name of ['Platform', 'Pressable', 'StyleSheet', 'Text', 'View']) {
+  Object.defineProperty(reactNative, name, {value: reactNative[name]});
+}
+
 beforeAll(async () => {
   // sql.js loads its WebAssembly with real I/O, which `flushUpdates` cannot await.
   await createTestRepository();

@@ -18,24 +18,12 @@ import {
   buildSection,
   type SectionKey,
 } from './builders';
-import {createFakeServices, type FakeServices} from './fakeServices';
+import {createDatabaseTemplate} from './databaseTemplate';
+import type {FakeServices} from './fakeServices';
 
 export type TestRepository = Awaited<ReturnType<typeof createTestRepository>>;
 
-let emptyDatabaseContents: Promise<Uint8Array> | undefined;
-
-async function createEmptyDatabase() {
-  const services = createFakeServices();
-  await (await openRepository(services)).close();
-  const [path] = await services.database.listFilePaths();
-  return services.files.readBytes(path);
-}
-
-/** Copies one migrated database, which is faster than migrating for each test. */
-async function createMigratedServices() {
-  emptyDatabaseContents ??= createEmptyDatabase();
-  return createFakeServices((await emptyDatabaseContents).slice());
-}
+const createMigratedServices = createDatabaseTemplate([]);
 
 /**
  * Opens the real repository on fake services; passing the same `services` again

@@ -5,12 +5,7 @@ import {idSchema, timestampSchema} from './fields';
 export const PHOTO_KINDS = ['before', 'after', 'spot'] as const;
 export type PhotoKind = (typeof PHOTO_KINDS)[number];
 
-export const PHOTO_OWNER_TYPES = [
-  'section',
-  'hazard',
-  'inspection',
-  'spot',
-] as const;
+const PHOTO_OWNER_TYPES = ['section', 'hazard', 'inspection', 'spot'] as const;
 
 /** A photo whose file is stored and whose row is not. */
 export const newPhotoSchema = z.object({

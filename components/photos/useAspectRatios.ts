@@ -4,8 +4,6 @@ import type {NewPhoto} from '../../models/photo';
 
 const DEFAULT_ASPECT_RATIO = 4 / 3;
 
-export type AspectRatios = ReturnType<typeof useAspectRatios>;
-
 /** Each photo's width divided by its height, which is known once it loads. */
 export function useAspectRatios() {
   const [ratios, setRatios] = useState<Record<string, number>>({});

@@ -13,7 +13,7 @@ import {assertFreeSpace} from './temporaryStorage';
 /** The share of the progress that precedes the insert transaction. */
 const PHOTO_PROGRESS_SHARE = 0.9;
 
-export interface RestoreContext {
+interface RestoreContext {
   services: Services;
   repository: Repository;
   backup: InspectedBackup;

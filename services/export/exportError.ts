@@ -1,4 +1,4 @@
-export type ExportFailure =
+type ExportFailure =
   | {code: 'readFailed' | 'printFailed' | 'writeFailed' | 'shareFailed'}
   | {code: 'notEnoughStorage'; requiredBytes: number}
   | {code: 'noPhotos'};

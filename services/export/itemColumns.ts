@@ -7,7 +7,7 @@ import {toTimeCell, type Column} from './columns';
 import type {ReportContext} from './reportContext';
 
 /** A bag or dangerous item with the values of the records that it refers to. */
-export type ItemExportRow<Item> = Item & {
+type ItemExportRow<Item> = Item & {
   sectionName: string;
   handover: Pick<
     Handover,

@@ -167,7 +167,7 @@ async function getEditableIssue(database: Queryable, key: IssueKey) {
 }
 
 /** A null `resolvedAt` reopens the issue. */
-export async function writeResolution(
+async function writeResolution(
   transaction: Transaction,
   {kind, recordId}: IssueKey,
   resolvedAt: Timestamp | null,

@@ -2,7 +2,7 @@ import {createStore} from 'zustand';
 
 import type {NewPhoto} from '../../models/photo';
 
-export type PhotoImportState =
+type PhotoImportState =
   | {status: 'importing'}
   /** The file is stored. A form's photo is `attached` once it is a form value. */
   | {status: 'stored' | 'attached'; photo: NewPhoto}

@@ -7,7 +7,7 @@ import {renderFields} from './blocks';
 import {html, type Content, type Markup} from './markup';
 import {createStyles} from './styles';
 
-export interface DocumentHeader {
+interface DocumentHeader {
   /** The kind of document, such as `Handover receipt`. */
   title: string;
   /** What the document is about, such as the event's name. */

@@ -19,7 +19,7 @@ import {
 import {renderFootnote, renderPill} from './blocks';
 import {html, type Markup} from './markup';
 
-export interface KeyFigure {
+interface KeyFigure {
   value: string;
   unit: string;
   /** What the reader must know about `value`. */

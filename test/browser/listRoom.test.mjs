@@ -20,7 +20,10 @@ function countVisibleRows() {
 /** The top edge of the vertical list that is shown. */
 function getListTop() {
   const list = [...document.querySelectorAll('div')].find(
-    element => element.scrollTop > 0 && element.checkVisibility(),
+    element =>
+      element.scrollTop > 0 &&
+      element.checkVisibility() &&
+      !element.closest('[aria-hidden=true]'),
   );
   return list.getBoundingClientRect().top;
 }

@@ -25,6 +25,7 @@ const CONTROLS: Control[] = [
     choices: [
       ['', 'Available'],
       ['full', 'Full'],
+      ['missingPhoto', 'A photo is missing'],
     ],
   },
   {

@@ -3,7 +3,7 @@ export interface PreviewOptions {
   appOnly: '1';
   sampleData: '1' | 'longNames';
   camera: 'denied' | 'unavailable';
-  storage: 'full';
+  storage: 'full' | 'missingPhoto';
   database: 'failedOpen' | 'slowReads' | 'failedReads' | 'failedWrites';
   forms: 'renderError';
   fontScale: `${number}`;

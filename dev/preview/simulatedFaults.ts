@@ -21,8 +21,15 @@ function addStorageFaults(files: FileSystem): FileSystem {
   const isFull = () => getOption('storage') === 'full';
   const rejectWrite = () =>
     Promise.reject(new Error('ENOSPC: no space left on device'));
+  let missingPath: string | undefined;
   return {
     ...files,
+    async getFileSize(path) {
+      if (getOption('storage') === 'missingPhoto' && path.endsWith('.jpg')) {
+        missingPath ??= path;
+      }
+      return path === missingPath ? null : files.getFileSize(path);
+    },
     getFreeSpace: async () => (isFull() ? 0 : files.getFreeSpace()),
     copyFile: (sourcePath, destinationPath) =>
       isFull() ? rejectWrite() : files.copyFile(sourcePath, destinationPath),

@@ -60,6 +60,16 @@ const SCENE_NAMES = [
   'issues',
   'issue-left',
   'issue-earlier',
+  'issues-earlier',
+  'events-backup-notice',
+  'restore-failed',
+  'statistics-empty',
+  'statistics-figures-sheet',
+  'export-loading',
+  'bag-form-estimated',
+  'bag-form-custom-label',
+  'handover-left-sheet',
+  'photo-unsaved',
 ];
 
 async function setColorScheme(page, colorScheme) {

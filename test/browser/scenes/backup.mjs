@@ -7,6 +7,7 @@ import {
   goBack,
   openActiveEvent,
   pressControl,
+  setOption,
   waitForText,
 } from './steps.mjs';
 
@@ -34,8 +35,14 @@ export const BACKUP_FLOWS = [
         chooseFile('backup.restore.chooseFile', createDamagedFile()),
         waitForText('backup.restore.damagedPhotos', {count: 1}),
       ],
-      'settings-backup-current': [
+      'restore-failed': [
+        setOption('storage', 'full'),
         pressControl('backup.restore.confirm', {count: 4}),
+        waitForText('backup.restore.failedTitle'),
+      ],
+      'settings-backup-current': [
+        setOption('storage', ''),
+        pressControl('common.retry'),
         pressControl('backup.restore.showEvents'),
         pressControl('settings.title'),
         waitForText('backup.status.current'),
@@ -56,6 +63,14 @@ export const BACKUP_FLOWS = [
       'restore-copy-added': [
         pressControl('backup.restore.addCopy'),
         waitForText('backup.restore.showEvents'),
+      ],
+      'restore-loading': [
+        pressControl('backup.restore.showEvents'),
+        pressControl('settings.title'),
+        pressControl('settings.restore'),
+        setOption('database', 'slowReads'),
+        chooseFile('backup.restore.chooseFile', BACKUP_PATH),
+        waitForText('backup.restore.checking'),
       ],
     },
   },

@@ -1,4 +1,11 @@
-import {enterText, goBack, openTab, pressControl} from './steps.mjs';
+import {
+  dismissSheet,
+  enterText,
+  goBack,
+  openTab,
+  pressControl,
+  waitForText,
+} from './steps.mjs';
 
 export const POUND_FLOWS = [
   {
@@ -19,6 +26,19 @@ export const POUND_FLOWS = [
         enterText('bags.pieces', '250'),
       ],
       'summary-pounds': [pressControl('common.save'), openTab('Summary')],
+      'export-no-photos-dialog': [
+        pressControl('summary.export.title'),
+        pressControl('summary.export.photos'),
+        waitForText('summary.export.noPhotosTitle'),
+      ],
+      'bags-split': [
+        dismissSheet,
+        openTab('Bags'),
+        pressControl('bags.add'),
+        enterText('bags.weight', '300'),
+        pressControl('bags.split.action', {count: 3}),
+        waitForText('bags.split.saved', {label: 'B-002', count: 3}),
+      ],
       'events-mixed-units': [goBack],
       'statistics-mixed-units': [
         pressControl('statistics.title'),

@@ -1,9 +1,11 @@
 import {
+  dismissSheet,
   enterText,
   goBack,
   openActiveEvent,
   openTab,
   pressControl,
+  setOption,
   waitForText,
 } from './steps.mjs';
 
@@ -24,6 +26,22 @@ export const REPORT_FLOWS = [
         goBack,
         pressControl('settings.title'),
         waitForText('reporter.title'),
+      ],
+      'export-missing-photos-dialog': [
+        goBack,
+        openActiveEvent,
+        openTab('Summary'),
+        setOption('storage', 'missingPhoto'),
+        pressControl('summary.export.title'),
+        pressControl('summary.export.photos'),
+        waitForText('summary.export.incompleteTitle'),
+      ],
+      'export-loading': [
+        dismissSheet,
+        pressControl('summary.export.title'),
+        setOption('database', 'slowReads'),
+        pressControl('summary.export.pdf'),
+        waitForText('summary.export.progressTitle'),
       ],
     },
   },

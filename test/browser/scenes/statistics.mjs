@@ -10,7 +10,29 @@ import {
 
 const openStatistics = pressControl('statistics.title');
 
+const startCleanupAt = place => [
+  pressControl('events.create'),
+  enterText('common.name', 'Beach clean'),
+  enterText('events.place', place),
+  pressControl('common.save'),
+  pressControl('eventTransition.start'),
+  waitForText('eventStatus.active'),
+  goBack,
+];
+
 export const STATISTICS_FLOWS = [
+  {
+    scenes: {
+      'statistics-places-sheet': [
+        ...['Seal Cove', 'West spit', 'Old quay', 'Kelp point'].flatMap(
+          startCleanupAt,
+        ),
+        openStatistics,
+        pressControl('statistics.allTime'),
+        pressControl('statistics.showAllPlaces'),
+      ],
+    },
+  },
   {
     scenes: {
       'statistics-current-year': [openStatistics],

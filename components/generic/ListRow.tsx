@@ -136,7 +136,13 @@ const useStyles = createThemedStyles(colors => ({
   dense: {minHeight: 51, paddingVertical: 4},
   denseText: {gap: 0},
   denseTitleLine: {justifyContent: 'space-between', columnGap: 16},
-  first: {borderTopLeftRadius: CARD_RADIUS, borderTopRightRadius: CARD_RADIUS},
+  first: {
+    borderTopLeftRadius: CARD_RADIUS,
+    borderTopRightRadius: CARD_RADIUS,
+    // The height of `divided`: FlashList ignores a change of 1 dp in a row.
+    borderTopWidth: 1,
+    borderTopColor: colors.surface,
+  },
   last: {
     borderBottomLeftRadius: CARD_RADIUS,
     borderBottomRightRadius: CARD_RADIUS,

@@ -50,7 +50,12 @@ export function InspectionButtons({
       {nextSection && (
         <Button
           label={t('bags.weighing.saveAndNext')}
-          onPress={() => saveInspection(t('inspections.savedFor', {name: section.name}), () => openSection(nextSection))}
+          onPress={() =>
+            saveInspection(
+              t('inspections.savedFor', {name: section.name}),
+              () => openSection(nextSection),
+            )
+          }
         />
       )}
     </ButtonRow>

@@ -129,7 +129,7 @@ export function SectionItems({
           />
         ))}
       </ItemGroup>
-<FirstItemActions actions={firstItemActions} />
+      <FirstItemActions actions={firstItemActions} />
     </>
   );
 }

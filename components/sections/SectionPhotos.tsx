@@ -42,7 +42,9 @@ export function SectionPhotos({event, section, photos}: SectionDetail) {
         }
       />
       {ownPhotos.length === 0 && !isEditable && (
-        <AppText color="secondaryText" style={styles.empty}>{t('sections.noPhotos')}</AppText>
+        <AppText color="secondaryText" style={styles.empty}>
+          {t('sections.noPhotos')}
+        </AppText>
       )}
       <PhotoGrid
         photos={ownPhotos}

@@ -23,12 +23,10 @@ export function SectionChart({sections}: {sections: SectionRow[]}) {
     <View>
       <GroupHeading title={title} />
       <AmountChart
-        rows={sections
-          .slice(0, MAX_CHART_ROW_COUNT)
-          .map(section => ({
-            ...section,
-            details: describeSectionBags(localization, section, formatCounts),
-          }))}
+        rows={sections.slice(0, MAX_CHART_ROW_COUNT).map(section => ({
+          ...section,
+          details: describeSectionBags(localization, section, formatCounts),
+        }))}
       />
       {sections.length > MAX_CHART_ROW_COUNT && (
         <Button

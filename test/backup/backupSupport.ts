@@ -1,4 +1,7 @@
-import {inspectBackup, type InspectedBackup} from '../../services/backup/inspectBackup';
+import {
+  inspectBackup,
+  type InspectedBackup,
+} from '../../services/backup/inspectBackup';
 import {restoreBackup, restoreCopy} from '../../services/backup/restoreBackup';
 import {deleteTemporaryPath} from '../../services/backup/temporaryStorage';
 import {writeBackup} from '../../services/backup/writeBackup';

@@ -48,7 +48,9 @@ async function expectOnlyPhotoOmitted(archive: Uint8Array, damage: string) {
     DAMAGES[damage](archive, `photos/${photo.fileUri}`),
   );
 
-  expect(newEvents.flatMap(event => event.damagedPhotos)).toMatchObject([photo]);
+  expect(newEvents.flatMap(event => event.damagedPhotos)).toMatchObject([
+    photo,
+  ]);
   expect(await device.repository.listEventIds()).toHaveLength(events.length);
   expect(device.listPhotoFiles()).toEqual(
     otherPhotos.map(({fileUri}) => fileUri).sort(),
@@ -86,6 +88,9 @@ test('rejects a manifest that is stored with a wrong CRC', async () => {
   const archive = await saveBackupArchive(await createSampleDevice());
 
   await expect(
-    inspectArchive(await createTestRepository(), corruptEntry(archive, 'backup.json')),
+    inspectArchive(
+      await createTestRepository(),
+      corruptEntry(archive, 'backup.json'),
+    ),
   ).rejects.toMatchObject({failure: {code: 'extractionFailed'}});
 });

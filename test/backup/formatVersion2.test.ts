@@ -21,7 +21,9 @@ describe.each([
     const {repository} = await openFixture();
 
     // Later versions may add fields.
-    expect(await repository.listAllEventRecords()).toMatchObject(expected.events);
+    expect(await repository.listAllEventRecords()).toMatchObject(
+      expected.events,
+    );
   });
 
   test('yields every photo byte', async () => {
@@ -38,13 +40,19 @@ describe.each([
     const {repository} = await openFixture();
 
     const {reporterName, reporterContact} = expected.settings;
-    expect(await repository.getSettings()).toMatchObject({reporterName, reporterContact});
+    expect(await repository.getSettings()).toMatchObject({
+      reporterName,
+      reporterContact,
+    });
   });
 
   test('counts every event as backed up', async () => {
     const {repository} = await openFixture();
 
-    expect(await repository.getBackupStatus()).toMatchObject({eventCount: 4, changedCount: 0});
+    expect(await repository.getBackupStatus()).toMatchObject({
+      eventCount: 4,
+      changedCount: 0,
+    });
   });
 });
 
@@ -60,7 +68,9 @@ test('the version 2 backup is identical to its database', async () => {
 // This fails when a released migration is edited.
 test('the version 2 database opens with the schema of a fresh install', async () => {
   const readSchema = ({services}) =>
-    services.database.executeSql('SELECT name, sql FROM sqlite_master ORDER BY name');
+    services.database.executeSql(
+      'SELECT name, sql FROM sqlite_master ORDER BY name',
+    );
 
   expect(await readSchema(await openDatabaseFixture())).toEqual(
     await readSchema(await createTestRepository()),

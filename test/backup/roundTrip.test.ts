@@ -112,9 +112,9 @@ test('skips and names an existing event without overwriting it', async () => {
 
   const backup = await restoreArchive(device, archive);
 
-  expect(backup.differentEvents.map(({records}) => records.event.name)).toContain(
-    event.name,
-  );
+  expect(
+    backup.differentEvents.map(({records}) => records.event.name),
+  ).toContain(event.name);
   expect(backup.newEvents.map(({records}) => records.event.id)).toEqual([
     eventIds.closed,
   ]);

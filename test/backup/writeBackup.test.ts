@@ -128,7 +128,9 @@ test('records the size and the SHA-256 of each photo', async () => {
 });
 
 test('saves a backup of a database that cannot be written', async () => {
-  device.services.database.failStatement(/^(INSERT|UPDATE)/, {isPersistent: true});
+  device.services.database.failStatement(/^(INSERT|UPDATE)/, {
+    isPersistent: true,
+  });
 
   expect(await runBackup()).not.toBeNull();
 });
@@ -139,7 +141,9 @@ test('writes a restorable backup when a photo file is missing', async () => {
 
   const backup = await restoreArchive(target, await saveBackupArchive(device));
 
-  expect(backup.newEvents.flatMap(({records}) => records.photos)).toHaveLength(5);
+  expect(backup.newEvents.flatMap(({records}) => records.photos)).toHaveLength(
+    5,
+  );
 });
 
 test('refuses to write a backup over the size limit', async () => {

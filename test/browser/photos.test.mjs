@@ -54,7 +54,9 @@ async function findEdges([base64, colors]) {
   const hasColor = (color, offset) =>
     color.every((value, index) => Math.abs(data[offset + index] - value) < 60);
   return Object.keys(colors).filter(edge =>
-    data.some((_, offset) => offset % 4 === 0 && hasColor(colors[edge], offset)),
+    data.some(
+      (_, offset) => offset % 4 === 0 && hasColor(colors[edge], offset),
+    ),
   );
 }
 

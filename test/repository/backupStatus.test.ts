@@ -100,7 +100,8 @@ test('counts a copy, and the event that differs from the backup', async () => {
 test.each(
   Object.entries({
     'an insert': ({addHazard, section}) => addHazard(section),
-    'an update': ({repository, photo}) => repository.retagPhoto(photo.id, 'after'),
+    'an update': ({repository, photo}) =>
+      repository.retagPhoto(photo.id, 'after'),
     'a delete': ({repository, photo}) => repository.deletePhoto(photo.id),
     'a status change': ({repository, event}) =>
       repository.changeEventStatus(event.id, 'finish'),
@@ -122,20 +123,25 @@ test('does not count records that were saved unchanged', async () => {
   expect(await getChangedCount(cleanup)).toBe(0);
 });
 
-test.each(COLLECTION_NAMES)('has triggers on every column of %s', async table => {
-  const {executeSql} = (await createTestRepository()).services.database;
+test.each(COLLECTION_NAMES)(
+  'has triggers on every column of %s',
+  async table => {
+    const {executeSql} = (await createTestRepository()).services.database;
 
-  const triggers = await executeSql(
-    `SELECT sql FROM sqlite_master
+    const triggers = await executeSql(
+      `SELECT sql FROM sqlite_master
      WHERE type = 'trigger' AND tbl_name = ? AND sql LIKE '%backupMarkers%'`,
-    [table],
-  );
+      [table],
+    );
 
-  const sql = triggers.map(trigger => trigger.sql).join();
-  const columns = await executeSql(`PRAGMA table_info(${table})`);
-  expect(sql.match(/AFTER \w+/g)).toHaveLength(3);
-  expect(columns.filter(({name}) => !sql.includes(`OLD.${name} IS NOT`))).toEqual([]);
-});
+    const sql = triggers.map(trigger => trigger.sql).join();
+    const columns = await executeSql(`PRAGMA table_info(${table})`);
+    expect(sql.match(/AFTER \w+/g)).toHaveLength(3);
+    expect(
+      columns.filter(({name}) => !sql.includes(`OLD.${name} IS NOT`)),
+    ).toEqual([]);
+  },
+);
 
 describe('a dismissed notice', () => {
   async function dismissNotice() {
@@ -166,18 +172,25 @@ describe('after the upgrade from version 1', () => {
   async function listBackedUpStatuses(lastBackupAt: string) {
     const services = createFixtureServices('version1');
     const {executeSql} = services.database;
-    await executeSql("INSERT OR REPLACE INTO settings VALUES ('lastBackupAt', ?)", [lastBackupAt]);
+    await executeSql(
+      "INSERT OR REPLACE INTO settings VALUES ('lastBackupAt', ?)",
+      [lastBackupAt],
+    );
     await createTestRepository(services);
-    return executeSql('SELECT status FROM events JOIN backupMarkers ON eventId = id');
+    return executeSql(
+      'SELECT status FROM events JOIN backupMarkers ON eventId = id',
+    );
   }
 
   test('only an event that was closed before the last backup is backed up', async () => {
-    expect(await listBackedUpStatuses('2027-01-01T00:00:00.000+00:00')).toEqual([
-      {status: 'closed'},
-    ]);
+    expect(await listBackedUpStatuses('2027-01-01T00:00:00.000+00:00')).toEqual(
+      [{status: 'closed'}],
+    );
   });
 
   test('an event that was closed after the last backup is not', async () => {
-    expect(await listBackedUpStatuses('2020-01-01T00:00:00.000+00:00')).toEqual([]);
+    expect(await listBackedUpStatuses('2020-01-01T00:00:00.000+00:00')).toEqual(
+      [],
+    );
   });
 });

@@ -1,4 +1,8 @@
-import {scrollContent, waitForStableLayout} from './pageState.mjs';
+import {
+  pressElement,
+  scrollContent,
+  waitForStableLayout,
+} from './pageState.mjs';
 import {TIMEOUT_MILLISECONDS} from './preview.mjs';
 import {createTranslator} from './translation.mjs';
 
@@ -59,7 +63,7 @@ export async function openApp(preview, profile, query = {}) {
     findElement(getElements(':is(input, textarea)', label));
 
   async function pressControl(label, values) {
-    await (await findControl(label, values)).click();
+    await pressElement(await findControl(label, values));
   }
 
   async function chooseFile(label, file) {
@@ -77,7 +81,7 @@ export async function openApp(preview, profile, query = {}) {
     findField,
     pressControl,
     async openTab(label) {
-      await getElements('[role=tab]', label).click();
+      await pressElement(getElements('[role=tab]', label));
     },
     async enterText(label, text) {
       await (await findField(label)).fill(text);

@@ -30,6 +30,23 @@ export function waitForStableLayout(page) {
 }
 
 /**
+ * Presses `locator` once it is enabled, visible and uncovered. As on a phone,
+ * the press reaches it even if the layout moves meanwhile. A mouse click is
+ * lost when the header collapses between its down and up events.
+ */
+export async function pressElement(locator) {
+  // Playwright would scroll the list on each retry while the screen is guarded.
+  await locator
+    .page()
+    .waitForFunction(
+      element => getComputedStyle(element).pointerEvents !== 'none',
+      await locator.elementHandle(),
+    );
+  await locator.click({trial: true});
+  await locator.dispatchEvent('click');
+}
+
+/**
  * Scrolls the topmost scroll view down by most of its height, or to the top.
  * Returns whether it moved.
  */

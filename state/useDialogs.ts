@@ -32,6 +32,17 @@ export function useDialogs() {
       return result === true;
     }
 
+    /** `title` names the unsaved input. */
+    function askToDiscard(title: string): Promise<boolean> {
+      return confirmAction({
+        title,
+        message: t('form.discardMessage'),
+        confirmLabel: t('form.discard'),
+        cancelLabel: t('form.keepEditing'),
+        isDestructive: true,
+      });
+    }
+
     async function showMessage(title: string, message?: string) {
       await showDialog({
         title,
@@ -40,6 +51,6 @@ export function useDialogs() {
       });
     }
 
-    return {confirmAction, showMessage};
+    return {confirmAction, askToDiscard, showMessage};
   }, [showDialog, t]);
 }

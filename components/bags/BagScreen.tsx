@@ -20,12 +20,7 @@ import {useDeleteItemAction} from '../items/useDeleteItemAction';
 import type {StackProps} from '../routes';
 import {BagFields} from './BagFields';
 import {EstimateNotice} from './EstimateNotice';
-import {
-  showLabelViolation,
-  toBagFormValues,
-  useBagForm,
-  useBagSavedFeedback,
-} from './useBagForm';
+import {toBagFormValues, useBagForm, useBagSavedFeedback} from './useBagForm';
 
 interface BagEditFormProps {
   bag: BagRow;
@@ -51,7 +46,6 @@ function BagEditForm({bag, event, sections}: BagEditFormProps) {
   function saveBag() {
     form.submitForm({
       save: (repository, input) => repository.saveBag(input),
-      onViolation: violation => showLabelViolation(form, violation),
       onSaved: input => {
         confirmSavedBag(input, {isLeft: bag.status === 'left_uncollected'});
         closeScreen();

@@ -38,8 +38,29 @@ export function useBagForm(
         ? t('form.discardQuestion.changes', {name: label})
         : t('form.discardQuestion.bag', {label}),
     draft: {formName: 'bag', key: draftKey, eventId: event.id, sectionId: null},
+    textLabels: {
+      label: t('bags.label'),
+      weight: t('bags.weight'),
+      pieceCount: t('bags.pieces'),
+      notes: t('common.notes'),
+    },
   });
-  return {...form, event};
+
+  function showDuplicateLabel({code}: RuleViolation): boolean {
+    if (code !== 'duplicateLabel') {
+      return false;
+    }
+    const message = encodeFieldError({code});
+    form.methods.setError('label', {message}, {shouldFocus: true});
+    return true;
+  }
+
+  return {
+    ...form,
+    event,
+    submitForm: options =>
+      form.submitForm({...options, onViolation: showDuplicateLabel}),
+  };
 }
 
 export function toBagFormValues(
@@ -88,22 +109,6 @@ export function useBagSavedFeedback() {
     });
     feedback.showToast({message, action: canEdit ? editAction : undefined});
   };
-}
-
-/** Shows a duplicate label at its field. Returns false for other violations. */
-export function showLabelViolation(
-  form: BagForm,
-  {code}: RuleViolation,
-): boolean {
-  if (code !== 'duplicateLabel') {
-    return false;
-  }
-  form.methods.setError(
-    'label',
-    {message: encodeFieldError({code})},
-    {shouldFocus: true},
-  );
-  return true;
 }
 
 /**

@@ -8,11 +8,7 @@ import type {Repository} from '../../services/repository/types';
 import {useLocalization, useServices} from '../../state/contexts';
 import {useStores} from '../../state/stores';
 import {useCloseScreen} from '../../state/useCloseScreen';
-import {
-  showLabelViolation,
-  useBagForm,
-  useBagSavedFeedback,
-} from './useBagForm';
+import {useBagForm, useBagSavedFeedback} from './useBagForm';
 
 /** The form that logs one bag after another. */
 export function useNewBagForm(event: CleanupEvent, defaults: NewBagDefaults) {
@@ -72,7 +68,6 @@ export function useNewBagForm(event: CleanupEvent, defaults: NewBagDefaults) {
         return readNextLabel(repository);
       },
       getNextValues: createBlankValues,
-      onViolation: violation => showLabelViolation(form, violation),
       onSaved: (bag, nextLabel) => {
         form.updateDefaultValues({label: nextLabel});
         setIsAfterMeasuredBag(bag.weight !== null || bag.pieceCount !== null);
@@ -106,7 +101,6 @@ export function useNewBagForm(event: CleanupEvent, defaults: NewBagDefaults) {
     } else if (choice === 'save') {
       form.submitForm({
         save: (repository, input) => repository.saveBag(input),
-        onViolation: violation => showLabelViolation(form, violation),
         onSaved: bag => {
           confirmSavedBag(bag);
           closeScreen();

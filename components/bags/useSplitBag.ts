@@ -2,7 +2,7 @@ import {createBagSplitFormSchema} from '../../models/bagBatch';
 import {useLocalization, useServices} from '../../state/contexts';
 import {useStores} from '../../state/stores';
 import {useAllowNewItems} from '../items/useAddItemAction';
-import {showLabelViolation, type BagForm} from './useBagForm';
+import type {BagForm} from './useBagForm';
 
 /** Returns the function that saves the form's bag as several bags within the limit. */
 export function useSplitBag(form: BagForm, onSplit: () => void) {
@@ -18,7 +18,6 @@ export function useSplitBag(form: BagForm, onSplit: () => void) {
     form.submitForm({
       schema: createBagSplitFormSchema(form.event.weightUnit),
       save: (repository, input) => repository.splitBag(input),
-      onViolation: violation => showLabelViolation(form, violation),
       onSaved: ({label, ...bag}, count) => {
         haptics.playConfirmation();
         bagFilter.revealBag(bag);

@@ -1,4 +1,4 @@
-import {useEffect, useEffectEvent, useMemo} from 'react';
+import {useEffect, useEffectEvent} from 'react';
 import * as z from 'zod';
 
 import {getNewRecordDraftKey} from '../../models/draft';
@@ -43,10 +43,7 @@ export function useHandoverForm(event: CleanupEvent) {
   }
 
   const form = useRecordForm({
-    schema: useMemo(
-      () => createFormSchema(() => clock.getTimestamp()),
-      [clock],
-    ),
+    schema: createFormSchema(() => clock.getTimestamp()),
     getDefaultValues: createValues,
     getDiscardTitle: () =>
       t('form.discardQuestion.handover', {name: event.name}),

@@ -74,6 +74,12 @@ function SectionForm(props: SectionFormProps) {
       eventId,
       sectionId: sectionId ?? null,
     },
+    textLabels: {
+      name: t('common.name'),
+      ...Object.fromEntries(
+        NOTE_FIELDS.map(name => [name, t(`sections.${name}`)]),
+      ),
+    },
   });
 
   // An effect, because the reset drops the field's ref until the next render.

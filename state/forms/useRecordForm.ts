@@ -11,6 +11,7 @@ import type {NewPhoto} from '../../models/photo';
 import {getViolation, type RuleViolation} from '../../models/ruleError';
 import type {Repository} from '../../services/repository/types';
 import {describeWriteError} from '../../translation/errorText';
+import {joinDetails} from '../../translation/recordText';
 import {useLocalization, useRepository, useServices} from '../contexts';
 import {useRepositoryWrite} from '../queries';
 import {useStores} from '../stores';
@@ -32,6 +33,8 @@ interface RecordFormOptions<Values, Output> {
   draft: DraftTarget;
   /** Lists the photos in `values`, whose files the draft must retain. */
   getPhotos?(values: Values): NewPhoto[];
+  /** The label of each text field, for a form that uses `getNextValues`. */
+  textLabels?: {[Name in keyof Values]?: string};
   /** Replaces the question on leaving, unless it resolves with false. */
   saveOnLeave?(): Promise<boolean>;
 }
@@ -41,7 +44,8 @@ interface SubmitOptions<Values, Output, Result> {
   save(repository: Repository, input: Output): Promise<Result>;
   /**
    * The next record, which shows during the write, so that it receives the keys
-   * typed meanwhile. A failed write brings the submitted values back.
+   * typed meanwhile. A failed write brings the submitted values back, and its
+   * error quotes those keys.
    */
   getNextValues?(values: Values): Values;
   /** Replaces the form's schema for this submit, if it accepts the values. */
@@ -63,6 +67,7 @@ export function useRecordForm<Values extends FormValues, Output>({
   getDiscardTitle,
   draft: target,
   getPhotos = () => [],
+  textLabels = {},
   saveOnLeave,
 }: RecordFormOptions<Values, Output>) {
   const {t} = useLocalization();
@@ -73,7 +78,7 @@ export function useRecordForm<Values extends FormValues, Output>({
   const routeKey = useRoute().key;
   const showScreen = useShowScreen();
   const runWrite = useRepositoryWrite();
-  const {confirmAction} = useDialogs();
+  const {askToDiscard} = useDialogs();
   const {runOnce, isInFlight} = useInFlight();
   const [status, setStatus] = useState<FormStatus>('loading');
   const values = useFormValues(schema, getDefaultValues);
@@ -112,17 +117,22 @@ export function useRecordForm<Values extends FormValues, Output>({
   async function confirmDiscard(): Promise<boolean> {
     const isConfirmed =
       !hasUnsavedInput() ||
-      (await confirmAction({
-        title: getDiscardTitle(methods.getValues()),
-        message: t('form.discardMessage'),
-        confirmLabel: t('form.discard'),
-        cancelLabel: t('form.keepEditing'),
-        isDestructive: true,
-      }));
+      (await askToDiscard(getDiscardTitle(methods.getValues())));
     if (isConfirmed) {
       discardChanges();
     }
     return isConfirmed;
+  }
+
+  /** Returns an empty string if no field of `textLabels` is changed. */
+  function describeTypedText(): string {
+    const entries = joinDetails(
+      ...Object.entries(values.getChanges()).map(([name, text]) => {
+        const label = textLabels[name as keyof Values];
+        return label && text && `${label} ${text}`;
+      }),
+    );
+    return entries && t('form.typeAgain', {entries});
   }
 
   /** Resolves with undefined if the input is invalid or the write fails. */
@@ -155,14 +165,16 @@ export function useRecordForm<Values extends FormValues, Output>({
       resetValues(methods.getValues(), nextValues);
       return {input, result};
     } catch (error) {
+      const typedText = nextValues && describeTypedText();
       if (nextValues) {
         values.replaceValues(submitted, defaults);
       }
       const violation = getViolation(error);
       const isShown = violation && options.onViolation?.(violation);
-      setStatus(
-        isShown ? 'editing' : {saveError: describeWriteError(t, error)},
-      );
+      const saveError = [!isShown && describeWriteError(t, error), typedText]
+        .filter(Boolean)
+        .join('\n');
+      setStatus(saveError ? {saveError} : 'editing');
     }
   }
 

@@ -174,6 +174,8 @@ export const de: typeof en = {
     keepEditing: 'Weiter bearbeiten',
     notSaved: 'Nicht gespeichert',
     draftRestored: 'Deine ungespeicherten Eingaben sind wieder da',
+    typeAgain:
+      'Nach dem Speichern für den nächsten Eintrag erneut eingeben: {{entries}}',
     alsoEntered: 'Ebenfalls eingegeben, nicht gespeichert: {{entries}}',
     discardQuestion: {
       changes: 'Änderungen an „{{name}}“ verwerfen?',
@@ -186,6 +188,7 @@ export const de: typeof en = {
       leftItems: 'Angaben zum Zurückgelassenen verwerfen?',
       inspection: 'Nachkontrolle von „{{name}}“ verwerfen?',
       issue: 'Notiz zur Erledigung verwerfen?',
+      photoTime: 'Neue Zeit des Fotos verwerfen?',
     },
     recordedFor: 'Wird eingetragen für {{date}}',
     recordedForToday: 'Wird für heute eingetragen, {{date}}',

@@ -174,6 +174,7 @@ export const en = {
     keepEditing: 'Keep editing',
     notSaved: 'Not saved',
     draftRestored: 'Your unsaved entries are back',
+    typeAgain: 'After saving, type again for the next one: {{entries}}',
     alsoEntered: 'Also entered, not saved: {{entries}}',
     discardQuestion: {
       changes: 'Discard your changes to “{{name}}”?',
@@ -186,6 +187,7 @@ export const en = {
       leftItems: 'Discard your entries about what is left uncollected?',
       inspection: 'Discard the inspection of “{{name}}”?',
       issue: 'Discard the resolution note?',
+      photoTime: 'Discard the photo’s new time?',
     },
     recordedFor: 'Will be recorded for {{date}}',
     recordedForToday: 'Will be recorded for today, {{date}}',

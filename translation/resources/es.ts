@@ -175,6 +175,8 @@ export const es: typeof en = {
     keepEditing: 'Seguir editando',
     notSaved: 'No se ha guardado',
     draftRestored: 'Se han recuperado tus datos sin guardar',
+    typeAgain:
+      'Después de guardar, vuelve a escribir para el siguiente registro: {{entries}}',
     alsoEntered: 'También introducido, sin guardar: {{entries}}',
     discardQuestion: {
       changes: '¿Descartar los cambios en «{{name}}»?',
@@ -187,6 +189,7 @@ export const es: typeof en = {
       leftItems: '¿Descartar los datos sobre lo que queda sin recoger?',
       inspection: '¿Descartar la revisión de «{{name}}»?',
       issue: '¿Descartar la nota de resolución?',
+      photoTime: '¿Descartar la nueva hora de la foto?',
     },
     recordedFor: 'Se registrará con fecha {{date}}',
     recordedForToday: 'Se registrará con fecha de hoy, {{date}}',

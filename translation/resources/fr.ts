@@ -174,6 +174,8 @@ export const fr: typeof en = {
     keepEditing: 'Continuer la saisie',
     notSaved: 'Non enregistré',
     draftRestored: 'Votre saisie non enregistrée est rétablie',
+    typeAgain:
+      'Après l’enregistrement, saisissez de nouveau pour le suivant\u00a0: {{entries}}',
     alsoEntered: 'Également saisi, non enregistré\u00a0: {{entries}}',
     discardQuestion: {
       changes: 'Abandonner les modifications de «\u00a0{{name}}\u00a0»\u00a0?',
@@ -188,6 +190,7 @@ export const fr: typeof en = {
       leftItems: 'Abandonner la saisie sur ce qui est laissé sur place\u00a0?',
       inspection: 'Abandonner le contrôle de «\u00a0{{name}}\u00a0»\u00a0?',
       issue: 'Abandonner la note de résolution\u00a0?',
+      photoTime: 'Abandonner la nouvelle heure de la photo\u00a0?',
     },
     recordedFor: 'Date enregistrée\u00a0: {{date}}',
     recordedForToday: 'Date enregistrée\u00a0: aujourd’hui, {{date}}',

@@ -175,6 +175,8 @@ export const it: typeof en = {
     keepEditing: 'Continua a modificare',
     notSaved: 'Non salvato',
     draftRestored: 'I dati non salvati sono stati recuperati',
+    typeAgain:
+      'Dopo aver salvato, riscrivi per la voce successiva: {{entries}}',
     alsoEntered: 'Inserito anche, non salvato: {{entries}}',
     discardQuestion: {
       changes: 'Scartare le modifiche a «{{name}}»?',
@@ -187,6 +189,7 @@ export const it: typeof en = {
       leftItems: 'Scartare i dati su ciò che resta sul posto?',
       inspection: 'Scartare il controllo di «{{name}}»?',
       issue: 'Scartare la nota di risoluzione?',
+      photoTime: 'Scartare la nuova ora della foto?',
     },
     recordedFor: 'Data registrata: {{date}}',
     recordedForToday: 'Data registrata: oggi, {{date}}',

@@ -174,6 +174,7 @@ export const nl: typeof en = {
     keepEditing: 'Verder bewerken',
     notSaved: 'Niet opgeslagen',
     draftRestored: 'Je niet-opgeslagen invoer is terug',
+    typeAgain: 'Typ na het opslaan opnieuw voor de volgende: {{entries}}',
     alsoEntered: 'Ook ingevuld, niet opgeslagen: {{entries}}',
     discardQuestion: {
       changes: 'Wijzigingen in ‘{{name}}’ weggooien?',
@@ -186,6 +187,7 @@ export const nl: typeof en = {
       leftItems: 'Invoer over wat achterblijft weggooien?',
       inspection: 'Nacontrole van ‘{{name}}’ weggooien?',
       issue: 'Notitie over de oplossing weggooien?',
+      photoTime: 'Nieuwe tijd van de foto weggooien?',
     },
     recordedFor: 'Wordt vastgelegd op {{date}}',
     recordedForToday: 'Wordt vastgelegd op vandaag, {{date}}',

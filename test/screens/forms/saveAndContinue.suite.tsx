@@ -13,6 +13,8 @@ import {
 import {makeDatabasePausable} from '../../support/slowDatabase';
 import {createActiveCleanup} from '../../support/testRepository';
 
+const RETYPE_MESSAGE = 'After saving, type again for the next one:';
+
 async function openForm(tab, buttonLabel: string, unweighedCount = 0) {
   const context = await createActiveCleanup();
   for (let index = 0; index < unweighedCount; index += 1) {
@@ -60,7 +62,29 @@ describe.each([
     await pressControl(save);
 
     expect(screen.getByText('Not saved')).toBeOnTheScreen();
+    expect(screen.queryByText(RETYPE_MESSAGE, {exact: false})).toBeNull();
     expect(getInput(label)).toHaveDisplayValue('3.5');
+  });
+
+  test('quotes the keys typed during a write that fails', async () => {
+    const {services, pauseStatements} = await openForm(
+      tab,
+      opener,
+      unweighedCount,
+    );
+    await enterText(label, '3.5');
+    const resume = pauseStatements(/^COMMIT/);
+    services.database.failStatement(/^COMMIT/, {isPersistent: true});
+
+    await pressControl(save);
+    await typeKeys(label, '12.5');
+    resume();
+    await flushUpdates();
+
+    expect(getInput(label)).toHaveDisplayValue('3.5');
+    expect(
+      screen.getByText(new RegExp(`${RETYPE_MESSAGE} ${label} 12\\.5$`)),
+    ).toBeOnTheScreen();
   });
 
   test('stays open while its write can still fail', async () => {
@@ -73,6 +97,25 @@ describe.each([
 
     expect(getControl(save)).toBeOnTheScreen();
   });
+});
+
+test('quotes the keys typed before a duplicate label is refused', async () => {
+  const {pauseStatements} = await openForm('Bags', 'Add bag', 1);
+  await enterText('Label', 'B-001');
+  const resume = pauseStatements(/^BEGIN/);
+
+  await pressControl('Save and new');
+  await typeKeys('Weight', '12.5');
+  await typeKeys('Pieces', '40');
+  resume();
+  await flushUpdates();
+
+  expect(
+    screen.getByText('Label already used in this event'),
+  ).toBeOnTheScreen();
+  expect(
+    screen.getByText(`${RETYPE_MESSAGE} Weight 12.5 · Pieces 40`),
+  ).toBeOnTheScreen();
 });
 
 test('saves six empty bags 750 ms apart', async () => {

@@ -13,6 +13,7 @@ import {
 } from '../../models/time';
 import {createTypedTimeSchema} from '../../models/typedTime';
 import {useLocalization, useServices} from '../../state/contexts';
+import {useDialogs} from '../../state/useDialogs';
 import {TimestampField} from '../forms/DateFields';
 import {Button} from '../generic/Button';
 import {IconButton} from '../generic/IconButton';
@@ -39,12 +40,13 @@ function PhotoTimeSheet({
 }: PhotoTimeProps & {onDismiss(): void}) {
   const {t} = useLocalization();
   const {clock} = useServices();
+  const {askToDiscard} = useDialogs();
   const schema = z.object({
     takenAt: timestampSchema
       .transform(typedTime => applyUtcOffset(typedTime, photo.takenAt))
       .pipe(createTypedTimeSchema(() => clock.getTimestamp(), photo.takenAt)),
   });
-  const {control, handleSubmit} = useForm({
+  const {control, handleSubmit, getValues} = useForm({
     resolver: zodResolver(schema),
     defaultValues: {takenAt: photo.takenAt},
   });
@@ -53,6 +55,16 @@ function PhotoTimeSheet({
       onDismiss();
     }
   });
+
+  async function dismissSheet() {
+    if (
+      getValues('takenAt') === photo.takenAt ||
+      (await askToDiscard(t('form.discardQuestion.photoTime')))
+    ) {
+      onDismiss();
+    }
+  }
+
   return (
     <Sheet
       title={t('photos.time.title')}
@@ -60,7 +72,7 @@ function PhotoTimeSheet({
         photo.timeSource === 'added' ? t('photos.time.unknown') : undefined
       }
       footer={<Button label={t('common.save')} onPress={saveTime} />}
-      onDismiss={onDismiss}>
+      onDismiss={dismissSheet}>
       <TimestampField control={control} name="takenAt" />
     </Sheet>
   );

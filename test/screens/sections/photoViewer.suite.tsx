@@ -1,12 +1,8 @@
 import {screen} from '@testing-library/react-native';
 import {Image} from 'expo-image';
 
-import {
-  enterText,
-  getControl,
-  launchAtEvent,
-  pressControl,
-} from '../../support/app';
+import {getControl, launchAtEvent, pressControl} from '../../support/app';
+import {pickTime} from '../../support/pickTime';
 import {createActiveCleanup} from '../../support/testRepository';
 
 const ADDED_PHOTO = {timeSource: 'added'};
@@ -37,9 +33,7 @@ async function openUnsavedPhoto() {
 
 async function correctTime(time) {
   await pressControl('Correct the time');
-  await pressControl(/^Time, /);
-  await enterText('Time', time);
-  await pressControl('Done');
+  await pickTime(time);
   await pressControl('Save');
 }
 
@@ -113,6 +107,43 @@ describe('stored photos', () => {
     await correctTime('23:50');
 
     expect(screen.getByRole('alert')).toHaveTextContent(/in the future/);
+  });
+});
+
+describe('dismissing the time sheet', () => {
+  async function dismissSheet(time?: string) {
+    await openViewer(ADDED_PHOTO);
+    await pressControl('Correct the time');
+    if (time) {
+      await pickTime(time);
+    }
+    await pressControl('Dismiss');
+  }
+
+  test('asks nothing while the time is unchanged', async () => {
+    await dismissSheet();
+
+    expect(screen.queryByText(/^Discard|^When was/)).toBeNull();
+  });
+
+  test('keeps a changed time on Keep editing', async () => {
+    await dismissSheet('07:15');
+    expect(screen.getByText('Discard the photo’s new time?')).toBeOnTheScreen();
+
+    await pressControl('Keep editing');
+
+    expect(getControl('Time, 07:15')).toBeOnTheScreen();
+  });
+
+  test('drops a changed time on Discard', async () => {
+    await dismissSheet('07:15');
+
+    await pressControl('Discard');
+
+    expect(screen.queryByText(/^When was/)).toBeNull();
+    expect(
+      screen.getByText('Before · Added 18 Apr 2026, 09:00'),
+    ).toBeOnTheScreen();
   });
 });
 

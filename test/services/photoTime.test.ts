@@ -1,3 +1,7 @@
+/**
+ * @jest-environment ./test/support/timeZoneEnvironment.js
+ * @jest-environment-options {"timeZone": "Europe/Berlin"}
+ */
 import {importPhoto} from '../../services/importPhoto';
 import {buildExifJpeg} from '../support/exifJpeg';
 import {createTestRepository} from '../support/testRepository';
@@ -39,8 +43,39 @@ test.each([
     buildExifJpeg({DateTimeOriginal: '2026:07:03 08:15:42', ...tags}),
   );
 
-  expect(takenAt).toMatch(/^2026-07-03T08:15:42/);
-  expect(new Date(takenAt)).toEqual(new Date(2026, 6, 3, 8, 15, 42));
+  expect(takenAt).toBe('2026-07-03T08:15:42.000+02:00');
+});
+
+test.each([
+  [
+    'before daylight saving',
+    '2026:03:29 01:59:59',
+    '2026-03-29T01:59:59.000+01:00',
+  ],
+  [
+    'at the start of daylight saving',
+    '2026:03:29 03:00:00',
+    '2026-03-29T03:00:00.000+02:00',
+  ],
+  [
+    'in the skipped hour',
+    '2026:03:29 02:30:00',
+    '2026-03-29T03:30:00.000+02:00',
+  ],
+  [
+    'in the repeated hour',
+    '2026:10:25 02:30:00',
+    '2026-10-25T02:30:00.000+02:00',
+  ],
+  [
+    'after daylight saving',
+    '2026:10:25 03:00:00',
+    '2026-10-25T03:00:00.000+01:00',
+  ],
+])('finds the offset of a time %s', async (_, DateTimeOriginal, expected) => {
+  const {takenAt} = await importBytes(buildExifJpeg({DateTimeOriginal}));
+
+  expect(takenAt).toBe(expected);
 });
 
 test.each([

@@ -1,13 +1,13 @@
 import {useWatch, type Control} from 'react-hook-form';
 import type * as z from 'zod';
 
-import {matchesEarlierVisit} from '../../models/earlierVisit';
 import type {
   CleanupEvent,
   EventInput,
   eventInputSchema,
 } from '../../models/event';
 import {useLocalization} from '../../state/contexts';
+import {useRepositoryQuery} from '../../state/queries';
 import {Notice} from '../generic/Notice';
 
 interface OtherPlaceNoticeProps {
@@ -22,9 +22,12 @@ export function OtherPlaceNotice({
 }: OtherPlaceNoticeProps) {
   const {t} = useLocalization();
   const [name, place] = useWatch({control, name: ['name', 'place']});
-  if (
-    matchesEarlierVisit({name, place: place?.trim() || null}, repeatedEvent)
-  ) {
+  const {data: isSamePlace = true} = useRepositoryQuery(
+    ['isSamePlace', name, place, repeatedEvent.id],
+    repository =>
+      repository.isSamePlace({name, place: place ?? null}, repeatedEvent.id),
+  );
+  if (isSamePlace) {
     return null;
   }
   return (

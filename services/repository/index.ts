@@ -6,6 +6,7 @@ import * as bags from './bags';
 import type {Transaction} from './database';
 import * as drafts from './drafts';
 import * as earlierIssues from './earlierIssues';
+import * as earlierVisits from './earlierVisits';
 import * as eventList from './eventList';
 import * as eventRecords from './eventRecords';
 import * as events from './events';
@@ -84,6 +85,7 @@ export async function openRepository(
     countEventRecords: bindRead(events.countEventRecords),
     getLatestWeightUnit: bindRead(weights.getLatestWeightUnit),
     hasWeighedBag: bindRead(weights.hasWeighedBag),
+    isSamePlace: bindRead(earlierVisits.isSamePlace),
     saveEvent: bindWrite(events.saveEvent),
     repeatEvent: bindWrite(events.repeatEvent),
     changeEventStatus: bindWrite(events.changeEventStatus),

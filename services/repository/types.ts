@@ -73,6 +73,11 @@ interface EventMethods {
   getLatestWeightUnit(): Promise<WeightUnit>;
   /** Whether the event's weight unit is fixed. */
   hasWeighedBag(eventId: string): Promise<boolean>;
+  /** Whether a new event with this name and place would be linked to that event. */
+  isSamePlace(
+    visit: Pick<CleanupEvent, 'name' | 'place'>,
+    earlierEventId: string,
+  ): Promise<boolean>;
   saveEvent(input: EventInput): Promise<void>;
   /** Also copies the sections' names, order, access notes and hazard notes. */
   repeatEvent(sourceEventId: string, input: EventInput): Promise<void>;

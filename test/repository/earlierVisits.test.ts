@@ -64,6 +64,31 @@ test('a name that two places share links only the events without a place', async
   ).toMatchObject([key]);
 });
 
+describe('isSamePlace', () => {
+  test.each([
+    [['Spring', 'Gull Bay'], ['Winter', 'gúll  bay'], true],
+    [['Spring', 'Gull Bay'], ['Spring', 'Gul Bay'], false],
+    [['Spring', 'Gull Bay'], ['Spring', null], false],
+    [['Spring', null], ['spring', 'Gull Bay'], true],
+    [['Spring ', ' '], ['spring', 'Gull Bay'], true],
+    [['Spring', null], ['Winter', null], false],
+  ])('of %j and %j is %s', async (visit, earlier, expected) => {
+    const {repository, addEvent} = await createTestRepository();
+    const toNames = ([name, place]) => ({name, place});
+    const {id} = await addEvent(toNames(earlier));
+
+    expect(await repository.isSamePlace(toNames(visit), id)).toBe(expected);
+  });
+
+  test('is false without a place when two places share the name', async () => {
+    const {repository, addEvent} = await createTestRepository();
+    const {id, name} = await addEvent({place: 'Gull Bay'});
+    await addEvent({place: 'Seal Cove'});
+
+    expect(await repository.isSamePlace({name, place: null}, id)).toBe(false);
+  });
+});
+
 test('a renamed place no longer links its event', async () => {
   const context = await createTestRepository();
   const january = await addVisit(context, JANUARY);

@@ -20,6 +20,12 @@ export interface BagAmount {
   pieceEstimateCount: number;
 }
 
+/** The part of an amount that states its weight. */
+export type WeightAmount = Pick<
+  BagAmount,
+  'bagCount' | 'weight' | 'unweighedCount' | 'weightEstimateCount'
+>;
+
 export interface BagMeasurements {
   weight: Weight | null;
   pieceCount: number | null;
@@ -28,7 +34,10 @@ export interface BagMeasurements {
 }
 
 /** False when `weight` is zero only because no bag of `amount` is weighed. */
-export function isWeightKnown({bagCount, unweighedCount}: BagAmount): boolean {
+export function isWeightKnown({
+  bagCount,
+  unweighedCount,
+}: WeightAmount): boolean {
   return bagCount === 0 || unweighedCount < bagCount;
 }
 

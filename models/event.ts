@@ -1,6 +1,6 @@
 import * as z from 'zod';
 
-import type {BagAmount} from './bagAmount';
+import type {BagAmount, WeightAmount} from './bagAmount';
 import {
   calendarDateSchema,
   createOptionalTextSchema,
@@ -9,7 +9,7 @@ import {
   notesSchema,
   timestampSchema,
 } from './fields';
-import {weightUnitSchema, type Weight} from './weight';
+import {weightUnitSchema} from './weight';
 
 const EVENT_STATUSES = [
   'planned',
@@ -69,13 +69,11 @@ export interface EventRow extends CleanupEvent, BagAmount {
   openIssueCount: number;
 }
 
-export interface EventTotal {
+/** The weight is in the unit of the latest event. */
+export interface EventTotal extends WeightAmount {
   /** Events that are no longer planned. */
   startedCount: number;
   plannedCount: number;
-  /** In the unit of the latest event. */
-  weight: Weight;
-  weightEstimateCount: number;
 }
 
 export interface YearTotal extends EventTotal {

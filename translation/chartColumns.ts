@@ -8,8 +8,12 @@ import {
   type WeightUnit,
 } from '../models/weight';
 import type {Localization} from '.';
-import {describeWeight} from './statisticsText';
-import {formatWeightValue, markEstimate} from './totalsText';
+import {
+  formatMarkedWeight,
+  formatWeightValue,
+  markEstimate,
+  markIncomplete,
+} from './totalsText';
 
 /** One column of a chart of weight over time, on a screen or in a document. */
 export interface ChartColumn {
@@ -59,8 +63,13 @@ function listColumnFields(
   return amounts.map((amount, index) => ({
     date: amount.date,
     ratio: ratios[index]!,
-    value: formatColumnValue(localization, amount),
-    weight: describeWeight(localization, amount),
+    value: markIncomplete(
+      formatColumnValue(localization, amount),
+      amount.unweighedCount,
+    ),
+    weight:
+      formatMarkedWeight(localization, amount) ??
+      localization.t('bags.notWeighed'),
     detail:
       hasSeveralYears && years[index] !== years[index - 1]
         ? String(years[index])

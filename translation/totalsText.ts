@@ -3,6 +3,7 @@ import {
   isWeightKnown,
   type BagAmount,
   type BagMeasurements,
+  type WeightAmount,
 } from '../models/bagAmount';
 import type {HazardCategoryTotal} from '../models/hazard';
 import type {SectionRow} from '../models/section';
@@ -54,7 +55,7 @@ export function formatAmountWeight(
 /** `7.5`, `≈ 7.5`, or a dash when no bag is weighed. */
 export function formatWeightValue(
   {formatWeightParts}: Localization,
-  amount: BagAmount,
+  amount: WeightAmount,
 ): string {
   return isWeightKnown(amount)
     ? markEstimate(
@@ -75,6 +76,43 @@ export function formatPieceValue(
         amount.pieceEstimateCount > 0,
       )
     : MISSING_VALUE;
+}
+
+/** `7.5+`, for a sum that lacks some bags and has no caveat beside it. */
+export function markIncomplete(value: string, missingCount: number): string {
+  return missingCount > 0 && value !== MISSING_VALUE ? `${value}+` : value;
+}
+
+/** `formatWeightValue`, or `7.5+` when some bags are unweighed. */
+export function formatMarkedWeightValue(
+  localization: Localization,
+  amount: WeightAmount,
+): string {
+  return markIncomplete(
+    formatWeightValue(localization, amount),
+    amount.unweighedCount,
+  );
+}
+
+/** `formatPieceValue`, or `40+` when some bags are uncounted. */
+export function formatMarkedPieceValue(
+  localization: Localization,
+  amount: BagAmount,
+): string {
+  return markIncomplete(
+    formatPieceValue(localization, amount),
+    amount.uncountedCount,
+  );
+}
+
+/** `7.5 kg`, `7.5+ kg`, or null when no bag of `amount` is weighed. */
+export function formatMarkedWeight(
+  localization: Localization,
+  amount: WeightAmount,
+): string | null {
+  return isWeightKnown(amount)
+    ? `${formatMarkedWeightValue(localization, amount)}\u00a0${amount.weight.unit}`
+    : null;
 }
 
 /** `453.6 kg` for an amount in another unit, and otherwise null. */

@@ -3,7 +3,7 @@ import {StyleSheet, View} from 'react-native';
 import type {EventTotal} from '../../models/event';
 import {isZeroWeight} from '../../models/weight';
 import {useLocalization} from '../../state/contexts';
-import {markEstimate} from '../../translation/totalsText';
+import {formatMarkedWeight} from '../../translation/totalsText';
 import {AppText} from '../generic/AppText';
 
 /** Emphasizes `figure` wherever the translation `text` has put it. */
@@ -24,19 +24,18 @@ function FigureText({text, figure}: {text: string; figure: string}) {
 
 /** Counts planned events apart, since they have collected nothing. */
 export function EventListTotals({total}: {total: EventTotal}) {
-  const {t, formatWeight} = useLocalization();
+  const localization = useLocalization();
+  const {t} = localization;
   const {startedCount, plannedCount} = total;
-  const weight = markEstimate(
-    formatWeight(total.weight),
-    total.weightEstimateCount > 0,
-  );
+  const weight =
+    !isZeroWeight(total.weight) && formatMarkedWeight(localization, total);
   const counts = [
     startedCount > 0 && t('count.cleanups', {count: startedCount}),
     plannedCount > 0 && t('events.plannedCount', {count: plannedCount}),
   ];
   return (
     <View style={styles.totals}>
-      {!isZeroWeight(total.weight) && (
+      {weight && (
         <AppText variant="detail" color="secondaryText">
           <FigureText text={t('events.collected', {weight})} figure={weight} />
         </AppText>

@@ -9,7 +9,7 @@ import {SCREEN_MARGIN, TOUCH_TARGET_SIZE} from '../../stylesheets/metrics';
 import {createThemedStyles} from '../../stylesheets/theme';
 import type {Localization} from '../../translation';
 import {joinDetails} from '../../translation/recordText';
-import {formatAmountWeight} from '../../translation/totalsText';
+import {formatMarkedWeight} from '../../translation/totalsText';
 import {AppText} from '../generic/AppText';
 import {StartGuardContext} from '../generic/DoubleTapGuard';
 import {Icon, type IconName} from '../generic/Icon';
@@ -33,7 +33,7 @@ export function describeCollected(
   {totals: {collected}}: EventOverview,
   isNarrow: boolean,
 ): string {
-  const weight = formatAmountWeight(localization, collected);
+  const weight = formatMarkedWeight(localization, collected);
   const bags = localization.t('count.bags', {count: collected.bagCount});
   return isNarrow ? (weight ?? bags) : joinDetails(weight, bags);
 }

@@ -3,8 +3,8 @@ import {StyleSheet, View} from 'react-native';
 import type {EventOverview} from '../../models/summary';
 import {useLocalization} from '../../state/contexts';
 import {
-  formatPieceValue,
-  formatWeightValue,
+  formatMarkedPieceValue,
+  formatMarkedWeightValue,
 } from '../../translation/totalsText';
 import {AppText} from '../generic/AppText';
 
@@ -18,10 +18,13 @@ export function HeaderTotals({overview}: {overview: EventOverview}) {
   const {weight, bagCount, pieceCount} = collected;
   const {openIssueCount} = overview;
   const figures = [
-    {value: formatWeightValue(localization, collected), unit: weight.unit},
+    {
+      value: formatMarkedWeightValue(localization, collected),
+      unit: weight.unit,
+    },
     {value: formatInteger(bagCount), unit: t('unit.bags', {count: bagCount})},
     {
-      value: formatPieceValue(localization, collected),
+      value: formatMarkedPieceValue(localization, collected),
       unit: t('unit.pieces', {count: pieceCount}),
     },
     {

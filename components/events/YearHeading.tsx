@@ -6,7 +6,7 @@ import {isZeroWeight} from '../../models/weight';
 import {useLocalization} from '../../state/contexts';
 import {TILE_RADIUS, TOUCH_TARGET_SIZE} from '../../stylesheets/metrics';
 import {joinDetails} from '../../translation/recordText';
-import {markEstimate} from '../../translation/totalsText';
+import {formatMarkedWeight} from '../../translation/totalsText';
 import {AppText} from '../generic/AppText';
 import {GroupHeading} from '../generic/GroupHeading';
 import {Icon} from '../generic/Icon';
@@ -19,17 +19,17 @@ interface YearHeadingProps {
 }
 
 export function YearHeading({total, isSearchResult}: YearHeadingProps) {
-  const {t, formatWeight} = useLocalization();
+  const localization = useLocalization();
+  const {t} = localization;
   const navigation = useNavigation();
-  const {year, startedCount, weight, weightEstimateCount} = total;
+  const {year, startedCount, weight} = total;
   const title = String(year);
   if (startedCount === 0) {
     return <GroupHeading title={title} />;
   }
   const text = joinDetails(
     t('count.cleanups', {count: startedCount}),
-    !isZeroWeight(weight) &&
-      markEstimate(formatWeight(weight), weightEstimateCount > 0),
+    !isZeroWeight(weight) && formatMarkedWeight(localization, total),
   );
   const link = (
     <Touchable

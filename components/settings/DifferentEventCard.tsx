@@ -8,7 +8,7 @@ import {DIFFERENCE_KINDS} from '../../services/backup/compareEvents';
 import {useLocalization} from '../../state/contexts';
 import {TILE_RADIUS} from '../../stylesheets/metrics';
 import {createThemedStyles} from '../../stylesheets/theme';
-import {formatAmountWeight} from '../../translation/totalsText';
+import {formatMarkedWeight} from '../../translation/totalsText';
 import {AppText} from '../generic/AppText';
 import {Button} from '../generic/Button';
 import {Card} from '../generic/Card';
@@ -32,7 +32,7 @@ function VersionFigures({
   const localization = useLocalization();
   const {t} = localization;
   const {event, bags} = records;
-  const weight = formatAmountWeight(
+  const weight = formatMarkedWeight(
     localization,
     sumBags(bags.filter(isCollected), event.weightUnit),
   );

@@ -45,6 +45,8 @@ function sumTotals(totals: EventTotal[], unit: WeightUnit): EventTotal {
   return {
     startedCount: sumField('startedCount'),
     plannedCount: sumField('plannedCount'),
+    bagCount: sumField('bagCount'),
+    unweighedCount: sumField('unweighedCount'),
     weightEstimateCount: sumField('weightEstimateCount'),
     weight: sumWeights(
       totals.map(total => total.weight),
@@ -62,10 +64,13 @@ async function selectUnitTotals(
     database,
     `SELECT ${YEAR_COLUMN}, weightUnit, SUM(${IS_STARTED}) AS startedCount,
        SUM(NOT ${IS_STARTED}) AS plannedCount,
+       SUM(bagCount) AS bagCount,
+       SUM(bagCount - weighedCount) AS unweighedCount,
        COALESCE(SUM(tenths), 0) AS weightTenths,
        COALESCE(SUM(estimateCount), 0) AS weightEstimateCount
      FROM (
        SELECT date, events.status AS status, weightUnit,
+         COUNT(bags.eventId) AS bagCount, COUNT(weightTenths) AS weighedCount,
          SUM(weightTenths) AS tenths, SUM(isWeightEstimated) AS estimateCount
        FROM ${EVENTS_WITH_COLLECTED_BAGS}
        WHERE ${condition} GROUP BY events.rowid

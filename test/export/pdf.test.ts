@@ -21,7 +21,7 @@ describe('report', () => {
     'Spring cleanup Gull Bay',
     '12.3 kg 1 bag unweighed 4 bags 1,265 pieces 1 bag without a piece count 16 dangerous items 3 open issues',
     'Pier Access: Ramp by the kiosk B-005 left uncollected',
-    'North cove Needs recleaning · 1 spot left 2 7.5 1,260 2 Pier Cleaning 2 4.8 5 14',
+    'North cove Needs recleaning · 1 spot left 2 7.5 1,260 2 Pier Cleaning 2 4.8+ 5+ 14',
     'Plastic 7.5 kg 3 bags (1 unweighed) Metal 4.8 kg 1 bag',
     'Dangerous items Glass 14 Sharps 2',
   ])('shows "%s" before the details', expected => {

@@ -75,6 +75,30 @@ describe('PDF', () => {
     );
   });
 
+  test('marks each sum that lacks an unweighed bag, and explains the mark', async () => {
+    const context = await createVisitRepository();
+    await context.addVisit({place, date: '2026-01-17', weights: [8]});
+    await context.addVisit({place, date: '2026-04-18', weights: [12, null]});
+
+    const text = await printText(context, YEAR_2026);
+
+    expect(text).toContain('+ marks a sum that lacks bags without a weight');
+    expect(text).toMatch(/8\.0 Jan .* 12\+ Apr/);
+    expect(text).toContain('Gull Bay 2 3 20.0+');
+    expect(text).toMatch(
+      /17 Jan 2026 [^0-9]* 1 8\.0 .*18 Apr 2026 [^0-9]* 2 12\.0\+/,
+    );
+    expect(text).toContain('Total 3 20.0+');
+  });
+
+  test("marks a section's weight that lacks an unweighed bag", async () => {
+    const context = await createVisitRepository();
+    await context.addVisit({place, weights: [3, null]});
+    expect(await printText(context, {placeKey: 'gull bay'})).toContain(
+      'North cove 18 Apr 2026 · 3.0+ kg',
+    );
+  });
+
   test('says which places and cleanups a long table leaves out', async () => {
     const context = await createVisitRepository();
     for (let index = 0; index < 31; index += 1) {

@@ -73,6 +73,31 @@ describe('event header', () => {
     }
   });
 
+  it('marks the sums that lack a bag', async () => {
+    const {services, section, addBag} = await createActiveCleanup();
+    await addBag(section, {weight: buildKilograms(3.5), pieceCount: 40});
+    await addBag(section, {weight: null, pieceCount: null});
+
+    await launchAtEvent(services);
+
+    expect(screen.getByLabelText('3.5+ kg')).toBeOnTheScreen();
+    expect(screen.getByLabelText('40+ pieces')).toBeOnTheScreen();
+  });
+
+  it.each([
+    ['Active · 3.5+ kg · 2 bags', buildKilograms(3.5)],
+    ['Active · 2 bags', null],
+  ])('collapses to "%s" with an unweighed bag', async (line, weight) => {
+    const {services, section, addBag} = await createActiveCleanup();
+    await addBag(section, {weight});
+    await addBag(section, {weight: null});
+    await launchAtEvent(services, 'Bags');
+
+    await scrollTab(200);
+
+    expect(screen.getByText(line)).toBeOnTheScreen();
+  });
+
   it('collapses the totals and keeps the action on a short screen', async () => {
     setWindow(360, 640);
     const {services} = await createActiveCleanup();

@@ -963,6 +963,8 @@ export const de: typeof en = {
       photos: 'Fotos',
       added: 'hinzugefügt',
     },
+    incompleteLegend:
+      '+ kennzeichnet Summen, in denen Säcke ohne Gewicht oder Stückzahl fehlen.',
     estimateLegend:
       '≈ kennzeichnet Werte, die ganz oder teilweise geschätzte Anteile einer Summe sind.',
     allBagsLeft: 'Alle Säcke wurden zurückgelassen.',

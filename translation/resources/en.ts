@@ -950,6 +950,8 @@ export const en = {
       photos: 'photos',
       added: 'added',
     },
+    incompleteLegend:
+      '+ marks a sum that lacks bags without a weight or piece count.',
     estimateLegend:
       '≈ marks a figure that is or includes an estimated share of a total.',
     allBagsLeft: 'All bags were left uncollected.',

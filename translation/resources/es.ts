@@ -953,6 +953,8 @@ export const es: typeof en = {
       photos: 'fotos',
       added: 'añadida',
     },
+    incompleteLegend:
+      '+ señala una suma en la que faltan bolsas sin peso o sin número de piezas.',
     estimateLegend:
       '≈ señala una cifra que es o incluye una parte estimada de un total.',
     allBagsLeft: 'Todas las bolsas quedaron sin recoger.',

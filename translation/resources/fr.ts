@@ -963,6 +963,8 @@ export const fr: typeof en = {
       photos: 'photos',
       added: 'ajoutée',
     },
+    incompleteLegend:
+      '+ signale une somme où manquent des sacs sans poids ou sans nombre de pièces.',
     estimateLegend:
       '≈ signale un chiffre qui est ou comprend une part estimée d’un total.',
     allBagsLeft: 'Tous les sacs ont été laissés sur place.',

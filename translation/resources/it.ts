@@ -961,6 +961,8 @@ export const it: typeof en = {
       photos: 'foto',
       added: 'aggiunta',
     },
+    incompleteLegend:
+      '+ indica una somma in cui mancano sacchi senza peso o numero di pezzi.',
     estimateLegend:
       '≈ indica un valore che è o comprende una quota stimata di un totale.',
     allBagsLeft: 'Tutti i sacchi sono stati lasciati sul posto.',

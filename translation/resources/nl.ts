@@ -962,6 +962,8 @@ export const nl: typeof en = {
       photos: 'fotos',
       added: 'toegevoegd',
     },
+    incompleteLegend:
+      '+ staat bij een som waarin zakken zonder gewicht of aantal stuks ontbreken.',
     estimateLegend:
       '≈ staat bij een getal dat geheel of deels een geschat aandeel van een totaal is.',
     allBagsLeft: 'Alle zakken zijn achtergelaten.',

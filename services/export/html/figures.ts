@@ -87,14 +87,20 @@ export function renderTotalsNotes(
   totals: BagTotals,
   note: string | null,
 ): Markup {
+  const {t} = localization;
   const {collected, left} = totals;
+  const legends = [
+    hasEstimates(collected, left) && t('report.estimateLegend'),
+    collected.unweighedCount + collected.uncountedCount > 0 &&
+      t('report.incompleteLegend'),
+  ];
   return html`<div class="row spread split">
       <p class="secondary">
         ${joinDetails(note, collected.bagCount > 0 && formatHandoverSplit(localization, totals))}
       </p>
       ${left.bagCount > 0 && renderPill('warning', describeLeftAmount(localization, left))}
     </div>
-    ${renderFootnote(hasEstimates(collected, left) && localization.t('report.estimateLegend'))}`;
+    ${renderFootnote(legends.filter(Boolean).join(' '))}`;
 }
 
 /** One bar per row, in proportion to its weight. */

@@ -1,8 +1,8 @@
 import type {BagAmount} from '../../../models/bagAmount';
 import type {Localization} from '../../../translation';
 import {
-  formatPieceValue,
-  formatWeightValue,
+  formatMarkedPieceValue,
+  formatMarkedWeightValue,
 } from '../../../translation/totalsText';
 import {html, type Content, type Markup} from './markup';
 
@@ -40,10 +40,10 @@ export function createAmountColumns(
     weight: createColumn(
       t('report.column.weight', {unit: total.weight.unit}),
       13,
-      amount => formatWeightValue(localization, amount),
+      amount => formatMarkedWeightValue(localization, amount),
     ),
     pieces: createColumn(t('bags.pieces'), 10, amount =>
-      formatPieceValue(localization, amount),
+      formatMarkedPieceValue(localization, amount),
     ),
   };
 }

@@ -11,9 +11,10 @@ import {
 import type {Localization} from '../../../translation';
 import {joinDetails} from '../../../translation/recordText';
 import {
-  describeSectionWeight,
+  describeMissingWeight,
   getPlaceName,
 } from '../../../translation/statisticsText';
+import {formatMarkedWeight} from '../../../translation/totalsText';
 import {renderChapter, renderFootnote} from '../html/blocks';
 import {html, type Content} from '../html/markup';
 import {
@@ -135,10 +136,11 @@ export function renderSectionTable(
     renderLine(
       joinDetails(
         formatDate(visit.date),
-        describeSectionWeight(
-          localization,
-          convertAmount(visit, totals.collected.weight.unit),
-        ),
+        describeMissingWeight(localization, visit) ??
+          formatMarkedWeight(
+            localization,
+            convertAmount(visit, totals.collected.weight.unit),
+          ),
         visit.pollutionLevel && t(`pollutionLevel.${visit.pollutionLevel}`),
       ),
     );

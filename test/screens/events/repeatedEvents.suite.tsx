@@ -7,6 +7,7 @@ import {
   getInput,
   launchApp,
   pressControl,
+  pressElement,
 } from '../../support/app';
 import {createVisitRepository} from '../../support/visits';
 
@@ -33,6 +34,19 @@ describe('events list', () => {
 
     expect(screen.getByText('3.5 kg collected')).toBeOnTheScreen();
     expect(screen.getByText('1 cleanup + 1 planned')).toBeOnTheScreen();
+  });
+
+  it('marks the totals that lack an unweighed bag', async () => {
+    await launchWithVisit({weights: [3.5, null]});
+
+    expect(screen.getByText('1 cleanup · 3.5+ kg')).toBeOnTheScreen();
+    expect(screen.getByText('3.5+ kg collected')).toBeOnTheScreen();
+  });
+
+  it('gives no total weight when no bag is weighed', async () => {
+    await launchWithVisit({weights: [null]});
+
+    expect(screen.queryByText(/kg/)).toBeNull();
   });
 
   it('matches a search against the month and the place', async () => {
@@ -89,6 +103,19 @@ describe('event form', () => {
     expect(screen.queryByText('This counts as another place')).toBeNull();
 
     await enterText('Place', 'Gull Bay north');
+
+    expect(screen.getByText('This counts as another place')).toBeOnTheScreen();
+  });
+
+  it('warns about a cleared place when the name is used at several places', async () => {
+    const {services, addVisit} = await createVisitRepository();
+    await addVisit({place: 'Gull Bay'});
+    await addVisit({place: 'Seal Cove'});
+    await launchApp(services);
+    await pressElement(screen.getAllByLabelText(MENU_BUTTON)[0]);
+    await pressControl('Repeat this cleanup');
+
+    await enterText('Place', '');
 
     expect(screen.getByText('This counts as another place')).toBeOnTheScreen();
   });

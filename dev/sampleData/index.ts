@@ -33,9 +33,9 @@ export async function loadSampleData(
   const repository = hasLongNames
     ? withLongNames(baseRepository)
     : baseRepository;
-  const existingIds = await repository.listEventIds();
+  const existing = await repository.listAllEventRecords();
   for (const {event, writeRecords} of SAMPLE_EVENTS) {
-    if (!existingIds.includes(event.id)) {
+    if (!existing.some(records => records.event.id === event.id)) {
       clock.setTime(event.date, '08:00');
       await repository.saveEvent(event);
       await writeRecords(

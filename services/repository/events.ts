@@ -21,7 +21,6 @@ import {
   hasRow,
   insertRows,
   listColumns,
-  selectIds,
   selectRow,
   updateRows,
   type Queryable,
@@ -37,10 +36,6 @@ export function getEventKeyColumns({name, place}: EventInput) {
     nameKey: toNameKey(name),
     placeKey: place && toNameKey(place),
   };
-}
-
-export function listEventIds(database: Queryable) {
-  return selectIds(database, 'SELECT id FROM events ORDER BY rowid');
 }
 
 export function getEvent(database: Queryable, eventId: string) {

@@ -79,7 +79,6 @@ export async function openRepository(
 
   return {
     listEvents: bindRead(eventList.listEvents),
-    listEventIds: bindRead(events.listEventIds),
     getEvent: bindRead(events.getEvent),
     getCloseBlockers: bindRead(events.getCloseBlockers),
     countEventRecords: bindRead(events.countEventRecords),

@@ -252,8 +252,6 @@ interface AppDataMethods {
   getSettings(): Promise<Settings>;
   updateSettings(changes: Partial<Settings>): Promise<void>;
   saveReporter(reporter: Reporter): Promise<void>;
-  /** In insertion order. */
-  listEventIds(): Promise<string[]>;
   getEventRecords(eventId: string): Promise<EventRecords>;
   /** In insertion order. */
   listAllEventRecords(): Promise<EventRecords[]>;

@@ -91,7 +91,9 @@ export async function readDeviceState({services, repository}: TestRepository) {
       ),
     ),
     events: await Promise.all(
-      (await repository.listEventIds()).map(repository.getEventRecords),
+      (await repository.listAllEventRecords()).map(({event}) =>
+        repository.getEventRecords(event.id),
+      ),
     ),
     files: Object.fromEntries(paths.map(path => [path, files.readBytes(path)])),
   };

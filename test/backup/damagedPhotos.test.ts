@@ -51,7 +51,9 @@ async function expectOnlyPhotoOmitted(archive: Uint8Array, damage: string) {
   expect(newEvents.flatMap(event => event.damagedPhotos)).toMatchObject([
     photo,
   ]);
-  expect(await device.repository.listEventIds()).toHaveLength(events.length);
+  expect(await device.repository.listAllEventRecords()).toHaveLength(
+    events.length,
+  );
   expect(device.listPhotoFiles()).toEqual(
     otherPhotos.map(({fileUri}) => fileUri).sort(),
   );

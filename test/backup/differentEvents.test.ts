@@ -92,8 +92,7 @@ describe.each(['active', 'finished'])('a copy of the %s event', eventKey => {
     await repository.deleteBag(records.bags.at(-1)!.id);
     const deviceRecords = await repository.getEventRecords(eventId);
     await restoreArchiveCopy(device, archive, 'Copy');
-    const copyId = (await repository.listEventIds()).at(-1)!;
-    const copy = await repository.getEventRecords(copyId);
+    const copy = (await repository.listAllEventRecords()).at(-1)!;
     return {...device, deviceRecords, copy};
   }
 

@@ -31,12 +31,10 @@ describe.each([
   test('yields every field of every record', async () => {
     const {repository} = await openFixture();
 
-    const eventIds = await repository.listEventIds();
+    const events = await repository.listAllEventRecords();
 
     // Later versions may add fields.
-    expect(
-      await Promise.all(eventIds.map(repository.getEventRecords)),
-    ).toMatchObject(
+    expect(events).toMatchObject(
       expected.events.map(records => ({
         ...records,
         bags: records.bags.map(({weightTenths, ...bag}) => ({

@@ -64,8 +64,8 @@ test('leaves no row and no file after a cancel at any progress report', async ()
   }
   const countReports = jest.fn();
   await restoreWithProgress(countReports);
-  for (const eventId of await repository.listEventIds()) {
-    await repository.deleteEvent(eventId);
+  for (const {event} of await repository.listAllEventRecords()) {
+    await repository.deleteEvent(event.id);
   }
 
   for (const cancelIndex of countReports.mock.calls.keys()) {

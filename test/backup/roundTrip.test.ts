@@ -99,7 +99,7 @@ test('changes no record during inspection', async () => {
   const backup = await inspectArchive(target, archive);
 
   expect(backup.newEvents).toHaveLength(4);
-  expect(await target.repository.listEventIds()).toEqual([]);
+  expect(await target.repository.listAllEventRecords()).toEqual([]);
 });
 
 test('skips and names an existing event without overwriting it', async () => {

@@ -80,7 +80,7 @@ test('reports its photos as read-only', async () => {
 test('can be repeated', async () => {
   const {repository, event} = await createClosedCleanup();
   await repository.repeatEvent(event.id, buildEvent());
-  expect(await repository.listEventIds()).toHaveLength(2);
+  expect(await repository.listAllEventRecords()).toHaveLength(2);
 });
 
 test('counts the records that its deletion removes', async () => {

@@ -41,7 +41,7 @@ test('inserts no event when a later one is rejected', async () => {
     repository.insertEventRecords([records, records]),
     'invalidInput',
   );
-  expect(await repository.listEventIds()).toEqual([]);
+  expect(await repository.listAllEventRecords()).toEqual([]);
 });
 
 describe('rejects inconsistent records', () => {

@@ -129,8 +129,8 @@ describe('migration 2', () => {
       createFixtureServices('version1Queues'),
     );
 
-    for (const eventId of await repository.listEventIds()) {
-      await repository.deleteEvent(eventId);
+    for (const {event} of await repository.listAllEventRecords()) {
+      await repository.deleteEvent(event.id);
     }
 
     expect(listPhotoFiles()).toEqual([]);

@@ -104,7 +104,7 @@ test.each([
     ),
   ).toEqual([]);
   const {repository} = await createTestRepository(services);
-  expect(await repository.listEventIds()).toEqual([]);
+  expect(await repository.listAllEventRecords()).toEqual([]);
 });
 
 test('empties the temporary directory', async () => {
@@ -136,5 +136,7 @@ test('opens for reading when every write and file operation fails', async () => 
   services.files.failOperation(1, {isPersistent: true});
   services.database.failStatement(/^(UPDATE|DELETE)/, {isPersistent: true});
   const repository = await openRepository(services);
-  expect(await repository.listEventIds()).toEqual([event.id]);
+  expect(await repository.listAllEventRecords()).toMatchObject([
+    {event: {id: event.id}},
+  ]);
 });

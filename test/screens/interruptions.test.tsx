@@ -191,8 +191,7 @@ describe.each(FORMS)('$form form', formCase => {
   }
 
   async function countStoredValues({repository}) {
-    const eventIds = await repository.listEventIds();
-    const records = await Promise.all(eventIds.map(repository.getEventRecords));
+    const records = await repository.listAllEventRecords();
     const settings = await repository.getSettings();
     return JSON.stringify([records, settings]).split(storedValue).length - 1;
   }

@@ -23,9 +23,7 @@ function normalizeIds(value: unknown) {
 /** Restarts, checks that photo rows and files match, and returns all data. */
 async function restartAndReadState({services}: TestRepository) {
   const {repository, listPhotoFiles} = await createTestRepository(services);
-  const events = await Promise.all(
-    (await repository.listEventIds()).map(repository.getEventRecords),
-  );
+  const events = await repository.listAllEventRecords();
   const draft = await repository.getLatestDraft();
   await repository.close();
   const referencedFileUris = new Set([

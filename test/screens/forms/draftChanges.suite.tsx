@@ -33,11 +33,8 @@ describe('an untouched form that went to the background', () => {
     await enterText('Name', 'Autumn cleanup');
     await pressControl('Save');
 
-    const ids = await repository.listEventIds();
-    const events = await Promise.all(ids.map(id => repository.getEvent(id)));
-    expect(events.find(({name}) => name === 'Autumn cleanup')).toMatchObject({
-      date: '2026-04-24',
-    });
+    const {rows} = await repository.listEvents('Autumn cleanup', 10);
+    expect(rows).toMatchObject([{date: '2026-04-24'}]);
   });
 
   test('returns to its bag of the weighing queue, with no message', async () => {

@@ -46,8 +46,8 @@ describe('the version 1 drafts with queues', () => {
 
     await pressControl(/^Confirm again.*Harbour office/);
 
-    const [eventId] = await repository.listEventIds();
-    expect((await repository.listHandovers(eventId))[0]).toMatchObject({
+    const [{event}] = await repository.listAllEventRecords();
+    expect((await repository.listHandovers(event.id))[0]).toMatchObject({
       recipientName: 'Harbour office',
       sequenceNumber: 3,
       bagCount: 1,

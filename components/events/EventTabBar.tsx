@@ -1,4 +1,5 @@
 import type {BottomTabBarProps} from '@react-navigation/bottom-tabs';
+import {memo} from 'react';
 import {Platform, View} from 'react-native';
 import {Badge} from 'react-native-paper';
 
@@ -29,17 +30,35 @@ const TAB_LIST_ROLE =
 
 interface TabProps {
   name: TabName;
+  routeKey: string;
+  navigation: BottomTabBarProps['navigation'];
   isSelected: boolean;
   hasLabel: boolean;
-  onPress(): void;
+  badgeCount: number;
 }
 
-function Tab({name, isSelected, hasLabel, onPress}: TabProps) {
+function Tab({
+  name,
+  routeKey,
+  navigation,
+  isSelected,
+  hasLabel,
+  badgeCount: count,
+}: TabProps) {
   const styles = useStyles();
   const {t, formatInteger} = useLocalization();
-  const count = useEventOverview().openIssueCount;
-  const hasBadge = name === 'Issues' && count > 0;
+  const hasBadge = count > 0;
   const title = getTabTitle(t, name);
+
+  function openTab() {
+    navigation.emit({
+      type: 'tabPress',
+      target: routeKey,
+      canPreventDefault: true,
+    });
+    navigation.navigate(name);
+  }
+
   return (
     <Touchable
       role="tab"
@@ -47,7 +66,7 @@ function Tab({name, isSelected, hasLabel, onPress}: TabProps) {
       aria-label={
         hasBadge ? `${title}, ${t('count.openIssues', {count})}` : title
       }
-      onPress={onPress}
+      onPress={openTab}
       style={styles.tab}>
       <View style={[styles.indicator, isSelected && styles.selected]}>
         <Icon
@@ -79,9 +98,13 @@ function Tab({name, isSelected, hasLabel, onPress}: TabProps) {
   );
 }
 
+/** The bar renders on every navigation and after every write. */
+const MemoizedTab = memo(Tab);
+
 export function EventTabBar({state, navigation, insets}: BottomTabBarProps) {
   const styles = useStyles();
   const hasLabels = useHasTabLabels();
+  const {openIssueCount} = useEventOverview();
   if (useIsKeyboardVisible()) {
     // `AppFrame` lets the keyboard cover the bottom inset, so it must stay.
     return <View style={{paddingBottom: insets.bottom}} />;
@@ -98,19 +121,14 @@ export function EventTabBar({state, navigation, insets}: BottomTabBarProps) {
       ]}>
       <View {...TAB_LIST_ROLE} style={styles.tabs}>
         {state.routes.map((route, index) => (
-          <Tab
+          <MemoizedTab
             key={route.key}
             name={route.name as TabName}
+            routeKey={route.key}
+            navigation={navigation}
             isSelected={index === state.index}
             hasLabel={hasLabels}
-            onPress={() => {
-              navigation.emit({
-                type: 'tabPress',
-                target: route.key,
-                canPreventDefault: true,
-              });
-              navigation.navigate(route.name);
-            }}
+            badgeCount={route.name === 'Issues' ? openIssueCount : 0}
           />
         ))}
       </View>

@@ -3,7 +3,7 @@ import {
   type BottomTabBarProps,
 } from '@react-navigation/bottom-tabs';
 import {useNavigationState} from '@react-navigation/native';
-import {useContext, type ReactElement} from 'react';
+import {memo, useContext, type ReactElement} from 'react';
 import {View} from 'react-native';
 
 import {useLocalization} from '../../state/contexts';
@@ -85,7 +85,7 @@ function renderTabBar(props: BottomTabBarProps) {
   return <EventTabBar {...props} />;
 }
 
-export function EventTabs() {
+function TabNavigator() {
   const {hideConfirmationToast} = useStores().feedback;
   return (
     <Tabs.Navigator
@@ -103,6 +103,9 @@ export function EventTabs() {
     </Tabs.Navigator>
   );
 }
+
+/** Memoized, so that a change of the header does not render the navigator. */
+export const EventTabs = memo(TabNavigator);
 
 const useStyles = createThemedStyles(colors => ({
   title: {

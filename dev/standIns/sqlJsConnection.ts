@@ -1,23 +1,20 @@
-import type {Database} from 'sql.js';
+import type {Database, Statement} from 'sql.js';
 
 import type {SqlConnection, SqlRow, SqlValue} from '../../services/types';
 
+/** A PRAGMA can take effect when it is compiled, so it must not be reused. */
+const REUSABLE_SQL_PATTERN = /^\s*(SELECT|INSERT|UPDATE|DELETE)\b/;
+
 function runStatement(
-  database: Database,
-  sql: string,
+  statement: Statement,
   parameters: readonly SqlValue[],
 ): SqlRow[] {
-  const statement = database.prepare(sql);
-  try {
-    statement.bind([...parameters]);
-    const rows: SqlRow[] = [];
-    while (statement.step()) {
-      rows.push(statement.getAsObject() as SqlRow);
-    }
-    return rows;
-  } finally {
-    statement.free();
+  statement.bind([...parameters]);
+  const rows: SqlRow[] = [];
+  while (statement.step()) {
+    rows.push(statement.getAsObject() as SqlRow);
   }
+  return rows;
 }
 
 /** sql.js does not expose `sqlite3_get_autocommit`. */
@@ -32,20 +29,37 @@ export function isInTransaction(database: Database): boolean {
 
 /**
  * Closing rolls back an open transaction and passes the contents of the
- * database file to `onClose`.
+ * database file to `onClose`. `statementCache` saves compiling a query again,
+ * which a phone may not save.
  */
 export function createSqlJsConnection(
   database: Database,
   onClose: (contents: Uint8Array) => void | Promise<void>,
+  statementCache?: Map<string, Statement>,
 ): SqlConnection {
   let isOpen = true;
+
+  function runSql(sql: string, parameters: readonly SqlValue[]): SqlRow[] {
+    const statement = statementCache?.get(sql) ?? database.prepare(sql);
+    try {
+      return runStatement(statement, parameters);
+    } finally {
+      if (statementCache && REUSABLE_SQL_PATTERN.test(sql)) {
+        statement.reset();
+        statementCache.set(sql, statement);
+      } else {
+        statement.free();
+      }
+    }
+  }
+
   return {
     async execute(sql, parameters = []) {
       if (!isOpen) {
         throw new Error('The database connection is closed');
       }
       try {
-        return runStatement(database, sql, parameters);
+        return runSql(sql, parameters);
       } catch (error) {
         // sql.js throws strings for parameters that it cannot bind.
         throw typeof error === 'string' ? new Error(error) : error;

@@ -1,7 +1,7 @@
 import {readFileSync} from 'node:fs';
 import {runInNewContext} from 'node:vm';
 
-import {createSqlJsConnection} from '../../dev/standIns/sqlJsConnection';
+import {createTestConnection} from '../support/fakes/testConnection';
 
 // This asm.js build inspects its globals, and fails to link against Jest's.
 const {Database} = runInNewContext(
@@ -57,7 +57,7 @@ const sessions = new Map();
 /** The Android native module of react-native-sqlite-storage, on SQLite 3.8.7. */
 export const fakeAndroidSqlite = {
   async open({name}, onSuccess, onError) {
-    const connection = createSqlJsConnection(
+    const connection = createTestConnection(
       new Database(databaseFiles.get(name)),
       contents => {
         databaseFiles.set(name, contents);

@@ -1,13 +1,13 @@
 import initSqlJs from 'sql.js';
 
 import type {MemoryFileSystem} from '../../../dev/standIns/memoryFileSystem';
-import {createSqlJsConnection} from '../../../dev/standIns/sqlJsConnection';
 import type {
   DatabaseDriver,
   SqlConnection,
   SqlValue,
 } from '../../../services/types';
 import {createFaultInjector} from './faultInjector';
+import {createTestConnection} from './testConnection';
 
 const DATABASE_PATH = '/app/databases/strandline.db';
 
@@ -18,7 +18,7 @@ function createSqlJsDriver(
   return {
     async open() {
       const {Database} = await initSqlJs();
-      return createSqlJsConnection(new Database(contents), closedContents => {
+      return createTestConnection(new Database(contents), closedContents => {
         contents = closedContents;
       });
     },

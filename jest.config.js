@@ -61,6 +61,7 @@ function createPlatformProject(platform, directories) {
 module.exports = {
   testTimeout: 120_000,
   maxWorkers: '100%',
+  testSequencer: '<rootDir>/test/support/testSequencer.js',
   projects: [
     createNodeProject('node', [
       'models',

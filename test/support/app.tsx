@@ -18,7 +18,19 @@ const FLUSH_ROUND_COUNT = 6;
 
 // Each export is a getter that calls `require`, which is slow in Jest.
 const reactNative = require('react-native');
-for (const name of ['Platform', 'Pressable', 'StyleSheet', 'Text', 'View']) {
+for (const name of [
+  'Animated',
+  'PixelRatio',
+  'Platform',
+  'Pressable',
+  'ScrollView',
+  'StyleSheet',
+  'Text',
+  'TouchableNativeFeedback',
+  'TouchableOpacity',
+  'View',
+  'useWindowDimensions',
+]) {
   Object.defineProperty(reactNative, name, {value: reactNative[name]});
 }
 

@@ -12,13 +12,13 @@ import {
   launchAtEvent,
   openTab,
   pressControl,
-} from '../support/app';
-import {buildKilograms} from '../support/builders';
-import {hideKeyboard, showKeyboard} from '../support/keyboard';
+} from '../../support/app';
+import {buildKilograms} from '../../support/builders';
+import {hideKeyboard, showKeyboard} from '../../support/keyboard';
 import {
   createActiveCleanup,
   createTestRepository,
-} from '../support/testRepository';
+} from '../../support/testRepository';
 
 function setWindow(width: number, height: number, fontScale = 1) {
   const window = {width, height, fontScale, scale: 2};
@@ -56,7 +56,10 @@ async function scrollTab(offset: number) {
   await flushUpdates();
 }
 
+const defaultWindow = Dimensions.get('window');
+
 beforeEach(() => setWindow(390, 844));
+afterAll(() => Dimensions.set({window: defaultWindow, screen: defaultWindow}));
 
 describe('event header', () => {
   it('shows the totals without bags left uncollected', async () => {

@@ -2,19 +2,23 @@ import {act, screen} from '@testing-library/react-native';
 import {KeyboardAvoidingView, StyleSheet} from 'react-native';
 import {initialWindowMetrics} from 'react-native-safe-area-context';
 
-import {getControl, launchAtEvent, pressControl} from '../support/app';
+import {getControl, launchAtEvent, pressControl} from '../../support/app';
 import {
   hideKeyboard,
   KEYBOARD_HEIGHT,
   showKeyboard,
   WINDOW_HEIGHT,
-} from '../support/keyboard';
-import {createActiveCleanup} from '../support/testRepository';
+} from '../../support/keyboard';
+import {createActiveCleanup} from '../../support/testRepository';
 
 /** The largest padding that a footer or sheet puts below its buttons. */
 const MAX_FOOTER_PADDING = 16;
 
 afterEach(hideKeyboard);
+
+afterAll(() => {
+  initialWindowMetrics.insets.bottom = 0;
+});
 
 function getStyle(element) {
   const isHost = typeof element.type === 'string';

@@ -3,9 +3,14 @@ import {TextInput} from 'react-native';
 import {Commands} from 'react-native/Libraries/Components/TextInput/AndroidTextInputNativeComponent';
 import TextInputState from 'react-native/Libraries/Components/TextInput/TextInputState';
 
-import {enterText, getInput, launchAtEvent, pressControl} from '../support/app';
-import {hideKeyboard, showKeyboard} from '../support/keyboard';
-import {createActiveCleanup} from '../support/testRepository';
+import {
+  enterText,
+  getInput,
+  launchAtEvent,
+  pressControl,
+} from '../../support/app';
+import {hideKeyboard, showKeyboard} from '../../support/keyboard';
+import {createActiveCleanup} from '../../support/testRepository';
 
 /** The commands that reach Android, where `focus` shows the keyboard. */
 let nativeCommands;
@@ -24,6 +29,13 @@ beforeEach(() => {
 });
 
 afterEach(hideKeyboard);
+
+afterAll(() => {
+  for (const name of ['focus', 'blur']) {
+    TextInput.prototype[name].mockReset();
+    Commands[name].mockRestore();
+  }
+});
 
 async function typeWeight(weight) {
   const {services} = await createActiveCleanup();

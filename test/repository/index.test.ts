@@ -1,0 +1,3 @@
+import {describeSuites} from '../support/describeSuites';
+
+describeSuites(__dirname);

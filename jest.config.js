@@ -52,9 +52,16 @@ function createPlatformProject(platform, directories) {
       ...preset.setupFiles,
       '<rootDir>/test/support/reactNativeSetup.ts',
     ],
-    transformIgnorePatterns: preset.transformIgnorePatterns.map(pattern =>
-      pattern.replace('(?!(', '(?!(@formatjs|@shopify/flash-list|exifreader|'),
-    ),
+    transformIgnorePatterns: [
+      ...preset.transformIgnorePatterns.map(pattern =>
+        pattern.replace(
+          '(?!(',
+          '(?!(@formatjs|@shopify/flash-list|exifreader|',
+        ),
+      ),
+      // These libraries are compiled already.
+      '/node_modules/react-native-(gesture-handler|paper|screens|svg)/lib/commonjs/.*\\.js$',
+    ],
   };
 }
 

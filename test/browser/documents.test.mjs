@@ -6,6 +6,9 @@ import {setUpApp} from './support/previewSuite.mjs';
 
 const withApp = setUpApp();
 
+/** In CSS pixels, within the margins. */
+const LETTER_CONTENT_SIZE = {width: 709, height: 949};
+
 async function openSampleSummary(app) {
   await app.pressControl({text: 'Spring cleanup*'});
   await app.openTab('events.tab.Summary');
@@ -34,6 +37,24 @@ test('the PDF report of the sample cleanup has four pages', () =>
     const page = await openPdfReport(app);
 
     assert.equal(await countPages(page), 4);
+  }));
+
+test('four tables of bags without notes fit a Letter page', () =>
+  withApp({}, async app => {
+    await openSampleSummary(app);
+    const page = await openPdfReport(app);
+    await page.setViewportSize(LETTER_CONTENT_SIZE);
+
+    const height = await page
+      .locator('table', {hasText: 'B-001'})
+      .evaluate(table => {
+        table
+          .querySelectorAll('tr:has(.row-note)')
+          .forEach(row => row.remove());
+        return table.offsetHeight;
+      });
+
+    assert.ok(4 * height <= LETTER_CONTENT_SIZE.height);
   }));
 
 for (const [subject, label] of [

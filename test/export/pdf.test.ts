@@ -40,8 +40,8 @@ describe('report', () => {
   });
 });
 
-it('repeats the bag table header after every 15 rows', async () => {
-  const {exportPdf} = await loadExporters(await createLargeCleanup(31));
+it('repeats the bag table header after every 13 rows', async () => {
+  const {exportPdf} = await loadExporters(await createLargeCleanup(27));
   expect(extractText(await exportPdf()).match(/Label Section/g)).toHaveLength(
     3,
   );

@@ -18,9 +18,10 @@ export interface TableColumn<Row> {
 
 /**
  * WebKit neither repeats a table header nor keeps a row on one page, so a table
- * is a series of short tables, each with its header.
+ * is a series of short tables, each with its header. Four of them fit a page of
+ * either paper size.
  */
-const ROWS_PER_TABLE = 15;
+const ROWS_PER_TABLE = 13;
 
 /** The columns for the bags, weight and pieces of a row, which sum to `total`. */
 export function createAmountColumns(

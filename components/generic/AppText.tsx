@@ -3,6 +3,7 @@ import {Text, type TextProps} from 'react-native';
 import type {ColorName} from '../../stylesheets/colors';
 import {useColors} from '../../stylesheets/theme';
 import {textStyles, type TextVariant} from '../../stylesheets/typography';
+import {insertNoBreakSpaces} from '../../translation/lineBreaks';
 
 interface AppTextProps extends TextProps {
   variant?: TextVariant;
@@ -15,6 +16,7 @@ export function AppText({
   color = 'text',
   align,
   style,
+  children,
   ...textProps
 }: AppTextProps) {
   const colors = useColors();
@@ -25,7 +27,8 @@ export function AppText({
         textStyles[variant],
         {color: colors[color], textAlign: align},
         style,
-      ]}
-    />
+      ]}>
+      {typeof children === 'string' ? insertNoBreakSpaces(children) : children}
+    </Text>
   );
 }

@@ -10,8 +10,12 @@ import {createTranslator} from './translation.mjs';
 const UNCOVERED = ':not([aria-hidden=true] *):visible';
 const CONTROL = ':is([role=button], [role=radio], [role=checkbox])';
 
+/** A space also matches the no-break spaces of `AppText`. */
 function toPatternSource(text) {
-  return text.replace(/[.+?^${}()|[\]\\]/g, '\\$&').replaceAll('*', '.*');
+  return text
+    .replace(/[.+?^${}()|[\]\\]/g, '\\$&')
+    .replaceAll('*', '.*')
+    .replaceAll(' ', '\\s');
 }
 
 /**

@@ -1,0 +1,15 @@
+const NO_BREAK_SPACE = '\u00a0';
+
+/** A number or an ordinal that is a word of its own, unlike `B-001` or `× 2`. */
+const NUMBER_PATTERN = /((?:^|[ \n(]|≈\u00a0)\d(?:[\d.,\u202f]*\d)?\.?) /g;
+
+/**
+ * Keeps a number on the line of the word that follows it, and `×` on that of
+ * its count. No line starts with the separator of `joinDetails`.
+ */
+export function insertNoBreakSpaces(text: string): string {
+  return text
+    .replace(/× /g, `×${NO_BREAK_SPACE}`)
+    .replace(NUMBER_PATTERN, `$1${NO_BREAK_SPACE}`)
+    .replace(/ ·/g, `${NO_BREAK_SPACE}·`);
+}

@@ -13,11 +13,13 @@ import {Header} from '../generic/Header';
 import type {IconName} from '../generic/Icon';
 import {MenuSheet, type MenuItem} from '../generic/MenuSheet';
 import {useBackAction} from '../generic/Screen';
+import {ToastOutlet} from '../generic/ToastOutlet';
 import {useIsNarrow} from '../generic/useIsNarrow';
 import {CloseBlockedSheet} from './CloseBlockedSheet';
 import {EventDetailsSheet} from './EventDetailsSheet';
 import {describeCollected, HeaderStatus} from './HeaderStatus';
 import {useEventMenuItems} from './useEventMenuItems';
+import {useIsHandoverTabShown} from './useIsHandoverTabShown';
 import {useStatusChange} from './useStatusChange';
 
 const TRANSITION_ICONS: Record<EventTransition, IconName> = {
@@ -49,6 +51,7 @@ export function EventHeader({
   const navigation = useNavigation();
   const backAction = useBackAction();
   const isNarrow = useIsNarrow();
+  const isHandoverTabShown = useIsHandoverTabShown();
   const getMenuItems = useEventMenuItems(onDeleted);
   const [sheet, setSheet] = useState<'menu' | 'details' | 'blockers' | null>(
     null,
@@ -85,6 +88,8 @@ export function EventHeader({
               )
             : undefined
         }
+        // A floating toast would cover the fields of that tab.
+        titleOverlay={isHandoverTabShown && <ToastOutlet isCompact />}
         leftAction={backAction}
         rightActions={[
           {

@@ -111,6 +111,7 @@ export function HandoverTab() {
   return (
     <ScreenBody
       hasBottomInset={false}
+      hasToasts={false}
       footer={
         hasItems &&
         !form.isLoading &&

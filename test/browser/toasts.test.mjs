@@ -34,7 +34,7 @@ const TOAST_STEPS = {
   ],
 };
 
-/** Runs in the page. Names the fields that are drawn beneath `toast`. */
+/** Runs in the page. Names the fields and chips that are drawn beneath `toast`. */
 function listCoveredFields(toast) {
   const {left, right, top, bottom} = toast.getBoundingClientRect();
   const fields = new Set();
@@ -42,7 +42,11 @@ function listCoveredFields(toast) {
     for (let x = left + 1; x < right; x += 16) {
       document
         .elementsFromPoint(x, y)
-        .filter(element => element.matches('input, textarea, [role=radio]'))
+        .filter(element =>
+          element.matches(
+            'input, textarea, [role=radio], [role=button][aria-label]',
+          ),
+        )
         .forEach(field => fields.add(field.ariaLabel));
     }
   }

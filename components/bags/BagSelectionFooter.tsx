@@ -41,7 +41,9 @@ export function BagSelectionFooter({
     const isDeleted =
       (await confirmAction({
         title: t('bags.item.deleteTitle', {name: countText}),
-        message: t('bags.selection.deleteMessage'),
+        message: t(
+          count === 1 ? 'bags.deleteMessage' : 'bags.selection.deleteMessage',
+        ),
         confirmLabel: t('common.delete'),
         isDestructive: true,
       })) &&

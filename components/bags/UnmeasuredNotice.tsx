@@ -29,7 +29,9 @@ export function UnmeasuredNotice() {
       }
       message={hasUnweighedBags && uncountedCount > 0 ? uncountedText : null}
       action={{
-        label: t('bags.list.weighNow'),
+        label: t(
+          hasUnweighedBags ? 'bags.list.weighNow' : 'bags.list.countNow',
+        ),
         onPress: () => navigation.navigate('WeighBags', {eventId: event.id}),
       }}
     />

@@ -4,7 +4,10 @@ import type {NewPhoto, PhotoKind} from '../../models/photo';
 import {useLocalization, useRepository} from '../../state/contexts';
 import {useStores} from '../../state/stores';
 import {useRepositoryWrite} from '../../state/queries';
-import {usePhotoImports} from '../../state/forms/usePhotoImports';
+import {
+  usePhotoImports,
+  type PickPhotos,
+} from '../../state/forms/usePhotoImports';
 import {isImporting} from '../../state/stores/photoImportStore';
 import {PhotoCaptureSheet} from './PhotoCaptureSheet';
 
@@ -25,7 +28,13 @@ export function useSectionPhotoCapture(sectionId: string) {
       await repository.releasePhotoFiles([photo.fileUri]);
       throw error;
     }
-    showToast({message: t('photos.saved')});
+  }
+
+  async function capturePhotos(pickPhotos: PickPhotos, kind: PhotoKind) {
+    const count = await addPhotos(pickPhotos, kind);
+    if (count > 0) {
+      showToast({message: t('photos.saved', {count})});
+    }
   }
 
   return {
@@ -35,7 +44,7 @@ export function useSectionPhotoCapture(sectionId: string) {
     captureSheet: initialKind && (
       <PhotoCaptureSheet
         initialKind={initialKind}
-        onCapture={addPhotos}
+        onCapture={capturePhotos}
         onDismiss={() => setInitialKind(null)}
       />
     ),

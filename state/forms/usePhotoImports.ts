@@ -28,6 +28,7 @@ export function usePhotoImports(
   const isOwned = (entry: PhotoImport) =>
     entry.routeKey === routeKey && entry.ownerId === ownerId;
 
+  /** Resolves with whether the photo is stored. */
   async function runImport(picked: PickedPhoto, kind: PhotoKind) {
     const id = picked.path;
     try {
@@ -36,6 +37,7 @@ export function usePhotoImports(
       if (!photoImports.setImportState(id, {status: 'stored', photo})) {
         await repository.releasePhotoFiles([photo.fileUri]);
       }
+      return true;
     } catch (error) {
       services.logError('import a photo', error);
       const cause =
@@ -43,6 +45,7 @@ export function usePhotoImports(
       if (photoImports.setImportState(id, {status: 'failed', cause})) {
         feedback.showToast({message: t('photos.notSaved'), tone: 'warning'});
       }
+      return false;
     }
   }
 
@@ -61,14 +64,19 @@ export function usePhotoImports(
         state: {status: 'importing'} as const,
       })),
     ]);
+    let storedCount = 0;
     for (const picked of selection) {
-      await runImport(picked, kind);
+      if (await runImport(picked, kind)) {
+        storedCount += 1;
+      }
     }
+    return storedCount;
   }
 
   /**
    * The system may end the process while the picker is open. A draft then leads
    * the next launch back to this screen, and tells it that a photo was lost.
+   * Resolves with the number of stored photos.
    */
   async function addPhotos(pickPhotos: PickPhotos, kind: PhotoKind) {
     const recordId = services.generateId();
@@ -89,9 +97,7 @@ export function usePhotoImports(
       .catch(logFailure);
     try {
       const selection = await pickPhotos();
-      if (selection.length > 0) {
-        await importSelection(selection, kind);
-      }
+      return selection.length > 0 ? await importSelection(selection, kind) : 0;
     } finally {
       await repository.deleteDraft(key).catch(logFailure);
     }

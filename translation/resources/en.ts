@@ -446,7 +446,8 @@ export const en = {
       spot: 'Spot photo, {{time}}',
     },
     saving: 'Saving photo',
-    saved: 'Photo saved',
+    saved_one: 'Photo saved',
+    saved_other: '{{count, number}} photos saved',
     notSaved: 'Photo not saved',
     fileMissing: 'Photo file is missing',
     permissionTitle: 'Camera access is off',
@@ -543,6 +544,7 @@ export const en = {
       uncounted_one: '{{count, number}} bag without a piece count',
       uncounted_other: '{{count, number}} bags without a piece count',
       weighNow: 'Weigh now',
+      countNow: 'Count now',
     },
     filter: {
       search: 'Search by label',

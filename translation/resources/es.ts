@@ -449,7 +449,8 @@ export const es: typeof en = {
       spot: 'Foto del punto, {{time}}',
     },
     saving: 'Guardando la foto',
-    saved: 'Foto guardada',
+    saved_one: 'Foto guardada',
+    saved_other: '{{count, number}} fotos guardadas',
     notSaved: 'Foto no guardada',
     fileMissing: 'Falta el archivo de la foto',
     permissionTitle: 'Sin acceso a la cámara',
@@ -544,6 +545,7 @@ export const es: typeof en = {
       uncounted_one: '{{count, number}} bolsa sin número de piezas',
       uncounted_other: '{{count, number}} bolsas sin número de piezas',
       weighNow: 'Pesar ahora',
+      countNow: 'Contar ahora',
     },
     filter: {
       search: 'Buscar por etiqueta',

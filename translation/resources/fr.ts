@@ -457,7 +457,8 @@ export const fr: typeof en = {
       spot: 'Photo du point, {{time}}',
     },
     saving: 'Enregistrement de la photo',
-    saved: 'Photo enregistrée',
+    saved_one: 'Photo enregistrée',
+    saved_other: '{{count, number}} photos enregistrées',
     notSaved: 'Photo non enregistrée',
     fileMissing: 'Fichier photo introuvable',
     permissionTitle: 'Accès à l’appareil photo désactivé',
@@ -556,6 +557,7 @@ export const fr: typeof en = {
       uncounted_one: '{{count, number}} sac sans nombre de pièces',
       uncounted_other: '{{count, number}} sacs sans nombre de pièces',
       weighNow: 'Peser',
+      countNow: 'Compter',
     },
     filter: {
       search: 'Chercher par étiquette',

@@ -451,7 +451,8 @@ export const it: typeof en = {
       spot: 'Foto del punto, {{time}}',
     },
     saving: 'Salvataggio della foto',
-    saved: 'Foto salvata',
+    saved_one: 'Foto salvata',
+    saved_other: '{{count, number}} foto salvate',
     notSaved: 'Foto non salvata',
     fileMissing: 'Manca il file della foto',
     permissionTitle: 'Accesso alla fotocamera disattivato',
@@ -551,6 +552,7 @@ export const it: typeof en = {
       uncounted_one: '{{count, number}} sacco senza numero di pezzi',
       uncounted_other: '{{count, number}} sacchi senza numero di pezzi',
       weighNow: 'Pesa ora',
+      countNow: 'Conta ora',
     },
     filter: {
       search: 'Cerca per etichetta',

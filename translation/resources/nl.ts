@@ -455,7 +455,8 @@ export const nl: typeof en = {
       spot: 'Foto van plek, {{time}}',
     },
     saving: 'Foto opslaan',
-    saved: 'Foto opgeslagen',
+    saved_one: 'Foto opgeslagen',
+    saved_other: '{{count, number}} foto’s opgeslagen',
     notSaved: 'Foto niet opgeslagen',
     fileMissing: 'Fotobestand ontbreekt',
     permissionTitle: 'Geen toegang tot de camera',
@@ -553,6 +554,7 @@ export const nl: typeof en = {
       uncounted_one: '{{count, number}} zak zonder aantal stuks',
       uncounted_other: '{{count, number}} zakken zonder aantal stuks',
       weighNow: 'Nu wegen',
+      countNow: 'Nu tellen',
     },
     filter: {
       search: 'Zoek op label',

@@ -112,7 +112,7 @@ describe('in the weighing queue', () => {
       await addBag(section, {pieceCount: null});
     }
     await launchAtEvent(services, 'Bags');
-    await pressControl('Weigh now');
+    await pressControl('Count now');
   }
 
   test('skips one bag', async () => {

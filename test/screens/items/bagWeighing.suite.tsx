@@ -30,14 +30,14 @@ async function measureFirstBag() {
   await pressControl('Save and next');
 }
 
-it('offers weighing for a bag that lacks only a piece count', async () => {
+it('offers counting for a bag that lacks only a piece count', async () => {
   const {services, section, addBag} = await createActiveCleanup();
   await addBag(section, {pieceCount: null});
 
   await launchAtEvent(services, 'Bags');
 
   expect(screen.getByText('1 bag without a piece count')).toBeOnTheScreen();
-  expect(getControl('Weigh now')).toBeOnTheScreen();
+  expect(getControl('Count now')).toBeOnTheScreen();
 });
 
 it('advances to the next unmeasured bag without remounting the inputs', async () => {

@@ -75,6 +75,15 @@ describe.each([
   });
 });
 
+test('the confirmation counts the photos that are saved', async () => {
+  const {services} = await openSection();
+  failResizing(services, 'IMG_3.jpg');
+
+  await chooseFromGallery(services, FIVE_FILES);
+
+  expect(screen.getByText('4 photos saved')).toBeOnTheScreen();
+});
+
 test('Compare and the viewer give the EXIF time', async () => {
   const {services} = await openSection();
   await chooseFromGallery(services, [FIVE_FILES[2]]);

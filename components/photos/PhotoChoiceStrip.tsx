@@ -34,7 +34,11 @@ export function PhotoChoiceStrip({
         aria-label={side.nameChoice(item, index)}
         onPress={() => onChoose(item)}
         style={[styles.thumbnail, isShown && styles.shown]}>
-        <PhotoImage fileUri={item.fileUri} isThumbnail style={styles.photo} />
+        <PhotoImage
+          fileUri={item.fileUri}
+          isThumbnail
+          style={[styles.photo, isShown && styles.shownPhoto]}
+        />
       </Touchable>
     );
   }
@@ -66,5 +70,7 @@ const useStyles = createThemedStyles(colors => ({
     borderRadius: TILE_RADIUS,
   },
   photo: {flex: 1},
-  shown: {borderWidth: 3, borderColor: colors.primary},
+  // The padding sets the border off from a photo of the same colour.
+  shown: {padding: 3, borderWidth: 3, borderColor: colors.primary},
+  shownPhoto: {borderRadius: TILE_RADIUS / 2},
 }));

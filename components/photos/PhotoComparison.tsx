@@ -3,6 +3,7 @@ import {StyleSheet, View} from 'react-native';
 
 import type {Photo, PhotoKind} from '../../models/photo';
 import {useLocalization} from '../../state/contexts';
+import {SCREEN_MARGIN} from '../../stylesheets/metrics';
 import {ChoiceGroup} from '../forms/ChoiceGroup';
 import {AppText} from '../generic/AppText';
 import {ComparedPhoto, MissingPhoto} from './ComparedPhoto';
@@ -17,6 +18,8 @@ type Mode = 'sideBySide' | 'swipe';
 /** A more extreme photo is letterboxed, so that the other keeps some width. */
 const MIN_FRAME_RATIO = 9 / 16;
 const MAX_FRAME_RATIO = 16 / 9;
+
+const PAIR_GAP = 2;
 
 const MODE_ICONS = {
   sideBySide: 'view-split-vertical',
@@ -134,7 +137,9 @@ export function PhotoComparison({
             onLoad={setRatio}
           />
         ) : (
-          <View style={styles.row}>{sides.map(renderSide)}</View>
+          <View style={[styles.row, isPair && styles.pair]}>
+            {sides.map(renderSide)}
+          </View>
         )}
         <View style={styles.row}>
           <SideCaption side={sides[0]} photo={leftPhoto} />
@@ -149,6 +154,8 @@ export function PhotoComparison({
 const styles = StyleSheet.create({
   figure: {gap: 6},
   row: {flexDirection: 'row', gap: 6},
+  // Two photos also take the screen's margins.
+  pair: {gap: PAIR_GAP, marginHorizontal: PAIR_GAP - SCREEN_MARGIN},
   side: {justifyContent: 'flex-end'},
   half: {flex: 1, paddingHorizontal: 2},
 });

@@ -13,11 +13,14 @@ import {ItemStatusPill} from '../records/StatusPills';
 import {useIsNarrow} from '../generic/useIsNarrow';
 import {ItemRowDetails} from '../items/ItemRowDetails';
 
+/** A longer label does not fit beside the figures. */
+const MAX_SHORT_LABEL_LENGTH = 12;
+
 /** A dash in the figures column, or words when the figures are below the text. */
-function MissingValue({label}: {label: string}) {
+function MissingValue({label, isStacked}: {label: string; isStacked: boolean}) {
   return (
     <AppText variant="detail" color="secondaryText" aria-label={label}>
-      {useIsNarrow() ? label : '–'}
+      {isStacked ? label : '–'}
     </AppText>
   );
 }
@@ -43,6 +46,7 @@ export function BagListRow({
   const {t, formatWeight} = useLocalization();
   const navigation = useNavigation();
   const {weight, pieceCount} = bag;
+  const isStacked = useIsNarrow() || bag.label.length > MAX_SHORT_LABEL_LENGTH;
 
   function openBag() {
     navigation.navigate('Bag', {eventId: bag.eventId, bagId: bag.id});
@@ -70,17 +74,18 @@ export function BagListRow({
           recipientName={bag.recipientName}
         />
       }
+      isStacked={isStacked}
       trailing={
         <>
           {weight === null ? (
-            <MissingValue label={t('bags.notWeighed')} />
+            <MissingValue label={t('bags.notWeighed')} isStacked={isStacked} />
           ) : (
             <AppText variant="rowTitle">
               {markEstimate(formatWeight(weight), bag.isWeightEstimated)}
             </AppText>
           )}
           {pieceCount === null ? (
-            <MissingValue label={t('bags.notCounted')} />
+            <MissingValue label={t('bags.notCounted')} isStacked={isStacked} />
           ) : (
             <AppText variant="detail" color="secondaryText">
               {markEstimate(

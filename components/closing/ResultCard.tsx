@@ -5,7 +5,6 @@ import type {EventSummary} from '../../models/summary';
 import {useLocalization} from '../../state/contexts';
 import {CARD_RADIUS} from '../../stylesheets/metrics';
 import {createThemedStyles} from '../../stylesheets/theme';
-import {textStyles} from '../../stylesheets/typography';
 import {joinDetails} from '../../translation/recordText';
 import {
   formatCounts,
@@ -13,7 +12,7 @@ import {
   formatWeightValue,
 } from '../../translation/totalsText';
 import {AppText} from '../generic/AppText';
-import {Icon} from '../generic/Icon';
+import {LeadingIcon} from '../generic/LeadingIcon';
 import {PhotoImage} from '../photos/PhotoImage';
 import {ShoreIllustration} from './ShoreIllustration';
 
@@ -45,7 +44,12 @@ export function ResultCard({summary, fileUri}: ResultCardProps) {
       )}
       <View accessible style={styles.text}>
         <View style={styles.status}>
-          <Icon name="check-circle" size={18} color="onBar" />
+          <LeadingIcon
+            textVariant="detailStrong"
+            name="check-circle"
+            size={18}
+            color="onBar"
+          />
           <AppText variant="detailStrong" color="onBar" style={styles.label}>
             {joinDetails(
               t('events.statusChanged.close'),
@@ -54,19 +58,21 @@ export function ResultCard({summary, fileUri}: ResultCardProps) {
             )}
           </AppText>
         </View>
-        <AppText
-          variant="keyFigure"
-          color="onBar"
-          maxFontSizeMultiplier={MAX_FIGURE_SCALE}>
-          {formatWeightValue(localization, collected)}{' '}
+        <View style={styles.figure}>
+          <AppText
+            variant="keyFigure"
+            color="onBar"
+            maxFontSizeMultiplier={MAX_FIGURE_SCALE}>
+            {formatWeightValue(localization, collected)}
+          </AppText>
           <AppText
             variant="header"
             color="onBar"
             maxFontSizeMultiplier={MAX_FIGURE_SCALE}
-            style={styles.unit}>
+            style={styles.label}>
             {t('closing.collectedUnit', {unit: collected.weight.unit})}
           </AppText>
-        </AppText>
+        </View>
         <AppText color="onBar">
           {joinDetails(
             formatCounts(localization, collected),
@@ -93,6 +99,10 @@ const useStyles = createThemedStyles(colors => ({
   text: {gap: 2, padding: 16},
   status: {flexDirection: 'row', gap: 6},
   label: {flexShrink: 1},
-  // On Android, the line height of nested text applies to the whole line.
-  unit: {lineHeight: textStyles.keyFigure.lineHeight},
+  figure: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'baseline',
+    columnGap: 8,
+  },
 }));

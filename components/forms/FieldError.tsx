@@ -1,7 +1,7 @@
 import {StyleSheet, View} from 'react-native';
 
 import {AppText} from '../generic/AppText';
-import {Icon} from '../generic/Icon';
+import {LeadingIcon} from '../generic/LeadingIcon';
 import {useAnnouncement} from '../generic/useAnnouncement';
 
 export function FieldError({message}: {message: string | null}) {
@@ -11,7 +11,12 @@ export function FieldError({message}: {message: string | null}) {
   }
   return (
     <View style={styles.row}>
-      <Icon name="alert-circle" size={18} color="error" />
+      <LeadingIcon
+        textVariant="detail"
+        name="alert-circle"
+        size={18}
+        color="error"
+      />
       <AppText role="alert" variant="detail" color="error" style={styles.text}>
         {message}
       </AppText>

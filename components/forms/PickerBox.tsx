@@ -12,6 +12,8 @@ interface PickerBoxProps {
   value: string | null;
   /** Null leaves the full width to the value. */
   icon?: IconName | null;
+  /** Only for a record's own text, which may end in an ellipsis. */
+  maxLineCount?: number;
   isInvalid?: boolean;
   onPress(): void;
 }
@@ -21,6 +23,7 @@ export function PickerBox({
   label,
   value,
   icon = 'chevron-down',
+  maxLineCount,
   isInvalid,
   onPress,
 }: PickerBoxProps) {
@@ -41,7 +44,7 @@ export function PickerBox({
         <AppText
           variant={value === null ? 'body' : 'fieldValue'}
           color={value === null ? 'secondaryText' : 'text'}
-          numberOfLines={2}>
+          numberOfLines={maxLineCount}>
           {text}
         </AppText>
       </View>

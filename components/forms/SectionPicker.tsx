@@ -29,6 +29,7 @@ export function SectionPicker({
       <PickerBox
         label={t('common.section')}
         value={sections.find(section => section.id === sectionId)?.name ?? null}
+        maxLineCount={2}
         isInvalid={isInvalid}
         onPress={() => setIsOpen(true)}
       />

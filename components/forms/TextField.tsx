@@ -66,7 +66,7 @@ export function TextField<Values extends FieldValues, Output>(
 
   // The input fills the box beneath the label, so the whole box is its target.
   return (
-    <View ref={field.containerRef} collapsable={false}>
+    <View ref={field.containerRef} collapsable={false} style={styles.field}>
       <View
         style={[
           fieldStyles.box,
@@ -137,6 +137,7 @@ export function TextField<Values extends FieldValues, Output>(
 const numberInput = {fontFamily: FONTS.bold, fontSize: 34, minHeight: 82};
 
 const useStyles = createThemedStyles(colors => ({
+  field: {flexGrow: 1},
   box: {flexDirection: 'column', alignItems: 'stretch'},
   inputRow: {flexDirection: 'row', flexGrow: 1, alignItems: 'center'},
   input: {

@@ -6,6 +6,8 @@ export const useFieldStyles = createThemedStyles(colors => ({
   box: {
     flexDirection: 'row',
     alignItems: 'center',
+    // Fills its cell of a `FieldRow`, so that the boxes of a row are level.
+    flexGrow: 1,
     minHeight: 60,
     borderRadius: CARD_RADIUS,
     borderWidth: 1,

@@ -12,6 +12,7 @@ import {AppText} from './AppText';
 import {StartGuardContext} from './DoubleTapGuard';
 import {Icon, type IconName} from './Icon';
 import {Touchable} from './Touchable';
+import {useHasDecoration} from './useIsNarrow';
 
 const LABEL_COLORS = {
   primary: 'onPrimary',
@@ -47,6 +48,7 @@ export function Button({
   const startGuard = useContext(StartGuardContext);
   const color = LABEL_COLORS[variant];
   const isText = variant === 'text' || variant === 'destructiveText';
+  const hasIcon = useHasDecoration() || isText || variant === 'floating';
   return (
     <Touchable
       aria-label={accessibilityLabel}
@@ -55,7 +57,9 @@ export function Button({
         onPress();
       }}
       style={[styles.button, styles[variant], style]}>
-      {icon && <Icon name={icon} size={isText ? 18 : 22} color={color} />}
+      {icon && hasIcon && (
+        <Icon name={icon} size={isText ? 18 : 22} color={color} />
+      )}
       <View style={styles.labels}>
         <AppText
           variant={isText ? 'detailStrong' : 'rowTitle'}

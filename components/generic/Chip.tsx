@@ -50,6 +50,7 @@ export function Chip({
       style={[
         styles.chip,
         styles[layout],
+        isTile && label !== '' && styles.labelledTile,
         isSelected && styles.selected,
         disabled && styles.disabled,
         style,
@@ -88,7 +89,9 @@ const useStyles = createThemedStyles(colors => ({
     paddingHorizontal: 12,
     paddingVertical: 4,
   },
-  tile: {minHeight: 72, paddingHorizontal: 2, paddingVertical: 8},
+  tile: {minHeight: 72, paddingHorizontal: 2, paddingVertical: 6},
+  // The icons of a row stay level when one label wraps.
+  labelledTile: {justifyContent: 'flex-start', paddingTop: 11},
   selected: {borderColor: colors.primary, backgroundColor: colors.primary},
   disabled: {opacity: 0.45},
   label: {flexShrink: 1, maxWidth: '100%'},

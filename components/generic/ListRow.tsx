@@ -1,12 +1,12 @@
 import type {ReactNode} from 'react';
-import {useWindowDimensions, View} from 'react-native';
+import {View} from 'react-native';
 
 import {CARD_RADIUS} from '../../stylesheets/metrics';
 import {createThemedStyles} from '../../stylesheets/theme';
 import {AppText} from './AppText';
 import {Icon} from './Icon';
 import {Touchable} from './Touchable';
-import {useIsNarrow} from './useIsNarrow';
+import {useHasDecoration, useIsNarrow} from './useIsNarrow';
 
 /** Consecutive rows form one card, also inside a virtualized list. */
 export interface RowPosition {
@@ -17,9 +17,6 @@ export interface RowPosition {
 export function getRowPosition(index: number, rowCount: number): RowPosition {
   return {isFirst: index === 0, isLast: index === rowCount - 1};
 }
-
-/** Below this width at font scale 1, long words need the tile's room. */
-const MIN_DECORATED_WIDTH = 200;
 
 const CHECK_ICONS = {
   checkbox: {checked: 'checkbox-marked', unchecked: 'checkbox-blank-outline'},
@@ -34,6 +31,8 @@ interface ListRowProps {
   leading?: ReactNode;
   /** Figures or pills on the right; below the text when the row is narrow. */
   trailing?: ReactNode;
+  /** Puts `trailing` below the text at any width. */
+  isStacked?: boolean;
   hasChevron?: boolean;
   /** For a checklist, where the number of visible rows matters most. */
   isDense?: boolean;
@@ -51,6 +50,7 @@ export function ListRow({
   subtitle,
   leading,
   trailing,
+  isStacked,
   hasChevron,
   isDense,
   isChecked,
@@ -60,9 +60,8 @@ export function ListRow({
   onLongPress,
 }: ListRowProps) {
   const styles = useStyles();
-  const isNarrow = useIsNarrow();
-  const {width, fontScale} = useWindowDimensions();
-  const hasDecoration = width / fontScale >= MIN_DECORATED_WIDTH;
+  const isTrailingBelow = useIsNarrow() || isStacked;
+  const hasDecoration = useHasDecoration();
   const isCheckable = isChecked !== undefined;
   const style = [
     styles.row,
@@ -95,11 +94,11 @@ export function ListRow({
               </AppText>
             )
           : subtitle}
-        {trailing && isNarrow ? (
+        {trailing && isTrailingBelow ? (
           <View style={styles.trailingBelow}>{trailing}</View>
         ) : null}
       </View>
-      {trailing && !isNarrow ? (
+      {trailing && !isTrailingBelow ? (
         <View style={styles.trailing}>{trailing}</View>
       ) : null}
       {hasChevron && hasDecoration && (

@@ -5,7 +5,8 @@ import {CARD_RADIUS, TOUCH_TARGET_SIZE} from '../../stylesheets/metrics';
 import {useColors} from '../../stylesheets/theme';
 import {AppText} from './AppText';
 import {Button} from './Button';
-import {Icon, type IconName} from './Icon';
+import type {IconName} from './Icon';
+import {LeadingIcon} from './LeadingIcon';
 
 /** An action that wraps below the text moves up into the text's padding. */
 const ACTION_OVERLAP = 12;
@@ -28,7 +29,12 @@ export function Notice({tone, icon, title, message, action}: NoticeProps) {
   return (
     <View style={[styles.notice, {backgroundColor: useColors()[background]}]}>
       <View style={[styles.content, {flexBasis}]}>
-        <Icon name={icon} size={22} color={foreground} />
+        <LeadingIcon
+          textVariant="bodyStrong"
+          name={icon}
+          size={22}
+          color={foreground}
+        />
         <View style={styles.text}>
           <AppText variant="bodyStrong" color={foreground}>
             {title}

@@ -1,9 +1,10 @@
 import {StyleSheet, useWindowDimensions, View} from 'react-native';
 
 import {useLocalization} from '../../state/contexts';
+import {BUTTON_HEIGHT} from '../../stylesheets/metrics';
 import {Button} from '../generic/Button';
 import {ButtonRow} from '../generic/ButtonRow';
-import {IconButton} from '../generic/IconButton';
+import {Chip} from '../generic/Chip';
 
 /** Below this height, at font scale 1, two labels would crowd out the list. */
 const MIN_TWO_LABEL_HEIGHT = 480;
@@ -31,10 +32,13 @@ export function HandoverButtons({
   if (fontScale > 1 && height / fontScale < MIN_TWO_LABEL_HEIGHT) {
     return (
       <View style={styles.row}>
-        <IconButton
-          {...markLeftProps}
+        <Chip
+          label=""
+          accessibilityLabel={markLeftProps.label}
           icon="map-marker-alert-outline"
-          color="primary"
+          layout="tile"
+          onPress={onMarkLeft}
+          style={styles.markLeft}
         />
         <Button {...confirmProps} style={styles.confirm} />
       </View>
@@ -49,6 +53,7 @@ export function HandoverButtons({
 }
 
 const styles = StyleSheet.create({
-  row: {flexDirection: 'row', alignItems: 'center', gap: 4, marginLeft: -8},
+  row: {flexDirection: 'row', gap: 8},
+  markLeft: {minHeight: BUTTON_HEIGHT},
   confirm: {flex: 1},
 });

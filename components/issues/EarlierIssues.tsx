@@ -16,6 +16,7 @@ export function EarlierIssuesHeading({issueCount}: {issueCount: number}) {
     <GroupHeading
       title={t('issues.earlier.title')}
       color="warning"
+      canWrapTitle
       trailing={formatInteger(issueCount)}
     />
   );

@@ -12,7 +12,7 @@ interface ItemRowDetailsProps {
 export function ItemRowDetails({details, recipientName}: ItemRowDetailsProps) {
   return (
     <>
-      <AppText variant="detail" color="secondaryText" numberOfLines={2}>
+      <AppText variant="detail" color="secondaryText" numberOfLines={3}>
         {details}
       </AppText>
       {recipientName !== null && (

@@ -28,6 +28,7 @@ export function OrderField<Values extends FieldValues, Output>(
   return (
     <>
       <PickerBox
+        maxLineCount={2}
         label={label}
         value={formatOrder(field.value)}
         onPress={() => setIsOpen(true)}

@@ -115,7 +115,7 @@ export function SectionsTab({navigation}: TabProps<'Sections'>) {
         ListHeaderComponent={
           <View style={styles.header}>
             {!isEditable && <ClosedEventNotice />}
-            {isEditable && earlierIssueCount > 0 && (
+            {isEditable && !isReordering && earlierIssueCount > 0 && (
               <Notice
                 tone="warning"
                 icon="history"

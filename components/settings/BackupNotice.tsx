@@ -5,7 +5,7 @@ import {useAction} from '../../state/useAction';
 import {AppText} from '../generic/AppText';
 import {Button} from '../generic/Button';
 import {Card} from '../generic/Card';
-import {Icon} from '../generic/Icon';
+import {LeadingIcon} from '../generic/LeadingIcon';
 import {useBackup, useBackupStatus} from './useBackup';
 
 /** Shows while finished events have changes that no backup holds. */
@@ -20,7 +20,12 @@ export function BackupNotice() {
   return (
     <Card style={styles.card}>
       <View style={styles.message}>
-        <Icon name="tray-arrow-down" size={20} color="secondaryText" />
+        <LeadingIcon
+          textVariant="detail"
+          name="tray-arrow-down"
+          size={20}
+          color="secondaryText"
+        />
         <AppText variant="detail" style={styles.text}>
           {t('backup.status.notice', {count: status.changedFinishedCount})}
         </AppText>

@@ -45,7 +45,7 @@ const styles = StyleSheet.create({
     flexWrap: 'wrap',
     justifyContent: 'space-between',
     columnGap: 12,
-    rowGap: 8,
+    rowGap: 12,
   },
   figure: {maxWidth: '100%'},
   halfWidth: {minWidth: '45%'},

@@ -14,6 +14,7 @@ import {FieldRow} from '../forms/FieldRow';
 import {SystemPickerBox} from '../forms/SystemPickerBox';
 import {Chip} from '../generic/Chip';
 import {ChipScroller} from '../generic/ChipScroller';
+import {useIsNarrow} from '../generic/useIsNarrow';
 
 /** Leaves part of the chip after the selected one in view. */
 const REVEAL_MARGIN = 48;
@@ -97,7 +98,7 @@ export function DateRangeFields({
 }: DateRangeFieldsProps) {
   const {t, formatDate} = useLocalization();
   return (
-    <FieldRow>
+    <FieldRow isStacked={useIsNarrow()}>
       <SystemPickerBox
         mode="date"
         label={t('statistics.from')}

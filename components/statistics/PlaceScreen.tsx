@@ -17,6 +17,7 @@ import {GroupHeading} from '../generic/GroupHeading';
 import {Notice} from '../generic/Notice';
 import {QueryScreen} from '../generic/QueryView';
 import {Screen} from '../generic/Screen';
+import {useIsNarrow} from '../generic/useIsNarrow';
 import {EarlierIssuesHeading} from '../issues/EarlierIssues';
 import {IssueListRow} from '../issues/IssueListRow';
 import type {StackProps} from '../routes';
@@ -154,6 +155,7 @@ function PlaceActions({history}: {history: PlaceHistory}) {
   const localization = useLocalization();
   const {t} = localization;
   const navigation = useNavigation();
+  const isNarrow = useIsNarrow();
   const {placeKey, visits} = history;
   const subject = {
     scope: {placeKey},
@@ -166,7 +168,7 @@ function PlaceActions({history}: {history: PlaceHistory}) {
     <ButtonRow>
       <StatisticsExportButton {...subject} variant="secondary" />
       <Button
-        icon="repeat"
+        icon={isNarrow ? undefined : 'repeat'}
         label={t('statistics.place.planNextVisit')}
         onPress={() =>
           navigation.navigate('EventForm', {repeatedEventId: visits[0]!.id})

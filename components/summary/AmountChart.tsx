@@ -44,7 +44,11 @@ export function AmountChart({rows}: {rows: ChartRow[]}) {
                 style={styles.name}>
                 {row.name}
               </AppText>
-              {weight && <AppText variant="bodyStrong">{weight}</AppText>}
+              {weight && (
+                <AppText variant="bodyStrong" style={styles.weight}>
+                  {weight}
+                </AppText>
+              )}
             </View>
             <RatioBar ratio={ratios[index] ?? 0} />
             <AppText variant="caption" color="secondaryText">
@@ -63,8 +67,8 @@ const styles = StyleSheet.create({
     flexDirection: 'row',
     flexWrap: 'wrap',
     alignItems: 'center',
-    justifyContent: 'space-between',
     columnGap: 8,
   },
   name: {flexShrink: 1},
+  weight: {marginLeft: 'auto'},
 });

@@ -47,6 +47,17 @@ async function findShrunkLabel(app) {
   return fontSize === expectedFontSize ? [] : [`label shrinks to ${fontSize}`];
 }
 
+async function findUnevenFields(app) {
+  // The input lies in a row, which lies in the box.
+  const labelBox = (await app.findField('bags.label')).locator('../..');
+  const sectionBox = await app.findControl('common.section');
+  const {height} = await labelBox.boundingBox();
+  const {height: expectedHeight} = await sectionBox.boundingBox();
+  return height === expectedHeight
+    ? []
+    : [`label is ${height} dp high, section ${expectedHeight} dp`];
+}
+
 /** The keyboard is emulated by removing its height from the window. */
 async function findFieldsHiddenAfterSave(app) {
   const {width, height} = app.page.viewportSize();
@@ -89,6 +100,13 @@ describe('bag form', () => {
     assertScenes(
       {getPreview, sceneNames, profile: PROFILES['large-text']},
       findShrunkLabel,
+    );
+  });
+
+  describe('gives the label the height of a long section name', () => {
+    assertScenes(
+      {getPreview, sceneNames, profile: PROFILES['long-names']},
+      findUnevenFields,
     );
   });
 

@@ -82,7 +82,7 @@ describe('PDF', () => {
 
     const text = await printText(context, YEAR_2026);
 
-    expect(text).toContain('+ marks a sum that lacks bags without a weight');
+    expect(text).toContain('A sum with + lacks bags without a weight');
     expect(text).toMatch(/8\.0 Jan .* 12\+ Apr/);
     expect(text).toContain('Gull Bay 2 3 20.0+');
     expect(text).toMatch(

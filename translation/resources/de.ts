@@ -174,8 +174,7 @@ export const de: typeof en = {
     keepEditing: 'Weiter bearbeiten',
     notSaved: 'Nicht gespeichert',
     draftRestored: 'Deine ungespeicherten Eingaben sind wieder da',
-    typeAgain:
-      'Nach dem Speichern für den nächsten Eintrag erneut eingeben: {{entries}}',
+    typeAgain: 'Nach dem Speichern neu eingeben: {{entries}}',
     alsoEntered: 'Ebenfalls eingegeben, nicht gespeichert: {{entries}}',
     discardQuestion: {
       changes: 'Änderungen an „{{name}}“ verwerfen?',
@@ -966,7 +965,7 @@ export const de: typeof en = {
       added: 'hinzugefügt',
     },
     incompleteLegend:
-      '+ kennzeichnet Summen, in denen Säcke ohne Gewicht oder Stückzahl fehlen.',
+      'In Summen mit + fehlen Säcke ohne Gewicht oder Stückzahl.',
     estimateLegend:
       '≈ kennzeichnet Werte, die ganz oder teilweise geschätzte Anteile einer Summe sind.',
     allBagsLeft: 'Alle Säcke wurden zurückgelassen.',

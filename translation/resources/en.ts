@@ -174,7 +174,7 @@ export const en = {
     keepEditing: 'Keep editing',
     notSaved: 'Not saved',
     draftRestored: 'Your unsaved entries are back',
-    typeAgain: 'After saving, type again for the next one: {{entries}}',
+    typeAgain: 'After saving, retype: {{entries}}',
     alsoEntered: 'Also entered, not saved: {{entries}}',
     discardQuestion: {
       changes: 'Discard your changes to “{{name}}”?',
@@ -953,7 +953,7 @@ export const en = {
       added: 'added',
     },
     incompleteLegend:
-      '+ marks a sum that lacks bags without a weight or piece count.',
+      'A sum with + lacks bags without a weight or piece count.',
     estimateLegend:
       '≈ marks a figure that is or includes an estimated share of a total.',
     allBagsLeft: 'All bags were left uncollected.',

@@ -175,8 +175,7 @@ export const es: typeof en = {
     keepEditing: 'Seguir editando',
     notSaved: 'No se ha guardado',
     draftRestored: 'Se han recuperado tus datos sin guardar',
-    typeAgain:
-      'Después de guardar, vuelve a escribir para el siguiente registro: {{entries}}',
+    typeAgain: 'Tras guardar, vuelve a escribir: {{entries}}',
     alsoEntered: 'También introducido, sin guardar: {{entries}}',
     discardQuestion: {
       changes: '¿Descartar los cambios en «{{name}}»?',
@@ -956,7 +955,7 @@ export const es: typeof en = {
       added: 'añadida',
     },
     incompleteLegend:
-      '+ señala una suma en la que faltan bolsas sin peso o sin número de piezas.',
+      'En una suma con + faltan bolsas sin peso o sin número de piezas.',
     estimateLegend:
       '≈ señala una cifra que es o incluye una parte estimada de un total.',
     allBagsLeft: 'Todas las bolsas quedaron sin recoger.',

@@ -174,8 +174,7 @@ export const fr: typeof en = {
     keepEditing: 'Continuer la saisie',
     notSaved: 'Non enregistré',
     draftRestored: 'Votre saisie non enregistrée est rétablie',
-    typeAgain:
-      'Après l’enregistrement, saisissez de nouveau pour le suivant\u00a0: {{entries}}',
+    typeAgain: 'À ressaisir après l’enregistrement\u00a0: {{entries}}',
     alsoEntered: 'Également saisi, non enregistré\u00a0: {{entries}}',
     discardQuestion: {
       changes: 'Abandonner les modifications de «\u00a0{{name}}\u00a0»\u00a0?',
@@ -966,7 +965,7 @@ export const fr: typeof en = {
       added: 'ajoutée',
     },
     incompleteLegend:
-      '+ signale une somme où manquent des sacs sans poids ou sans nombre de pièces.',
+      'Dans une somme suivie de +, il manque des sacs sans poids ou sans nombre de pièces.',
     estimateLegend:
       '≈ signale un chiffre qui est ou comprend une part estimée d’un total.',
     allBagsLeft: 'Tous les sacs ont été laissés sur place.',

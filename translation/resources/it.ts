@@ -175,8 +175,7 @@ export const it: typeof en = {
     keepEditing: 'Continua a modificare',
     notSaved: 'Non salvato',
     draftRestored: 'I dati non salvati sono stati recuperati',
-    typeAgain:
-      'Dopo aver salvato, riscrivi per la voce successiva: {{entries}}',
+    typeAgain: 'Dopo aver salvato, riscrivi: {{entries}}',
     alsoEntered: 'Inserito anche, non salvato: {{entries}}',
     discardQuestion: {
       changes: 'Scartare le modifiche a «{{name}}»?',
@@ -964,7 +963,7 @@ export const it: typeof en = {
       added: 'aggiunta',
     },
     incompleteLegend:
-      '+ indica una somma in cui mancano sacchi senza peso o numero di pezzi.',
+      'In una somma con + mancano sacchi senza peso o numero di pezzi.',
     estimateLegend:
       '≈ indica un valore che è o comprende una quota stimata di un totale.',
     allBagsLeft: 'Tutti i sacchi sono stati lasciati sul posto.',

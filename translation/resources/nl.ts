@@ -174,7 +174,7 @@ export const nl: typeof en = {
     keepEditing: 'Verder bewerken',
     notSaved: 'Niet opgeslagen',
     draftRestored: 'Je niet-opgeslagen invoer is terug',
-    typeAgain: 'Typ na het opslaan opnieuw voor de volgende: {{entries}}',
+    typeAgain: 'Typ na het opslaan opnieuw: {{entries}}',
     alsoEntered: 'Ook ingevuld, niet opgeslagen: {{entries}}',
     discardQuestion: {
       changes: 'Wijzigingen in ‘{{name}}’ weggooien?',
@@ -965,7 +965,7 @@ export const nl: typeof en = {
       added: 'toegevoegd',
     },
     incompleteLegend:
-      '+ staat bij een som waarin zakken zonder gewicht of aantal stuks ontbreken.',
+      'In een som met + ontbreken zakken zonder gewicht of aantal stuks.',
     estimateLegend:
       '≈ staat bij een getal dat geheel of deels een geschat aandeel van een totaal is.',
     allBagsLeft: 'Alle zakken zijn achtergelaten.',

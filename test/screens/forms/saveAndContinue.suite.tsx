@@ -13,7 +13,7 @@ import {
 import {makeDatabasePausable} from '../../support/slowDatabase';
 import {createActiveCleanup} from '../../support/testRepository';
 
-const RETYPE_MESSAGE = 'After saving, type again for the next one:';
+const RETYPE_MESSAGE = 'After saving, retype:';
 
 async function openForm(tab, buttonLabel: string, unweighedCount = 0) {
   const context = await createActiveCleanup();

@@ -37,6 +37,7 @@ export function HandoverActions({
   }
 
   function confirmHandover() {
+    setHasSelectionError(selection.isEmpty);
     form.submitForm({
       save: (repository, input) =>
         repository.confirmHandover({...input, ...selection.getItemIds()}),
@@ -44,7 +45,6 @@ export function HandoverActions({
         form.clearForm();
         showConfirmation(handover);
       },
-      onInvalid: () => setHasSelectionError(selection.isEmpty),
       onViolation: violation => {
         switch (violation.code) {
           case 'noItemsSelected':

@@ -53,7 +53,6 @@ interface SubmitOptions<Values, Output, Result> {
   onSaved(input: Output, result: Result): void;
   /** Returns true if it has shown the violation itself. */
   onViolation?(violation: RuleViolation): boolean;
-  onInvalid?(): void;
 }
 
 export type RecordForm<Values extends FormValues, Output> = ReturnType<
@@ -143,7 +142,7 @@ export function useRecordForm<Values extends FormValues, Output>({
     const imports = await photoImports.waitForImports(routeKey);
     const input =
       options.schema?.safeParse(methods.getValues()).data ??
-      (await methods.handleSubmit(valid => valid, options.onInvalid)());
+      (await methods.handleSubmit(valid => valid)());
     if (input === undefined) {
       return setStatus('editing');
     }

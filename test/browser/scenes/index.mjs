@@ -10,6 +10,7 @@ import {REPORT_FLOWS} from './reports.mjs';
 import {SECTION_FLOWS} from './sections.mjs';
 import {STARTUP_FLOWS} from './startup.mjs';
 import {STATISTICS_FLOWS} from './statistics.mjs';
+import {VISIT_FLOWS} from './visits.mjs';
 
 /**
  * A flow starts from a fresh install with the sample data, unless its `query`
@@ -27,6 +28,7 @@ export const FLOWS = [
   ...REPORT_FLOWS,
   ...STATISTICS_FLOWS,
   ...POUND_FLOWS,
+  ...VISIT_FLOWS,
 ];
 
 async function showScene(app, name, steps) {

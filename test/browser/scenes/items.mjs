@@ -101,6 +101,26 @@ export const ITEM_FLOWS = [
   },
   {
     scenes: {
+      'hazard-left': [
+        openActiveEvent,
+        openTab('Handover'),
+        pressControl({text: '*× 3'}),
+        pressControl('handover.markLeft'),
+        enterText('handover.leftReason', 'Leaking, needs a sealed drum'),
+        pressControl('handover.markLeft'),
+        openTab('Hazards'),
+        pressControl({text: '*× 3'}),
+        waitForText('bags.item.unmarkLeft'),
+      ],
+      'issue-left-hazard': [
+        goBack,
+        openTab('Issues'),
+        pressControl('common.itemLeft', {item: '*× 3'}),
+      ],
+    },
+  },
+  {
+    scenes: {
       'bag-batch-form': [
         openActiveEvent,
         openTab('Bags'),

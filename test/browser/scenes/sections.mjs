@@ -123,7 +123,13 @@ export const SECTION_FLOWS = [
         pressControl('photos.name.spot', {time: '*'}),
       ],
       'photo-unsaved-delete-dialog': [pressControl('photos.delete')],
-      'section-cleaned': [dismissSheet, goBack, discardForm],
+      'inspection-form-event-date': [
+        dismissSheet,
+        goBack,
+        pressControl('form.useEventDate', {date: '*'}),
+        waitForText('form.recordedFor', {date: '*'}),
+      ],
+      'section-cleaned': [discardForm],
     },
   },
   {

@@ -3,6 +3,7 @@ import {
   dismissSheet,
   enterText,
   goBack,
+  openActiveEvent,
   openTab,
   pressControl,
   setOption,
@@ -128,6 +129,21 @@ export const STARTUP_FLOWS = [
         pressControl('events.create'),
         waitForText('shell.crashTitle'),
       ],
+    },
+  },
+  {
+    expectedProblem: /Simulated render error/,
+    scenes: {
+      'recovery-draft': [
+        openActiveEvent,
+        openTab('Handover'),
+        enterText('handover.recipient', 'Harbour office'),
+        openTab('Bags'),
+        setOption('forms', 'renderError'),
+        pressControl('bags.add'),
+        waitForText('shell.draftKept'),
+      ],
+      'recovery-discard-dialog': [pressControl('shell.discardDrafts')],
     },
   },
 ];

@@ -45,6 +45,9 @@ export const STATISTICS_FLOWS = [
       'statistics-all-time': [dismissSheet, pressControl('statistics.allTime')],
       'statistics-range': [pressControl('statistics.otherDates')],
       place: [pressRecord('Gull Bay, north')],
+      'place-all-issues': [
+        pressControl('statistics.place.showAllIssues', {total: 6}),
+      ],
       'place-section-sheet': [pressRecord('Pier')],
       'place-no-visits': [
         dismissSheet,

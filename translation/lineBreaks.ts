@@ -1,7 +1,8 @@
 const NO_BREAK_SPACE = '\u00a0';
 
-/** A number or an ordinal that is a word of its own, unlike `B-001` or `× 2`. */
-const NUMBER_PATTERN = /((?:^|[ \n(]|≈\u00a0)\d(?:[\d.,\u202f]*\d)?\.?) /g;
+/** A number or an ordinal, but not a year or the end of `B-001` or `× 2`. */
+const NUMBER_PATTERN =
+  /((?:^|[ \n(]|≈\u00a0)(?!20\d\d )\d(?:[\d.,\u202f]*\d)?\.?) /g;
 
 /**
  * Keeps a number on the line of the word that follows it, and `×` on that of

@@ -13,8 +13,8 @@ it.each([
   );
 });
 
-it.each(['B-044 saved', '2026, 09:12 in Oban'])(
-  'allows a line break after each number of "%s"',
+it.each(['B-044 saved', '09:12 in Oban', '2026 nehmen'])(
+  'allows a line break after the number in "%s"',
   text => {
     expect(insertNoBreakSpaces(text)).toBe(text);
   },

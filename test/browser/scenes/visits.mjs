@@ -108,7 +108,8 @@ export const VISIT_FLOWS = [
         ...SECTION_NAMES.flatMap(name => [
           enterText('common.name', name),
           pressControl('bags.saveAndNew'),
-          waitForText('common.saved', {name}),
+          // The Order field names the saved section.
+          waitForText({text: `* · * ${name}`}),
         ]),
         pressControl('common.close'),
         ...addUnweighedBag('Zone 1'),

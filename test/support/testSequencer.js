@@ -1,13 +1,14 @@
 const {default: Sequencer} = require('@jest/test-sequencer');
 
 /**
- * The first files belong to different projects, so that the workers do not
- * transform the same modules at once. The slow files follow.
+ * While one file for each platform transforms the app, the other workers run
+ * the slow Node tests, so that none transforms the same modules again. The
+ * screens follow, and short files fill the end.
  */
 const PATH_PATTERNS = [
-  /test[\\/](acceptance|services)[\\/]/,
+  /test[\\/]acceptance[\\/]/,
+  /test[\\/](services|repository)[\\/]/,
   /test[\\/]screens[\\/]/,
-  /index\.test\.ts$/,
   /./,
 ];
 

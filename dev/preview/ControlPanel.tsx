@@ -25,7 +25,9 @@ const CONTROLS: Control[] = [
     choices: [
       ['', 'Available'],
       ['full', 'Full'],
+      ['paused', 'Saving a photo waits'],
       ['missingPhoto', 'A photo is missing'],
+      ['unreadablePhotos', 'Photos do not load'],
     ],
   },
   {

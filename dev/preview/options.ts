@@ -3,7 +3,7 @@ export interface PreviewOptions {
   appOnly: '1';
   sampleData: '1' | 'longNames';
   camera: 'denied' | 'unavailable';
-  storage: 'full' | 'missingPhoto';
+  storage: 'full' | 'paused' | 'missingPhoto' | 'unreadablePhotos';
   database: 'failedOpen' | 'slowReads' | 'failedReads' | 'failedWrites';
   forms: 'renderError';
   fontScale: `${number}`;

@@ -7,6 +7,11 @@ import type {
 import {getOption} from './options';
 
 const SLOW_READ_MILLISECONDS = 3000;
+const POLL_INTERVAL_MILLISECONDS = 100;
+
+function waitFor(milliseconds: number): Promise<void> {
+  return new Promise(resolve => setTimeout(resolve, milliseconds));
+}
 
 function addCameraFaults(camera: Camera): Camera {
   const getPermission = async () => getOption('camera') ?? 'granted';
@@ -31,8 +36,19 @@ function addStorageFaults(files: FileSystem): FileSystem {
       return path === missingPath ? null : files.getFileSize(path);
     },
     getFreeSpace: async () => (isFull() ? 0 : files.getFreeSpace()),
-    copyFile: (sourcePath, destinationPath) =>
-      isFull() ? rejectWrite() : files.copyFile(sourcePath, destinationPath),
+    // An empty data URL fails to load without a console error.
+    getUri: path =>
+      getOption('storage') === 'unreadablePhotos'
+        ? 'data:,'
+        : files.getUri(path),
+    async copyFile(sourcePath, destinationPath) {
+      while (getOption('storage') === 'paused') {
+        await waitFor(POLL_INTERVAL_MILLISECONDS);
+      }
+      return isFull()
+        ? rejectWrite()
+        : files.copyFile(sourcePath, destinationPath);
+    },
     writeText: (path, text) =>
       isFull() ? rejectWrite() : files.writeText(path, text),
     writeBase64: (path, base64) =>
@@ -44,7 +60,7 @@ async function simulateStatementFault(sql: string): Promise<void> {
   const fault = getOption('database');
   const isRead = /^\s*(SELECT|WITH)/i.test(sql);
   if (fault === 'slowReads' && isRead) {
-    await new Promise(resolve => setTimeout(resolve, SLOW_READ_MILLISECONDS));
+    await waitFor(SLOW_READ_MILLISECONDS);
   }
   if (fault === 'failedReads' && isRead) {
     throw new Error('disk I/O error');

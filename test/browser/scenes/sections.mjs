@@ -1,3 +1,4 @@
+import {setPreviewOption} from '../support/pageState.mjs';
 import {
   choosePhoto,
   discardForm,
@@ -143,9 +144,14 @@ export const SECTION_FLOWS = [
         waitForText('sections.duplicateName'),
       ],
       'section-new': [discardForm, pressRecord('Groyne')],
-      'section-many-photos': [
+      'section-photos-loading': [
+        setOption('storage', 'paused'),
         pressControl('photos.add'),
         choosePhotos(12),
+        waitForText('photos.savingProgress', {position: 1, total: 12}),
+      ],
+      'section-many-photos': [
+        app => setPreviewOption(app.page, 'storage', ''),
         waitForText('photos.showAll_other', {count: 12}),
       ],
       'photos-sheet': [pressControl('photos.showAll_other', {count: 12})],
@@ -174,6 +180,14 @@ export const SECTION_FLOWS = [
         waitForText('photos.sideBySide'),
       ],
       'compare-landscape-swipe': [pressControl('photos.swipe')],
+    },
+  },
+  {
+    query: {storage: 'unreadablePhotos'},
+    scenes: {
+      'section-files-missing': [openActiveEvent, pressRecord('North cove')],
+      'photo-file-missing': [pressControl('photos.name.before', {time: '*'})],
+      'compare-files-missing': [goBack, pressControl('photos.compare')],
     },
   },
 ];

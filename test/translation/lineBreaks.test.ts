@@ -19,3 +19,7 @@ it.each(['B-044 saved', '09:12 in Oban', '2026 nehmen'])(
     expect(insertNoBreakSpaces(text)).toBe(text);
   },
 );
+
+it('allows a line break before a long noun', () => {
+  expect(insertNoBreakSpaces('14 Gefahrenfunde')).toBe('14 Gefahrenfunde');
+});

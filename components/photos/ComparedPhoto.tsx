@@ -12,6 +12,7 @@ import {Icon} from '../generic/Icon';
 import {Touchable} from '../generic/Touchable';
 import type {ComparisonSide} from './comparisonSides';
 import {PhotoImage} from './PhotoImage';
+import {useMissingFiles} from './useMissingFiles';
 
 interface ComparedPhotoProps {
   side: ComparisonSide;
@@ -30,16 +31,18 @@ export function ComparedPhoto({
   const styles = useStyles();
   const {t} = useLocalization();
   const navigation = useNavigation();
+  const {markMissing, getAccessibleName} = useMissingFiles();
   const caption = joinDetails(side.title, side.describePhoto(photo));
   return (
     <Touchable
-      aria-label={`${caption}, ${t('photos.title')}`}
+      aria-label={getAccessibleName(photo, `${caption}, ${t('photos.title')}`)}
       onPress={() => navigation.navigate('Photo', {photoId: photo.id})}
       style={[styles.frame, {aspectRatio: frameRatio}]}>
       <PhotoImage
         fileUri={photo.fileUri}
         fit="contain"
         onLoad={onLoad}
+        onError={() => markMissing(photo)}
         style={styles.photo}
       />
     </Touchable>

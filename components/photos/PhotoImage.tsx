@@ -4,6 +4,7 @@ import {StyleSheet, View, type StyleProp, type ViewStyle} from 'react-native';
 
 import {getPhotoPath} from '../../services/photoFiles';
 import {useLocalization, useServices} from '../../state/contexts';
+import {SCREEN_MARGIN} from '../../stylesheets/metrics';
 import {createThemedStyles} from '../../stylesheets/theme';
 import {AppText} from '../generic/AppText';
 import {Icon} from '../generic/Icon';
@@ -16,6 +17,7 @@ interface PhotoImageProps {
   /** Decodes every pixel, rather than only as many as the view shows. */
   isZoomable?: boolean;
   onLoad?(aspectRatio: number): void;
+  onError?(): void;
   style: StyleProp<ViewStyle>;
 }
 
@@ -26,6 +28,7 @@ export function PhotoImage({
   isThumbnail,
   isZoomable,
   onLoad,
+  onError,
   style,
 }: PhotoImageProps) {
   const styles = useStyles();
@@ -42,7 +45,13 @@ export function PhotoImage({
         style={[styles.placeholder, style]}>
         <Icon name="image-broken-variant" color="secondaryText" />
         {!isThumbnail && (
-          <AppText variant="caption" color="secondaryText" align="center">
+          <AppText
+            variant="caption"
+            color="secondaryText"
+            align="center"
+            // The frame does not grow with the text.
+            maxFontSizeMultiplier={1.3}
+            style={styles.text}>
             {t('photos.fileMissing')}
           </AppText>
         )}
@@ -60,7 +69,10 @@ export function PhotoImage({
         recyclingKey={fileUri}
         allowDownscaling={!isZoomable}
         onLoad={({source}) => onLoad?.(source.width / source.height)}
-        onError={() => setFailedFileUri(fileUri)}
+        onError={() => {
+          setFailedFileUri(fileUri);
+          onError?.();
+        }}
         style={StyleSheet.absoluteFill}
       />
     </View>
@@ -76,4 +88,5 @@ const useStyles = createThemedStyles(colors => ({
     overflow: 'hidden',
     backgroundColor: colors.neutralContainer,
   },
+  text: {marginHorizontal: SCREEN_MARGIN},
 }));

@@ -7,6 +7,7 @@ import {useLocalization} from '../../state/contexts';
 import {SCREEN_MARGIN} from '../../stylesheets/metrics';
 import {formatPhotoName} from '../../translation/photoText';
 import {PhotoImage} from './PhotoImage';
+import {useMissingFiles} from './useMissingFiles';
 import {useAnimateValue} from './useAnimateValue';
 import type {PhotoZoom} from './usePhotoZoom';
 import {clampValue, type Size} from './zoomGeometry';
@@ -40,6 +41,7 @@ export function PhotoPager({
   onLoad,
 }: PhotoPagerProps) {
   const localization = useLocalization();
+  const {markMissing, getAccessibleName} = useMissingFiles();
   const animateValue = useAnimateValue();
   // A fractional index while the pages move.
   const [position] = useState(() => new Animated.Value(index));
@@ -94,7 +96,10 @@ export function PhotoPager({
         accessible={isShown}
         role="img"
         aria-hidden={!isShown}
-        aria-label={formatPhotoName(localization, photo)}
+        aria-label={getAccessibleName(
+          photo,
+          formatPhotoName(localization, photo),
+        )}
         style={[
           styles.page,
           {transform: [{translateX}, ...(isShown ? zoom.transform : [])]},
@@ -104,6 +109,7 @@ export function PhotoPager({
           fit="contain"
           isZoomable
           onLoad={aspectRatio => onLoad(photo, aspectRatio)}
+          onError={() => markMissing(photo)}
           style={styles.photo}
         />
       </Animated.View>

@@ -12,12 +12,13 @@ function measureElements() {
   function listElements(selector) {
     const COVERED_SCREEN =
       '[aria-hidden=true]:has([role=heading], [role=button])';
+    const OFFSCREEN_PHOTO = '[aria-hidden=true][role=img]';
     return [...root.querySelectorAll(selector)].filter(
       element =>
         element.checkVisibility({
           opacityProperty: true,
           visibilityProperty: true,
-        }) && !element.closest(COVERED_SCREEN),
+        }) && !element.closest(`${COVERED_SCREEN}, ${OFFSCREEN_PHOTO}`),
     );
   }
 

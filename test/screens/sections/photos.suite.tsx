@@ -200,6 +200,17 @@ describe('stored photos', () => {
     expect(screen.getByText('Photo file is missing')).toBeOnTheScreen();
   });
 
+  test('the viewer names a missing file to a screen reader', async () => {
+    await openSectionWithPhoto();
+    await pressControl(/^Before photo/);
+
+    fireEvent(screen.UNSAFE_getAllByType(Image).at(-1), 'error');
+
+    expect(
+      screen.getByLabelText(/^Before photo.*, Photo file is missing$/),
+    ).toBeOnTheScreen();
+  });
+
   test('a photo loads from the new directory after the storage path changes', async () => {
     const {services, photo} = await openSectionWithPhoto();
     await killApp(services);

@@ -49,7 +49,7 @@ function renderScreen({children}: {children: ReactNode}) {
 export function AppNavigator({isRestoring}: {isRestoring: boolean}) {
   const {feedback, navigation} = useStores();
   const [initialState] = useState(
-    isRestoring ? navigation.store.getState().initialState : undefined,
+    isRestoring ? navigation.store.getState() : undefined,
   );
   const scheme = useAppColorScheme();
   const theme = useMemo(() => createNavigationTheme(scheme), [scheme]);

@@ -1,19 +1,14 @@
-import {useCallback, useRef} from 'react';
+import {Mutex} from 'async-mutex';
+import {useMemo} from 'react';
 
 /** Keeps a control from starting its asynchronous work a second time. */
 export function useInFlight() {
-  const isRunning = useRef(false);
-  /** Resolves with undefined, and does not start `task`, while one is running. */
-  const runOnce = useCallback(async <Result>(task: () => Promise<Result>) => {
-    if (isRunning.current) {
-      return undefined;
+  return useMemo(() => {
+    const mutex = new Mutex();
+    /** Resolves with undefined, and does not start `task`, while one is running. */
+    async function runOnce<Result>(task: () => Promise<Result>) {
+      return mutex.isLocked() ? undefined : mutex.runExclusive(task);
     }
-    isRunning.current = true;
-    try {
-      return await task();
-    } finally {
-      isRunning.current = false;
-    }
+    return {runOnce, isInFlight: () => mutex.isLocked()};
   }, []);
-  return {runOnce, isInFlight: () => isRunning.current};
 }

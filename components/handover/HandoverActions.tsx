@@ -42,7 +42,7 @@ export function HandoverActions({
       save: (repository, input) =>
         repository.confirmHandover({...input, ...selection.getItemIds()}),
       onSaved: handover => {
-        form.clearForm();
+        form.resetValues();
         showConfirmation(handover);
       },
       onViolation: violation => {

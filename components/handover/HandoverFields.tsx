@@ -15,11 +15,7 @@ import {IconButton} from '../generic/IconButton';
 import {HandoverDetailsRow} from './HandoverDetailsRow';
 import {HandoverDetailsSheet} from './HandoverDetailsSheet';
 import {RecipientChips, RecipientMenu} from './RecentRecipients';
-import type {
-  HandoverForm,
-  HandoverFormOutput,
-  HandoverFormValues,
-} from './useHandoverForm';
+import type {HandoverForm} from './useHandoverForm';
 
 /** A long label wraps, so that the next chip stays in view. */
 const MAX_CHIP_WIDTH_FRACTION = 0.7;
@@ -33,12 +29,7 @@ interface DetailErrorProps {
 
 /** The error of a field whose sheet is closed. A submit scrolls to it. */
 function DetailError({form: {control}, name}: DetailErrorProps) {
-  const field = useField<HandoverFormValues, HandoverFormOutput, string | null>(
-    {
-      control,
-      name,
-    },
-  );
+  const field = useField({control, name});
   return (
     <View ref={field.containerRef} collapsable={false}>
       <FieldError message={field.error} />

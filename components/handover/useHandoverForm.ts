@@ -17,9 +17,6 @@ function createFormSchema(getNow: () => Timestamp) {
   });
 }
 
-type HandoverFormSchema = ReturnType<typeof createFormSchema>;
-export type HandoverFormValues = z.input<HandoverFormSchema>;
-export type HandoverFormOutput = z.output<HandoverFormSchema>;
 export type HandoverForm = ReturnType<typeof useHandoverForm>;
 
 /** The values of the next handover. */
@@ -28,8 +25,9 @@ export function useHandoverForm(event: CleanupEvent) {
   const {clock, generateId} = useServices();
   const isReadOnly = !canHandOver(event.status);
 
-  function createValues(): HandoverFormValues {
-    return {
+  const form = useRecordForm({
+    schema: createFormSchema(() => clock.getTimestamp()),
+    getDefaultValues: () => ({
       id: generateId(),
       eventId: event.id,
       recipientName: '',
@@ -39,12 +37,7 @@ export function useHandoverForm(event: CleanupEvent) {
       bagIds: [],
       hazardIds: [],
       isLeftSheetOpen: false,
-    };
-  }
-
-  const form = useRecordForm({
-    schema: createFormSchema(() => clock.getTimestamp()),
-    getDefaultValues: createValues,
+    }),
     getDiscardTitle: () =>
       t('form.discardQuestion.handover', {name: event.name}),
     draft: {
@@ -55,16 +48,12 @@ export function useHandoverForm(event: CleanupEvent) {
     },
   });
 
-  function clearForm() {
-    form.resetValues(createValues());
-  }
-
-  const handleClose = useEffectEvent(clearForm);
+  const handleClose = useEffectEvent(() => form.resetValues());
   useEffect(() => {
     if (isReadOnly) {
       handleClose();
     }
   }, [isReadOnly]);
 
-  return {...form, clearForm};
+  return form;
 }

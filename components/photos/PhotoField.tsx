@@ -1,5 +1,5 @@
 import {useNavigation} from '@react-navigation/native';
-import {useEffect, useEffectEvent, useState} from 'react';
+import {useState} from 'react';
 import type {FieldPathByValue} from 'react-hook-form';
 import {View} from 'react-native';
 
@@ -7,8 +7,6 @@ import type {NewPhoto, Photo, PhotoKind} from '../../models/photo';
 import type {FormValues} from '../../state/forms/useFormValues';
 import {usePhotoImports} from '../../state/forms/usePhotoImports';
 import type {RecordForm} from '../../state/forms/useRecordForm';
-import {useStores} from '../../state/stores';
-import {isImporting} from '../../state/stores/photoImportStore';
 import {useField} from '../forms/useField';
 import {GroupHeading} from '../generic/GroupHeading';
 import {NewPhotoPreview} from './NewPhotoPreview';
@@ -37,32 +35,22 @@ export function PhotoField<Values extends FormValues, Output>({
   isKindFixed,
   savedPhotos = [],
 }: PhotoFieldProps<Values, Output>) {
-  const {store} = useStores().photoImports;
   const navigation = useNavigation();
   const field = useField<Values, Output, NewPhoto[]>({
     control: form.control,
     name,
   });
   const [isCapturing, setIsCapturing] = useState(false);
-  const {imports, addPhotos, takeStoredPhotos} = usePhotoImports(ownerId);
+  const {imports, isImporting, addPhotos} = usePhotoImports(ownerId, {
+    attachPhoto,
+  });
   const [previewedId, setPreviewedId] = useState<string | null>(null);
   const previewedPhoto = field.value.find(photo => photo.id === previewedId);
 
-  // A subscription, so that a save that waits for an import finds its photo.
-  const attachPhotos = useEffectEvent(() => {
-    const photos = takeStoredPhotos();
-    if (photos.length > 0) {
-      field.setValue([
-        ...(form.methods.getValues(name) as NewPhoto[]),
-        ...photos,
-      ]);
-      form.syncDraft();
-    }
-  });
-  useEffect(() => {
-    attachPhotos();
-    return store.subscribe(() => attachPhotos());
-  }, [store]);
+  function attachPhoto(photo: NewPhoto) {
+    field.setValue([...(form.methods.getValues(name) as NewPhoto[]), photo]);
+    form.syncDraft();
+  }
 
   function openPhoto({id}: NewPhoto) {
     if (savedPhotos.some(photo => photo.id === id)) {
@@ -82,7 +70,7 @@ export function PhotoField<Values extends FormValues, Output>({
       {label ? <GroupHeading title={label} /> : null}
       <PhotoGrid
         photos={[...savedPhotos, ...unsavedPhotos]}
-        isImporting={imports.some(isImporting)}
+        isImporting={isImporting}
         onOpenPhoto={openPhoto}
         onAddPhoto={() => setIsCapturing(true)}
       />

@@ -2,10 +2,7 @@ import {useContext, useRef} from 'react';
 import {StyleSheet, View} from 'react-native';
 
 import {useLocalization} from '../../state/contexts';
-import {
-  isImporting,
-  type PhotoImport,
-} from '../../state/stores/photoImportStore';
+import type {PhotoImport} from '../../state/stores/photoImportStore';
 import {FieldError} from '../forms/FieldError';
 import {AppText} from '../generic/AppText';
 import {RevealFieldContext} from '../generic/ScrollBody';
@@ -15,13 +12,13 @@ export function PhotoImportStatus({imports}: {imports: PhotoImport[]}) {
   const {t} = useLocalization();
   const revealField = useContext(RevealFieldContext);
   const failuresRef = useRef<View>(null);
-  const current = imports.find(isImporting);
+  const current = imports.find(({status}) => status === 'importing');
 
-  function describeFailure({name, position, total, state}: PhotoImport) {
-    if (state.status !== 'failed') {
+  function describeFailure({name, position, total, failureCause}: PhotoImport) {
+    if (!failureCause) {
       return null;
     }
-    const value = t(`photos.failure.${state.cause}`);
+    const value = t(`photos.failure.${failureCause}`);
     const label =
       name ?? (total > 1 && t('photos.position', {position, total}));
     return label ? t('report.labelled', {label, value}) : value;
@@ -41,14 +38,14 @@ export function PhotoImportStatus({imports}: {imports: PhotoImport[]}) {
           })}
         </AppText>
       )}
-      {imports.some(({state}) => state.status === 'failed') && (
+      {imports.some(({status}) => status === 'failed') && (
         <View
           ref={failuresRef}
           collapsable={false}
           onLayout={() => revealField(failuresRef)}>
           {imports.map(photoImport => (
             <FieldError
-              key={photoImport.id}
+              key={photoImport.path}
               message={describeFailure(photoImport)}
             />
           ))}

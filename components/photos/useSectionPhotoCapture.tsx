@@ -8,7 +8,6 @@ import {
   usePhotoImports,
   type PickPhotos,
 } from '../../state/forms/usePhotoImports';
-import {isImporting} from '../../state/stores/photoImportStore';
 import {PhotoCaptureSheet} from './PhotoCaptureSheet';
 
 /** Adds photos straight to a section. The caller renders `captureSheet`. */
@@ -17,7 +16,7 @@ export function useSectionPhotoCapture(sectionId: string) {
   const {showToast} = useStores().feedback;
   const runWrite = useRepositoryWrite();
   const repository = useRepository();
-  const {imports, addPhotos} = usePhotoImports(sectionId, savePhoto);
+  const {addPhotos, ...progress} = usePhotoImports(sectionId, {savePhoto});
   // Null while the sheet is closed.
   const [initialKind, setInitialKind] = useState<PhotoKind | null>(null);
 
@@ -39,8 +38,7 @@ export function useSectionPhotoCapture(sectionId: string) {
 
   return {
     startCapture: (kind: PhotoKind) => setInitialKind(kind),
-    imports,
-    isImporting: imports.some(isImporting),
+    ...progress,
     captureSheet: initialKind && (
       <PhotoCaptureSheet
         initialKind={initialKind}

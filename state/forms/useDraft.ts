@@ -3,52 +3,47 @@ import {useEffect, useEffectEvent, useRef} from 'react';
 
 import {isEditDraftKey, type Draft} from '../../models/draft';
 import type {NewPhoto} from '../../models/photo';
-import {useRepository, useServices} from '../contexts';
-import {useStores} from '../stores';
+import {useRepository} from '../contexts';
 import {useAppStateListener} from '../useAppStateListener';
+import {useDraftWriter} from './useDraftWriter';
 import type {FormValues, TrackedValues} from './useFormValues';
 
 /** Throttled, not debounced, so that continuous typing is stored too. */
 const WRITE_INTERVAL_MS = 300;
 
-/** Must not change while the form is mounted. */
-export type DraftTarget = Pick<
-  Draft,
-  'key' | 'formName' | 'eventId' | 'sectionId'
->;
+export interface DraftOptions<Values> {
+  /** Must not change while the form is mounted. */
+  draft: Pick<Draft, 'key' | 'formName' | 'eventId' | 'sectionId'>;
+  /** Lists the photos in `values`, whose files the draft must retain. */
+  getPhotos?(values: Values): NewPhoto[];
+}
 
-/**
- * Keeps one draft row in step with `values`. A failure is only logged: the
- * values are still in the form, and Save reports a storage failure.
- */
+/** Keeps one draft row in step with `values`. */
 export function useDraft<Values extends FormValues, Output>(
   values: TrackedValues<Values, Output>,
-  target: DraftTarget,
-  getPhotos: (values: Values) => NewPhoto[],
+  {draft: target, getPhotos}: DraftOptions<Values>,
   isLoading: boolean,
 ) {
   const {methods, getChanges, getDefaults, hasChanges} = values;
   const repository = useRepository();
-  const {logError} = useServices();
   const navigation = useNavigation();
-  const {serializeNavigationState} = useStores().navigation;
+  const writeDraft = useDraftWriter();
+  // A form deletes only a row that it has written: two forms can share a key.
   const isStored = useRef(false);
   const timer = useRef<ReturnType<typeof setTimeout>>(undefined);
   const isEdit = isEditDraftKey(target.key);
 
   /** An edit stores only its changes, so that the record's other changes stay. */
-  function writeDraft() {
+  function buildContent() {
     const current = methods.getValues();
     const storedValues = isEdit || !hasChanges() ? getChanges() : current;
-    isStored.current = true;
-    return repository.saveDraft({
+    return {
       ...target,
       recordId: current.id,
       sectionId: storedValues.sectionId || target.sectionId,
       valuesJson: JSON.stringify(storedValues),
-      navigationStateJson: serializeNavigationState(),
-      fileUris: getPhotos(current).map(photo => photo.fileUri),
-    });
+      fileUris: getPhotos?.(current).map(photo => photo.fileUri) ?? [],
+    };
   }
 
   function cancelSync() {
@@ -59,15 +54,10 @@ export function useDraft<Values extends FormValues, Output>(
   /** Without changes, deletes the draft, unless `isKeptUntouched`. */
   async function syncDraft({isKeptUntouched = false} = {}) {
     cancelSync();
-    try {
-      if (hasChanges() || isKeptUntouched) {
-        await writeDraft();
-      } else if (isStored.current) {
-        isStored.current = false;
-        await repository.deleteDraft(target.key);
-      }
-    } catch (error) {
-      logError(`store the draft ${target.key}`, error);
+    const isNeeded = hasChanges() || isKeptUntouched;
+    if (isNeeded || isStored.current) {
+      isStored.current = isNeeded;
+      await writeDraft(target.key, isNeeded ? buildContent() : null);
     }
   }
 
@@ -85,22 +75,9 @@ export function useDraft<Values extends FormValues, Output>(
     return hasChanges();
   }
 
-  /** `save` deletes the draft in its own transaction. */
-  async function runSave<Result>(save: () => Promise<Result>): Promise<Result> {
-    cancelSync();
-    isStored.current = false;
-    return save().catch(error => {
-      isStored.current = true;
-      scheduleSync();
-      throw error;
-    });
-  }
-
-  function scheduleSync() {
+  const scheduleSync = useEffectEvent(() => {
     timer.current ??= setTimeout(syncDraft, WRITE_INTERVAL_MS);
-  }
-
-  const handleChange = useEffectEvent(scheduleSync);
+  });
   // A stored draft is not written again: a second form may have saved its record.
   const handleUnmount = useEffectEvent(() => {
     if (timer.current !== undefined || !hasChanges()) {
@@ -108,7 +85,7 @@ export function useDraft<Values extends FormValues, Output>(
     }
   });
   useEffect(() => {
-    const subscription = methods.watch(() => handleChange());
+    const subscription = methods.watch(() => scheduleSync());
     return () => {
       subscription.unsubscribe();
       handleUnmount();
@@ -122,5 +99,5 @@ export function useDraft<Values extends FormValues, Output>(
     }
   });
 
-  return {restoreDraft, syncDraft, runSave};
+  return {restoreDraft, syncDraft, cancelSync};
 }

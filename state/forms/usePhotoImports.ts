@@ -1,4 +1,5 @@
 import {useRoute} from '@react-navigation/native';
+import {useEffect, useEffectEvent} from 'react';
 import {useStore} from 'zustand';
 import {useShallow} from 'zustand/react/shallow';
 
@@ -8,41 +9,46 @@ import {importPhoto, UnreadableImageError} from '../../services/importPhoto';
 import type {PickedPhoto} from '../../services/types';
 import {useLocalization, useRepository, useServices} from '../contexts';
 import {useStores} from '../stores';
-import {hasFailed, type PhotoImport} from '../stores/photoImportStore';
+import type {PhotoImport} from '../stores/photoImportStore';
+import {useDraftWriter} from './useDraftWriter';
 
 export type PickPhotos = () => Promise<PickedPhoto[]>;
 
+interface PhotoReceiver {
+  /** Writes the row, where no form will. */
+  savePhoto?(photo: NewPhoto): Promise<void>;
+  /** Receives each stored photo once, as soon as the caller is mounted. */
+  attachPhoto?(photo: NewPhoto): void;
+}
+
 /**
  * Imports photos for `ownerId` on the calling screen. An import continues when
- * the caller unmounts. `savePhoto` writes the row where no form will.
+ * the caller unmounts.
  */
-export function usePhotoImports(
-  ownerId: string,
-  savePhoto?: (photo: NewPhoto) => Promise<void>,
-) {
+export function usePhotoImports(ownerId: string, receiver: PhotoReceiver) {
   const services = useServices();
   const repository = useRepository();
   const {t} = useLocalization();
-  const {feedback, navigation, photoImports} = useStores();
+  const {feedback, photoImports} = useStores();
+  const {store, listImports, replaceImports, updateImport} = photoImports;
+  const writeDraft = useDraftWriter();
   const routeKey = useRoute().key;
-  const isOwned = (entry: PhotoImport) =>
-    entry.routeKey === routeKey && entry.ownerId === ownerId;
+  const isOwned = (entry: PhotoImport) => entry.ownerId === ownerId;
 
   /** Resolves with whether the photo is stored. */
   async function runImport(picked: PickedPhoto, kind: PhotoKind) {
-    const id = picked.path;
     try {
       const photo = await importPhoto(services, repository, picked, kind);
-      await savePhoto?.(photo);
-      if (!photoImports.setImportState(id, {status: 'stored', photo})) {
+      await receiver.savePhoto?.(photo);
+      if (!updateImport(picked.path, {status: 'stored', photo})) {
         await repository.releasePhotoFiles([photo.fileUri]);
       }
       return true;
     } catch (error) {
       services.logError('import a photo', error);
-      const cause =
+      const failureCause =
         error instanceof UnreadableImageError ? 'unreadable' : 'storage';
-      if (photoImports.setImportState(id, {status: 'failed', cause})) {
+      if (updateImport(picked.path, {status: 'failed', failureCause})) {
         feedback.showToast({message: t('photos.notSaved'), tone: 'warning'});
       }
       return false;
@@ -52,23 +58,20 @@ export function usePhotoImports(
   /** One at a time, since each decodes a full-size image. Ends earlier failures. */
   async function importSelection(selection: PickedPhoto[], kind: PhotoKind) {
     feedback.hideToast('warning');
-    photoImports.updateImports(all => [
-      ...all.filter(entry => !(isOwned(entry) && hasFailed(entry))),
-      ...selection.map(({name, path}, index) => ({
-        id: path,
+    replaceImports(
+      listImports(routeKey, 'failed').filter(isOwned),
+      selection.map((picked, index) => ({
+        ...picked,
         routeKey,
         ownerId,
-        name,
         position: index + 1,
         total: selection.length,
-        state: {status: 'importing'} as const,
+        status: 'importing',
       })),
-    ]);
+    );
     let storedCount = 0;
     for (const picked of selection) {
-      if (await runImport(picked, kind)) {
-        storedCount += 1;
-      }
+      storedCount += (await runImport(picked, kind)) ? 1 : 0;
     }
     return storedCount;
   }
@@ -81,35 +84,33 @@ export function usePhotoImports(
   async function addPhotos(pickPhotos: PickPhotos, kind: PhotoKind) {
     const recordId = services.generateId();
     const key = getNewRecordDraftKey('photo', recordId);
-    const logFailure = (error: unknown) =>
-      services.logError(`store the draft ${key}`, error);
-    await repository
-      .saveDraft({
-        key,
-        formName: 'photo',
-        recordId,
-        eventId: null,
-        sectionId: null,
-        valuesJson: '{}',
-        navigationStateJson: navigation.serializeNavigationState(),
-        fileUris: [],
-      })
-      .catch(logFailure);
+    await writeDraft(key, {formName: 'photo', recordId});
     try {
       const selection = await pickPhotos();
       return selection.length > 0 ? await importSelection(selection, kind) : 0;
     } finally {
-      await repository.deleteDraft(key).catch(logFailure);
+      await writeDraft(key, null);
     }
   }
 
+  // A subscription, so that a save that waits for an import finds its photo.
+  // The update notifies it again, which attaches the next one.
+  const attachNextPhoto = useEffectEvent(() => {
+    const entry = listImports(routeKey, 'stored').find(isOwned);
+    if (entry?.photo) {
+      receiver.attachPhoto?.(entry.photo);
+      updateImport(entry.path, {status: 'attached'});
+    }
+  });
+  useEffect(() => {
+    attachNextPhoto();
+    return store.subscribe(() => attachNextPhoto());
+  }, [store]);
+
   const imports = useStore(
-    photoImports.store,
-    useShallow(all => all.filter(isOwned)),
+    store,
+    useShallow(() => listImports(routeKey).filter(isOwned)),
   );
-  return {
-    imports,
-    addPhotos,
-    takeStoredPhotos: () => photoImports.takeStoredPhotos(isOwned),
-  };
+  const isImporting = imports.some(({status}) => status === 'importing');
+  return {imports, isImporting, addPhotos};
 }

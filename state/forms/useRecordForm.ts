@@ -1,13 +1,8 @@
-import {
-  useNavigation,
-  usePreventRemove,
-  useRoute,
-} from '@react-navigation/native';
+import {useRoute} from '@react-navigation/native';
 import {useEffect, useEffectEvent, useState} from 'react';
 import type * as z from 'zod';
 import {useStore} from 'zustand';
 
-import type {NewPhoto} from '../../models/photo';
 import {getViolation, type RuleViolation} from '../../models/ruleError';
 import type {Repository} from '../../services/repository/types';
 import {describeWriteError} from '../../translation/errorText';
@@ -15,24 +10,20 @@ import {joinDetails} from '../../translation/recordText';
 import {useLocalization, useRepository, useServices} from '../contexts';
 import {useRepositoryWrite} from '../queries';
 import {useStores} from '../stores';
-import {hasFailed} from '../stores/photoImportStore';
 import {useDialogs} from '../useDialogs';
 import {useInFlight} from '../useInFlight';
-import {useShowScreen} from '../useShowScreen';
-import {useDraft, type DraftTarget} from './useDraft';
+import {useDraft, type DraftOptions} from './useDraft';
 import {useFormValues, type FormValues} from './useFormValues';
+import {useLeaveGuard} from './useLeaveGuard';
 
 type FormStatus = 'loading' | 'editing' | 'saving' | {saveError: string};
 
-interface RecordFormOptions<Values, Output> {
+interface RecordFormOptions<Values, Output> extends DraftOptions<Values> {
   schema: z.ZodType<Output, Values>;
-  /** Called once, on mount. */
+  /** Called on mount, and by `resetValues` without arguments. */
   getDefaultValues(): Values;
   /** The question before discarding, which names what would be lost. */
   getDiscardTitle(values: Values): string;
-  draft: DraftTarget;
-  /** Lists the photos in `values`, whose files the draft must retain. */
-  getPhotos?(values: Values): NewPhoto[];
   /** The label of each text field, for a form that uses `getNextValues`. */
   textLabels?: {[Name in keyof Values]?: string};
   /** Replaces the question on leaving, unless it resolves with false. */
@@ -40,7 +31,7 @@ interface RecordFormOptions<Values, Output> {
 }
 
 interface SubmitOptions<Values, Output, Result> {
-  /** One repository write. It may read further values to pass to `onSaved`. */
+  /** One repository write. `onSaved` receives its result. */
   save(repository: Repository, input: Output): Promise<Result>;
   /**
    * The next record, which shows during the write, so that it receives the keys
@@ -60,50 +51,43 @@ export type RecordForm<Values extends FormValues, Output> = ReturnType<
 >;
 
 /** Owns a form's status: it loads the draft, saves, and asks before discarding. */
-export function useRecordForm<Values extends FormValues, Output>({
-  schema,
-  getDefaultValues,
-  getDiscardTitle,
-  draft: target,
-  getPhotos = () => [],
-  textLabels = {},
-  saveOnLeave,
-}: RecordFormOptions<Values, Output>) {
+export function useRecordForm<Values extends FormValues, Output>(
+  options: RecordFormOptions<Values, Output>,
+) {
   const {t} = useLocalization();
   const {logError} = useServices();
   const {releasePhotoFiles} = useRepository();
   const {feedback, photoImports} = useStores();
-  const navigation = useNavigation();
   const routeKey = useRoute().key;
-  const showScreen = useShowScreen();
   const runWrite = useRepositoryWrite();
   const {askToDiscard} = useDialogs();
   const {runOnce, isInFlight} = useInFlight();
   const [status, setStatus] = useState<FormStatus>('loading');
-  const values = useFormValues(schema, getDefaultValues);
-  const draft = useDraft(values, target, getPhotos, status === 'loading');
+  const values = useFormValues(options.schema, options.getDefaultValues);
+  const draft = useDraft(values, options, status === 'loading');
   const {methods} = values;
-  const isImporting = useStore(photoImports.store, () =>
-    photoImports.hasPendingImports(routeKey),
-  );
+  const {store, listImports, replaceImports, waitForImports} = photoImports;
+  const hasImports = useStore(store, () => listImports(routeKey).length > 0);
 
   function hasUnsavedInput(): boolean {
-    return values.hasChanges() || photoImports.hasPendingImports(routeKey);
+    return values.hasChanges() || listImports(routeKey, 'importing').length > 0;
   }
 
-  /** Deletes the files of the form's photos that no row or draft refers to. */
-  function releasePhotos() {
-    const fileUris = photoImports.removeImports(routeKey);
-    if (fileUris.length > 0) {
-      releasePhotoFiles(fileUris);
-    }
-  }
-
-  /** Starts over with `nextValues`, which count as untouched by default. */
-  function resetValues(nextValues: Values, defaults = nextValues) {
+  /**
+   * Starts over with `nextValues`, which count as untouched by default. Deletes
+   * the files of the form's photos that no row or draft refers to.
+   */
+  function resetValues(
+    nextValues = options.getDefaultValues(),
+    defaults = nextValues,
+  ) {
+    const imports = listImports(routeKey);
     values.replaceValues(nextValues, defaults);
     draft.syncDraft();
-    releasePhotos();
+    if (imports.length > 0) {
+      replaceImports(imports, []);
+      releasePhotoFiles(imports.flatMap(({photo}) => photo?.fileUri ?? []));
+    }
     setStatus('editing');
   }
 
@@ -116,7 +100,7 @@ export function useRecordForm<Values extends FormValues, Output>({
   async function confirmDiscard(): Promise<boolean> {
     const isConfirmed =
       !hasUnsavedInput() ||
-      (await askToDiscard(getDiscardTitle(methods.getValues())));
+      (await askToDiscard(options.getDiscardTitle(methods.getValues())));
     if (isConfirmed) {
       discardChanges();
     }
@@ -127,7 +111,7 @@ export function useRecordForm<Values extends FormValues, Output>({
   function describeTypedText(): string {
     const entries = joinDetails(
       ...Object.entries(values.getChanges()).map(([name, text]) => {
-        const label = textLabels[name as keyof Values];
+        const label = options.textLabels?.[name as keyof Values];
         return label && text && `${label} ${text}`;
       }),
     );
@@ -136,26 +120,28 @@ export function useRecordForm<Values extends FormValues, Output>({
 
   /** Resolves with undefined if the input is invalid or the write fails. */
   async function saveValues<Result>(
-    options: SubmitOptions<Values, Output, Result>,
+    submit: SubmitOptions<Values, Output, Result>,
   ) {
     setStatus('saving');
-    const imports = await photoImports.waitForImports(routeKey);
+    await waitForImports(routeKey);
     const input =
-      options.schema?.safeParse(methods.getValues()).data ??
+      submit.schema?.safeParse(methods.getValues()).data ??
       (await methods.handleSubmit(valid => valid)());
     if (input === undefined) {
       return setStatus('editing');
     }
     const [submitted, defaults] = [methods.getValues(), values.getDefaults()];
-    const nextValues = options.getNextValues?.(submitted);
+    const nextValues = submit.getNextValues?.(submitted);
+    if (nextValues) {
+      values.replaceValues(nextValues);
+    }
+    // The write deletes the draft, which a pending sync would store again.
+    draft.cancelSync();
     try {
-      if (nextValues) {
-        values.replaceValues(nextValues);
-      }
-      const result = await draft.runSave(() =>
-        runWrite(repository => options.save(repository, input)),
+      const result = await runWrite(repository =>
+        submit.save(repository, input),
       );
-      if (imports.some(hasFailed)) {
+      if (listImports(routeKey, 'failed').length > 0) {
         feedback.showToast({message: t('photos.notSaved'), tone: 'warning'});
       } else {
         feedback.hideToast('warning');
@@ -168,8 +154,9 @@ export function useRecordForm<Values extends FormValues, Output>({
       if (nextValues) {
         values.replaceValues(submitted, defaults);
       }
+      draft.syncDraft();
       const violation = getViolation(error);
-      const isShown = violation && options.onViolation?.(violation);
+      const isShown = violation && submit.onViolation?.(violation);
       const saveError = [!isShown && describeWriteError(t, error), typedText]
         .filter(Boolean)
         .join('\n');
@@ -179,33 +166,24 @@ export function useRecordForm<Values extends FormValues, Output>({
 
   /** `onSaved` runs once the save has ended, so that it can close the screen. */
   async function submitForm<Result>(
-    options: SubmitOptions<Values, Output, Result>,
+    submit: SubmitOptions<Values, Output, Result>,
   ) {
-    const saved = await runOnce(() => saveValues(options));
+    const saved = await runOnce(() => saveValues(submit));
     if (saved) {
-      options.onSaved(saved.input, saved.result);
+      submit.onSaved(saved.input, saved.result);
     }
     return saved !== undefined;
   }
 
-  usePreventRemove(
-    values.isDirty || isImporting || status === 'saving',
-    async ({data}) => {
-      // Input that is being saved can no longer be discarded.
-      if (isInFlight()) {
-        return;
-      }
-      const canLeave =
-        !hasUnsavedInput() ||
-        (await saveOnLeave?.()) ||
-        (await confirmDiscard());
-      if (canLeave) {
-        navigation.dispatch(data.action);
-      } else {
-        showScreen();
-      }
-    },
-  );
+  async function canLeave(): Promise<boolean> {
+    // Input that is being saved can no longer be discarded.
+    if (isInFlight()) {
+      return false;
+    }
+    const isSaved = hasUnsavedInput() && (await options.saveOnLeave?.());
+    return isSaved || confirmDiscard();
+  }
+  useLeaveGuard(values.isDirty || hasImports || status === 'saving', canLeave);
 
   const loadDraft = useEffectEvent(async () => {
     try {
@@ -213,18 +191,12 @@ export function useRecordForm<Values extends FormValues, Output>({
         feedback.showToast({message: t('form.draftRestored')});
       }
     } catch (error) {
-      logError(`restore the draft ${target.key}`, error);
+      logError(`restore the draft ${options.draft.key}`, error);
     }
     setStatus('editing');
   });
-  const handleUnmount = useEffectEvent(() => {
-    if (!hasUnsavedInput()) {
-      releasePhotos();
-    }
-  });
   useEffect(() => {
     loadDraft();
-    return () => handleUnmount();
   }, []);
 
   return {

@@ -1,30 +1,21 @@
 import type {InitialState} from '@react-navigation/native';
 import {createStore} from 'zustand';
 
-/** The screens that the navigator opens with when it mounts. */
+/** The open screens, which the navigator reopens when it mounts. */
 export function createNavigationStore() {
-  const store = createStore<{initialState?: InitialState}>(() => ({}));
+  const store = createStore<InitialState | undefined>(() => undefined);
 
   /**
    * Drops the `screen` parameter of a link to a tab, which would override the
    * state of the tabs.
    */
   function cacheNavigationState(state: InitialState | undefined) {
-    store.setState({
-      initialState: state && {
-        ...state,
-        routes: state.routes.map(route => ({
-          ...route,
-          params: route.params && {...route.params, screen: undefined},
-        })),
-      },
-    });
+    const routes = state?.routes.map(route => ({
+      ...route,
+      params: route.params && {...route.params, screen: undefined},
+    }));
+    store.setState(routes && {...state, routes}, true);
   }
 
-  /** The open screens, as a draft stores them. */
-  function serializeNavigationState(): string {
-    return JSON.stringify(store.getState().initialState ?? null);
-  }
-
-  return {store, cacheNavigationState, serializeNavigationState};
+  return {store, cacheNavigationState};
 }

@@ -44,7 +44,6 @@ function NewBagBatchForm({event, sections, defaults}: NewBagData) {
       formName: 'bagBatch',
       key: getNewRecordDraftKey('bagBatch', eventId),
       eventId,
-      sectionId: null,
     },
   });
   const {control, methods} = form;

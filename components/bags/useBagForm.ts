@@ -37,7 +37,7 @@ export function useBagForm(
       isEditDraftKey(draftKey)
         ? t('form.discardQuestion.changes', {name: label})
         : t('form.discardQuestion.bag', {label}),
-    draft: {formName: 'bag', key: draftKey, eventId: event.id, sectionId: null},
+    draft: {formName: 'bag', key: draftKey, eventId: event.id},
     textLabels: {
       label: t('bags.label'),
       weight: t('bags.weight'),

@@ -60,7 +60,6 @@ function EventForm({
         ? getEditDraftKey('event', eventId)
         : getNewRecordDraftKey('event', repeatedEventId ?? ''),
       eventId: sourceEvent?.id ?? null,
-      sectionId: null,
     },
   });
 

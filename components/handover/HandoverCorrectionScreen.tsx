@@ -48,7 +48,6 @@ function CorrectionForm({handover, eventDate, isUndone}: CorrectionFormProps) {
       formName: 'handoverCorrection',
       key: getEditDraftKey('handoverCorrection', handover.id),
       eventId: handover.eventId,
-      sectionId: null,
     },
     saveOnLeave: isUndone ? saveCorrection : undefined,
   });

@@ -58,7 +58,6 @@ export function LeftItemsSheet({
       formName: 'leftItems',
       key: getNewRecordDraftKey('leftItems', eventId),
       eventId,
-      sectionId: null,
     },
   });
 

@@ -44,7 +44,6 @@ export function useHandoverForm(event: CleanupEvent) {
       formName: 'handover',
       key: getNewRecordDraftKey('handover', event.id),
       eventId: event.id,
-      sectionId: null,
     },
   });
 

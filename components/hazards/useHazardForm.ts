@@ -27,7 +27,7 @@ export function useHazardForm({
     schema: hazardFormSchema,
     getDefaultValues,
     getDiscardTitle: () => discardTitle,
-    draft: {formName: 'hazard', key: draftKey, eventId, sectionId: null},
+    draft: {formName: 'hazard', key: draftKey, eventId},
     getPhotos: values => values.newPhotos,
   });
 

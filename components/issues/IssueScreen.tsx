@@ -73,7 +73,6 @@ export function IssueScreen({route, navigation}: StackProps<'Issue'>) {
       formName: 'issue',
       key: getEditDraftKey('issue', getIssueId(route.params)),
       eventId,
-      sectionId: null,
     },
   });
 

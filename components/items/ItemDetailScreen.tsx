@@ -72,7 +72,6 @@ function ItemNotesForm(props: ItemDetailProps) {
       formName: 'itemNotes',
       key: getEditDraftKey(itemType, item.id),
       eventId: item.eventId,
-      sectionId: null,
     },
   });
 

@@ -72,7 +72,7 @@ function SectionForm(props: SectionFormProps) {
         ? getEditDraftKey('section', sectionId)
         : getNewRecordDraftKey('section', eventId),
       eventId,
-      sectionId: sectionId ?? null,
+      sectionId,
     },
     textLabels: {
       name: t('common.name'),

@@ -31,7 +31,6 @@ export function ReporterScreen() {
       formName: 'reporter',
       key: getEditDraftKey('reporter', REPORTER_RECORD_ID),
       eventId: null,
-      sectionId: null,
     },
   });
 

@@ -1,5 +1,6 @@
 import {useNavigation} from '@react-navigation/native';
 import {useEffect, useEffectEvent, useRef} from 'react';
+import {useThrottledCallback} from 'use-debounce';
 
 import {isEditDraftKey, type Draft} from '../../models/draft';
 import type {NewPhoto} from '../../models/photo';
@@ -13,7 +14,7 @@ const WRITE_INTERVAL_MS = 300;
 
 export interface DraftOptions<Values> {
   /** Must not change while the form is mounted. */
-  draft: Pick<Draft, 'key' | 'formName' | 'eventId' | 'sectionId'>;
+  draft: Pick<Draft, 'key' | 'formName' | 'eventId'> & {sectionId?: string};
   /** Lists the photos in `values`, whose files the draft must retain. */
   getPhotos?(values: Values): NewPhoto[];
 }
@@ -30,7 +31,9 @@ export function useDraft<Values extends FormValues, Output>(
   const writeDraft = useDraftWriter();
   // A form deletes only a row that it has written: two forms can share a key.
   const isStored = useRef(false);
-  const timer = useRef<ReturnType<typeof setTimeout>>(undefined);
+  const scheduleSync = useThrottledCallback(syncDraft, WRITE_INTERVAL_MS, {
+    leading: false,
+  });
   const isEdit = isEditDraftKey(target.key);
 
   /** An edit stores only its changes, so that the record's other changes stay. */
@@ -40,20 +43,15 @@ export function useDraft<Values extends FormValues, Output>(
     return {
       ...target,
       recordId: current.id,
-      sectionId: storedValues.sectionId || target.sectionId,
+      sectionId: storedValues.sectionId || target.sectionId || null,
       valuesJson: JSON.stringify(storedValues),
       fileUris: getPhotos?.(current).map(photo => photo.fileUri) ?? [],
     };
   }
 
-  function cancelSync() {
-    clearTimeout(timer.current);
-    timer.current = undefined;
-  }
-
   /** Without changes, deletes the draft, unless `isKeptUntouched`. */
   async function syncDraft({isKeptUntouched = false} = {}) {
-    cancelSync();
+    scheduleSync.cancel();
     const isNeeded = hasChanges() || isKeptUntouched;
     if (isNeeded || isStored.current) {
       isStored.current = isNeeded;
@@ -75,12 +73,9 @@ export function useDraft<Values extends FormValues, Output>(
     return hasChanges();
   }
 
-  const scheduleSync = useEffectEvent(() => {
-    timer.current ??= setTimeout(syncDraft, WRITE_INTERVAL_MS);
-  });
   // A stored draft is not written again: a second form may have saved its record.
   const handleUnmount = useEffectEvent(() => {
-    if (timer.current !== undefined || !hasChanges()) {
+    if (scheduleSync.isPending() || !hasChanges()) {
       syncDraft();
     }
   });
@@ -90,7 +85,7 @@ export function useDraft<Values extends FormValues, Output>(
       subscription.unsubscribe();
       handleUnmount();
     };
-  }, [methods]);
+  }, [methods, scheduleSync]);
 
   // After a kill in the background, even an untouched form reopens; a tab does not.
   useAppStateListener(status => {
@@ -99,5 +94,5 @@ export function useDraft<Values extends FormValues, Output>(
     }
   });
 
-  return {restoreDraft, syncDraft, cancelSync};
+  return {restoreDraft, syncDraft, cancelSync: scheduleSync.cancel};
 }

@@ -43,14 +43,14 @@ function BagEditForm({bag, event, sections}: BagEditFormProps) {
     discardChanges: form.discardChanges,
   });
 
-  function saveBag() {
-    form.submitForm({
+  async function saveBag() {
+    const saved = await form.submitForm({
       save: (repository, input) => repository.saveBag(input),
-      onSaved: input => {
-        confirmSavedBag(input, {isLeft: bag.status === 'left_uncollected'});
-        closeScreen();
-      },
     });
+    if (saved) {
+      confirmSavedBag(saved.input, {isLeft: bag.status === 'left_uncollected'});
+      closeScreen();
+    }
   }
 
   return (

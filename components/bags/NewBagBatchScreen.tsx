@@ -49,18 +49,19 @@ function NewBagBatchForm({event, sections, defaults}: NewBagData) {
   const {control, methods} = form;
   const {errors} = useFormState({control});
 
-  function saveBags() {
-    form.submitForm({
+  async function saveBags() {
+    const saved = await form.submitForm({
       save: (repository, input) => repository.addBagBatch(input),
-      onSaved: batch => {
-        haptics.playConfirmation();
-        bagFilter.revealBag({...batch, status: getWaitingStatus(batch)});
-        feedback.showToast({
-          message: t('bags.batch.saved', {count: batch.bagCount}),
-        });
-        closeScreen();
-      },
     });
+    if (saved) {
+      const batch = saved.input;
+      haptics.playConfirmation();
+      bagFilter.revealBag({...batch, status: getWaitingStatus(batch)});
+      feedback.showToast({
+        message: t('bags.batch.saved', {count: batch.bagCount}),
+      });
+      closeScreen();
+    }
   }
 
   return (

@@ -95,21 +95,21 @@ export function WeighBagsForm({
     }
   }
 
-  function saveAndContinue() {
+  async function saveAndContinue() {
     const isNextBagRead = nextBag && nextBag.id === nextBagId;
-    form.submitForm({
+    const saved = await form.submitForm({
       save: (_, input) => repository.saveBag(input),
       getNextValues: isNextBagRead
         ? () => toBagFormValues(nextBag, localization)
         : undefined,
-      onSaved: bag => {
-        // After the last bag, there is no form to go back from.
-        confirmSavedBag(bag, {canEdit: nextBagId === undefined});
-        if (!isNextBagRead) {
-          showBag(nextBagId);
-        }
-      },
     });
+    if (saved) {
+      // After the last bag, there is no form to go back from.
+      confirmSavedBag(saved.input, {canEdit: nextBagId === undefined});
+      if (!isNextBagRead) {
+        showBag(nextBagId);
+      }
+    }
   }
 
   async function leaveBag(id: string | undefined) {

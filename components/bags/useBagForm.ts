@@ -63,22 +63,16 @@ export function useBagForm(
   };
 }
 
+/** The schema strips the properties of `bag` that are not input. */
 export function toBagFormValues(
   bag: Bag,
   {formatWeightParts}: Formatters,
 ): BagFormValues {
   return {
-    id: bag.id,
-    eventId: bag.eventId,
-    sectionId: bag.sectionId,
-    label: bag.label,
-    wasteType: bag.wasteType,
+    ...bag,
     weight: bag.weight ? formatWeightParts(bag.weight).value : '',
     pieceCount: bag.pieceCount === null ? '' : String(bag.pieceCount),
-    condition: bag.condition,
     notes: bag.notes ?? '',
-    isWeightEstimated: bag.isWeightEstimated,
-    isPieceCountEstimated: bag.isPieceCountEstimated,
   };
 }
 
@@ -97,16 +91,14 @@ export function useBagSavedFeedback() {
       message = t('common.saved', {name: bag.label}),
     } = {},
   ) {
+    const status = isLeft ? 'left_uncollected' : getWaitingStatus(bag);
     const editAction = {
       label: t('common.edit'),
       onPress: () =>
         navigation.navigate('Bag', {eventId: bag.eventId, bagId: bag.id}),
     };
     haptics.playConfirmation();
-    bagFilter.revealBag({
-      ...bag,
-      status: isLeft ? 'left_uncollected' : getWaitingStatus(bag),
-    });
+    bagFilter.revealBag({...bag, status});
     feedback.showToast({message, action: canEdit ? editAction : undefined});
   };
 }

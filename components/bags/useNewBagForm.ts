@@ -20,17 +20,13 @@ export function useNewBagForm(event: CleanupEvent, defaults: NewBagDefaults) {
   const confirmSavedBag = useBagSavedFeedback();
   const [isAfterMeasuredBag, setIsAfterMeasuredBag] = useState(false);
 
-  function createBlankValues({
-    label,
-    sectionId,
-    wasteType,
-  }: NewBagDefaults): BagFormValues {
+  function createBlankValues(preset: NewBagDefaults): BagFormValues {
     return {
       id: generateId(),
       eventId,
-      sectionId: sectionId ?? '',
-      label,
-      wasteType,
+      sectionId: preset.sectionId ?? '',
+      label: preset.label,
+      wasteType: preset.wasteType,
       weight: '',
       pieceCount: '',
       condition: 'intact',
@@ -61,24 +57,25 @@ export function useNewBagForm(event: CleanupEvent, defaults: NewBagDefaults) {
     }
   }
 
-  function saveAndContinue() {
-    form.submitForm({
+  async function saveAndContinue() {
+    const saved = await form.submitForm({
       save: async (repository, input) => {
         await repository.saveBag(input);
         return readNextLabel(repository);
       },
       getNextValues: createBlankValues,
-      onSaved: (bag, nextLabel) => {
-        form.updateDefaultValues({label: nextLabel});
-        setIsAfterMeasuredBag(bag.weight !== null || bag.pieceCount !== null);
-        confirmSavedBag(bag, {
-          canEdit: true,
-          message: nextLabel
-            ? undefined
-            : t('bags.savedWithoutNextLabel', {label: bag.label}),
-        });
-      },
     });
+    if (saved) {
+      const {input: bag, result: nextLabel} = saved;
+      form.updateDefaultValues({label: nextLabel});
+      setIsAfterMeasuredBag(bag.weight !== null || bag.pieceCount !== null);
+      confirmSavedBag(bag, {
+        canEdit: true,
+        message: nextLabel
+          ? undefined
+          : t('bags.savedWithoutNextLabel', {label: bag.label}),
+      });
+    }
   }
 
   function askAboutEmptyBag() {
@@ -99,13 +96,13 @@ export function useNewBagForm(event: CleanupEvent, defaults: NewBagDefaults) {
     if (choice === 'finish') {
       closeScreen();
     } else if (choice === 'save') {
-      form.submitForm({
+      const saved = await form.submitForm({
         save: (repository, input) => repository.saveBag(input),
-        onSaved: bag => {
-          confirmSavedBag(bag);
-          closeScreen();
-        },
       });
+      if (saved) {
+        confirmSavedBag(saved.input);
+        closeScreen();
+      }
     }
   }
 

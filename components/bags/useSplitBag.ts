@@ -15,17 +15,18 @@ export function useSplitBag(form: BagForm, onSplit: () => void) {
     if (!(await allowNewItems())) {
       return;
     }
-    form.submitForm({
+    const saved = await form.submitForm({
       schema: createBagSplitFormSchema(form.event.weightUnit),
       save: (repository, input) => repository.splitBag(input),
-      onSaved: ({label, ...bag}, count) => {
-        haptics.playConfirmation();
-        bagFilter.revealBag(bag);
-        feedback.showToast({
-          message: t('bags.split.saved', {label, count}),
-        });
-        onSplit();
-      },
     });
+    if (saved) {
+      const {label, ...bag} = saved.input;
+      haptics.playConfirmation();
+      bagFilter.revealBag(bag);
+      feedback.showToast({
+        message: t('bags.split.saved', {label, count: saved.result}),
+      });
+      onSplit();
+    }
   };
 }

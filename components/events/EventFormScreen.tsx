@@ -82,21 +82,21 @@ function EventForm({
     });
   }
 
-  function saveEvent() {
-    form.submitForm({
+  async function saveEvent() {
+    const saved = await form.submitForm({
       save: (repository, input) =>
         repeatedEventId
           ? repository.repeatEvent(repeatedEventId, input)
           : repository.saveEvent(input),
-      onSaved: ({id, name}) => {
-        showToast({message: t('common.saved', {name})});
-        if (eventId) {
-          closeScreen();
-        } else {
-          openNewEvent(id);
-        }
-      },
     });
+    if (saved) {
+      showToast({message: t('common.saved', {name: saved.input.name})});
+      if (eventId) {
+        closeScreen();
+      } else {
+        openNewEvent(saved.input.id);
+      }
+    }
   }
 
   return (

@@ -36,15 +36,11 @@ export function HandoverActions({
     setHasSelectionError(false);
   }
 
-  function confirmHandover() {
+  async function confirmHandover() {
     setHasSelectionError(selection.isEmpty);
-    form.submitForm({
+    const saved = await form.submitForm({
       save: (repository, input) =>
         repository.confirmHandover({...input, ...selection.getItemIds()}),
-      onSaved: handover => {
-        form.resetValues();
-        showConfirmation(handover);
-      },
       onViolation: violation => {
         switch (violation.code) {
           case 'noItemsSelected':
@@ -60,6 +56,10 @@ export function HandoverActions({
         }
       },
     });
+    if (saved) {
+      form.resetValues();
+      showConfirmation(saved.input);
+    }
   }
 
   function openLeftSheet() {

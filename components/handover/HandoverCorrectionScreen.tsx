@@ -52,14 +52,17 @@ function CorrectionForm({handover, eventDate, isUndone}: CorrectionFormProps) {
     saveOnLeave: isUndone ? saveCorrection : undefined,
   });
 
-  function saveCorrection(): Promise<boolean> {
-    return form.submitForm({
+  async function saveCorrection(): Promise<boolean> {
+    const saved = await form.submitForm({
       save: (repository, correction) =>
         isUndone
           ? repository.correctUndoneHandover(correction)
           : repository.correctHandover(correction),
-      onSaved: () => showToast({message: t('handover.corrected')}),
     });
+    if (saved) {
+      showToast({message: t('handover.corrected')});
+    }
+    return saved !== undefined;
   }
 
   async function saveAndClose() {

@@ -61,8 +61,8 @@ export function LeftItemsSheet({
     },
   });
 
-  function markLeft() {
-    form.submitForm({
+  async function markLeft() {
+    const saved = await form.submitForm({
       save: (repository, {leftReason, photosBySection}) =>
         repository.markLeftUncollected({
           ...selection.getItemIds(),
@@ -70,12 +70,12 @@ export function LeftItemsSheet({
           leftReason,
           photosBySection,
         }),
-      onSaved: () => {
-        showToast({message: t('handover.markedLeft')});
-        selection.clearSelection();
-        onClose();
-      },
     });
+    if (saved) {
+      showToast({message: t('handover.markedLeft')});
+      selection.clearSelection();
+      onClose();
+    }
   }
 
   async function dismissSheet() {

@@ -4,18 +4,9 @@ import * as z from 'zod';
 import {getNewRecordDraftKey} from '../../models/draft';
 import {canHandOver, type CleanupEvent} from '../../models/event';
 import {handoverInputSchema} from '../../models/handover';
-import type {Timestamp} from '../../models/time';
 import {createTypedTimeSchema} from '../../models/typedTime';
 import {useLocalization, useServices} from '../../state/contexts';
 import {useRecordForm} from '../../state/forms/useRecordForm';
-
-function createFormSchema(getNow: () => Timestamp) {
-  return handoverInputSchema.extend({
-    handedAt: createTypedTimeSchema(getNow).nullable(),
-    /** A form value, so that the draft reopens the sheet after a restart. */
-    isLeftSheetOpen: z.boolean(),
-  });
-}
 
 export type HandoverForm = ReturnType<typeof useHandoverForm>;
 
@@ -26,7 +17,11 @@ export function useHandoverForm(event: CleanupEvent) {
   const isReadOnly = !canHandOver(event.status);
 
   const form = useRecordForm({
-    schema: createFormSchema(() => clock.getTimestamp()),
+    schema: handoverInputSchema.extend({
+      handedAt: createTypedTimeSchema(() => clock.getTimestamp()).nullable(),
+      /** A form value, so that the draft reopens the sheet after a restart. */
+      isLeftSheetOpen: z.boolean(),
+    }),
     getDefaultValues: () => ({
       id: generateId(),
       eventId: event.id,

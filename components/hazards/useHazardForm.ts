@@ -31,17 +31,17 @@ export function useHazardForm({
     getPhotos: values => values.newPhotos,
   });
 
-  function saveHazard() {
-    form.submitForm({
+  async function saveHazard() {
+    const saved = await form.submitForm({
       save: (repository, input) => repository.saveHazard(input),
-      onSaved: hazard => {
-        haptics.playConfirmation();
-        showToast({
-          message: t('common.saved', {name: getHazardTitle(t, hazard)}),
-        });
-        closeScreen();
-      },
     });
+    if (saved) {
+      haptics.playConfirmation();
+      showToast({
+        message: t('common.saved', {name: getHazardTitle(t, saved.input)}),
+      });
+      closeScreen();
+    }
   }
 
   return {form, saveHazard};

@@ -26,14 +26,14 @@ export function InspectionButtons({
   const navigation = useNavigation<StackProps<'Inspection'>['navigation']>();
   const closeScreen = useCloseScreen();
 
-  function saveInspection(message: string, leaveForm: () => void) {
-    form.submitForm({
+  async function saveInspection(message: string, leaveForm: () => void) {
+    const saved = await form.submitForm({
       save: (repository, input) => repository.saveInspection(input),
-      onSaved: () => {
-        showToast({message});
-        leaveForm();
-      },
     });
+    if (saved) {
+      showToast({message});
+      leaveForm();
+    }
   }
 
   function openSection({eventId, id}: Section) {

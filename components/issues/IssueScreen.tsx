@@ -97,16 +97,16 @@ export function IssueScreen({route, navigation}: StackProps<'Issue'>) {
     if (isClosed && !(await confirmReopening(event))) {
       return;
     }
-    form.submitForm({
+    const saved = await form.submitForm({
       save: (repository, {note}) =>
         isClosed
           ? repository.resolveIssueOfClosedEvent({kind, recordId}, note)
           : repository.resolveIssue({kind, recordId}, note),
-      onSaved: () => {
-        showToast({message: t('issues.resolvedToast')});
-        closeScreen();
-      },
     });
+    if (saved) {
+      showToast({message: t('issues.resolvedToast')});
+      closeScreen();
+    }
   }
 
   async function takeBackItem(itemName: string) {

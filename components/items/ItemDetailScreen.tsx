@@ -75,15 +75,15 @@ function ItemNotesForm(props: ItemDetailProps) {
     },
   });
 
-  function saveNotes() {
-    form.submitForm({
+  async function saveNotes() {
+    const saved = await form.submitForm({
       save: (repository, {id, notes}) =>
         repository.saveItemNotes(itemType, id, notes),
-      onSaved: () => {
-        showToast({message: t('common.saved', {name})});
-        closeScreen();
-      },
     });
+    if (saved) {
+      showToast({message: t('common.saved', {name})});
+      closeScreen();
+    }
   }
 
   return (

@@ -36,52 +36,46 @@ export function PhotoField<Values extends FormValues, Output>({
   savedPhotos = [],
 }: PhotoFieldProps<Values, Output>) {
   const navigation = useNavigation();
-  const field = useField<Values, Output, NewPhoto[]>({
-    control: form.control,
-    name,
-  });
+  const {control, methods} = form;
+  const field = useField<Values, Output, NewPhoto[]>({control, name});
+  const photoImports = usePhotoImports(ownerId, {attachPhoto});
   const [isCapturing, setIsCapturing] = useState(false);
-  const {imports, isImporting, addPhotos} = usePhotoImports(ownerId, {
-    attachPhoto,
-  });
   const [previewedId, setPreviewedId] = useState<string | null>(null);
   const previewedPhoto = field.value.find(photo => photo.id === previewedId);
+  const savedIds = new Set(savedPhotos.map(photo => photo.id));
+  // After a save, the refetched `savedPhotos` repeat the form's photos.
+  const unsavedPhotos = field.value.filter(photo => !savedIds.has(photo.id));
 
   function attachPhoto(photo: NewPhoto) {
-    field.setValue([...(form.methods.getValues(name) as NewPhoto[]), photo]);
+    field.setValue([...(methods.getValues(name) as NewPhoto[]), photo]);
     form.syncDraft();
   }
 
   function openPhoto({id}: NewPhoto) {
-    if (savedPhotos.some(photo => photo.id === id)) {
+    if (savedIds.has(id)) {
       navigation.navigate('Photo', {photoId: id});
     } else {
       setPreviewedId(id);
     }
   }
 
-  // After a save, the refetched `savedPhotos` repeat the form's photos.
-  const unsavedPhotos = field.value.filter(
-    ({id}) => !savedPhotos.some(photo => photo.id === id),
-  );
-
   return (
     <View>
       {label ? <GroupHeading title={label} /> : null}
       <PhotoGrid
         photos={[...savedPhotos, ...unsavedPhotos]}
-        isImporting={isImporting}
+        isImporting={photoImports.isImporting}
         onOpenPhoto={openPhoto}
         onAddPhoto={() => setIsCapturing(true)}
       />
-      <PhotoImportStatus imports={imports} />
+      <PhotoImportStatus imports={photoImports.imports} />
       {isCapturing && (
         <PhotoCaptureSheet
           initialKind={kind}
           isKindFixed={isKindFixed}
           onCapture={async (pickPhotos, photoKind) => {
             await form.syncDraft();
-            await addPhotos(pickPhotos, photoKind);
+            await photoImports.addPhotos(pickPhotos, photoKind);
           }}
           onDismiss={() => setIsCapturing(false)}
         />

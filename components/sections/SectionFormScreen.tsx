@@ -98,17 +98,17 @@ function SectionForm(props: SectionFormProps) {
     return createValues(sortOrder + 1);
   }
 
-  function saveSection(nextStep: 'close' | 'continue') {
-    form.submitForm({
+  async function saveSection(nextStep: 'close' | 'continue') {
+    const saved = await form.submitForm({
       save: (repository, input) => repository.saveSection(input),
       getNextValues: nextStep === 'continue' ? startNextSection : undefined,
-      onSaved: ({name}) => {
-        showToast({message: t('common.saved', {name})});
-        if (nextStep === 'close') {
-          closeScreen();
-        }
-      },
     });
+    if (saved) {
+      showToast({message: t('common.saved', {name: saved.input.name})});
+      if (nextStep === 'close') {
+        closeScreen();
+      }
+    }
   }
 
   /** After Save and new, Save on the untouched form has nothing left to do. */

@@ -34,15 +34,15 @@ export function ReporterScreen() {
     },
   });
 
-  function saveReporter() {
-    form.submitForm({
+  async function saveReporter() {
+    const saved = await form.submitForm({
       save: (repository, input) => repository.saveReporter(input),
-      onSaved: input => {
-        settings.cacheSettings(reporterSchema.parse(input));
-        feedback.showToast({message: t('reporter.saved')});
-        closeScreen();
-      },
     });
+    if (saved) {
+      settings.cacheSettings(reporterSchema.parse(saved.input));
+      feedback.showToast({message: t('reporter.saved')});
+      closeScreen();
+    }
   }
 
   return (

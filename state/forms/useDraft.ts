@@ -1,5 +1,5 @@
 import {useNavigation} from '@react-navigation/native';
-import {useEffect, useEffectEvent, useRef} from 'react';
+import {useEffect, useRef} from 'react';
 import {useThrottledCallback} from 'use-debounce';
 
 import {isEditDraftKey, type Draft} from '../../models/draft';
@@ -7,7 +7,7 @@ import type {NewPhoto} from '../../models/photo';
 import {useRepository} from '../contexts';
 import {useAppStateListener} from '../useAppStateListener';
 import {useDraftWriter} from './useDraftWriter';
-import type {FormValues, TrackedValues} from './useFormValues';
+import type {FormValues, useFormValues} from './useFormValues';
 
 /** Throttled, not debounced, so that continuous typing is stored too. */
 const WRITE_INTERVAL_MS = 300;
@@ -21,11 +21,11 @@ export interface DraftOptions<Values> {
 
 /** Keeps one draft row in step with `values`. */
 export function useDraft<Values extends FormValues, Output>(
-  values: TrackedValues<Values, Output>,
+  values: ReturnType<typeof useFormValues<Values, Output>>,
   {draft: target, getPhotos}: DraftOptions<Values>,
   isLoading: boolean,
 ) {
-  const {methods, getChanges, getDefaults, hasChanges} = values;
+  const {methods, getChanges, hasChanges} = values;
   const repository = useRepository();
   const navigation = useNavigation();
   const writeDraft = useDraftWriter();
@@ -33,6 +33,7 @@ export function useDraft<Values extends FormValues, Output>(
   const isStored = useRef(false);
   const scheduleSync = useThrottledCallback(syncDraft, WRITE_INTERVAL_MS, {
     leading: false,
+    flushOnExit: true,
   });
   const isEdit = isEditDraftKey(target.key);
 
@@ -59,13 +60,13 @@ export function useDraft<Values extends FormValues, Output>(
     }
   }
 
-  /** Resolves with whether a stored draft has changed the values. */
+  /** Call on the untouched form. Resolves with whether its values have changed. */
   async function restoreDraft(): Promise<boolean> {
     const draft = await repository.getDraft(target.key);
-    if (!draft || (isEdit && draft.recordId !== getDefaults().id)) {
+    if (!draft || (isEdit && draft.recordId !== methods.getValues().id)) {
       return false;
     }
-    const defaults = {...getDefaults(), id: draft.recordId};
+    const defaults = {...methods.getValues(), id: draft.recordId};
     const changes = getChanges(JSON.parse(draft.valuesJson));
     values.replaceValues({...defaults, ...changes}, defaults);
     isStored.current = true;
@@ -73,24 +74,16 @@ export function useDraft<Values extends FormValues, Output>(
     return hasChanges();
   }
 
-  // A stored draft is not written again: a second form may have saved its record.
-  const handleUnmount = useEffectEvent(() => {
-    if (scheduleSync.isPending() || !hasChanges()) {
-      syncDraft();
-    }
-  });
   useEffect(() => {
-    const subscription = methods.watch(() => scheduleSync());
-    return () => {
-      subscription.unsubscribe();
-      handleUnmount();
-    };
+    const {unsubscribe} = methods.watch(() => scheduleSync());
+    return unsubscribe;
   }, [methods, scheduleSync]);
 
   // After a kill in the background, even an untouched form reopens; a tab does not.
   useAppStateListener(status => {
-    if (status !== 'active' && !isLoading && navigation.isFocused()) {
-      syncDraft({isKeptUntouched: navigation.getState()?.type === 'stack'});
+    if (!isLoading && navigation.isFocused()) {
+      const isInStack = navigation.getState()?.type === 'stack';
+      syncDraft({isKeptUntouched: isInStack && status !== 'active'});
     }
   });
 

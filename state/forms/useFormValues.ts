@@ -15,10 +15,6 @@ export interface FormValues {
   sectionId?: string;
 }
 
-export type TrackedValues<Values extends FormValues, Output> = ReturnType<
-  typeof useFormValues<Values, Output>
->;
-
 /**
  * A form's values, and those that differ from its defaults. `formState.isDirty`
  * does not serve: it misses `setValue`, and lags until the next render.
@@ -49,9 +45,12 @@ export function useFormValues<Values extends FormValues, Output>(
     return Object.keys(getChanges()).length > 0;
   }
 
-  function replaceValues(values: Values, defaultValues = values) {
+  /** Returns the function that brings the previous values back. */
+  function replaceValues(values: Values, defaultValues = values): () => void {
+    const previous = {values: methods.getValues(), defaults: defaults.current};
     defaults.current = defaultValues;
     methods.reset(values);
+    return () => replaceValues(previous.values, previous.defaults);
   }
 
   /** Fields that the user has changed keep their values. */
@@ -64,7 +63,6 @@ export function useFormValues<Values extends FormValues, Output>(
   return {
     methods,
     isDirty: useWatch({control: methods.control, compute: hasChanges}),
-    getDefaults: () => defaults.current,
     getChanges,
     hasChanges,
     replaceValues,

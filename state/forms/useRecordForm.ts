@@ -31,7 +31,7 @@ interface RecordFormOptions<Values, Output> extends DraftOptions<Values> {
 }
 
 interface SubmitOptions<Values, Output, Result> {
-  /** One repository write. `onSaved` receives its result. */
+  /** One repository write. */
   save(repository: Repository, input: Output): Promise<Result>;
   /**
    * The next record, which shows during the write, so that it receives the keys
@@ -41,7 +41,6 @@ interface SubmitOptions<Values, Output, Result> {
   getNextValues?(values: Values): Values;
   /** Replaces the form's schema for this submit, if it accepts the values. */
   schema?: z.ZodType<Output, Values>;
-  onSaved(input: Output, result: Result): void;
   /** Returns true if it has shown the violation itself. */
   onViolation?(violation: RuleViolation): boolean;
 }
@@ -130,11 +129,8 @@ export function useRecordForm<Values extends FormValues, Output>(
     if (input === undefined) {
       return setStatus('editing');
     }
-    const [submitted, defaults] = [methods.getValues(), values.getDefaults()];
-    const nextValues = submit.getNextValues?.(submitted);
-    if (nextValues) {
-      values.replaceValues(nextValues);
-    }
+    const nextValues = submit.getNextValues?.(methods.getValues());
+    const restoreSubmitted = nextValues && values.replaceValues(nextValues);
     // The write deletes the draft, which a pending sync would store again.
     draft.cancelSync();
     try {
@@ -151,9 +147,7 @@ export function useRecordForm<Values extends FormValues, Output>(
       return {input, result};
     } catch (error) {
       const typedText = nextValues && describeTypedText();
-      if (nextValues) {
-        values.replaceValues(submitted, defaults);
-      }
+      restoreSubmitted?.();
       draft.syncDraft();
       const violation = getViolation(error);
       const isShown = violation && submit.onViolation?.(violation);
@@ -162,17 +156,6 @@ export function useRecordForm<Values extends FormValues, Output>(
         .join('\n');
       setStatus(saveError ? {saveError} : 'editing');
     }
-  }
-
-  /** `onSaved` runs once the save has ended, so that it can close the screen. */
-  async function submitForm<Result>(
-    submit: SubmitOptions<Values, Output, Result>,
-  ) {
-    const saved = await runOnce(() => saveValues(submit));
-    if (saved) {
-      submit.onSaved(saved.input, saved.result);
-    }
-    return saved !== undefined;
   }
 
   async function canLeave(): Promise<boolean> {
@@ -205,7 +188,9 @@ export function useRecordForm<Values extends FormValues, Output>(
     /** True until the draft is in the form. Show no input meanwhile. */
     isLoading: status === 'loading',
     saveError: typeof status === 'string' ? null : status.saveError,
-    submitForm,
+    /** Resolves with undefined if nothing is saved, as during another save. */
+    submitForm: <Result>(submit: SubmitOptions<Values, Output, Result>) =>
+      runOnce(() => saveValues(submit)),
     hasUnsavedInput,
     updateDefaultValues: values.updateDefaultValues,
     resetValues,

@@ -4,7 +4,6 @@ import {useCallback, useEffect, useEffectEvent, useState} from 'react';
 import type {BagFormValues, NewBagDefaults} from '../../models/bag';
 import {getNewRecordDraftKey} from '../../models/draft';
 import type {CleanupEvent} from '../../models/event';
-import type {Repository} from '../../services/repository/types';
 import {useLocalization, useServices} from '../../state/contexts';
 import {useStores} from '../../state/stores';
 import {useCloseScreen} from '../../state/useCloseScreen';
@@ -47,31 +46,24 @@ export function useNewBagForm(event: CleanupEvent, defaults: NewBagDefaults) {
   // The toast's Edit action navigates from this screen.
   useFocusEffect(useCallback(() => hideActionToast, [hideActionToast]));
 
-  /** The bag is stored by then, so a failed read gives an empty label. */
-  async function readNextLabel(repository: Repository): Promise<string> {
-    try {
-      return (await repository.getNewBagDefaults(eventId)).label;
-    } catch (error) {
-      logError('read the next bag label', error);
-      return '';
-    }
-  }
-
   async function saveAndContinue() {
     const saved = await form.submitForm({
       save: async (repository, input) => {
         await repository.saveBag(input);
-        return readNextLabel(repository);
+        // The bag is stored, so a failed read must not reject the save.
+        return repository
+          .getNewBagDefaults(eventId)
+          .catch(error => logError('read the next bag label', error));
       },
       getNextValues: createBlankValues,
     });
     if (saved) {
-      const {input: bag, result: nextLabel} = saved;
-      form.updateDefaultValues({label: nextLabel});
+      const {input: bag, result: nextDefaults} = saved;
+      form.updateDefaultValues({label: nextDefaults ? nextDefaults.label : ''});
       setIsAfterMeasuredBag(bag.weight !== null || bag.pieceCount !== null);
       confirmSavedBag(bag, {
         canEdit: true,
-        message: nextLabel
+        message: nextDefaults
           ? undefined
           : t('bags.savedWithoutNextLabel', {label: bag.label}),
       });

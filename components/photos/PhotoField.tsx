@@ -38,7 +38,7 @@ export function PhotoField<Values extends FormValues, Output>({
   const navigation = useNavigation();
   const {control, methods} = form;
   const field = useField<Values, Output, NewPhoto[]>({control, name});
-  const photoImports = usePhotoImports(ownerId, {attachPhoto});
+  const photoImports = usePhotoImports(ownerId, {attachPhotos});
   const [isCapturing, setIsCapturing] = useState(false);
   const [previewedId, setPreviewedId] = useState<string | null>(null);
   const previewedPhoto = field.value.find(photo => photo.id === previewedId);
@@ -46,8 +46,8 @@ export function PhotoField<Values extends FormValues, Output>({
   // After a save, the refetched `savedPhotos` repeat the form's photos.
   const unsavedPhotos = field.value.filter(photo => !savedIds.has(photo.id));
 
-  function attachPhoto(photo: NewPhoto) {
-    field.setValue([...(methods.getValues(name) as NewPhoto[]), photo]);
+  function attachPhotos(photos: NewPhoto[]) {
+    field.setValue([...(methods.getValues(name) as NewPhoto[]), ...photos]);
     form.syncDraft();
   }
 

@@ -18,7 +18,7 @@ interface PhotoReceiver {
   /** Writes the row, where no form will. */
   savePhoto?(photo: NewPhoto): Promise<void>;
   /** Receives each stored photo once, as soon as the caller is mounted. */
-  attachPhoto?(photo: NewPhoto): void;
+  attachPhotos?(photos: NewPhoto[]): void;
 }
 
 /**
@@ -30,7 +30,7 @@ export function usePhotoImports(ownerId: string, receiver: PhotoReceiver) {
   const repository = useRepository();
   const {t} = useLocalization();
   const {feedback, photoImports} = useStores();
-  const {store, listImports, replaceImports, updateImport} = photoImports;
+  const {store, listImports, replaceImports, updateImports} = photoImports;
   const writeDraft = useDraftWriter();
   const routeKey = useRoute().key;
   const isOwned = (entry: PhotoImport) => entry.ownerId === ownerId;
@@ -40,7 +40,7 @@ export function usePhotoImports(ownerId: string, receiver: PhotoReceiver) {
     try {
       const photo = await importPhoto(services, repository, picked, kind);
       await receiver.savePhoto?.(photo);
-      if (!updateImport(picked.path, {status: 'stored', photo})) {
+      if (!updateImports([picked], {status: 'stored', photo})) {
         await repository.releasePhotoFiles([photo.fileUri]);
       }
       return true;
@@ -48,7 +48,7 @@ export function usePhotoImports(ownerId: string, receiver: PhotoReceiver) {
       services.logError('import a photo', error);
       const failureCause =
         error instanceof UnreadableImageError ? 'unreadable' : 'storage';
-      if (updateImport(picked.path, {status: 'failed', failureCause})) {
+      if (updateImports([picked], {status: 'failed', failureCause})) {
         feedback.showToast({message: t('photos.notSaved'), tone: 'warning'});
       }
       return false;
@@ -94,17 +94,16 @@ export function usePhotoImports(ownerId: string, receiver: PhotoReceiver) {
   }
 
   // A subscription, so that a save that waits for an import finds its photo.
-  // The update notifies it again, which attaches the next one.
-  const attachNextPhoto = useEffectEvent(() => {
-    const entry = listImports(routeKey, 'stored').find(isOwned);
-    if (entry?.photo) {
-      receiver.attachPhoto?.(entry.photo);
-      updateImport(entry.path, {status: 'attached'});
+  const attachStoredPhotos = useEffectEvent(() => {
+    const stored = listImports(routeKey, 'stored').filter(isOwned);
+    if (stored.length > 0) {
+      updateImports(stored, {status: 'attached'});
+      receiver.attachPhotos?.(stored.flatMap(({photo}) => photo ?? []));
     }
   });
   useEffect(() => {
-    attachNextPhoto();
-    return store.subscribe(() => attachNextPhoto());
+    attachStoredPhotos();
+    return store.subscribe(() => attachStoredPhotos());
   }, [store]);
 
   const imports = useStore(

@@ -31,13 +31,16 @@ export function createPhotoImportStore() {
     store.setState([...kept, ...added], true);
   }
 
-  /** Returns false if the import of `path` has been removed. */
-  function updateImport(path: string, changes: Partial<PhotoImport>): boolean {
-    const imports = store
-      .getState()
-      .map(entry => (entry.path === path ? {...entry, ...changes} : entry));
-    store.setState(imports, true);
-    return imports.some(entry => entry.path === path);
+  /** Returns false if the imports of `targets` have been removed. */
+  function updateImports(targets: PickedPhoto[], update: Partial<PhotoImport>) {
+    const isTarget = ({path}: PickedPhoto) =>
+      targets.some(target => target.path === path);
+    store.setState(
+      all =>
+        all.map(entry => (isTarget(entry) ? {...entry, ...update} : entry)),
+      true,
+    );
+    return store.getState().some(isTarget);
   }
 
   async function waitForImports(routeKey: string) {
@@ -48,5 +51,5 @@ export function createPhotoImportStore() {
     }
   }
 
-  return {store, listImports, replaceImports, updateImport, waitForImports};
+  return {store, listImports, replaceImports, updateImports, waitForImports};
 }

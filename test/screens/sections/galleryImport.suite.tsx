@@ -5,6 +5,7 @@ import {
   getControl,
   launchAtEvent,
   pressControl,
+  recreateActivity,
 } from '../../support/app';
 import {buildExifJpeg} from '../../support/exifJpeg';
 import {createActiveCleanup} from '../../support/testRepository';
@@ -73,6 +74,24 @@ describe.each([
 
     expect(await repository.listSectionPhotos(section.id)).toHaveLength(4);
   });
+});
+
+test('photos stored while the activity is destroyed reach their form once, in order', async () => {
+  const {services, repository} = await openSection();
+  await pressControl('Edit');
+  const resumeResize = services.imageResizer.pause();
+  await chooseFromGallery(services, FIVE_FILES.slice(0, 3));
+
+  await recreateActivity(resumeResize);
+
+  const {newPhotos} = JSON.parse(
+    (await repository.getLatestDraft()).valuesJson,
+  );
+  expect(newPhotos.map(photo => photo.takenAt.slice(0, 10))).toEqual([
+    '2025-10-01',
+    '2025-10-02',
+    '2025-10-03',
+  ]);
 });
 
 test('the confirmation counts the photos that are saved', async () => {

@@ -37,6 +37,20 @@ describe('an untouched form that went to the background', () => {
     expect(rows).toMatchObject([{date: '2026-04-24'}]);
   });
 
+  test('does not reopen once it has been closed', async () => {
+    const {services} = await createActiveCleanup();
+    await launchApp(services);
+    await pressControl('Create');
+    await changeAppState('background');
+    await changeAppState('active');
+    await pressControl('Close');
+    await killApp(services);
+
+    await launchApp(services);
+
+    expect(getControl(/^Spring cleanup/)).toBeOnTheScreen();
+  });
+
   test('returns to its bag of the weighing queue, with no message', async () => {
     const {services, section, addBag} = await createActiveCleanup();
     await addBag(section, {weight: null});

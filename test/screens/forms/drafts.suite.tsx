@@ -15,6 +15,7 @@ import {
   openTab,
   pressControl,
   pressElement,
+  waitUntilTouchable,
 } from '../../support/app';
 import {buildKilograms} from '../../support/builders';
 import {createActiveCleanup} from '../../support/testRepository';
@@ -174,6 +175,17 @@ test('a discarded form does not return after a kill', async () => {
   await relaunchApp(services);
 
   expect(getControl(/^Spring cleanup/)).toBeOnTheScreen();
+});
+
+test('a change just before a failed save returns after a kill', async () => {
+  const {services} = await openNewBagForm();
+  await waitUntilTouchable(getControl('Save'));
+  await enterText('Label', 'B-001');
+  await pressControl('Save');
+
+  await relaunchApp(services);
+
+  expect(getInput('Label')).toHaveDisplayValue('B-001');
 });
 
 test('an untouched form closes without a question', async () => {

@@ -155,6 +155,32 @@ describe('in a form', () => {
 
     expect(listPhotoFiles()).toEqual([]);
   });
+
+  test('a photo removed before closing the emptied form leaves no file', async () => {
+    const {listPhotoFiles} = await openSectionForm();
+    await takePhoto();
+
+    await pressControl(/^Before photo/);
+    await pressControl('Delete photo');
+    await pressControl('Delete');
+    await enterText('Name', '');
+    await pressControl('Close');
+
+    expect(listPhotoFiles()).toEqual([]);
+  });
+
+  test('a photo stored after its form is discarded leaves no file', async () => {
+    const {services, listPhotoFiles} = await openSectionForm();
+    const resumeResize = services.imageResizer.pause();
+    await takePhoto();
+
+    await pressControl('Close');
+    await pressControl('Discard');
+    resumeResize();
+    await flushUpdates();
+
+    expect(listPhotoFiles()).toEqual([]);
+  });
 });
 
 describe('stored photos', () => {

@@ -1,7 +1,7 @@
 import {useState} from 'react';
 
-import type {NewPhoto, PhotoKind} from '../../models/photo';
-import {useLocalization, useRepository} from '../../state/contexts';
+import type {PhotoKind} from '../../models/photo';
+import {useLocalization} from '../../state/contexts';
 import {useStores} from '../../state/stores';
 import {useRepositoryWrite} from '../../state/queries';
 import {
@@ -15,19 +15,12 @@ export function useSectionPhotoCapture(sectionId: string) {
   const {t} = useLocalization();
   const {showToast} = useStores().feedback;
   const runWrite = useRepositoryWrite();
-  const repository = useRepository();
-  const {addPhotos, ...progress} = usePhotoImports(sectionId, {savePhoto});
+  const {addPhotos, ...progress} = usePhotoImports(sectionId, {
+    savePhoto: photo =>
+      runWrite(repository => repository.addSectionPhoto(sectionId, photo)),
+  });
   // Null while the sheet is closed.
   const [initialKind, setInitialKind] = useState<PhotoKind | null>(null);
-
-  async function savePhoto(photo: NewPhoto) {
-    try {
-      await runWrite(() => repository.addSectionPhoto(sectionId, photo));
-    } catch (error) {
-      await repository.releasePhotoFiles([photo.fileUri]);
-      throw error;
-    }
-  }
 
   async function capturePhotos(pickPhotos: PickPhotos, kind: PhotoKind) {
     const count = await addPhotos(pickPhotos, kind);

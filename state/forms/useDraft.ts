@@ -1,6 +1,6 @@
 import {useNavigation} from '@react-navigation/native';
 import {useEffect, useRef} from 'react';
-import {useThrottledCallback} from 'use-debounce';
+import {useDebouncedCallback} from 'use-debounce';
 
 import {isEditDraftKey, type Draft} from '../../models/draft';
 import type {NewPhoto} from '../../models/photo';
@@ -9,8 +9,7 @@ import {useAppStateListener} from '../useAppStateListener';
 import {useDraftWriter} from './useDraftWriter';
 import type {FormValues, useFormValues} from './useFormValues';
 
-/** Throttled, not debounced, so that continuous typing is stored too. */
-const WRITE_INTERVAL_MS = 300;
+const WRITE_DELAY_MS = 300;
 
 export interface DraftOptions<Values> {
   /** Must not change while the form is mounted. */
@@ -29,10 +28,9 @@ export function useDraft<Values extends FormValues, Output>(
   const repository = useRepository();
   const navigation = useNavigation();
   const writeDraft = useDraftWriter();
-  // A form deletes only a row that it has written: two forms can share a key.
+  // Two forms can share a key, so a form deletes no row that it has not used.
   const isStored = useRef(false);
-  const scheduleSync = useThrottledCallback(syncDraft, WRITE_INTERVAL_MS, {
-    leading: false,
+  const delayedSync = useDebouncedCallback(syncDraft, WRITE_DELAY_MS, {
     flushOnExit: true,
   });
   const isEdit = isEditDraftKey(target.key);
@@ -52,7 +50,7 @@ export function useDraft<Values extends FormValues, Output>(
 
   /** Without changes, deletes the draft, unless `isKeptUntouched`. */
   async function syncDraft({isKeptUntouched = false} = {}) {
-    scheduleSync.cancel();
+    delayedSync.cancel();
     const isNeeded = hasChanges() || isKeptUntouched;
     if (isNeeded || isStored.current) {
       isStored.current = isNeeded;
@@ -74,18 +72,26 @@ export function useDraft<Values extends FormValues, Output>(
     return hasChanges();
   }
 
+  // A change does not restart the delay, so that continuous typing is stored too.
+  // The library's throttle does not serve: when overdue, it calls synchronously.
   useEffect(() => {
-    const {unsubscribe} = methods.watch(() => scheduleSync());
+    const {unsubscribe} = methods.watch(() => {
+      if (!delayedSync.isPending()) {
+        delayedSync();
+      }
+    });
     return unsubscribe;
-  }, [methods, scheduleSync]);
+  }, [methods, delayedSync]);
 
-  // After a kill in the background, even an untouched form reopens; a tab does not.
+  // After a kill in the background, even an untouched form reopens; a tab does
+  // not. The return to the foreground deletes that form's row again.
   useAppStateListener(status => {
-    if (!isLoading && navigation.isFocused()) {
-      const isInStack = navigation.getState()?.type === 'stack';
-      syncDraft({isKeptUntouched: isInStack && status !== 'active'});
+    const isFocused = navigation.isFocused();
+    const isOnTop = isFocused && navigation.getState()?.type === 'stack';
+    if (!isLoading && (isFocused || !hasChanges())) {
+      syncDraft({isKeptUntouched: isOnTop && status !== 'active'});
     }
   });
 
-  return {restoreDraft, syncDraft, cancelSync: scheduleSync.cancel};
+  return {restoreDraft, syncDraft, cancelSync: delayedSync.cancel};
 }

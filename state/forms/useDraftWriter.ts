@@ -2,9 +2,7 @@ import type {Draft} from '../../models/draft';
 import {useRepository, useServices} from '../contexts';
 import {useStores} from '../stores';
 
-type DraftContent = Pick<Draft, 'formName' | 'recordId'> & Partial<Draft>;
-
-const EMPTY = {eventId: null, sectionId: null, valuesJson: '{}', fileUris: []};
+type DraftContent = Omit<Draft, 'key' | 'navigationStateJson'>;
 
 /**
  * Returns a function that stores a draft with the open screens, or deletes it
@@ -18,7 +16,7 @@ export function useDraftWriter() {
   return function writeDraft(key: string, content: DraftContent | null) {
     const navigationStateJson = JSON.stringify(store.getState() ?? null);
     const write = content
-      ? repository.saveDraft({...EMPTY, ...content, key, navigationStateJson})
+      ? repository.saveDraft({...content, key, navigationStateJson})
       : repository.deleteDraft(key);
     return write.catch(error => logError(`store the draft ${key}`, error));
   };

@@ -39,9 +39,11 @@ export function usePhotoImports(ownerId: string, receiver: PhotoReceiver) {
   async function runImport(picked: PickedPhoto, kind: PhotoKind) {
     try {
       const photo = await importPhoto(services, repository, picked, kind);
-      await receiver.savePhoto?.(photo);
+      // A released file is deleted, unless a row or a draft refers to it.
+      const releaseFile = () => repository.releasePhotoFiles([photo.fileUri]);
+      await receiver.savePhoto?.(photo).finally(releaseFile);
       if (!updateImports([picked], {status: 'stored', photo})) {
-        await repository.releasePhotoFiles([photo.fileUri]);
+        await releaseFile();
       }
       return true;
     } catch (error) {
@@ -84,7 +86,14 @@ export function usePhotoImports(ownerId: string, receiver: PhotoReceiver) {
   async function addPhotos(pickPhotos: PickPhotos, kind: PhotoKind) {
     const recordId = services.generateId();
     const key = getNewRecordDraftKey('photo', recordId);
-    await writeDraft(key, {formName: 'photo', recordId});
+    await writeDraft(key, {
+      formName: 'photo',
+      recordId,
+      eventId: null,
+      sectionId: null,
+      valuesJson: '{}',
+      fileUris: [],
+    });
     try {
       const selection = await pickPhotos();
       return selection.length > 0 ? await importSelection(selection, kind) : 0;

@@ -11,9 +11,11 @@ export interface PhotoImport extends PickedPhoto {
   /** One-based, within a selection of `total` photos. */
   position: number;
   total: number;
-  /** A form's `stored` photo is `attached` once it is a form value. */
+  /** A `stored` photo is `attached` once its owner has received it. */
   status: 'importing' | 'stored' | 'attached' | 'failed';
+  /** Set from `stored` on. */
   photo?: NewPhoto;
+  /** Set when `failed`. */
   failureCause?: 'storage' | 'unreadable';
 }
 
@@ -35,12 +37,11 @@ export function createPhotoImportStore() {
   function updateImports(targets: PickedPhoto[], update: Partial<PhotoImport>) {
     const isTarget = ({path}: PickedPhoto) =>
       targets.some(target => target.path === path);
-    store.setState(
-      all =>
-        all.map(entry => (isTarget(entry) ? {...entry, ...update} : entry)),
-      true,
-    );
-    return store.getState().some(isTarget);
+    const imports = store
+      .getState()
+      .map(entry => (isTarget(entry) ? {...entry, ...update} : entry));
+    store.setState(imports, true);
+    return imports.some(isTarget);
   }
 
   async function waitForImports(routeKey: string) {

@@ -51,6 +51,18 @@ describe('an untouched form that went to the background', () => {
     expect(getControl(/^Spring cleanup/)).toBeOnTheScreen();
   });
 
+  test('leaves no draft if another screen covers it on return', async () => {
+    const {services, repository} = await createActiveCleanup();
+    await launchAtEvent(services, 'Bags');
+    await pressControl('Add bag');
+    await changeAppState('background');
+    await pressControl('Add dangerous item');
+
+    await changeAppState('active');
+
+    expect(await repository.getLatestDraft()).toBeNull();
+  });
+
   test('returns to its bag of the weighing queue, with no message', async () => {
     const {services, section, addBag} = await createActiveCleanup();
     await addBag(section, {weight: null});

@@ -113,7 +113,7 @@ export function WeighBagsForm({
   }
 
   async function leaveBag(id: string | undefined) {
-    if (await form.confirmDiscard()) {
+    if (await form.confirmLeave()) {
       await showBag(id);
     }
   }

@@ -79,7 +79,7 @@ export function LeftItemsSheet({
   }
 
   async function dismissSheet() {
-    if (await form.confirmDiscard()) {
+    if (await form.confirmLeave()) {
       onClose();
     }
   }

@@ -7,22 +7,22 @@ import {
 } from '@react-navigation/native';
 
 /**
- * While `isActive`, the calling screen or tab closes only if `canLeave`
+ * While `isActive`, the calling screen or tab closes only if `confirmLeave`
  * resolves with true. Otherwise it comes into view.
  */
 export function useLeaveGuard(
   isActive: boolean,
-  canLeave: () => Promise<boolean>,
+  confirmLeave: () => Promise<boolean>,
 ) {
   const navigation = useNavigation();
-  const {key, name} = useRoute();
+  const {name, params} = useRoute();
   usePreventRemove(isActive, async ({data}) => {
-    if (await canLeave()) {
+    if (await confirmLeave()) {
       navigation.dispatch(data.action);
     } else if (!navigation.isFocused()) {
-      navigation.dispatch(({type, index, routes}) =>
+      navigation.dispatch(({type, key}) =>
         type === 'stack'
-          ? StackActions.pop(index - routes.findIndex(r => r.key === key))
+          ? {...StackActions.popTo(name, params), target: key}
           : CommonActions.navigate(name),
       );
     }

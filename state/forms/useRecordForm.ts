@@ -1,5 +1,5 @@
 import {useRoute} from '@react-navigation/native';
-import {useEffect, useEffectEvent, useState} from 'react';
+import {useEffect, useEffectEvent, useRef, useState} from 'react';
 import type * as z from 'zod';
 import {useStore} from 'zustand';
 
@@ -62,6 +62,7 @@ export function useRecordForm<Values extends FormValues, Output>(
   const {askToDiscard} = useDialogs();
   const {runOnce, isInFlight} = useInFlight();
   const [status, setStatus] = useState<FormStatus>('loading');
+  const isMounted = useRef(false);
   const values = useFormValues(options.schema, options.getDefaultValues);
   const draft = useDraft(values, options, status === 'loading');
   const {methods} = values;
@@ -95,15 +96,20 @@ export function useRecordForm<Values extends FormValues, Output>(
     resetValues(methods.getValues());
   }
 
-  /** Resolves with whether the form may close, and then drops its changes. */
-  async function confirmDiscard(): Promise<boolean> {
-    const isConfirmed =
-      !hasUnsavedInput() ||
-      (await askToDiscard(options.getDiscardTitle(methods.getValues())));
-    if (isConfirmed) {
+  /**
+   * Resolves with whether the form may close, and then drops its changes. Input
+   * that is being saved can no longer be discarded.
+   */
+  async function confirmLeave(): Promise<boolean> {
+    const canLeave =
+      !isInFlight() &&
+      (!hasUnsavedInput() ||
+        (await options.saveOnLeave?.()) ||
+        (await askToDiscard(options.getDiscardTitle(methods.getValues()))));
+    if (canLeave) {
       discardChanges();
     }
-    return isConfirmed;
+    return canLeave;
   }
 
   /** Returns an empty string if no field of `textLabels` is changed. */
@@ -126,7 +132,8 @@ export function useRecordForm<Values extends FormValues, Output>(
     const input =
       submit.schema?.safeParse(methods.getValues()).data ??
       (await methods.handleSubmit(valid => valid)());
-    if (input === undefined) {
+    // After an activity recreation, the imported photos are in the new form.
+    if (input === undefined || !isMounted.current) {
       return setStatus('editing');
     }
     const nextValues = submit.getNextValues?.(methods.getValues());
@@ -158,15 +165,9 @@ export function useRecordForm<Values extends FormValues, Output>(
     }
   }
 
-  async function canLeave(): Promise<boolean> {
-    // Input that is being saved can no longer be discarded.
-    if (isInFlight()) {
-      return false;
-    }
-    const isSaved = hasUnsavedInput() && (await options.saveOnLeave?.());
-    return isSaved || confirmDiscard();
-  }
-  useLeaveGuard(values.isDirty || hasImports || status === 'saving', canLeave);
+  // Finished imports raise no question, but leaving must release their files.
+  const isGuarded = values.isDirty || hasImports || status === 'saving';
+  useLeaveGuard(isGuarded, confirmLeave);
 
   const loadDraft = useEffectEvent(async () => {
     try {
@@ -179,7 +180,11 @@ export function useRecordForm<Values extends FormValues, Output>(
     setStatus('editing');
   });
   useEffect(() => {
+    isMounted.current = true;
     loadDraft();
+    return () => {
+      isMounted.current = false;
+    };
   }, []);
 
   return {
@@ -195,7 +200,7 @@ export function useRecordForm<Values extends FormValues, Output>(
     updateDefaultValues: values.updateDefaultValues,
     resetValues,
     discardChanges,
-    confirmDiscard,
+    confirmLeave,
     syncDraft: draft.syncDraft,
   };
 }

@@ -2,10 +2,13 @@ import {fireEvent, screen} from '@testing-library/react-native';
 
 import {
   advanceTime,
+  DRAFT_DEADLINE_MS,
   enterText,
   flushUpdates,
   getControl,
   getInput,
+  killApp,
+  launchApp,
   launchAtEvent,
   pressControl,
   waitUntilTouchable,
@@ -116,6 +119,39 @@ test('quotes the keys typed before a duplicate label is refused', async () => {
   expect(
     screen.getByText(`${RETYPE_MESSAGE} Weight 12.5 · Pieces 40`),
   ).toBeOnTheScreen();
+});
+
+test('keeps the draft until the write when its timer is overdue', async () => {
+  const {services, pauseStatements} = await openForm('Bags', 'Add bag');
+  await waitUntilTouchable(getControl('Save and new'));
+  await enterText('Weight', '4.2');
+  await advanceTime(DRAFT_DEADLINE_MS);
+  await enterText('Notes', 'Wet');
+  const resume = pauseStatements(/^INSERT INTO bags/);
+
+  // Advances the clock without running timers, as a busy JavaScript thread does.
+  jest.setSystemTime(Date.now() + DRAFT_DEADLINE_MS);
+  fireEvent.press(getControl('Save and new'));
+  await flushUpdates();
+  services.database.failStatement(/^(?!ROLLBACK)/, {isPersistent: true});
+  resume();
+  await killApp(services);
+  await launchApp(services);
+
+  expect(getInput('Weight')).toHaveDisplayValue('4.2');
+});
+
+test('ignores Skip during the write of Save and next', async () => {
+  const {pauseStatements} = await openForm('Bags', 'Weigh now', 3);
+  await enterText('Weight', '3.5');
+  const resume = pauseStatements(/^COMMIT/);
+  await pressControl('Save and next');
+
+  await pressControl('Skip');
+  resume();
+  await flushUpdates();
+
+  expect(screen.getByText('2 of 3')).toBeOnTheScreen();
 });
 
 test('saves six empty bags 750 ms apart', async () => {

@@ -104,6 +104,38 @@ test('a photo that arrives after the recreation reaches its spot', async () => {
   expect(photos).toMatchObject([{ownerId: spots[0].id}]);
 });
 
+describe('an activity recreation while Save waits for a photo', () => {
+  async function saveDuringImport() {
+    const context = await openScreen(['North cove', 'Edit']);
+    const resumeResize = context.services.imageResizer.pause();
+    await takePhoto();
+    await pressControl('Save');
+    return {...context, resumeResize};
+  }
+
+  test('keeps a photo that is stored before the form returns', async () => {
+    const {repository, section, resumeResize} = await saveDuringImport();
+
+    await recreateActivity(resumeResize);
+    await pressControl('Save');
+
+    expect(await repository.listSectionPhotos(section.id)).toHaveLength(1);
+  });
+
+  test('keeps the file of a photo that is stored afterwards', async () => {
+    const {repository, section, listPhotoFiles, resumeResize} =
+      await saveDuringImport();
+
+    await recreateActivity();
+    resumeResize();
+    await flushUpdates();
+    await pressControl('Save');
+
+    const [photo] = await repository.listSectionPhotos(section.id);
+    expect(listPhotoFiles()).toEqual([photo.fileUri]);
+  });
+});
+
 test('a kill after a stored photo reports nothing', async () => {
   const {services} = await openScreen(['North cove']);
   await takePhoto();
@@ -141,6 +173,16 @@ describe('a failed photo', () => {
 
     expect(screen.queryByText(STORAGE_FAILURE)).toBeNull();
     expect(screen.queryByText('Photo not saved')).toBeNull();
+  });
+
+  test('leaves no file when its row cannot be written', async () => {
+    const {services, listPhotoFiles} = await openScreen(['North cove']);
+    services.database.failStatement(/^INSERT .*INTO photos/);
+
+    await takePhoto();
+
+    expect(screen.getByText(STORAGE_FAILURE)).toBeOnTheScreen();
+    expect(listPhotoFiles()).toEqual([]);
   });
 
   test('does not blame storage for an unreadable image', async () => {
